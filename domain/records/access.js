@@ -1,0 +1,28 @@
+import * as z from 'zod';
+import { email, requiredText, text, timeZone, wholeNumber } from './fields.js';
+
+export const CODE_LENGTH = 6;
+export const CODE_LIFETIME_MINUTES = 10;
+
+/** The digits of a code however it was typed or pasted: "703 912", or a whole subject line. */
+export const readCode = (typed) => typed.normalize('NFKC').replace(/\D/g, '');
+
+// A zone that the server does not know must not keep anyone out.
+const deviceZone = timeZone.optional().catch(undefined);
+
+export const accessRequestSchema = z.object({
+  name: requiredText(120, 'Enter your name.'),
+  businessName: requiredText(120, 'Enter the name of your business.'),
+  email,
+  apartmentCount: wholeNumber(1, 10_000),
+});
+
+export const codeRequestSchema = z.object({ email });
+
+export const loginSchema = z.object({
+  email,
+  code: text(200).overwrite(readCode).length(CODE_LENGTH, 'Enter the six digits from the email.'),
+  deviceName: text(120).optional(),
+  timeZone: deviceZone,
+  cookie: z.boolean().optional(),
+});

@@ -1,0 +1,64 @@
+import * as z from 'zod';
+import { readPhone } from '../rules/phone.js';
+import { defineRecord } from './define.js';
+import { email, orBlank, requiredText, text, wholeNumber } from './fields.js';
+
+/** The state of a link to an outside service. Its credentials are written with PUT and never come back. */
+export const connections = defineRecord({ name: 'connections' });
+
+// Keys and ids travel in headers and paths, where only visible ASCII is safe.
+const key = requiredText(1000).regex(/^[!-~]*$/, 'Paste it again, with no spaces or line breaks.');
+const serviceId = requiredText(100).regex(/^[\w-]*$/, 'An ID has only letters, digits and dashes.');
+
+const SENDER_NAME = /^(?=.*[a-z])[a-z\d ]{1,11}$/i;
+
+const smsSender = requiredText(40)
+  .overwrite((value) => readPhone(value) ?? value)
+  .refine(
+    (value) => readPhone(value) || SENDER_NAME.test(value),
+    'Enter a number with its country code, or a name of up to 11 letters and digits.',
+  );
+
+/** Splits `Casa Azul <stay@example.com>`, or a bare address, into `{ name, address }`. */
+export function readMailbox(mailbox) {
+  const [, name = '', address = mailbox] = /^"?(.*?)"?\s*<([^<>]+)>$/.exec(mailbox) ?? [];
+  return { name, address: address.trim().toLowerCase() };
+}
+
+const mailServer = z.object(
+  {
+    host: requiredText(253)
+      .toLowerCase()
+      .regex(/^[a-z\d.:-]*$/, 'Enter only the server’s name, like mail.example.com.'),
+    port: wholeNumber(1, 65535),
+    user: requiredText(254),
+    password: requiredText(1000),
+  },
+  'Fill in the server’s details.',
+);
+
+export const CREDENTIAL_SCHEMAS = {
+  messenger: z.object({
+    accessToken: key,
+    phoneNumberId: serviceId,
+    businessAccountId: serviceId,
+    appSecret: key,
+  }),
+  sms: z.object({
+    url: text(500)
+      .pipe(z.url({ protocol: /^https?$/, error: 'Enter the gateway’s address, starting with https://.' }))
+      .transform((url) => url.replace(/(\/Accounts(\/.*)?|\/+)$/, '')),
+    accountId: serviceId,
+    authToken: key,
+    from: smsSender,
+    signingKey: orBlank(key).optional(),
+  }),
+  email: z.object({
+    from: requiredText(320).refine(
+      (value) => email.safeParse(readMailbox(value).address).success,
+      'Enter the address that guests will see, like stay@example.com.',
+    ),
+    smtp: mailServer,
+    imap: mailServer.nullish(),
+  }),
+};

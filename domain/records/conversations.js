@@ -1,0 +1,18 @@
+import { defineRecord } from './define.js';
+import { flag, instant } from './fields.js';
+
+const covers = (mark, last) => Boolean(mark) && (!last || Date.parse(mark) >= Date.parse(last));
+
+/**
+ * A thread's summary, kept by the server. A stay's conversation has the booking's id.
+ * The team marks how far it has got with a message's `createdAt`, so a message that arrives meanwhile stays new.
+ */
+export const conversations = defineRecord({
+  name: 'conversations',
+  fields: { readUpTo: instant, handledUpTo: instant, markedUnread: flag },
+  derive: ({ lastMessageAt }, edit) => ({
+    ...(covers(edit.readUpTo, lastMessageAt) && { unreadCount: 0 }),
+    ...(covers(edit.handledUpTo, lastMessageAt) && { waitingSince: null, failedCount: 0 }),
+  }),
+  queues: true,
+});

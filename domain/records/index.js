@@ -1,0 +1,22 @@
+import { apartments } from './apartments.js';
+import { bookings } from './bookings.js';
+import { connections } from './connections.js';
+import { conversations } from './conversations.js';
+import { members } from './members.js';
+import { messages } from './messages.js';
+import { notes } from './notes.js';
+import { templates } from './templates.js';
+import { workspaces } from './workspaces.js';
+
+/** Every synced type by name. The feed, the socket, the cache and the outbox all work from this list. */
+export const RECORD_TYPES = {
+  apartments,
+  bookings,
+  connections,
+  conversations,
+  members,
+  messages,
+  notes,
+  templates,
+  workspaces,
+};

@@ -1,0 +1,25 @@
+/**
+ * Why a message did not go, in a host's words. No sentence holds a number or an address, so that anyone who
+ * may read the message may read its reason.
+ */
+export const FAILURE_REASONS = {
+  not_connected: 'This channel is not connected.',
+  no_phone: 'The guest has no phone number.',
+  no_email: 'The guest has no email address.',
+  no_platform: 'This booking did not come from a platform.',
+  window_shut: 'WhatsApp only takes messages for 24 hours after the guest last wrote there.',
+  opted_out: 'The guest asked not to get messages on this channel.',
+  bad_address: 'The guest’s number or address does not exist.',
+  unreachable: 'The guest could not be reached on this channel.',
+  bounced: 'The guest’s mail server sent the email back.',
+  too_long: 'The message is too long for this channel.',
+  content_refused: 'The service refused what this message contains.',
+  bad_credentials: 'The service no longer accepts your sign-in details.',
+  account_problem: 'The service reports a problem with your account or sender.',
+  daily_limit: 'Today’s limit for shared email is reached. Connect your own email to send more.',
+  service_down: 'The service could not be reached.',
+  no_answer: 'The service never confirmed it. The guest may or may not have it.',
+};
+
+/** Reasons that lie with the connection and not with one guest, so hosts are told in Settings too. */
+export const CONNECTION_FAULTS = ['bad_credentials', 'account_problem'];

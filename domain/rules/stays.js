@@ -1,0 +1,55 @@
+import moment from 'moment-timezone';
+
+export const DATE_FORMAT = 'YYYY-MM-DD';
+
+/** Stays that ended longer ago than this are fetched on demand, not kept on the device. */
+export const WORKING_SET_DAYS = 60;
+
+/** The plain date that it is at `instant` in a time zone. */
+export const dateIn = (timeZone, instant) => moment.tz(instant, timeZone).format(DATE_FORMAT);
+
+export const addDays = (date, days) => moment.utc(date).add(days, 'days').format(DATE_FORMAT);
+
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / 86_400_000;
+
+export const nightsOf = ({ checkIn, checkOut }) => daysBetween(checkIn, checkOut);
+
+const instantOf = (date, time, timeZone) => moment.tz(`${date} ${time}`, timeZone).toDate();
+
+export const checkInInstant = (booking, apartment) =>
+  instantOf(booking.checkIn, apartment.checkInTime, apartment.timeZone);
+
+export const checkOutInstant = (booking, apartment) =>
+  instantOf(booking.checkOut, apartment.checkOutTime, apartment.timeZone);
+
+export const isCancelled = (booking) => booking.status === 'cancelled';
+
+/** 'upcoming', 'current' (from the day of arrival through the day of departure) or 'past'. */
+export function stayPhase({ checkIn, checkOut }, today) {
+  if (today < checkIn) return 'upcoming';
+  return today > checkOut ? 'past' : 'current';
+}
+
+/** Two stays clash when they share a night. A same-day turnover is no clash. */
+export const staysClash = (a, b) =>
+  a.id !== b.id &&
+  a.apartmentId === b.apartmentId &&
+  !isCancelled(a) &&
+  !isCancelled(b) &&
+  a.checkIn < b.checkOut &&
+  b.checkIn < a.checkOut;
+
+/**
+ * Which of one guest's stays a message is about: the current one, else the nearest, and null for a tie.
+ * Cancelled stays count only when the guest has no other. Each stay brings its apartment's `timeZone`.
+ */
+export function stayForMessage(stays, instant) {
+  const standing = stays.filter((stay) => !isCancelled(stay));
+  const [nearest, next] = (standing.length > 0 ? standing : stays)
+    .map((stay) => {
+      const today = dateIn(stay.timeZone, instant);
+      return { stay, days: Math.max(0, daysBetween(today, stay.checkIn), daysBetween(stay.checkOut, today)) };
+    })
+    .sort((a, b) => a.days - b.days);
+  return nearest && nearest.days !== next?.days ? nearest.stay : null;
+}
