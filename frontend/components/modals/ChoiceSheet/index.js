@@ -1,0 +1,60 @@
+import { Fragment } from 'react';
+import { View } from 'react-native';
+import Button from '@/components/ui/Button';
+import EmptyState from '@/components/ui/EmptyState';
+import { t } from '@/locales';
+import Sheet from '../Sheet';
+import Choice from './Choice';
+import SearchableChoices from './SearchableChoices';
+import styles from './styles';
+
+const LONGEST_PLAIN_LIST = 10;
+
+/**
+ * A Sheet of `options`: { value, label, detail, icon, tone, disabled, keywords }. One choice closes it;
+ * with `multiple` the value is an array. Given no `value`, it is a menu of actions.
+ */
+export default function ChoiceSheet({ options, value, onChange, multiple, onClose, empty, ...rest }) {
+  const long = options.length > LONGEST_PLAIN_LIST;
+  const chosen = multiple ? (value ?? []) : [value];
+  const singleRole = value === undefined ? 'button' : 'radio';
+
+  const pick = (picked) => {
+    if (multiple) {
+      onChange(chosen.includes(picked) ? chosen.filter((other) => other !== picked) : [...chosen, picked]);
+      return;
+    }
+    // Closing comes first, so that a choice can open the next sheet.
+    onClose();
+    onChange(picked);
+  };
+  const renderChoice = (option) => (
+    <Choice
+      option={option}
+      role={multiple ? 'checkbox' : singleRole}
+      checked={chosen.includes(option.value)}
+      onPress={() => pick(option.value)}
+    />
+  );
+
+  return (
+    <Sheet
+      onClose={onClose}
+      scroll={!long}
+      footer={multiple && <Button label={t('Done')} onPress={() => onClose()} />}
+      {...rest}
+    >
+      {long ? (
+        <SearchableChoices options={options} chosen={chosen} renderChoice={renderChoice} />
+      ) : (
+        <View style={styles.shortList}>
+          {options.map((option) => (
+            <Fragment key={option.value}>{renderChoice(option)}</Fragment>
+          ))}
+          {options.length === 0 &&
+            (empty ?? <EmptyState icon="list" tone="grey" title={t('Nothing to choose from yet')} />)}
+        </View>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { COLORS, LAYOUT, RADII, SHADOWS, SPACE, SURFACES, TONES } from '@/styles/theme';
+
+export default StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 7,
+    minHeight: LAYOUT.control,
+    minWidth: LAYOUT.touch,
+    paddingHorizontal: SPACE.lg + SPACE.xs,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADII.control,
+    overflow: 'hidden',
+  },
+  small: { minHeight: LAYOUT.touch, paddingHorizontal: SPACE.lg },
+  primary: { backgroundColor: COLORS.accent, boxShadow: SHADOWS.glow },
+  secondary: SURFACES.inset,
+  danger: { backgroundColor: TONES.red.fill, borderWidth: 1, borderColor: TONES.red.rim },
+  text: { minHeight: LAYOUT.touch, paddingHorizontal: SPACE.xs },
+  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.md },
+  busy: { opacity: 1 },
+  label: { flexShrink: 1 },
+  hidden: { opacity: 0 },
+  spinner: { position: 'absolute', inset: 0 },
+});

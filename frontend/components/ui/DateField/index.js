@@ -1,0 +1,18 @@
+import moment from 'moment';
+import { t } from '@/locales';
+import WhenField from '../WhenField';
+
+/** A day as 'YYYY-MM-DD', no earlier than `min`. Sharing a row (`grow`), it gives its icon's room to the date. */
+export default function DateField({ value, grow, ...rest }) {
+  return (
+    <WhenField
+      mode="date"
+      icon={grow ? undefined : 'calendar-outline'}
+      value={value}
+      text={value ? moment(value, 'YYYY-MM-DD').format('ddd D MMM YYYY') : ''}
+      placeholder={t('Choose a date')}
+      grow={grow}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+import { LAYOUT, SPACE } from '@/styles/theme';
+
+export default StyleSheet.create({
+  header: { paddingHorizontal: LAYOUT.gutter, paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
+  bar: { minHeight: LAYOUT.touch },
+});

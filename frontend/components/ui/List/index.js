@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list';
+import { use } from 'react';
+import { View } from 'react-native';
+import { LAYOUT, SPACE } from '@/styles/theme';
+import Divider from '../Divider';
+import { ClearanceContext } from '../Screen/clearance';
+import { pullToRefresh } from '../Screen/pullToRefresh';
+import styles from './styles';
+
+const byId = (item) => item.id;
+const never = () => false;
+// FlashList would otherwise hold the old first row in place and hide a new one above it.
+const SHOW_NEW_FIRST_ROWS = { disabled: true };
+
+/**
+ * A virtualised list for `<Screen scroll={false}>`; other props go to FlashList. Items stand apart, or
+ * join into one card with `inCard`, where an item for which `isHeading` holds starts a new card.
+ */
+export default function List({
+  data,
+  renderItem,
+  inCard,
+  isHeading = never,
+  header,
+  footer,
+  empty,
+  onRefresh,
+  refreshing,
+  ...rest
+}) {
+  const clearance = use(ClearanceContext);
+  const isRow = (index) => index >= 0 && index < data.length && !isHeading(data[index]);
+
+  const renderCell = (cell) => {
+    if (!inCard || isHeading(cell.item)) return <View style={styles.apart}>{renderItem(cell)}</View>;
+    const first = !isRow(cell.index - 1);
+    return (
+      <View style={[styles.joined, first && styles.first, !isRow(cell.index + 1) && styles.last]}>
+        {!first && <Divider inset />}
+        {renderItem(cell)}
+      </View>
+    );
+  };
+  const slot = (content) => (content ? <View style={styles.apart}>{content}</View> : null);
+
+  return (
+    <FlashList
+      data={data}
+      renderItem={renderCell}
+      keyExtractor={byId}
+      getItemType={(item) => (isHeading(item) ? 'heading' : 'row')}
+      ListHeaderComponent={slot(header)}
+      ListFooterComponent={slot(footer)}
+      ListEmptyComponent={slot(empty)}
+      refreshControl={pullToRefresh(onRefresh, refreshing)}
+      maintainVisibleContentPosition={SHOW_NEW_FIRST_ROWS}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        paddingHorizontal: LAYOUT.gutter - SPACE.md / 2,
+        paddingTop: SPACE.xs,
+        paddingBottom: clearance + SPACE.md,
+      }}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+import { SPACE } from '@/styles/theme';
+import styles from './styles';
+
+const PLACES = {
+  start: 'flex-start',
+  center: 'center',
+  end: 'flex-end',
+  between: 'space-between',
+  stretch: 'stretch',
+  baseline: 'baseline',
+};
+
+/** A column, or a centred `row`. `gap` and `pad` are keys of SPACE; `grow` takes the room that is left. */
+export default function Stack({ row, gap = 'md', pad, align, justify, wrap, grow, style, ...rest }) {
+  return (
+    <View
+      style={[
+        { gap: SPACE[gap] },
+        row && styles.row,
+        wrap && styles.wrap,
+        grow && styles.grow,
+        pad && { padding: SPACE[pad] },
+        align && { alignItems: PLACES[align] },
+        justify && { justifyContent: PLACES[justify] },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

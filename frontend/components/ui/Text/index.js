@@ -1,0 +1,41 @@
+import { Text as NativeText } from 'react-native';
+import { isRightToLeft } from '#domain/rules/text.js';
+import { inkOf, TYPE } from '@/styles/theme';
+import styles from './styles';
+
+/**
+ * All text. `variant` is a key of TYPE, and `lines` cuts it short with an ellipsis.
+ * Mark a paragraph that someone wrote as `userText`, so that Arabic or Hebrew starts from the right.
+ */
+export default function Text({
+  variant = 'body',
+  tone,
+  align,
+  lines,
+  grow,
+  struck,
+  userText,
+  style,
+  children,
+  ...rest
+}) {
+  const fromRight = userText && typeof children === 'string' && isRightToLeft(children);
+  return (
+    <NativeText
+      numberOfLines={lines}
+      style={[
+        styles.text,
+        TYPE[variant],
+        tone && { color: inkOf(tone) },
+        fromRight && styles.fromRight,
+        align && { textAlign: align },
+        grow && styles.grow,
+        struck && styles.struck,
+        style,
+      ]}
+      {...rest}
+    >
+      {children}
+    </NativeText>
+  );
+}
