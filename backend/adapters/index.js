@@ -1,0 +1,33 @@
+import { createAddressGuard } from './address-guard.js';
+import { createEmail } from './email/index.js';
+import { createServerMail } from './email/server-mail.js';
+import { createHttpClient } from './http-client.js';
+import { createMessenger } from './messenger/index.js';
+import { createSms } from './sms/index.js';
+
+/** The outside services. Addresses from the operator's settings are trusted; a workspace's pass the guard. */
+export function createAdapters({
+  smtpUrl,
+  mailFrom,
+  messengerApiUrl,
+  allowedPrivateHosts = [],
+  timeoutMs = 20_000,
+}) {
+  const guard = createAddressGuard(allowedPrivateHosts);
+  const operatorHttp = createHttpClient({ timeoutMs });
+  const workspaceHttp = createHttpClient({ timeoutMs, guard });
+  const email = createEmail({ guard, timeoutMs });
+  const serverMail = createServerMail({ smtpUrl, mailFrom, timeoutMs });
+
+  return {
+    messenger: messengerApiUrl ? createMessenger({ apiUrl: messengerApiUrl, http: operatorHttp }) : null,
+    sms: createSms({ http: workspaceHttp }),
+    email,
+    serverMail,
+    async close() {
+      email.close();
+      serverMail.close();
+      await Promise.all([operatorHttp.close(), workspaceHttp.close()]);
+    },
+  };
+}

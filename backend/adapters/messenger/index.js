@@ -1,0 +1,84 @@
+import { createHmac } from 'node:crypto';
+import { accepted, failedCheck, refused } from '../outcomes.js';
+import { failureOf } from './errors.js';
+import { createTemplates, templateContent } from './templates.js';
+import { phoneOf, readWebhook } from './webhook.js';
+
+const MAX_TEXT_LENGTH = 4096;
+
+function explainCheck(answer, idField) {
+  const { outcome, reason, detail } = failureOf(answer);
+  if (outcome !== 'refused' || reason === 'service_down') {
+    return failedCheck('accessToken', 'WhatsApp is not answering. Try again in a few minutes.');
+  }
+  if (detail.includes('appsecret_proof')) {
+    return failedCheck('appSecret', 'This is not the secret of the app that the access token belongs to.');
+  }
+  if (reason === 'bad_credentials') {
+    return failedCheck('accessToken', 'WhatsApp does not accept this access token. It may have expired.');
+  }
+  if (reason === 'account_problem') {
+    return failedCheck(
+      'accessToken',
+      'This token may not manage that WhatsApp account. Check its permissions.',
+    );
+  }
+  return failedCheck(idField, 'WhatsApp does not know this ID. Copy it again from the API Setup page.');
+}
+
+/** The WhatsApp Cloud protocol. */
+export function createMessenger({ apiUrl, http }) {
+  const call = ({ accessToken }, path, body) =>
+    http.call(`${apiUrl.replace(/\/$/, '')}/${path}`, {
+      method: body ? 'POST' : 'GET',
+      headers: {
+        authorization: `Bearer ${accessToken}`,
+        ...(body && { 'content-type': 'application/json' }),
+      },
+      body: JSON.stringify(body),
+    });
+
+  async function check(credentials) {
+    // The proof finds a wrong app secret now. Later it would only show as guests' replies never arriving.
+    const query = new URLSearchParams({
+      fields: 'display_phone_number,verified_name',
+      appsecret_proof: createHmac('sha256', credentials.appSecret)
+        .update(credentials.accessToken)
+        .digest('hex'),
+    });
+    const number = await call(credentials, `${credentials.phoneNumberId}?${query}`);
+    if (!number.ok || !number.json) return explainCheck(number, 'phoneNumberId');
+
+    const subscription = await call(credentials, `${credentials.businessAccountId}/subscribed_apps`, {});
+    if (!subscription.ok) return explainCheck(subscription, 'businessAccountId');
+    return { ok: true, sender: number.json.display_phone_number ?? number.json.verified_name };
+  }
+
+  async function send(credentials, { to, userId, body, template, reference }) {
+    if (!to && !userId) return refused('no_phone', 'There is no number or user id to write to.');
+    if (!template && [...body].length > MAX_TEXT_LENGTH) {
+      return refused('too_long', `The limit is ${MAX_TEXT_LENGTH} characters.`);
+    }
+    const answer = await call(credentials, `${credentials.phoneNumberId}/messages`, {
+      messaging_product: 'whatsapp',
+      recipient_type: 'individual',
+      ...(to ? { to } : { recipient: userId }),
+      ...(template
+        ? { type: 'template', template: templateContent(template) }
+        : { type: 'text', text: { body, preview_url: false } }),
+      biz_opaque_callback_data: reference,
+    });
+    const externalId = answer.json?.messages?.[0]?.id;
+    if (!answer.ok || !externalId) return failureOf(answer);
+    const contact = answer.json.contacts?.[0];
+    return accepted({ externalId, address: phoneOf(contact?.wa_id), userId: contact?.user_id });
+  }
+
+  return {
+    check,
+    send,
+    readWebhook,
+    webhookAnswer: { type: 'text/plain', body: 'OK' },
+    ...createTemplates(call),
+  };
+}
