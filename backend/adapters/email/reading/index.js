@@ -40,7 +40,7 @@ export async function readHeading(rawHeaders, receivedAt) {
     subject,
     automatic: isAutomatic(header, subject),
     references: [...new Set([parent, ...referencesIn(header('references')).reverse()])].filter(Boolean),
-    isReport: isDeliveryReport(header, address),
+    isReport: isDeliveryReport(header),
   };
 }
 
@@ -68,7 +68,7 @@ function readText({ html, text }) {
 export async function readMail(heading, source) {
   const mail = await simpleParser(source, PARSING).catch(() => null);
   if (!mail) return unreadableMail(heading);
-  if (heading.isReport) return reportEvents(mail);
+  if (heading.isReport) return reportEvents(mail, source);
 
   const text = readText(mail);
   const attachments = mail.attachments.map(({ filename, contentType }) => ({

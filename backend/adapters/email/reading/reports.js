@@ -5,26 +5,27 @@ import { textOfHtml } from './html-text.js';
 const MAX_REPORT_LENGTH = 100_000;
 
 // "delayed", "relayed" and "expanded" settle nothing.
-const STATUS_BY_ACTION = { failed: 'failed', delivered: 'delivered' };
+const STATUS_BY_ACTION = { failed: 'failed', expired: 'failed', delivered: 'delivered' };
 
 const ADDRESS = /[\w.+'=-]{1,64}@[\w-]+(?:\.[\w-]+)+/g;
 const ENCLOSED_HEADERS = /^(?:Return-Path|Received|DKIM-Signature|Message-ID):/im;
 const STILL_TRYING =
   /\bdelay|warning only|only a (?:warning|temporary)|will (?:retry|be retried|keep trying|continue)|not yet been delivered/i;
 const GAVE_UP =
-  /\b5\d\d[ -]|\b5\.\d\.\d|permanent|undeliver|fail(?:ed|ure)|unable to deliver|(?:not|n['’]t) (?:be )?delivered/i;
+  /\b5\d\d[ -]|\b5\.\d\.\d|permanent|undeliver|returned mail|error|fail(?:ed|ure)|unable to deliver|(?:not|n['’]t) (?:be )?delivered/i;
 
-export const isDeliveryReport = (header, sender) =>
+export const isDeliveryReport = (header) =>
   /delivery-status/i.test(header('content-type')) ||
   Boolean(header('x-failed-recipients')) ||
-  /^(?:mailer-daemon|postmaster)@/.test(sender) ||
-  (!sender && /mailer.daemon|mail delivery/i.test(header('from')));
+  /mailer.daemon|mail.deliver\w*.(?:sub)?system|(?:^|<)post_?master@|^<>$/i.test(header('from'));
 
 const fieldOf = (text, name) => new RegExp(`^${name}:(.*(?:\\n[ \\t]+\\S.*)*)`, 'im').exec(text)?.[1].trim();
 
 const addressesIn = (text) => text?.toLowerCase().match(ADDRESS) ?? [];
 
 const bounded = (text) => text.slice(0, MAX_REPORT_LENGTH).replaceAll('\r', '');
+
+const rawBodyOf = (source) => source.toString('utf8', 0, MAX_REPORT_LENGTH).replace(/^.*?\n\r?\n/s, '');
 
 const partsOf = (mail, type) =>
   mail.attachments
@@ -67,8 +68,9 @@ function proseResults(mail, text) {
 }
 
 /** The receipts in a bounce or another delivery report. */
-export function reportEvents(mail) {
-  const text = bounded(mail.text || textOfHtml(mail.html));
+export function reportEvents(mail, source) {
+  // Some servers garble their own MIME boundaries, and then only the raw text is left to read.
+  const text = bounded(mail.text || textOfHtml(mail.html) || rawBodyOf(source));
   const statusPart = partsOf(mail, /delivery-status/) || text;
   const original = findOriginal(mail, statusPart, partsOf(mail, /rfc822|global(-headers)?$/) || text);
   const listed = recipientResults(statusPart);

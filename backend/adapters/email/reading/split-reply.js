@@ -8,12 +8,16 @@ const DEVICE_FOOTER = new RegExp(
     `(?:Sent (?:from|with)(?: my)?|Enviado d\\p{L}+(?: mi| meu)?|Envoyé (?:de|depuis)(?: mon)?|Inviato da(?:l mio)?|Verstuurd vanaf mijn|Wysłane z|Отправлено с) ${DEVICE}(?:['’]a| \\p{L}+ (?:iOS|iPhone|Android|Windows))?`,
     `Von meinem ${DEVICE} gesendet`,
     `${DEVICE}から送信|发自我的 ?${DEVICE}`,
-    '(?:Get|Obtener|Obter|Obtenir|Gesendet von) Outlook \\p{L}+ (?:iOS|Android)',
+    '(?:Get|Obtener|Obter|Obtenir|Envoyé à partir de|Gesendet von) Outlook \\p{L}+ (?:iOS|Android)',
   ].join('|')})(?: ?[<(]https:\\S+)?$`,
   'u',
 );
 
 const isQuoted = (line) => /^>(?![_.]?<)/.test(line);
+
+/** A wrapped header can leave the ">" that closes its address at the start of a line. */
+const mendWrappedAddresses = (text) =>
+  text.replace(/(<\n?[^\s<>@]{1,64}@[^\s<>]{1,255})\n(>.{0,20}:)$/gm, '$1$2');
 
 /** The stretches of lines marked with ">", as `{ start, end }`, both included. */
 function quotedRuns(lines) {
@@ -89,7 +93,7 @@ const joinLines = (lines) =>
  * between quoted lines are in both, so that the history shows what they answer.
  */
 export function splitReply(text) {
-  const written = text.slice(0, MAX_TEXT_LENGTH).split(/\r\n?|\n/);
+  const written = mendWrappedAddresses(text.slice(0, MAX_TEXT_LENGTH).replace(/\r\n?/g, '\n')).split('\n');
   const lines = markHeaderBlock(
     written.map((line) =>
       line

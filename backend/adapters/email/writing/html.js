@@ -32,8 +32,7 @@ function paragraphs(body, dir) {
   return body
     .trim()
     .split(/(?:\r?\n){2,}/)
-    .map((text) => `<p style="margin:0 0 16px">${text.split(/\r?\n/).map(drawLine).join('<br>')}</p>`)
-    .join('\n');
+    .map((text) => `<p style="margin:0 0 16px">${text.split(/\r?\n/).map(drawLine).join('<br>')}</p>`);
 }
 
 // Webmail drops the <html> element, so language and direction are repeated inside it.
@@ -59,7 +58,7 @@ export function guestHtml({ subject, body, language }) {
   const dir = directionOf(body, language);
   return page(
     { subject, language, dir },
-    `<div style="max-width:600px;padding:16px">${paragraphs(body, dir)}</div>`,
+    `<div style="max-width:600px;padding:16px">${paragraphs(body, dir).join('')}</div>`,
   );
 }
 
@@ -72,6 +71,7 @@ font-weight:700;text-decoration:none">${escapeHtml(label)}</a></p>`;
 
 export function brandedHtml({ subject, body, language = 'en', highlight, action }) {
   const dir = directionOf(body, language);
+  const [opening, ...rest] = paragraphs(body, dir);
   // A subject that carries the code would only repeat what stands large below it.
   const heading =
     highlight && subject.includes(highlight)
@@ -86,8 +86,9 @@ export function brandedHtml({ subject, body, language = 'en', highlight, action 
 background:${INK};color:#F9FAFB;font-size:22px;font-weight:800;letter-spacing:-0.4px">Innlet</td></tr>
 <tr><td style="padding:28px 28px 14px;border-radius:0 0 16px 16px;background:#FFFFFF;color:#374151">
 ${heading}
-${paragraphs(body, dir)}
+${opening}
 ${highlight ? codeBox(highlight) : ''}
+${rest.join('')}
 ${action ? button(action) : ''}
 </td></tr>
 </table>
