@@ -3,7 +3,7 @@ import { createAccounts, isoTime } from '../accounts.js';
 import { startHttpService } from '../http-service.js';
 import { furnishAccount, newMessageId } from './account.js';
 import { graphError } from './errors.js';
-import { fillTemplate, listTemplates, takeTemplate } from './templates.js';
+import { textForGuest, listTemplates, takeTemplate } from './templates.js';
 
 const VERSION = 'v26.0';
 const WINDOW_SHUT = 131047;
@@ -29,7 +29,7 @@ function describeNumber({ credentials, phone, name }, url) {
 
 function readContent(account, { to, recipient, text, template }) {
   if (to ? !/^\+\d{7,15}$/.test(to) : !recipient) return { code: 131009 };
-  if (template) return fillTemplate(account, template);
+  if (template) return textForGuest(account, template);
   return text?.body && [...text.body].length <= 4096 ? { body: text.body } : { code: 100 };
 }
 

@@ -67,7 +67,7 @@ export function listTemplates({ templates }, url) {
 }
 
 /** The text that the guest reads, as `{ body }`, or the `{ code }` that it is refused with. */
-export function fillTemplate(account, { name, language, components = [] }) {
+export function textForGuest(account, { name, language, components = [] }) {
   const template = findTemplate(account, name, language.code);
   if (template?.status === 'PAUSED') return { code: 132015 };
   if (template?.status !== 'APPROVED' || template.language !== language.code) return { code: 132001 };
