@@ -50,7 +50,10 @@ export const TONES = {
 /** The colour of text or an icon: a tone's ink, or a plain colour such as `muted` or `onAccent`. */
 export const inkOf = (tone) => TONES[tone]?.ink ?? COLORS[tone];
 
-export const GRADIENTS = { accent: [COLORS.accentBright, COLORS.accent] };
+export const GRADIENTS = {
+  accent: [COLORS.accentBright, COLORS.accent],
+  intoPage: [`${COLORS.page}00`, COLORS.page, COLORS.page],
+};
 
 export const SPACE = { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 };
 
@@ -65,7 +68,7 @@ export const LAYOUT = {
   narrow: 440,
   readable: 760,
   sidebar: 220,
-  listPane: 390,
+  listPane: 410,
   asidePane: 320,
 };
 

@@ -1,12 +1,15 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { createContext, use, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { MOTION } from '@/styles/theme';
 import styles from './styles';
 
 const SLIDE = { duration: MOTION.calm, easing: Easing.out(Easing.cubic) };
 const USUAL_HANDLE_HEIGHT = 76;
+// A browser scrolls even hidden overflow to a field that takes focus while the sheet is still rising.
+// Detached, the sheet leaves its clipping to the Overlay, which cannot scroll.
+const BROWSER_PROPS = Platform.select({ web: { detached: true, enableOverDrag: false } });
 
 // The library takes its handle as a component, so the title reaches it through a context.
 const HandleContext = createContext(null);
@@ -39,6 +42,7 @@ export default function Drawer({ head, room, tall, onClose, children }) {
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
+        {...BROWSER_PROPS}
         animationConfigs={SLIDE}
         enablePanDownToClose
         enableContentPanningGesture={false}

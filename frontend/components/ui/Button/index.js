@@ -43,10 +43,10 @@ export default function Button({
       {variant === 'primary' && <AccentFill />}
       {icon && <Icon name={icon} tone={ink} size={small ? 16 : 18} style={busy && styles.hidden} />}
       <Text
-        variant={small ? 'label' : 'strong'}
+        variant="strong"
         tone={ink}
         align="center"
-        style={[styles.label, busy && styles.hidden]}
+        style={[styles.label, small && styles.smallLabel, busy && styles.hidden]}
       >
         {label}
       </Text>

@@ -22,6 +22,7 @@ export default StyleSheet.create({
   grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.md },
   busy: { opacity: 1 },
   label: { flexShrink: 1 },
+  smallLabel: { fontSize: 14 },
   hidden: { opacity: 0 },
   spinner: { position: 'absolute', inset: 0 },
 });

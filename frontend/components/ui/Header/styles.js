@@ -2,6 +2,6 @@ import { StyleSheet } from 'react-native';
 import { LAYOUT, SPACE } from '@/styles/theme';
 
 export default StyleSheet.create({
-  header: { paddingHorizontal: LAYOUT.gutter, paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
+  header: { paddingHorizontal: LAYOUT.gutter, paddingTop: SPACE.lg, paddingBottom: 10 },
   bar: { minHeight: LAYOUT.touch },
 });

@@ -6,7 +6,17 @@ import Well from '../Well';
 import styles from './styles';
 
 /** Looks like a field, shows `text`, and opens a picker when pressed. */
-export default function PickerField({ label, text, placeholder, icon, error, hint, grow, ...rest }) {
+export default function PickerField({
+  label,
+  text,
+  placeholder,
+  icon,
+  caret = true,
+  error,
+  hint,
+  grow,
+  ...rest
+}) {
   return (
     <Labelled label={label} error={error} hint={hint} grow={grow}>
       <Tappable
@@ -19,7 +29,7 @@ export default function PickerField({ label, text, placeholder, icon, error, hin
           <Text grow lines={1} tone={text ? 'text' : 'muted'} style={styles.value}>
             {text || placeholder}
           </Text>
-          <Icon name="chevron-down" tone="muted" size={16} style={styles.caret} />
+          {caret && <Icon name="chevron-down" tone="muted" size={16} style={styles.caret} />}
         </Well>
       </Tappable>
     </Labelled>

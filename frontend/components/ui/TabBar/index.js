@@ -1,8 +1,9 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { use } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACE } from '@/styles/theme';
+import { GRADIENTS, SPACE } from '@/styles/theme';
 import NavItem from '../NavItem';
 import styles from './styles';
 
@@ -18,6 +19,7 @@ export default function TabBar({ items, active, onSelect }) {
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.dock, { paddingBottom: Math.max(bottom, SPACE.md) }]}
     >
+      <LinearGradient colors={GRADIENTS.intoPage} style={styles.fade} />
       <View role="tablist" style={styles.bar}>
         {items.map((item) => (
           <NavItem key={item.key} item={item} selected={item.key === active} onSelect={onSelect} />

@@ -11,6 +11,7 @@ export default StyleSheet.create({
     paddingHorizontal: SPACE.md,
     pointerEvents: 'box-none',
   },
+  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   bar: {
     flexDirection: 'row',
     width: '100%',

@@ -18,7 +18,8 @@ export default function Tappable({ label, role = 'button', onPress, disabled, hi
       disabled={disabled}
       onPress={onPress}
       onKeyDown={NEEDS_SPACE_BAR.includes(role) ? pressOnSpace : undefined}
-      style={({ pressed, hovered }) => [
+      style={({ pressed, hovered, focused }) => [
+        highlight && focused && styles.ringed,
         highlight && (pressed || hovered) && styles.lit,
         hovered && styles.hovered,
         disabled && styles.disabled,

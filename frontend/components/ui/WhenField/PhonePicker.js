@@ -37,7 +37,7 @@ export default function PhonePicker({ mode, label, value, onChange, min, ...rest
 
   return (
     <>
-      <PickerField label={label} onPress={open} {...rest} />
+      <PickerField label={label} caret={false} onPress={open} {...rest} />
       <Sheet
         open={!!draft}
         onClose={() => setDraft(null)}

@@ -1,0 +1,103 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { Button, CodeField, DateField, Screen, SelectField, Stepper, SwitchRow } from '@/components/ui';
+import { FeedbackProvider, useConfirm, useToast } from '@/contexts/FeedbackContext';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+const press = (role, name) =>
+  act(async () => {
+    fireEvent.press(screen.getByRole(role, { name }));
+  });
+const onChange = jest.fn();
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  onChange.mockClear();
+});
+
+test.each([
+  ['', '703 912'],
+  ['', 'Your code is 703912. It lasts 10 minutes.'],
+  ['55', '55703912'],
+  ['111111', '111111703 912'],
+])('a code field holding "%s" reads "%s" as the pasted code', async (value, text) => {
+  await renderAsync(<CodeField label="Code" value={value} onChange={onChange} />);
+  fireEvent.changeText(screen.getByLabelText('Code'), text);
+  expect(onChange).toHaveBeenCalledWith('703912');
+});
+
+test('a stepper reports only whole numbers within its limits', async () => {
+  await renderAsync(<Stepper label="Adults" value={1} min={1} max={20} onChange={onChange} />);
+  await press('button', 'Fewer: Adults');
+  await press('button', 'More: Adults');
+  for (const text of ['', '1.5', '99']) fireEvent.changeText(screen.getByLabelText('Adults'), text);
+  expect(onChange.mock.calls).toEqual([[2], [20]]);
+});
+
+test('the whole of a switch row switches', async () => {
+  await renderAsync(<SwitchRow label="Active" value onChange={onChange} />);
+  await press('switch', 'Active');
+  expect(onChange).toHaveBeenCalledWith(false);
+});
+
+test('a select field takes an enabled choice and closes its sheet', async () => {
+  const options = [
+    { value: 'sms', label: 'SMS', disabled: true },
+    { value: 'email', label: 'Email' },
+  ];
+  await renderAsync(<SelectField label="Channel" options={options} onChange={onChange} />);
+  await press('button', 'Channel');
+  await press('radio', 'SMS');
+  await press('radio', 'Email');
+  expect(onChange.mock.calls).toEqual([['email']]);
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
+test("a date field reports the day picked in the platform's picker", async () => {
+  const lateEvening = new Date(2027, 6, 19, 23, 30);
+  await renderAsync(<DateField label="Check-in" value="2027-07-15" onChange={onChange} />);
+  await press('button', 'Check-in: Thu 15 Jul 2027');
+  if (Platform.OS === 'ios') {
+    fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, lateEvening);
+    await press('button', 'Done');
+  } else {
+    act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, lateEvening));
+  }
+  expect(onChange.mock.calls).toEqual([['2027-07-19']]);
+});
+
+test('a screen makes room for the keyboard', async () => {
+  await renderAsync(<Screen footer={<Button label="Save" />} />);
+  const shown = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+  act(() => DeviceEventEmitter.emit(shown, { endCoordinates: { height: 300 } }));
+  expect(screen.root).toHaveStyle({ paddingBottom: 300 });
+});
+
+function DeleteButton() {
+  const confirm = useConfirm();
+  const toast = useToast();
+  const remove = async () => {
+    if (await confirm({ title: 'Delete it?' }))
+      toast('Deleted', { action: { label: 'Undo', onPress: onChange } });
+  };
+  return <Button label="Delete" onPress={remove} />;
+}
+
+test('a question can be declined or confirmed, and a toast offers its action once', async () => {
+  await renderAsync(<DeleteButton />, { wrapper: FeedbackProvider });
+  await press('button', 'Delete');
+  await press('button', 'Cancel');
+  expect(screen.queryByText('Deleted')).toBeNull();
+
+  await press('button', 'Delete');
+  await press('button', 'Confirm');
+  await press('button', 'Undo');
+  expect(onChange).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Deleted')).toBeNull();
+});
