@@ -46,6 +46,7 @@ export default [
   {
     files: ['backend/**', 'dev/**', 'bench/**', 'test/**', '*.config.js'],
     languageOptions: { globals: globals.node },
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   {
     files: ['backend/**', 'domain/**', 'dev/**', 'bench/**'],

@@ -37,6 +37,10 @@ export const bookings = defineRecord({
     status: oneOf(BOOKING_STATUSES),
   },
   required: ['apartmentId', 'guestName', 'checkIn', 'checkOut'],
+  derive: (_, { guestPhone, guestEmail }) => ({
+    ...(guestPhone !== undefined && { hasPhone: guestPhone !== null }),
+    ...(guestEmail !== undefined && { hasEmail: guestEmail !== null }),
+  }),
   check(booking) {
     if (nightsOf(booking) < 1) return { checkOut: 'Check-out must be after check-in.' };
     if (nightsOf(booking) > MAX_NIGHTS) return { checkOut: 'A stay can last two years at most.' };

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { readPhone } from '../rules/phone.js';
 import { defineRecord } from './define.js';
-import { email, orBlank, requiredText, text, wholeNumber } from './fields.js';
+import { email, orBlank, phone, requiredText, text, wholeNumber } from './fields.js';
 
 /** The state of a link to an outside service. Its credentials are written with PUT and never come back. */
 export const connections = defineRecord({ name: 'connections' });
@@ -61,4 +61,10 @@ export const CREDENTIAL_SCHEMAS = {
     smtp: mailServer,
     imap: mailServer.nullish(),
   }),
+};
+
+export const TEST_SCHEMAS = {
+  messenger: z.object({ to: phone }),
+  sms: z.object({ to: phone }),
+  email: z.object({ to: email }),
 };

@@ -5,14 +5,14 @@ const covers = (mark, last) => Boolean(mark) && (!last || Date.parse(mark) >= Da
 
 /**
  * A thread's summary, kept by the server. A stay's conversation has the booking's id.
- * The team marks how far it has got with a message's `createdAt`, so a message that arrives meanwhile stays new.
+ * The team marks how far it has got with a message's `postedAt`, so a message that arrives meanwhile stays new.
  */
 export const conversations = defineRecord({
   name: 'conversations',
   fields: { readUpTo: instant, handledUpTo: instant, markedUnread: flag },
   derive: ({ lastMessageAt }, edit) => ({
     ...(covers(edit.readUpTo, lastMessageAt) && { unreadCount: 0 }),
-    ...(covers(edit.handledUpTo, lastMessageAt) && { waitingSince: null, failedCount: 0 }),
+    ...(covers(edit.handledUpTo, lastMessageAt) && { waitingSince: null }),
   }),
   queues: true,
 });

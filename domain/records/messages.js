@@ -15,12 +15,6 @@ export const messages = defineRecord({
     // What an everyday reply says in the host's own language. The thread shows it and the guest never gets it.
     hostBody: text(10_000),
   },
-  check(message) {
-    if (!message.bookingId && !message.conversationId) return { bookingId: 'Choose the guest to write to.' };
-    if (message.templateId) return undefined;
-    if (!message.body) return { body: 'Write the message first.' };
-    if (!message.channel) return { channel: 'Choose a channel.' };
-  },
   queues: true,
   event: 'message.status',
   eventBy: { field: 'direction', events: { in: 'message.received' } },

@@ -10,7 +10,7 @@ export const isWindowOpen = (reach, now) =>
 /** All that decides which channels reach a guest. A stay may have no conversation, and the reverse. */
 export const reachOf = ({ workspace, booking, conversation }) => ({
   // Email always goes: by the server's own mail until the workspace connects one.
-  connected: [...workspace.connectedChannels, 'email'],
+  connected: workspace.status === 'active' ? [...workspace.connectedChannels, 'email'] : [],
   onPlatform: Boolean(booking?.externalBookingId),
   hasPhone: booking ? booking.hasPhone : conversation.senderKind === 'phone',
   hasEmail: booking ? booking.hasEmail : conversation.senderKind === 'email',

@@ -3,18 +3,25 @@ const ATTEMPT_ORDER = ['sending', 'unconfirmed', 'sent', 'failed', 'delivered'];
 
 export const movesForward = (from, to) => ATTEMPT_ORDER.indexOf(to) > ATTEMPT_ORDER.indexOf(from);
 
-/** The listed channels that no attempt has used yet. */
-export const channelsLeft = (channels, attempts) =>
-  channels.filter((channel) => !attempts.some((attempt) => attempt.channel === channel));
+/** The attempts since a host last pressed Retry. */
+export const attemptsThisRound = ({ attempts, round }) =>
+  attempts.filter((attempt) => attempt.round === round);
 
-/** What a message's attempts, oldest first, add up to: `{ status, channel, reason }`. */
-export function outcomeOf(channels, attempts) {
-  const decisive = attempts.find(({ status }) => status === 'delivered') ?? attempts[attempts.length - 1];
-  if (!decisive) return { status: 'queued', channel: channels[0], reason: null };
-  const { status, channel, reason } = decisive;
-  const underWay =
-    status === 'sending' || (status === 'failed' && channelsLeft(channels, attempts).length > 0);
-  return underWay ? { status: 'queued', channel, reason: null } : { status, channel, reason: reason ?? null };
+/** The message's channels that are still to be tried. A `temporary` failure does not use one up. */
+export function channelsLeft(message) {
+  const used = attemptsThisRound(message).filter((attempt) => !attempt.temporary);
+  return message.channels.filter((channel) => !used.some((attempt) => attempt.channel === channel));
+}
+
+/** What a message's attempts add up to: `{ status, channel, reason }`. */
+export function outcomeOf(message) {
+  const delivered = message.attempts.find((attempt) => attempt.status === 'delivered');
+  const decisive = delivered ?? attemptsThisRound(message).pop();
+  const [next] = channelsLeft(message);
+  if (!decisive || (decisive.status === 'failed' && next))
+    return { status: 'queued', channel: next, reason: null };
+  const status = decisive.status === 'sending' ? 'queued' : decisive.status;
+  return { status, channel: decisive.channel, reason: decisive.reason ?? null };
 }
 
 export const canRetry = (message) => ['failed', 'unconfirmed'].includes(message.status);

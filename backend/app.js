@@ -1,0 +1,80 @@
+import { createStore } from './core/db/store.js';
+import { addCommonPlugins, createHttpServer, requireSignIn } from './core/http/server.js';
+import { createTokens } from './core/http/tokens.js';
+import { serveWebApp } from './core/http/web-app.js';
+import { housekeeping } from './core/jobs/housekeeping.js';
+import { startJobs } from './core/jobs/runner.js';
+import { createSecrets } from './core/secrets.js';
+import { listenForChanges } from './core/sync/changes.js';
+import { syncRoutes } from './core/sync/routes.js';
+import { serveSockets } from './core/sync/sockets.js';
+import { accessFeature } from './features/access/index.js';
+import { apartmentsFeature } from './features/apartments/index.js';
+import { bookingsFeature } from './features/bookings/index.js';
+import { connectionsFeature } from './features/connections/index.js';
+import { membersFeature } from './features/members/index.js';
+import { createSenders, messagesFeature } from './features/messages/index.js';
+import { notesFeature } from './features/notes/index.js';
+import { templatesFeature } from './features/templates/index.js';
+import { workspacesFeature } from './features/workspaces/index.js';
+import { REACTIONS } from './reactions.js';
+
+/**
+ * A feature may have `routes` (signed in), `publicRoutes`, `jobs`, `outsideJobs` (those that wait on another
+ * service), a `schedule` for them, and `start`, which gives the function that stops what it started.
+ */
+const createFeatures = (context) => [
+  accessFeature(context),
+  apartmentsFeature(context),
+  bookingsFeature(context),
+  connectionsFeature(context),
+  housekeeping(context),
+  membersFeature(context),
+  messagesFeature(context, createSenders(context)),
+  notesFeature(context),
+  templatesFeature(context),
+  workspacesFeature(context),
+];
+
+/** Builds the server. Its jobs start when it is ready, and closing it finishes the work in hand. */
+export async function buildServer({ config, db, clock, adapters, webRoot }) {
+  const app = createHttpServer(config);
+  const secrets = createSecrets(config.appSecret);
+  const context = {
+    config,
+    db,
+    clock,
+    adapters,
+    secrets,
+    log: app.log,
+    tokens: createTokens({ secrets, clock }),
+    store: createStore({ db, clock, reactions: REACTIONS }),
+    changes: await listenForChanges(db, app.log),
+  };
+  const features = createFeatures(context);
+  const mount = (parent, kind) =>
+    features.forEach((feature) => parent.register(async (scope) => feature[kind]?.(scope)));
+
+  app.register(async (site) => {
+    await addCommonPlugins(site, config);
+    site.get('/', (_, reply) => reply.redirect('/app/'));
+    site.get('/health', () => db.owner.query('select').then(() => ({ status: 'ok' })));
+    if (webRoot) serveWebApp(site, webRoot);
+    serveSockets(site, context);
+    mount(site, 'publicRoutes');
+
+    site.register(async (signedIn) => {
+      await requireSignIn(signedIn, context);
+      syncRoutes(signedIn, context);
+      mount(signedIn, 'routes');
+    });
+  });
+
+  const stoppers = [context.changes.stop];
+  app.addHook('onReady', async () => {
+    stoppers.push((await startJobs({ ...context, features })).stop);
+    for (const { start } of features) if (start) stoppers.push(await start());
+  });
+  app.addHook('onClose', () => Promise.all(stoppers.map((stop) => stop())));
+  return app;
+}

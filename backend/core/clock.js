@@ -1,0 +1,1 @@
+export const realClock = { now: () => new Date() };

@@ -1,0 +1,38 @@
+import { members } from '#domain/records/members.js';
+import { workspaces } from '#domain/records/workspaces.js';
+import { systemOf } from '../../core/db/transaction.js';
+import { shutOut } from '../../core/refusals.js';
+
+// A new invite comes first, since that is what its reader means to open; then the workspace used last.
+const MEMBERSHIPS = `
+  select m.id as "memberId", m.workspace_id as "workspaceId", w.status as "workspaceStatus",
+    m.role = 'owner' and not w.edit_times ? 'timeZone' as "setsTimeZone"
+  from member_access a join members m using (id) join workspaces w on w.id = m.workspace_id
+  where a.email = $1 and m.status <> 'revoked'
+  order by w.status = 'active' desc, m.status = 'invited' desc,
+    (select max(last_used_at) from sessions where member_id = m.id) desc nulls last, m.invited_at desc`;
+
+const ACCOUNT = `insert into accounts (email) values ($1)
+  on conflict (email) do update set email = excluded.email returning id`;
+
+async function standingOf(db, email) {
+  const { rows } = await db.owner.query('select status from access_requests where email = $1', [email]);
+  return rows[0]?.status === 'rejected' ? 'rejected' : 'pending';
+}
+
+/** The member that a proven email address signs in as. Refuses with the reason when there is none. */
+export async function admit({ db, store }, { email, timeZone }) {
+  const [membership] = (await db.owner.query(MEMBERSHIPS, [email])).rows;
+  if (!membership) throw shutOut(await standingOf(db, email));
+  if (membership.workspaceStatus !== 'active') throw shutOut(membership.workspaceStatus);
+
+  const { memberId, workspaceId, setsTimeZone } = membership;
+  const [account] = (await db.owner.query(ACCOUNT, [email])).rows;
+  await store.write(systemOf(workspaceId), async (tx) => {
+    if ((await tx.get(members, memberId)).status === 'revoked') throw shutOut('pending');
+    await tx.update(members, memberId, { status: 'active', userId: account.id });
+    if (setsTimeZone && timeZone)
+      await tx.update(workspaces, workspaceId, { timeZone }, { changedAt: +tx.now });
+  });
+  return { memberId, workspaceId };
+}

@@ -1,0 +1,35 @@
+import { accessRoutes } from './routes.js';
+import { SESSION_IDLE_MS } from './sessions.js';
+
+export { inviteLetter } from './letters.js';
+export { createOperator } from './operator.js';
+
+/** Mails a member once the transaction has committed: `{ to, subject, body, action }`. */
+export const sendLetter = (tx, letter) => tx.enqueue('send_letter', letter);
+
+export function accessFeature(context) {
+  const { db, clock, adapters, log } = context;
+  return {
+    publicRoutes: (app) => accessRoutes(app, context),
+
+    outsideJobs: {
+      async send_letter(letter) {
+        const { outcome, reason } = await adapters.serverMail.send({ ...letter, branded: true });
+        if (outcome === 'retry') throw new Error(`The mail server can't take a letter now: ${reason}`);
+        if (outcome !== 'accepted') log.warn({ reason }, 'A letter was not sent');
+      },
+    },
+
+    schedule: { forget_expired_access: '10 * * * *' },
+    jobs: {
+      async forget_expired_access() {
+        const now = clock.now();
+        await db.owner.query('delete from sign_in_codes where expires_at < $1', [now]);
+        await db.owner.query('delete from throttles where resets_at < $1', [now]);
+        await db.owner.query('delete from sessions where last_used_at < $1', [
+          new Date(now - SESSION_IDLE_MS),
+        ]);
+      },
+    },
+  };
+}

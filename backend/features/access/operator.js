@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import { codeRequestSchema } from '#domain/records/access.js';
+import { members } from '#domain/records/members.js';
+import { workspaces } from '#domain/records/workspaces.js';
+import { systemOf } from '../../core/db/transaction.js';
+import { parse } from '../../core/http/validation.js';
+import { approvedLetter, rejectedLetter, suspendedLetter } from './letters.js';
+
+const WAITING = `
+  select email, name, business_name as business, apartment_count as apartments, created_at as asked
+  from access_requests where status = 'pending' order by created_at`;
+
+const OWNED_WORKSPACE = `
+  select m.workspace_id from member_access a join members m using (id) where a.email = $1 and m.role = 'owner'`;
+
+/** What the server's operator can do. Each verdict gives `{ email, told }`. */
+export function createOperator({ config, db, store, adapters }) {
+  const firstRow = async (text, values) => (await db.owner.query(text, values)).rows[0];
+
+  const setStatus = (workspaceId, status) =>
+    store.write(systemOf(workspaceId), (tx) => tx.update(workspaces, workspaceId, { status }));
+
+  const answerRequest = (email, status) =>
+    db.owner.query('update access_requests set status = $2 where email = $1', [email, status]);
+
+  function openWorkspace({ name, business_name: businessName, email }) {
+    const [id, ownerId] = [randomUUID(), randomUUID()];
+    return store.write(systemOf(id), async (tx) => {
+      await tx.create(workspaces, { id, name: businessName, ownerId });
+      await tx.create(members, { id: ownerId, email, displayName: name, role: 'owner' });
+    });
+  }
+
+  const verdict = (decide) => async (typedEmail) => {
+    const { email } = parse(codeRequestSchema, { email: typedEmail ?? '' });
+    const request = await firstRow('select * from access_requests where email = $1', [email]);
+    const workspaceId = (await firstRow(OWNED_WORKSPACE, [email]))?.workspace_id;
+    if (!request && !workspaceId) throw new Error(`${email} has not asked for access.`);
+    const letter = await decide({ email, request, workspaceId });
+    const { outcome } = await adapters.serverMail.send({ to: email, branded: true, ...letter });
+    return { email, told: outcome === 'accepted' };
+  };
+
+  return {
+    listRequests: async () => (await db.owner.query(WAITING)).rows,
+
+    /** Also lifts a suspension. */
+    approve: verdict(async ({ email, request, workspaceId }) => {
+      await (workspaceId ? setStatus(workspaceId, 'active') : openWorkspace(request));
+      await answerRequest(email, 'approved');
+      return approvedLetter(config.publicUrl);
+    }),
+
+    reject: verdict(async ({ email, workspaceId }) => {
+      if (workspaceId) throw new Error(`${email} already has a workspace. Suspend it instead.`);
+      await answerRequest(email, 'rejected');
+      return rejectedLetter();
+    }),
+
+    suspend: verdict(async ({ email, workspaceId }) => {
+      if (!workspaceId) throw new Error(`${email} owns no workspace.`);
+      await setStatus(workspaceId, 'suspended');
+      return suspendedLetter();
+    }),
+  };
+}

@@ -1,0 +1,58 @@
+import * as z from 'zod';
+import { accessRequestSchema, codeRequestSchema, loginSchema } from '#domain/records/access.js';
+import { admit } from './admission.js';
+import { createCodes } from './codes.js';
+import { requestAccess } from './requests.js';
+import { createSessions, SESSION_IDLE_MS } from './sessions.js';
+import { clientOf, createThrottle } from './throttle.js';
+
+const COOKIE = 'innlet_session';
+const withRefreshToken = z.object({ refreshToken: z.string().max(200).optional() });
+
+export function accessRoutes(app, context) {
+  const throttle = createThrottle(context);
+  const codes = createCodes(context, throttle);
+  const sessions = createSessions(context);
+  const cookieOptions = {
+    path: '/auth',
+    httpOnly: true,
+    sameSite: 'strict',
+    secure: context.config.publicUrl.startsWith('https:'),
+  };
+
+  /** A browser's scripts never get to see the refresh token. */
+  function inCookie(reply, { refreshToken, ...grant }) {
+    reply.setCookie(COOKIE, refreshToken, { ...cookieOptions, maxAge: SESSION_IDLE_MS / 1000 });
+    return grant;
+  }
+  const refreshTokenOf = ({ body, cookies }) => body.refreshToken ?? cookies[COOKIE] ?? '';
+
+  app.post('/access-requests', { schema: { body: accessRequestSchema } }, async (request, reply) => {
+    await throttle.count('requestsPerClient', clientOf(request));
+    await requestAccess(context, request.body);
+    return reply.code(201).send({ status: 'pending' });
+  });
+
+  app.post('/auth/code', { schema: { body: codeRequestSchema } }, async (request) => {
+    await codes.send(request.body.email, clientOf(request));
+    return { status: 'sent' };
+  });
+
+  app.post('/auth/login', { schema: { body: loginSchema } }, async (request, reply) => {
+    const { email, code, deviceName, cookie } = request.body;
+    await codes.redeem(email, code, clientOf(request));
+    const grant = await sessions.open(await admit(context, request.body), deviceName);
+    return cookie ? inCookie(reply, grant) : grant;
+  });
+
+  app.post('/auth/refresh', { schema: { body: withRefreshToken } }, async (request, reply) => {
+    const grant = await sessions.refresh(refreshTokenOf(request));
+    return request.body.refreshToken ? grant : inCookie(reply, grant);
+  });
+
+  app.post('/auth/logout', { schema: { body: withRefreshToken } }, async (request, reply) => {
+    await sessions.end(refreshTokenOf(request));
+    reply.clearCookie(COOKIE, cookieOptions);
+    return { status: 'signed_out' };
+  });
+}

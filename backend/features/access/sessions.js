@@ -1,0 +1,58 @@
+import { randomBytes } from 'node:crypto';
+import { shutOut, signedOut } from '../../core/refusals.js';
+import { recheckSockets } from '../../core/sync/changes.js';
+
+/** A device that stays away this long signs in again. */
+export const SESSION_IDLE_MS = 90 * 24 * 60 * 60_000;
+
+const ROTATE = `
+  update sessions s set token_hash = $2, previous_token_hash = $1, last_used_at = $3
+  from members m join workspaces w on w.id = m.workspace_id
+  where (s.token_hash = $1 or s.previous_token_hash = $1) and s.last_used_at > $4
+    and m.id = s.member_id and m.status = 'active'
+  returning s.id as "sessionId", m.id as "memberId", w.id as "workspaceId", w.status`;
+
+const END = `
+  delete from sessions s using members m
+  where (s.token_hash = $1 or s.previous_token_hash = $1) and m.id = s.member_id
+  returning m.workspace_id`;
+
+export function createSessions({ db, clock, secrets, tokens }) {
+  const hash = (token) => secrets.digest('stored refresh tokens', token);
+  // Derived and not random, so that repeating a refresh whose answer was lost gives the same answer.
+  const successorOf = (token) => secrets.digest('next refresh token', token);
+
+  const grant = (actor, refreshToken) => ({
+    accessToken: tokens.issue(actor),
+    refreshToken,
+    memberId: actor.memberId,
+    workspaceId: actor.workspaceId,
+  });
+
+  return {
+    async open(member, deviceName) {
+      const refreshToken = randomBytes(32).toString('base64url');
+      const { rows } = await db.owner.query(
+        `insert into sessions (member_id, device_name, token_hash, created_at, last_used_at)
+         values ($1, $2, $3, $4, $4) returning id`,
+        [member.memberId, deviceName || 'Unnamed device', hash(refreshToken), clock.now()],
+      );
+      return grant({ ...member, sessionId: rows[0].id }, refreshToken);
+    },
+
+    async refresh(refreshToken) {
+      const now = clock.now();
+      const successor = successorOf(refreshToken);
+      const values = [hash(refreshToken), hash(successor), now, new Date(now - SESSION_IDLE_MS)];
+      const [session] = (await db.owner.query(ROTATE, values)).rows;
+      if (!session) throw signedOut();
+      if (session.status !== 'active') throw shutOut(session.status);
+      return grant(session, successor);
+    },
+
+    async end(refreshToken) {
+      const [session] = (await db.owner.query(END, [hash(refreshToken)])).rows;
+      if (session) await recheckSockets(db, session.workspace_id);
+    },
+  };
+}

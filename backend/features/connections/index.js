@@ -1,0 +1,7 @@
+import { connectionRoutes } from './routes.js';
+
+export { connectionAt, noteHealth, openConnection, publishChannels, savePosition } from './service.js';
+
+export const connectionsFeature = (context) => ({
+  routes: (app) => connectionRoutes(app, context),
+});

@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { messages } from '#domain/records/messages.js';
+import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
+import { movesForward, outcomeOf } from '#domain/rules/message-status.js';
+import { noteHealth } from '../connections/index.js';
+import { handleOf, rememberGuest } from './handles.js';
+
+// A lane sends one message at a time. That keeps a conversation in order, and caps a workspace's calls.
+const LANES_PER_WORKSPACE = 4;
+
+/** Has the message's job run at `at`. */
+export function wakeDelivery(tx, { id, conversationId }, at = tx.now) {
+  const lane = parseInt(conversationId.slice(-2), 16) % LANES_PER_WORKSPACE;
+  tx.enqueue(
+    'deliver_message',
+    { id },
+    { at, key: `deliver ${id}`, queue: `deliver ${tx.workspaceId} ${lane}` },
+  );
+}
+
+export const newAttempt = (tx, { round }, fields) => ({
+  id: randomUUID(),
+  round,
+  at: tx.now.toISOString(),
+  ...fields,
+});
+
+/** Writes a message's attempts, or its round and channels, with the status that they add up to. */
+export function saveProgress(tx, message, fields) {
+  const { status, channel, reason } = outcomeOf({ ...message, ...fields });
+  const hasGone = status === 'sent' || status === 'delivered';
+  return tx.update(messages, message.id, {
+    retryAt: null,
+    ...fields,
+    status,
+    channel,
+    reason,
+    error: FAILURE_REASONS[reason] ?? null,
+    sentAt: hasGone ? (message.sentAt ?? tx.now.toISOString()) : null,
+  });
+}
+
+/**
+ * Takes in news of one attempt, from the service's answer or a receipt. News that comes twice or out of order
+ * changes nothing, so a failure starts the next channel only once. With `retryAt`, the failure is temporary.
+ */
+export async function advanceAttempt(tx, attemptId, news) {
+  const { status, reason = null, detail = null, externalId, retryAt } = news;
+  const [delivery] = await tx.query(
+    'update deliveries set external_id = coalesce(external_id, $2) where id = $1 returning *',
+    [attemptId, externalId],
+  );
+  if (!delivery) return;
+  if (delivery.channel === 'messenger' && delivery.address && status !== 'failed') {
+    rememberGuest(tx, handleOf(delivery.address), news);
+  }
+
+  const message = await tx.get(messages, delivery.message_id);
+  const attempt = message.attempts.find(({ id }) => id === attemptId);
+  if (!movesForward(attempt.status, status)) return;
+
+  const advanced = { ...attempt, status, reason, ...(retryAt && { temporary: true }) };
+  const attempts = message.attempts.map((each) => (each === attempt ? advanced : each));
+  const isLatest = attempt === message.attempts.at(-1);
+  const saved = await saveProgress(tx, message, {
+    attempts,
+    retryAt: isLatest ? (retryAt?.toISOString() ?? null) : message.retryAt,
+    ...(isLatest && { externalId: delivery.external_id, errorDetail: detail }),
+  });
+  await noteHealth(tx, delivery.channel, 'sending', reason);
+  if (isLatest && saved.status === 'queued') wakeDelivery(tx, saved, retryAt);
+}

@@ -1,0 +1,124 @@
+import { createHash } from 'node:crypto';
+import { bookings } from '#domain/records/bookings.js';
+import { conversations } from '#domain/records/conversations.js';
+import { messages } from '#domain/records/messages.js';
+import { MESSENGER_WINDOW_MS } from '#domain/rules/fallback.js';
+import { stayForMessage } from '#domain/rules/stays.js';
+import { advanceAttempt } from './attempts.js';
+import { handleOfSender, rememberGuest, staysOf } from './handles.js';
+import {
+  conversationOfStay,
+  findUnmatched,
+  nextPostedAt,
+  publishReach,
+  unmatchedConversation,
+} from './threads.js';
+
+/** The same message from a service always gets the same id, so the primary key absorbs repeats. */
+const idFor = (tx, channel, externalId) =>
+  createHash('sha256')
+    .update(`${tx.workspaceId} ${channel} ${externalId}`)
+    .digest('hex')
+    .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+
+/** Our newest mail among those that a reply names. */
+async function answeredMail(tx, references = []) {
+  const [delivery] = await tx.query(
+    `select d.id, m.conversation_id from deliveries d join messages m on m.id = d.message_id
+     where d.id = any ($1) and d.channel = 'email' order by d.created_at desc limit 1`,
+    [references],
+  );
+  return delivery;
+}
+
+/** Whether a mail in the host's mailbox is from or about a guest. No other is fetched or stored. */
+export const concernsAGuest = async (tx, { address, references }) =>
+  Boolean(await answeredMail(tx, references)) ||
+  (Boolean(address) && (await staysOf(tx, address)).length > 0);
+
+async function placeMessage(tx, event, handle, stays) {
+  const answered = event.references && (await answeredMail(tx, event.references));
+  if (answered) {
+    // Mail has no receipts, but a person's reply is proof.
+    if (!event.automatic) await advanceAttempt(tx, answered.id, { status: 'delivered' });
+    return tx.get(conversations, answered.conversation_id);
+  }
+  const stay = stayForMessage(stays, tx.now);
+  return stay ? conversationOfStay(tx, stay.id) : unmatchedConversation(tx, handle, event.senderName);
+}
+
+/** A guest's message opens the messenger's window, or is a STOP or START. That holds for all their stays. */
+async function noteReach(tx, channel, event, { handle, stays, sentAt }) {
+  if (channel === 'messenger') {
+    rememberGuest(tx, handle, { ...event, openUntil: new Date(+sentAt + MESSENGER_WINDOW_MS) });
+  } else if (event.optOut != null) {
+    rememberGuest(tx, handle, { optedOut: event.optOut });
+  } else {
+    return;
+  }
+  const unmatched = await findUnmatched(tx, handle);
+  for (const { id } of unmatched ? [...stays, unmatched] : stays) await publishReach(tx, id);
+}
+
+async function receiveMessage(tx, channel, event) {
+  const id = idFor(tx, channel, event.externalId);
+  const [seen] = await tx.query(
+    `select from messages where id = $1 union all select from deliveries where external_id = $2 and channel = $3`,
+    [id, event.externalId, channel],
+  );
+  if (seen) return;
+
+  const handle = await handleOfSender(tx, channel, event);
+  const stays = await staysOf(tx, handle);
+  const sentAt = new Date(Math.min(Date.parse(event.at) || tx.now, tx.now));
+  const conversation = await placeMessage(tx, event, handle, stays);
+  const booking = await tx.find(bookings, conversation.id);
+  const { body, subject, content, automatic, externalId, address, quoted } = event;
+  await tx.create(messages, {
+    ...{ id, channel, body, subject, content, automatic, externalId, address, quoted, sentAt },
+    conversationId: conversation.id,
+    bookingId: conversation.bookingId,
+    direction: 'in',
+    status: 'received',
+    language: booking?.guestLanguage ?? 'en',
+    postedAt: nextPostedAt(tx, conversation),
+  });
+  await noteReach(tx, channel, event, { handle, stays, sentAt });
+}
+
+// A bounce in plain prose names only the address, and mail servers give up within about five days.
+const ATTEMPT_OF_RECEIPT = `
+  select id from deliveries where channel = $1 and (id = $2 or external_id = $3
+    or (address = $4 and created_at > $5::timestamptz - interval '6 days'))
+  order by id = $2 desc nulls last, created_at desc limit 1`;
+
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+async function receiveReceipt(tx, channel, receipt) {
+  // Another program that sends from the same account may use references of its own.
+  const reference = UUID.test(receipt.reference) ? receipt.reference : null;
+  const onlyAddress = !receipt.reference && !receipt.externalId ? receipt.address : null;
+  const [attempt] = await tx.query(ATTEMPT_OF_RECEIPT, [
+    channel,
+    reference,
+    receipt.externalId,
+    onlyAddress,
+    tx.now,
+  ]);
+  if (attempt) await advanceAttempt(tx, attempt.id, receipt);
+}
+
+const RECEIVERS = { message: receiveMessage, receipt: receiveReceipt };
+
+export const receiveEvent = (tx, channel, event) => RECEIVERS[event.kind]?.(tx, channel, event);
+
+// PostgreSQL stores neither NUL nor half of a surrogate pair, and a guest's message is not lost over one.
+const storable = (_, value) =>
+  typeof value === 'string' ? value.replaceAll('\0', '').toWellFormed() : value;
+
+/** Stores what a channel reported, a job for each event: in order, and so that a bad one holds up no other. */
+export function queueEvents(tx, channel, events) {
+  for (const event of JSON.parse(JSON.stringify(events, storable))) {
+    tx.enqueue('receive_event', { channel, event }, { queue: `receive ${tx.workspaceId}` });
+  }
+}

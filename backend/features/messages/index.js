@@ -1,0 +1,28 @@
+import { systemOf } from '../../core/db/transaction.js';
+import { collectingJobs, queueForConnections } from './collecting.js';
+import { createDelivery } from './delivery.js';
+import { receiveEvent } from './incoming.js';
+import { watchMailboxes } from './mailbox-watch.js';
+import { messageRoutes } from './routes.js';
+import { webhookRoutes } from './webhooks.js';
+
+export { followGuestContact } from './linking.js';
+export { createSenders } from './senders.js';
+export { recountOnMark, summariseOnMessage } from './summary.js';
+
+export function messagesFeature(context, senders) {
+  const { db, store } = context;
+  return {
+    routes: (app) => messageRoutes(app, context),
+    publicRoutes: (app) => webhookRoutes(app, context),
+    start: () => watchMailboxes(context),
+    schedule: { poll_mailboxes: '* * * * *', poll_sms_lists: '*/5 * * * *' },
+    jobs: {
+      receive_event: ({ workspaceId, channel, event }) =>
+        store.write(systemOf(workspaceId), (tx) => receiveEvent(tx, channel, event)),
+      poll_mailboxes: () => queueForConnections(db, 'read_mailbox', 'email'),
+      poll_sms_lists: () => queueForConnections(db, 'read_sms_list', 'sms'),
+    },
+    outsideJobs: { deliver_message: createDelivery(context, senders), ...collectingJobs(context) },
+  };
+}

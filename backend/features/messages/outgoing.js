@@ -1,0 +1,135 @@
+import { bookings } from '#domain/records/bookings.js';
+import { conversations } from '#domain/records/conversations.js';
+import { messages } from '#domain/records/messages.js';
+import { templates } from '#domain/records/templates.js';
+import { chooseChannel } from '#domain/rules/fallback.js';
+import { canRetry, channelsLeft } from '#domain/rules/message-status.js';
+import { renderTemplate } from '#domain/rules/placeholders.js';
+import { conflict, invalid } from '../../core/refusals.js';
+import { newAttempt, saveProgress, wakeDelivery } from './attempts.js';
+import { handleOf } from './handles.js';
+import {
+  conversationOfStay,
+  loadThread,
+  nextPostedAt,
+  publishReach,
+  unmatchedConversation,
+} from './threads.js';
+
+/** The channel to try next (or null), and the message's attempts with those that had to be passed over. */
+export function nextChannel(tx, message, thread) {
+  const { channel, passedOver } = chooseChannel(channelsLeft(message), thread.reach, tx.now, message);
+  const failed = passedOver.map((obstacle) => newAttempt(tx, message, { ...obstacle, status: 'failed' }));
+  return { channel, attempts: [...message.attempts, ...failed] };
+}
+
+/** Hands a queued message to its job, or fails it at once when no channel can carry it. */
+export async function dispatch(tx, message, thread) {
+  const { channel, attempts } = nextChannel(tx, message, thread);
+  if (channel) wakeDelivery(tx, message);
+  return saveProgress(tx, message, { attempts });
+}
+
+async function conversationFor(tx, { bookingId, conversationId }) {
+  if (!bookingId && !conversationId) throw invalid({ bookingId: 'Choose the guest to write to.' });
+  if (!bookingId) return tx.get(conversations, conversationId);
+  if (!(await tx.find(bookings, bookingId))) throw invalid({ bookingId: 'This booking no longer exists.' });
+  return tx.asSystem(() => conversationOfStay(tx, bookingId));
+}
+
+function freeText({ channel, body, subject, hostBody, language }, { booking }) {
+  if (!body) throw invalid({ body: 'Write the message first.' });
+  if (!channel) throw invalid({ channel: 'Choose a channel.' });
+  return {
+    channels: [channel],
+    body,
+    subject,
+    hostBody,
+    language: language ?? booking?.guestLanguage ?? 'en',
+  };
+}
+
+/** A `channel` is tried ahead of the template's own, and a `body` is the host's edit of its text. */
+async function fromTemplate(tx, { templateId, channel, body, language }, thread) {
+  await tx.require('host');
+  const template = await tx.find(templates, templateId);
+  if (!template) throw invalid({ templateId: 'This template no longer exists.' });
+  if (!thread.booking)
+    throw invalid({ templateId: 'Link this conversation to a booking to use a template.' });
+  const rendered = renderTemplate(template, thread, language);
+  if (!body && !rendered.body.trim())
+    throw invalid({ templateId: 'This template comes out empty for this booking.' });
+  return {
+    templateId,
+    templateName: template.name,
+    channels: [...new Set([channel, ...template.channels].filter(Boolean))],
+    body: body ?? rendered.body,
+    edited: Boolean(body),
+    subject: rendered.subject,
+    language: rendered.language,
+  };
+}
+
+/** A member writes to a guest. */
+export async function queueMessage(tx, request) {
+  await tx.require('messages');
+  const conversation = await conversationFor(tx, request);
+  const thread = await tx.asSystem(() => loadThread(tx, conversation.id));
+  const content = request.templateId ? await fromTemplate(tx, request, thread) : freeText(request, thread);
+  const message = await tx.create(messages, {
+    ...content,
+    id: request.id,
+    conversationId: conversation.id,
+    bookingId: conversation.bookingId,
+    direction: 'out',
+    status: 'queued',
+    channel: content.channels[0],
+    authorId: tx.memberId,
+    postedAt: nextPostedAt(tx, conversation),
+  });
+  await tx.asSystem(() => dispatch(tx, message, thread));
+  // Read again as the member, who may not see all that the system does.
+  return tx.get(messages, message.id);
+}
+
+/** Tries a failed message again, on its own channels or on `channel`. */
+export async function retryMessage(tx, id, { channel }) {
+  const message = await tx.get(messages, id);
+  if (!canRetry(message)) throw conflict('This message is already on its way.');
+  await tx.asSystem(async () => {
+    const thread = await loadThread(tx, message.conversationId);
+    const again = await saveProgress(tx, message, {
+      round: message.round + 1,
+      channels: channel ? [channel] : message.channels,
+      dismissed: false,
+      errorDetail: null,
+    });
+    await dispatch(tx, again, thread);
+  });
+  return tx.get(messages, id);
+}
+
+/** Stops counting a failed message among those that need a host. */
+export async function dismissMessage(tx, id) {
+  if (canRetry(await tx.get(messages, id)))
+    await tx.asSystem(() => tx.update(messages, id, { dismissed: true }));
+  return tx.get(messages, id);
+}
+
+/** A test takes the same path as any message, so it also shows whether receipts and replies come back. */
+export async function queueTest(tx, { id, channel, to }) {
+  await tx.require('host');
+  const conversation = await tx.asSystem(async () => {
+    const begun = await unmatchedConversation(tx, handleOf(to));
+    await publishReach(tx, begun.id);
+    return begun;
+  });
+  const body = 'This is a test from Innlet. Reply to it, and your answer will show in the inbox.';
+  return queueMessage(tx, {
+    id,
+    conversationId: conversation.id,
+    channel,
+    body,
+    subject: 'A test from Innlet',
+  });
+}

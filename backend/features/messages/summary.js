@@ -1,0 +1,43 @@
+import { conversations } from '#domain/records/conversations.js';
+
+// Only a person's answer that has not failed ends a guest's wait. An automatic reply or a reaction starts none.
+const SUMMARY = `
+  with thread as not materialized (select * from messages where conversation_id = $1 and posted_at is not null),
+  answered as (
+    select greatest(max(posted_at), $3, '-infinity') as up_to from thread
+    where direction = 'out' and not automatic and status in ('queued', 'sent', 'delivered'))
+  select count(*)::int as "messageCount",
+    max(posted_at) as "lastMessageAt",
+    count(*) filter (where direction = 'in' and posted_at > coalesce($2::timestamptz, '-infinity'))::int as "unreadCount",
+    count(*) filter (where status in ('failed', 'unconfirmed') and not dismissed)::int as "failedCount",
+    min(posted_at) filter (
+      where direction = 'in' and not automatic and content ->> 'type' is distinct from 'reaction'
+        and posted_at > (select up_to from answered)) as "waitingSince",
+    (select json_build_object('body', left(body, 140), 'direction', direction, 'channel', channel, 'status', status,
+        'authorId', author_id, 'automatic', automatic, 'contentType', content ->> 'type')
+      from thread order by posted_at desc limit 1) as "lastMessage"
+  from thread`;
+
+async function summarise(tx, id) {
+  const conversation = await tx.find(conversations, id);
+  if (!conversation) return;
+  const [summary] = await tx.query(SUMMARY, [id, conversation.readUpTo, conversation.handledUpTo]);
+  await tx.update(conversations, id, {
+    ...summary,
+    lastMessageAt: summary.lastMessageAt?.toISOString() ?? null,
+    waitingSince: summary.waitingSince?.toISOString() ?? null,
+  });
+}
+
+const differ = (before, after, fields) => fields.some((field) => before?.[field] !== after?.[field]);
+
+export async function summariseOnMessage(tx, { before, after }) {
+  if (!before?.postedAt && !after?.postedAt) return;
+  if (!differ(before, after, ['conversationId', 'postedAt', 'status', 'channel', 'body', 'dismissed']))
+    return;
+  await summarise(tx, (after ?? before).conversationId);
+}
+
+export async function recountOnMark(tx, { before, after }) {
+  if (before && after && differ(before, after, ['readUpTo', 'handledUpTo'])) await summarise(tx, after.id);
+}

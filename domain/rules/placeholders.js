@@ -1,0 +1,65 @@
+import { dateInLanguage, timeInLanguage } from './guest-dates.js';
+import { chooseLanguage } from './language.js';
+import { nightsOf } from './stays.js';
+
+/** Each placeholder's label, and its value for a stay: `{ booking, apartment, hostName }`. */
+export const PLACEHOLDERS = {
+  guest_first_name: { label: 'First name', value: ({ booking }) => booking.guestName.split(/\s+/)[0] },
+  door_code: { label: 'Door code', value: ({ apartment }) => apartment.doorCode },
+  wifi: {
+    label: 'Wifi',
+    value: ({ apartment }) => [apartment.wifiName, apartment.wifiPassword].filter(Boolean).join(' / '),
+  },
+  apartment_name: { label: 'Apartment', value: ({ apartment }) => apartment.name },
+  checkin_date: {
+    label: 'Check-in date',
+    value: ({ booking }, language) => dateInLanguage(booking.checkIn, language),
+  },
+  checkin_time: {
+    label: 'Check-in time',
+    value: ({ apartment }, language) => timeInLanguage(apartment.checkInTime, language),
+  },
+  checkout_date: {
+    label: 'Check-out date',
+    value: ({ booking }, language) => dateInLanguage(booking.checkOut, language),
+  },
+  checkout_time: {
+    label: 'Check-out time',
+    value: ({ apartment }, language) => timeInLanguage(apartment.checkOutTime, language),
+  },
+  address: { label: 'Address', value: ({ apartment }) => apartment.address },
+  access_instructions: {
+    label: 'Access instructions',
+    value: ({ apartment }) => apartment.accessInstructions,
+  },
+  nights: { label: 'Nights', value: ({ booking }) => String(nightsOf(booking)) },
+  guest_name: { label: 'Full name', value: ({ booking }) => booking.guestName },
+  host_name: { label: 'Your name', value: ({ hostName }) => hostName },
+};
+
+const PLACEHOLDER = /\{\s*(\w+)\s*\}/g;
+
+/** Fills a text in. Gives it with the placeholders that were `empty`, and the `unknown` ones, which stay as typed. */
+export function fillIn(text, stay, language) {
+  const empty = new Set();
+  const unknown = new Set();
+  const filled = text.replace(PLACEHOLDER, (typed, typedName) => {
+    const name = typedName.toLowerCase();
+    if (!Object.hasOwn(PLACEHOLDERS, name)) {
+      unknown.add(name);
+      return typed;
+    }
+    const value = PLACEHOLDERS[name].value(stay, language) ?? '';
+    if (!value) empty.add(name);
+    return value;
+  });
+  return { text: filled, empty: [...empty], unknown: [...unknown] };
+}
+
+/** A template as one guest would get it: `{ language, body, subject, empty, unknown }`. */
+export function renderTemplate(template, stay, wantedLanguage = stay.booking.guestLanguage) {
+  const language = chooseLanguage(wantedLanguage, template.languages);
+  const { text: body, empty, unknown } = fillIn(template.bodies[language], stay, language);
+  const subject = fillIn(template.subjects[language] ?? '', stay, language).text || null;
+  return { language, body, subject, empty, unknown };
+}

@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { apiClient } from '../../dev/api-client.js';
+import { createDatabase, dropDatabase } from '../../dev/local-database.js';
+import { startStack } from '../../dev/stack.js';
+import { eventually } from './eventually.js';
+
+const BRING_JOBS_FORWARD = `
+  select graphile_worker.reschedule_jobs(array[id], run_at => run_at - $1 * interval '1 millisecond'),
+    pg_notify('jobs:insert', '{"count":100}')
+  from graphile_worker.jobs`;
+
+const JOBS_AT_HAND =
+  'select task_identifier, last_error from graphile_worker.jobs where run_at <= now() or last_error is not null';
+
+export const uniqueName = (prefix) => `${prefix}_${randomUUID().slice(0, 8)}`;
+
+/** The real server on a database of its own. Its clock runs, from `startsAt` if given, and can be moved on. */
+export async function startTestServer({ startsAt, settings, webRoot } = {}) {
+  let ahead = startsAt ? Date.parse(startsAt) - Date.now() : 0;
+  const clock = { now: () => new Date(Date.now() + ahead) };
+  const database = uniqueName('innlet_test');
+  const stack = await startStack({
+    clock,
+    webRoot,
+    settings: { DATABASE_URL: await createDatabase(database), ...settings },
+  });
+
+  /** Waits until every job that is due has run. A job that threw fails the test. */
+  const settle = () =>
+    eventually(async () => {
+      const { rows } = await stack.db.owner.query(JOBS_AT_HAND);
+      const failed = rows.find((job) => job.last_error);
+      if (failed) throw new Error(`${failed.task_identifier} failed: ${failed.last_error}`);
+      return rows.length === 0;
+    });
+
+  async function pass(ms) {
+    await settle();
+    ahead += ms;
+    await stack.db.owner.query(BRING_JOBS_FORWARD, [ms]);
+    await settle();
+  }
+
+  return {
+    ...stack,
+    anonymous: apiClient(stack.url),
+    settle,
+    /** Moves the clock on, and runs the jobs that fall due. */
+    pass,
+    passUntil: (instant) => pass(new Date(instant) - clock.now()),
+    async close() {
+      await stack.close();
+      await dropDatabase(database);
+    },
+  };
+}
