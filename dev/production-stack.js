@@ -1,0 +1,27 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { realClock } from '../backend/core/clock.js';
+import { startServerProcess } from './server-process.js';
+import { LOCAL_SETTINGS } from './stack.js';
+import { startStandIns } from './stand-ins/index.js';
+
+/** Runs the production entry points as an operator would. Only settings lead them to the stand-ins. */
+export async function startProductionStack(ownSettings) {
+  const standIns = await startStandIns();
+  const settings = { ...LOCAL_SETTINGS, ...standIns.env, ...ownSettings };
+  const server = await startServerProcess('backend/main.js', settings);
+
+  async function admin(...words) {
+    const options = { env: { ...process.env, ...settings, PUBLIC_URL: server.url } };
+    return (await promisify(execFile)(process.execPath, ['backend/admin.js', ...words], options)).stdout;
+  }
+
+  return {
+    ...server,
+    standIns,
+    clock: realClock,
+    admin,
+    operator: { approve: (email) => admin('approve', email) },
+    close: () => server.stop().finally(standIns.close),
+  };
+}
