@@ -1,6 +1,9 @@
 import * as z from 'zod';
 import { email, requiredText, text, timeZone, wholeNumber } from './fields.js';
 
+/** Why someone with a right code is still not let in. Each is the code of a 403. */
+export const STANDINGS = ['pending', 'rejected', 'suspended'];
+
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 

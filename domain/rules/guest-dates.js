@@ -1,7 +1,8 @@
 import moment from 'moment';
 import 'moment/min/locales.js';
 
-const LOCALE_ALIASES = { no: 'nb' };
+// moment's pt capitalises weekdays, which is wrong inside a sentence. Its pt-br writes the same date without.
+const LOCALE_ALIASES = { no: 'nb', pt: 'pt-br' };
 
 /** moment's locale for an ISO 639-1 code: some exist only with a region, such as zh-cn. */
 function localeOf(language) {

@@ -18,6 +18,8 @@ export function readPhone(typed, country) {
   return phone?.isPossible() ? phone.number : null;
 }
 
+export const formatPhone = (e164) => parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
+
 /**
  * One spelling for the forms that a number takes on the messenger: Mexico's extra 1, Argentina's extra 9,
  * and a Brazilian mobile without its ninth digit. For matching only, never for dialling.

@@ -29,3 +29,13 @@ export function initialsOf(name) {
   const hasCapitals = first.toLowerCase() !== first.toUpperCase();
   return hasCapitals ? `${first}${others.pop() ?? ''}`.toUpperCase() : first;
 }
+
+/** Gives a test for whether some texts hold every word of a search, in any order. */
+export function matcherFor(search) {
+  const words = foldText(search).split(' ').filter(Boolean);
+  return (...texts) => {
+    if (words.length === 0) return true;
+    const folded = foldText(texts.filter(Boolean).join(' '));
+    return words.every((word) => folded.includes(word));
+  };
+}

@@ -64,12 +64,12 @@ export const LAYOUT = {
   touch: 44,
   control: 50,
   wideFrom: 900,
-  threePanesFrom: 1280,
+  threePanesFrom: 1360,
   narrow: 440,
   readable: 760,
   sidebar: 220,
-  listPane: 410,
-  asidePane: 320,
+  listPane: 400,
+  asidePane: 310,
 };
 
 export const MOTION = { quick: 160, calm: 240 };

@@ -3,14 +3,12 @@ import { useWide } from '@/hooks/useWide';
 import { LAYOUT } from '@/styles/theme';
 import styles from './styles';
 
-/** A `list` beside its `detail` on wide layouts, then an `aside` where there is room. Phones get the list. */
-export default function SplitView({ list, detail, aside }) {
-  const wide = useWide();
+/** A screen, with an `aside` where there is room for a third pane. */
+export default function SplitView({ aside, children }) {
   const roomy = useWide(LAYOUT.threePanesFrom);
   return (
     <View style={styles.panes}>
-      <View style={wide ? styles.list : styles.main}>{list}</View>
-      {wide && <View style={styles.main}>{detail}</View>}
+      <View style={styles.main}>{children}</View>
       {roomy && aside && (
         <View role="complementary" style={styles.aside}>
           {aside}

@@ -11,12 +11,23 @@ const PLACES = {
   baseline: 'baseline',
 };
 
-/** A column, or a centred `row`. `gap` and `pad` are keys of SPACE; `grow` takes the room that is left. */
-export default function Stack({ row, gap = 'md', pad, align, justify, wrap, grow, style, ...rest }) {
+/** A column, or a centred `row`. `gap`, `rowGap` and `pad` are keys of SPACE; `grow` takes the room that is left. */
+export default function Stack({
+  row,
+  gap = 'md',
+  rowGap = gap,
+  pad,
+  align,
+  justify,
+  wrap,
+  grow,
+  style,
+  ...rest
+}) {
   return (
     <View
       style={[
-        { gap: SPACE[gap] },
+        { columnGap: SPACE[gap], rowGap: SPACE[rowGap] },
         row && styles.row,
         wrap && styles.wrap,
         grow && styles.grow,

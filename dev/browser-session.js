@@ -1,0 +1,12 @@
+import { askForCode } from './accounts.js';
+
+/** Signs a browser in by the real routes without going through the screens, as the dev console does. */
+export async function signInBrowser(stack, page, email) {
+  const data = { email, code: await askForCode(stack, email), cookie: true, deviceName: 'Browser' };
+  const grant = await (await page.request.post(`${stack.url}/auth/login`, { data })).json();
+  await page.goto(`${stack.url}/app/metadata.json`);
+  await page.evaluate(
+    (account) => localStorage.setItem('innlet.account', account),
+    JSON.stringify(grant, ['memberId', 'workspaceId']),
+  );
+}

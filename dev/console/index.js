@@ -1,0 +1,66 @@
+import { readFile } from 'node:fs/promises';
+import { bookings } from '#domain/records/bookings.js';
+import { systemOf } from '../../backend/core/db/transaction.js';
+import { forbidden } from '../../backend/core/refusals.js';
+import { lastCodeFor } from '../accounts.js';
+import { LOGINS } from '../logins.js';
+
+const FILES = {
+  '': ['page.html', 'text/html; charset=utf-8'],
+  '/page.css': ['page.css', 'text/css'],
+  '/page.js': ['page.js', 'text/javascript'],
+  '/icon.png': ['../../frontend/assets/icon.png', 'image/png'],
+};
+
+const LOOPBACK = ['localhost', '127.0.0.1'];
+
+/** The page at /dev. It shows sign-in codes, so it answers only this machine. */
+export function createConsole() {
+  const activity = [];
+  let seeded;
+
+  function routes(app, stack) {
+    app.addHook('onRequest', async ({ ip, hostname }) => {
+      if (!LOOPBACK.includes(ip) || !LOOPBACK.includes(hostname))
+        throw forbidden('Open this page on localhost.');
+    });
+
+    for (const [path, [file, type]] of Object.entries(FILES)) {
+      app.get(path, async (_, reply) =>
+        reply.type(type).send(await readFile(new URL(file, import.meta.url))),
+      );
+    }
+
+    app.get('/state', async () => ({
+      logins: Object.values(LOGINS),
+      activity,
+      guests: seeded
+        ? await stack.store.read(systemOf(seeded.owner.workspaceId), (tx) =>
+            tx.select(bookings, 'true order by created_at'),
+          )
+        : [],
+      credentials: Object.entries(seeded?.accounts ?? {}).map(([channel, { credentials }]) => ({
+        channel,
+        credentials,
+      })),
+    }));
+
+    app.get('/code', ({ query }) => ({ code: lastCodeFor(stack, query.email) }));
+
+    app.post('/guest-writes', async ({ body: { channel, from, name, body } }) => ({
+      status: await seeded.accounts[channel].guestWrites({ from, name, body }),
+    }));
+  }
+
+  return {
+    mountOn(app, stack) {
+      stack.standIns.onActivity((entry) => activity.unshift(entry));
+      app.register(async (scope) => routes(scope, stack), { prefix: '/dev' });
+    },
+
+    /** Names the workspace, and its stand-in accounts, that guests write to. */
+    answerThrough(workspace) {
+      seeded = workspace;
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import { connectChannels, openWorkspace, signIn } from '../accounts.js';
+import { apiClient } from '../api-client.js';
+import { LOGINS } from '../logins.js';
+import { seedApartments } from './apartments.js';
+import { seedBookings } from './bookings.js';
+import { seedConversations } from './conversations.js';
+import { seedTeam } from './team.js';
+import { seedTemplates } from './templates.js';
+
+/** Each part gets the stack and what the earlier parts gave: `owner`, `apartments` by name, `bookings` by guest… */
+const PARTS = [
+  // In the order in which they depend on each other.
+  seedApartments,
+  seedTeam,
+  seedBookings,
+  seedTemplates,
+  seedConversations,
+];
+
+const requestOf = ({ name, email }, businessName, apartmentCount) => ({
+  name,
+  email,
+  businessName,
+  apartmentCount,
+});
+
+async function seed(stack) {
+  const owner = await openWorkspace(stack, requestOf(LOGINS.owner, 'Lisbon Stays', 6));
+  await owner.patch(`/workspaces/${owner.workspaceId}`, { timeZone: 'Europe/Lisbon' });
+  await connectChannels(stack, owner);
+  const world = { owner };
+  for (const part of PARTS) Object.assign(world, await part(stack, world));
+
+  await openWorkspace(stack, requestOf(LOGINS.newcomer, 'Casa Marin', 2));
+  await apiClient(stack.url).post('/access-requests', requestOf(LOGINS.pending, 'Chez Paul', 3));
+  return owner;
+}
+
+/**
+ * Seeds the database once. Stand-ins forget everything when they stop, so each start connects them again.
+ * Gives the seeded workspace's owner and its stand-in accounts.
+ */
+export async function prepareWorkspace(stack) {
+  const { rowCount } = await stack.db.owner.query('select from member_access where email = $1', [
+    LOGINS.owner.email,
+  ]);
+  const owner = await (rowCount > 0 ? signIn(stack, LOGINS.owner.email) : seed(stack));
+  const accounts = await connectChannels(stack, owner);
+  const { rows } = await stack.db.owner.query(
+    `select handle, messenger_open_until - interval '24 hours' as wrote_at from guest_handles where messenger_open_until > now()`,
+  );
+  for (const guest of rows) accounts.messenger.openWindow(guest.handle, guest.wrote_at);
+  return { owner, accounts };
+}

@@ -1,0 +1,46 @@
+import Welcome from '@/components/access/Welcome';
+import { Button, IconTile } from '@/components/ui';
+import { t } from '@/locales';
+
+const WORDS = {
+  pending: {
+    icon: 'hourglass-outline',
+    tone: 'amber',
+    title: 'Waiting for approval',
+    body: 'We’ll email you as soon as your request is approved. Joining a team? Ask your host to invite this address.',
+  },
+  rejected: {
+    icon: 'close-circle-outline',
+    tone: 'grey',
+    title: 'Request declined',
+    body: 'We can’t offer you a workspace at the moment. A host can still invite you to their team.',
+  },
+  suspended: {
+    icon: 'pause-circle-outline',
+    tone: 'red',
+    title: 'Workspace suspended',
+    body: 'Nothing has been deleted. Contact whoever runs this Innlet server to have it opened again.',
+  },
+};
+
+/** Why someone is not let in. The route's name says which. */
+export default function StandingScreen({ navigation, route }) {
+  const { icon, tone, title, body } = WORDS[route.name];
+  const mayRequest = route.name === 'pending' && !route.params?.requested;
+  return (
+    <Welcome
+      leading={<IconTile icon={icon} tone={tone} size={48} />}
+      title={t(title)}
+      body={t(body)}
+      link={
+        mayRequest && {
+          lead: t('Not asked yet?'),
+          label: t('Request access'),
+          onPress: () => navigation.replace('request-access'),
+        }
+      }
+    >
+      <Button variant="secondary" label={t('Back to sign-in')} onPress={() => navigation.popTo('sign-in')} />
+    </Welcome>
+  );
+}

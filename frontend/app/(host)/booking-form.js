@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { bookings } from '#domain/records/bookings.js';
+import { addDays } from '#domain/rules/stays.js';
+import GuestFields from '@/components/bookings/GuestFields';
+import StayFields from '@/components/bookings/StayFields';
+import FormScreen from '@/components/forms/FormScreen';
+import Missing from '@/components/navigation/Missing';
+import { EmptyState, Header, Screen } from '@/components/ui';
+import { useDevice } from '@/contexts/DeviceContext';
+import { useWrites } from '@/contexts/WorkspaceContext';
+import { useRecords, useWorkspace } from '@/hooks/useRecords';
+import { formSchemaOf, useServerForm } from '@/hooks/useServerForm';
+import { useStay } from '@/hooks/useStay';
+import { useToday } from '@/hooks/useToday';
+import { t } from '@/locales';
+
+const schema = formSchemaOf(bookings);
+
+const BLANK = {
+  guestName: '',
+  guestPhone: '',
+  guestEmail: '',
+  guestLanguage: 'en',
+  adults: 2,
+  children: 0,
+  price: '',
+};
+
+function BookingForm({ navigation, booking, apartments }) {
+  const writes = useWrites();
+  const today = useToday();
+  const { currency } = useWorkspace();
+  // One id for every try, so that saving again after a lost answer makes no second booking.
+  const [id] = useState(useDevice().newId);
+  const apartmentId = apartments.length === 1 ? apartments[0].id : null;
+
+  const form = useServerForm({
+    schema,
+    initial: booking ?? { ...BLANK, apartmentId, currency, checkIn: today, checkOut: addDays(today, 3) },
+    onSubmit: (values, changed) =>
+      booking ? writes.edit('bookings', booking.id, changed) : writes.create('bookings', { ...values, id }),
+  });
+  const done = booking ? navigation.goBack : () => navigation.replace('booking', { id });
+
+  return (
+    <FormScreen
+      form={form}
+      title={booking ? t('Edit booking') : t('New booking')}
+      subtitle={booking?.guestName}
+      onSaved={done}
+    >
+      <GuestFields form={form} />
+      <StayFields form={form} bookingId={booking?.id} apartments={apartments} />
+    </FormScreen>
+  );
+}
+
+export default function BookingFormScreen({ navigation, route }) {
+  const id = route.params?.id;
+  const { booking, loading } = useStay(id);
+  const apartments = useRecords('apartments').filter(
+    (apartment) => !apartment.archived || apartment.id === booking?.apartmentId,
+  );
+
+  if (id && !booking) return <Missing title={t('Edit booking')} loading={loading} />;
+  if (apartments.length > 0)
+    return <BookingForm navigation={navigation} booking={booking} apartments={apartments} />;
+  return (
+    <Screen header={<Header title={t('New booking')} onBack={navigation.goBack} />}>
+      <EmptyState
+        icon="home-outline"
+        title={t('First, an apartment')}
+        body={t('A booking needs a place to stay. Its name is enough to start.')}
+        action={{
+          label: t('Add apartment'),
+          icon: 'add',
+          onPress: () => navigation.navigate('apartment-form'),
+        }}
+      />
+    </Screen>
+  );
+}

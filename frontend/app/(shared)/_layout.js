@@ -1,0 +1,32 @@
+import { selectUnreadThreads } from '@/store/selectors/inbox';
+import BookingScreen from './booking';
+import InboxScreen from './inbox';
+import SettingsScreen from './settings';
+import ThreadScreen from './thread';
+
+// Sections and screens that the hosts' and the providers' layouts both draw on.
+
+export const INBOX = {
+  name: 'inbox',
+  label: 'Inbox',
+  icon: 'chatbubbles',
+  List: InboxScreen,
+  prompt: 'Choose a conversation',
+  selectCount: selectUnreadThreads,
+};
+
+export const INBOX_SCREENS = [
+  { name: 'thread', path: 'inbox/:id', section: 'inbox', component: ThreadScreen },
+];
+
+export const STAY_SCREENS = [
+  { name: 'booking', path: 'bookings/:id', section: 'bookings', component: BookingScreen },
+];
+
+export const SETTINGS = {
+  name: 'settings',
+  label: 'Settings',
+  icon: 'settings',
+  tone: 'grey',
+  List: SettingsScreen,
+};

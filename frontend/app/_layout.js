@@ -1,0 +1,66 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useSyncExternalStore } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { isHost } from '#domain/records/members.js';
+import { AccountContext } from '@/contexts/AccountContext';
+import { DeviceContext } from '@/contexts/DeviceContext';
+import { FeedbackProvider } from '@/contexts/FeedbackContext';
+import { WorkspaceProvider } from '@/contexts/WorkspaceContext';
+import { createAccount } from '@/services/account';
+import { selectMe } from '@/store/selectors/account';
+import { FONT_FILES } from '@/styles/theme';
+import AuthLayout from './(auth)/_layout';
+import HostLayout from './(host)/_layout';
+import ProviderLayout from './(provider)/_layout';
+import FirstLoadScreen from './first-load';
+import OtherTabScreen from './other-tab';
+
+/** Mounts only the screens that the member may use. */
+function MemberLayout() {
+  const me = useSelector((state) => state.records.loaded && selectMe(state));
+  if (!me) return <FirstLoadScreen />;
+  return isHost(me) ? <HostLayout /> : <ProviderLayout />;
+}
+
+function Phase({ phase, standing, workspace }) {
+  if (phase === 'elsewhere') return <OtherTabScreen />;
+  if (phase === 'signedOut') return <AuthLayout standing={standing} />;
+  if (phase !== 'signedIn') return null;
+  return (
+    <WorkspaceProvider workspace={workspace}>
+      <MemberLayout />
+    </WorkspaceProvider>
+  );
+}
+
+/** The app, on the device services that it is handed. */
+export function createApp(device) {
+  const account = createAccount(device);
+
+  return function Innlet() {
+    const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+    const state = useSyncExternalStore(account.subscribe, account.getState);
+    useEffect(() => {
+      account.start();
+      return () => void account.stop();
+    }, []);
+
+    return (
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <DeviceContext value={device}>
+            <AccountContext value={account}>
+              <FeedbackProvider>
+                <StatusBar style="light" />
+                {(fontsLoaded || fontError) && <Phase {...state} />}
+              </FeedbackProvider>
+            </AccountContext>
+          </DeviceContext>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
+}

@@ -1,0 +1,73 @@
+import { useWatch } from 'react-hook-form';
+import { ascending } from '#domain/rules/order.js';
+import { addDays, staysClash } from '#domain/rules/stays.js';
+import FormField from '@/components/forms/FormField';
+import { Card, DateField, Notice, Section, SelectField, Stack, Stepper } from '@/components/ui';
+import { useRecordsBy } from '@/hooks/useRecords';
+import { t } from '@/locales';
+import { formatStayDates } from '@/locales/format';
+
+export default function StayFields({ form, bookingId, apartments }) {
+  const [apartmentId, checkIn, checkOut] = useWatch({
+    control: form.control,
+    name: ['apartmentId', 'checkIn', 'checkOut'],
+  });
+  const stay = { id: bookingId, apartmentId, checkIn, checkOut };
+  const clash = useRecordsBy('bookings', 'apartmentId', apartmentId).find((other) => staysClash(stay, other));
+  const options = [...apartments].sort(ascending('name')).map(({ id, name }) => ({ value: id, label: name }));
+
+  function keepCheckOutAfter(date) {
+    if (date && date >= checkOut) form.setValue('checkOut', addDays(date, 1), { shouldDirty: true });
+  }
+
+  return (
+    <Section title={t('Stay')}>
+      <Card gap="lg">
+        <FormField
+          form={form}
+          name="apartmentId"
+          as={SelectField}
+          label={t('Apartment')}
+          icon="home-outline"
+          options={options}
+        />
+        <FormField
+          form={form}
+          name="checkIn"
+          as={DateField}
+          label={t('Check-in')}
+          onChange={keepCheckOutAfter}
+        />
+        <FormField
+          form={form}
+          name="checkOut"
+          as={DateField}
+          label={t('Check-out')}
+          min={checkIn && addDays(checkIn, 1)}
+        />
+        {clash && (
+          <Notice tone="red" title={t('Double booking')}>
+            {t('{{guest}} has this apartment {{dates}}.', {
+              guest: clash.guestName,
+              dates: formatStayDates(clash),
+            })}
+          </Notice>
+        )}
+        <FormField form={form} name="adults" as={Stepper} label={t('Adults')} min={1} max={100} />
+        <FormField form={form} name="children" as={Stepper} label={t('Children')} min={0} max={100} />
+        <Stack row align="start">
+          <FormField form={form} name="price" label={t('Total price')} inputMode="decimal" grow />
+          <FormField
+            form={form}
+            name="currency"
+            label={t('Currency')}
+            autoCapitalize="characters"
+            maxLength={3}
+            grow
+          />
+        </Stack>
+      </Card>
+      <Notice>{t('A booking added here does not block these dates on Airbnb or Booking.com.')}</Notice>
+    </Section>
+  );
+}

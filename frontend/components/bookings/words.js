@@ -1,0 +1,40 @@
+import { dateIn, daysBetween, isCancelled } from '#domain/rules/stays.js';
+import { t } from '@/locales';
+
+export const SOURCES = {
+  platformA: { label: 'Airbnb', tone: 'pink' },
+  platformB: { label: 'Booking.com', tone: 'blue' },
+  direct: { label: 'Direct', tone: 'emerald' },
+  other: { label: 'Other', tone: 'violet' },
+};
+
+export const STAY_STATUSES = {
+  confirmed: { label: 'Confirmed', tone: 'emerald' },
+  checked_in: { label: 'Checked in', tone: 'cyan' },
+  checked_out: { label: 'Checked out', tone: 'grey' },
+  cancelled: { label: 'Cancelled', tone: 'red' },
+};
+
+/** Where a stay stands on the apartment's today: "arrives today", "staying", "left 3 days ago". */
+export function stayTiming(booking, apartment, now) {
+  if (isCancelled(booking)) return t('cancelled');
+  const today = dateIn(apartment.timeZone, now);
+  const [toArrival, toDeparture] = [
+    daysBetween(today, booking.checkIn),
+    daysBetween(today, booking.checkOut),
+  ];
+  if (toArrival > 1) return t('in {{count}} days', { count: toArrival });
+  if (toArrival >= 0) return toArrival === 0 ? t('arrives today') : t('arrives tomorrow');
+  if (toDeparture > 1) return t('staying');
+  if (toDeparture >= 0) return toDeparture === 0 ? t('leaves today') : t('leaves tomorrow');
+  return t('left {{count}} days ago', { count: -toDeparture, defaultValue_one: 'left yesterday' });
+}
+
+export const nightsText = (count) => t('{{count}} nights', { count, defaultValue_one: '1 night' });
+
+export function partyText({ adults, children }) {
+  const grownUps = t('{{count}} adults', { count: adults, defaultValue_one: '1 adult' });
+  return children > 0
+    ? `${grownUps}, ${t('{{count}} children', { count: children, defaultValue_one: '1 child' })}`
+    : grownUps;
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button, Header, Notice, Screen } from '@/components/ui';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useIsOffline } from '@/hooks/useRecords';
+import { t } from '@/locales';
+import FormProblem from '../FormProblem';
+
+/**
+ * A screen that is one form, saved straight to the server. Save is in the header, clear of the keyboard, and
+ * leads back unless `onSaved` leads elsewhere. Leaving with unsaved changes asks first.
+ */
+export default function FormScreen({ form, title, subtitle, saveLabel, actions, onSaved, children }) {
+  const navigation = useNavigation();
+  const offline = useIsOffline();
+  const leave = useLeaveGuard(form.dirty);
+  const save = async () => (await form.submit()) && leave(onSaved);
+
+  const header = (
+    <Header
+      title={title}
+      subtitle={subtitle}
+      onBack={navigation.goBack}
+      actions={
+        <>
+          {actions}
+          <Button small label={saveLabel ?? t('Save')} busy={form.busy} onPress={save} />
+        </>
+      }
+    >
+      <FormProblem form={form} />
+      {offline && !form.problem && (
+        <Notice tone="amber" icon="cloud-offline-outline">
+          {t('You’re offline. This can be saved once you’re connected.')}
+        </Notice>
+      )}
+    </Header>
+  );
+  return <Screen header={header}>{children}</Screen>;
+}

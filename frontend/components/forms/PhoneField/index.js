@@ -1,0 +1,71 @@
+import { countries, getEmojiFlag } from 'countries-list';
+import { getCountries, getCountryCallingCode, isSupportedCountry } from 'libphonenumber-js';
+import { useState } from 'react';
+import { formatPhone, hasCountryCode, readPhone } from '#domain/rules/phone.js';
+import { ChoiceSheet } from '@/components/modals';
+import { Chip, Field } from '@/components/ui';
+import { useDevice } from '@/contexts/DeviceContext';
+import { t } from '@/locales';
+
+const COUNTRY_OPTIONS = getCountries()
+  .filter((code) => countries[code])
+  .sort((a, b) => (countries[a].name < countries[b].name ? -1 : 1))
+  .map((code) => ({
+    value: code,
+    label: `${getEmojiFlag(code)}  ${countries[code].name}`,
+    detail: `+${getCountryCallingCode(code)}`,
+    keywords: `${code} ${countries[code].native}`,
+  }));
+
+// An incomplete national number gets its code too, so that the error says what is really wrong with it.
+const withCountry = (typed, country) =>
+  readPhone(typed, country) ??
+  (typed.trim() && country && !hasCountryCode(typed) ? `+${getCountryCallingCode(country)} ${typed}` : typed);
+
+/** Takes a number as people type it: international, or national beside a country. */
+export default function PhoneField({ value, onChange, hint, ...rest }) {
+  const { region } = useDevice();
+  const [typed, setTyped] = useState(value ? formatPhone(value) : '');
+  const [country, setCountry] = useState(isSupportedCountry(region) ? region : undefined);
+  const [picking, setPicking] = useState(false);
+  const number = readPhone(typed, country);
+  const international = hasCountryCode(typed);
+
+  function change(nextTyped, nextCountry) {
+    setTyped(nextTyped);
+    setCountry(nextCountry);
+    onChange(withCountry(nextTyped, nextCountry));
+  }
+
+  return (
+    <>
+      <Field
+        icon="call-outline"
+        inputMode="tel"
+        value={typed}
+        onChange={(text) => change(text, country)}
+        hint={number && !international ? t('Saved as {{number}}', { number: formatPhone(number) }) : hint}
+        trailing={
+          !international && (
+            <Chip
+              menu
+              label={country ? `${getEmojiFlag(country)} +${getCountryCallingCode(country)}` : t('Country')}
+              aria-label={t('Country code')}
+              onPress={() => setPicking(true)}
+            />
+          )
+        }
+        {...rest}
+      />
+      <ChoiceSheet
+        open={picking}
+        onClose={() => setPicking(false)}
+        title={t('Country')}
+        icon="globe-outline"
+        options={COUNTRY_OPTIONS}
+        value={country ?? null}
+        onChange={(next) => change(typed, next)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { countries } from 'countries-list';
+import moment from 'moment-timezone';
+import { SelectField } from '@/components/ui';
+
+/** "Lisbon", for Europe/Lisbon. */
+export const zoneCity = (zone) => zone.split('/').pop().replaceAll('_', ' ');
+
+const COUNTRIES_BY_ZONE = { UTC: [] };
+for (const code of moment.tz.countries()) {
+  for (const zone of moment.tz.zonesForCountry(code))
+    (COUNTRIES_BY_ZONE[zone] ??= []).push(countries[code]?.name);
+}
+
+const optionFor = (zone) => ({
+  value: zone,
+  label: zoneCity(zone),
+  detail: COUNTRIES_BY_ZONE[zone]?.join(', '),
+  keywords: zone,
+});
+
+const OPTIONS = Object.keys(COUNTRIES_BY_ZONE)
+  .map(optionFor)
+  .sort((a, b) => (a.label < b.label ? -1 : 1));
+
+export default function TimeZoneField({ value, ...rest }) {
+  // A device may report an older name for its zone, such as Asia/Calcutta.
+  const options = value && !COUNTRIES_BY_ZONE[value] ? [optionFor(value), ...OPTIONS] : OPTIONS;
+  return <SelectField icon="globe-outline" value={value} options={options} {...rest} />;
+}

@@ -1,0 +1,50 @@
+import { CHANNELS, obstacleOn } from '#domain/rules/fallback.js';
+import { Button, Stack } from '@/components/ui';
+import { useNow, useWrites } from '@/contexts/WorkspaceContext';
+import { useReach } from '@/hooks/useReach';
+import { t } from '@/locales';
+import { channelName } from '../words';
+import styles from './styles';
+
+/** The ways on from a message that failed or was never confirmed. */
+export default function Failure({ message, thread }) {
+  const writes = useWrites();
+  const reach = useReach(thread);
+  const now = useNow();
+  const others = CHANNELS.filter(
+    (channel) => channel !== message.channel && !obstacleOn(channel, reach, now, message),
+  );
+
+  const retry = (channel) =>
+    writes.act(
+      'messages',
+      message.id,
+      'retry',
+      { channel },
+      { shown: { status: 'queued', channel: channel ?? message.channel } },
+    );
+  const dismiss = () => writes.act('messages', message.id, 'dismiss', {}, { shown: { dismissed: true } });
+
+  return (
+    <Stack row wrap gap="md" rowGap="none" style={styles.actions}>
+      <Button
+        variant="text"
+        small
+        label={message.status === 'failed' ? t('Retry') : t('Send again')}
+        onPress={() => retry()}
+      />
+      {others.map((channel) => (
+        <Button
+          key={channel}
+          variant="text"
+          small
+          label={t('Send by {{channel}}', { channel: channelName(channel, thread.booking) })}
+          onPress={() => retry(channel)}
+        />
+      ))}
+      {!message.dismissed && (
+        <Button variant="text" small tone="grey" label={t('Dismiss')} onPress={dismiss} />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,74 @@
+import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
+import { CHANNELS, obstacleOn } from '#domain/rules/fallback.js';
+import { formatPhone } from '#domain/rules/phone.js';
+import { Sheet } from '@/components/modals';
+import { Button, Icon, Row, RowGroup } from '@/components/ui';
+import { useNow } from '@/contexts/WorkspaceContext';
+import { t } from '@/locales';
+import { formatSpan } from '@/locales/format';
+import { CHANNEL_LOOKS, channelName } from '../words';
+import { useRemedy } from './useRemedy';
+
+/** Each channel with where it leads, or why it can't be used and what would mend that. */
+export default function ChannelPicker({ composer, booking, onClose, ...rest }) {
+  const { reach, body, change } = composer;
+  const now = useNow();
+  const remedyFor = useRemedy(booking);
+  const closeAnd = (action) => () => {
+    onClose();
+    action();
+  };
+  const details = {
+    messenger: t('Open for another {{time}}', {
+      time: formatSpan(Date.parse(reach.messengerOpenUntil) - now),
+    }),
+    sms: booking?.guestPhone && formatPhone(booking.guestPhone),
+    email: booking?.guestEmail,
+  };
+
+  function renderChannel(channel) {
+    const { icon, tone } = CHANNEL_LOOKS[channel];
+    const title = channelName(channel, booking);
+    const obstacle = obstacleOn(channel, reach, now, { body });
+    if (obstacle === 'no_platform') return null;
+    if (obstacle) {
+      const remedy = remedyFor(channel, obstacle);
+      const action = remedy && (
+        <Button variant="text" small label={remedy.label} onPress={closeAnd(remedy.onPress)} />
+      );
+      return (
+        <Row
+          key={channel}
+          icon={icon}
+          tone="grey"
+          lines={3}
+          title={title}
+          detail={t(FAILURE_REASONS[obstacle])}
+          detailTone="amber"
+          action={action}
+        />
+      );
+    }
+    const chosen = channel === composer.channel;
+    return (
+      <Row
+        key={channel}
+        role="radio"
+        aria-checked={chosen}
+        icon={icon}
+        tone={tone}
+        title={title}
+        detail={details[channel]}
+        chevron={false}
+        trailing={chosen && <Icon name="checkmark-circle" tone="emerald" size={22} />}
+        onPress={closeAnd(() => change({ channel }))}
+      />
+    );
+  }
+
+  return (
+    <Sheet title={t('Send by')} icon="paper-plane-outline" onClose={onClose} {...rest}>
+      <RowGroup>{CHANNELS.map(renderChannel)}</RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
+import { nativeLanguageName } from '#domain/rules/language.js';
+import { PLACEHOLDERS } from '#domain/rules/placeholders.js';
+import { Notice } from '@/components/ui';
+import { useWorkspace } from '@/hooks/useRecords';
+import { t } from '@/locales';
+import { useRemedy } from './useRemedy';
+
+/** The one thing that most needs saying before this message goes. */
+export default function Remarks({ composer: { channel, obstacle, rendered, language }, booking }) {
+  const { readsEmailReplies } = useWorkspace();
+  const remedyFor = useRemedy(booking);
+
+  if (obstacle) {
+    return (
+      <Notice tone="amber" action={remedyFor(channel, obstacle)}>
+        {t(FAILURE_REASONS[obstacle])}
+      </Notice>
+    );
+  }
+  if (rendered?.empty.length > 0) {
+    const names = rendered.empty.map((name) => t(PLACEHOLDERS[name].label)).join(', ');
+    return <Notice tone="amber">{t('Left empty for this stay: {{names}}', { names })}</Notice>;
+  }
+  if (rendered && rendered.language !== language) {
+    const names = { wanted: nativeLanguageName(language), used: nativeLanguageName(rendered.language) };
+    return <Notice>{t('This template is not written in {{wanted}}, so it goes in {{used}}.', names)}</Notice>;
+  }
+  if (channel === 'email' && !readsEmailReplies) {
+    return (
+      <Notice action={remedyFor('email', 'not_connected')}>
+        {t('Email replies won’t appear here until your mailbox is connected.')}
+      </Notice>
+    );
+  }
+  return null;
+}

@@ -1,0 +1,17 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { COLORS } from '@/styles/theme';
+
+const THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: COLORS.page, card: COLORS.page, primary: COLORS.accent },
+};
+
+const DOCUMENT_TITLE = { formatter: (options) => (options?.title ? `${options.title} · Innlet` : 'Innlet') };
+
+/** The linking configuration for screens by name and path. The web app lives under /app. */
+export const addressesOf = (initialRouteName, screens) => ({ path: 'app', initialRouteName, screens });
+
+export default function Navigation({ addresses, ...rest }) {
+  const linking = { prefixes: ['innlet://'], config: addresses };
+  return <NavigationContainer theme={THEME} linking={linking} documentTitle={DOCUMENT_TITLE} {...rest} />;
+}

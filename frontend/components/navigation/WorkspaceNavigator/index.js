@@ -1,0 +1,94 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { getStateFromPath } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { EmptyState, Screen, Stack as Column, TabBar } from '@/components/ui';
+import { useDevice } from '@/contexts/DeviceContext';
+import { PagesContext } from '@/contexts/PaneContext';
+import { useWide } from '@/hooks/useWide';
+import { t } from '@/locales';
+import Navigation, { addressesOf } from '../Navigation';
+import { useNavItems } from './useNavItems';
+import WideFrame from './WideFrame';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+const NO_HEADER = { headerShown: false };
+
+const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path = name }) => [name, path]));
+
+/** A section's list. On a wide layout the frame draws that, and this is what stands beside it at first. */
+function SectionScreen({ section: { List, icon, prompt } }) {
+  if (!useWide() || !prompt) return <List />;
+  return (
+    <Screen>
+      <Column grow justify="center">
+        <EmptyState icon={`${icon}-outline`} tone="grey" title={t(prompt)} />
+      </Column>
+    </Screen>
+  );
+}
+
+function PhoneTabBar({ tabs, state, navigation }) {
+  const items = useNavItems(tabs);
+  if (useWide() || tabs.length < 2) return null;
+  return <TabBar items={items} active={state.routes[state.index].name} onSelect={navigation.navigate} />;
+}
+
+/**
+ * A signed-in member's screens. A section is `{ name, label, icon, List, prompt, selectCount }`: `tabs` are in
+ * the bar, `pages` behind the avatar, and both in a wide layout's sidebar. With a `prompt`, its list sits beside
+ * its screens there; without, it has the full width. A screen is `{ name, path, section, component }`.
+ */
+export default function WorkspaceNavigator({ tabs, pages, screens }) {
+  const { takeOpeningPath } = useDevice();
+  const addresses = addressesOf('tabs', {
+    tabs: { screens: pathsOf(tabs) },
+    ...pathsOf([...pages, ...screens]),
+  });
+  const [initialState] = useState(() => {
+    const path = takeOpeningPath();
+    return path ? getStateFromPath(path, addresses) : undefined;
+  });
+  const titleOf = (name) => t([...tabs, ...pages].find((section) => section.name === name)?.label ?? '');
+
+  const sectionRoute = (Navigator, section) => (
+    <Navigator.Screen key={section.name} name={section.name} options={{ title: titleOf(section.name) }}>
+      {() => <SectionScreen section={section} />}
+    </Navigator.Screen>
+  );
+
+  return (
+    <PagesContext value={pages}>
+      <Navigation addresses={addresses} initialState={initialState}>
+        <Stack.Navigator
+          screenOptions={NO_HEADER}
+          layout={(frame) => <WideFrame {...frame} tabs={tabs} pages={pages} screens={screens} />}
+        >
+          <Stack.Screen name="tabs">
+            {() => (
+              <Tabs.Navigator
+                backBehavior="history"
+                screenOptions={NO_HEADER}
+                tabBar={(bar) => <PhoneTabBar {...bar} tabs={tabs} />}
+              >
+                {tabs.map((section) => sectionRoute(Tabs, section))}
+              </Tabs.Navigator>
+            )}
+          </Stack.Screen>
+          {pages.map((section) => sectionRoute(Stack, section))}
+          {screens.map(({ name, section, component }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={{ title: titleOf(section) }}
+              getId={({ params }) => params?.id}
+            />
+          ))}
+        </Stack.Navigator>
+      </Navigation>
+    </PagesContext>
+  );
+}

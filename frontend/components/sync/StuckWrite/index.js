@@ -1,0 +1,30 @@
+import { Button, Stack, Text } from '@/components/ui';
+import { useWrites } from '@/contexts/WorkspaceContext';
+import { t } from '@/locales';
+
+const WHY_HELD = {
+  stale: 'You wrote this over an hour ago. Should it still go?',
+};
+
+/** Why a record's write was refused or held back, and the two ways on. Draws nothing for any other record. */
+export default function StuckWrite({ record: { refusal, held } }) {
+  const { release, discard } = useWrites();
+  const key = refusal?.key ?? held?.key;
+  if (!key) return null;
+  return (
+    <Stack gap="none">
+      <Text variant="detail" tone={refusal ? 'red' : 'amber'} role="alert">
+        {t(refusal?.message ?? WHY_HELD[held.reason])}
+      </Text>
+      <Stack row gap="lg">
+        <Button
+          variant="text"
+          small
+          label={refusal ? t('Try again') : t('Send now')}
+          onPress={() => release(key)}
+        />
+        <Button variant="text" small tone="grey" label={t('Discard')} onPress={() => discard(key)} />
+      </Stack>
+    </Stack>
+  );
+}

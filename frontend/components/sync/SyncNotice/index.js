@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { Notice } from '@/components/ui';
+import { useIsOffline } from '@/hooks/useRecords';
+import { t } from '@/locales';
+import { selectUnsent } from '@/store/selectors/account';
+import StuckWrites from '../StuckWrites';
+
+/** Says when the device is offline, can't save, or holds changes that need their author. */
+export default function SyncNotice() {
+  const offline = useIsOffline();
+  const storageFull = useSelector((state) => state.connection.storageFull);
+  const unsent = useSelector(selectUnsent);
+  const [reviewing, setReviewing] = useState(false);
+  const stuck = unsent.filter(({ refusal, held }) => refusal || held);
+  const count = unsent.length - stuck.length;
+
+  return (
+    <>
+      {offline && (
+        <Notice tone="amber" icon="cloud-offline-outline">
+          {count === 0
+            ? t('Offline · showing what is on this device')
+            : t('Offline · {{count}} changes waiting for connection', {
+                count,
+                defaultValue_one: 'Offline · 1 change waiting for connection',
+              })}
+        </Notice>
+      )}
+      {storageFull && (
+        <Notice tone="red">
+          {t('This device’s storage is full. Free some space, or changes made offline may be lost.')}
+        </Notice>
+      )}
+      {stuck.length > 0 && (
+        <Notice tone="red" action={{ label: t('Review'), onPress: () => setReviewing(true) }}>
+          {t('{{count}} changes have not gone through', {
+            count: stuck.length,
+            defaultValue_one: '1 change has not gone through',
+          })}
+        </Notice>
+      )}
+      <StuckWrites entries={stuck} open={reviewing && stuck.length > 0} onClose={() => setReviewing(false)} />
+    </>
+  );
+}

@@ -1,0 +1,6 @@
+import { createContext, use } from 'react';
+
+export const AccountContext = createContext(null);
+
+/** `requestAccess`, `askForCode`, `signIn` and `signOut`. */
+export const useAccount = () => use(AccountContext);

@@ -1,0 +1,36 @@
+import { createContext, use, useEffect, useState } from 'react';
+import { Provider, useSelector } from 'react-redux';
+
+const WorkspaceContext = createContext(null);
+const NowContext = createContext(null);
+
+const TICK_MS = 30_000;
+
+function Clock({ children }) {
+  const offset = useSelector((state) => state.outbox.clockOffset);
+  const [deviceTime, setDeviceTime] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setDeviceTime(Date.now()), TICK_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return <NowContext value={deviceTime + offset}>{children}</NowContext>;
+}
+
+export function WorkspaceProvider({ workspace, children }) {
+  return (
+    <WorkspaceContext value={workspace}>
+      <Provider store={workspace.store}>
+        <Clock>{children}</Clock>
+      </Provider>
+    </WorkspaceContext>
+  );
+}
+
+/** `request(axiosConfig)`, `fetchRecords(url, params)` and `pull()`. */
+export const useServer = () => use(WorkspaceContext);
+
+/** `create`, `edit`, `remove` and `act`; `release` and `discard` for a write that is stuck. */
+export const useWrites = () => use(WorkspaceContext).writes;
+
+/** The time on the server's clock, in epoch milliseconds, to the half minute. */
+export const useNow = () => use(NowContext);

@@ -1,0 +1,25 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { use } from 'react';
+import { ListPaneContext, PagesContext } from '@/contexts/PaneContext';
+import { useWide } from './useWide';
+
+/** Gives `open(screen, params)`. From a wide layout's list it replaces the detail beside it. */
+export function useOpen() {
+  const navigation = useNavigation();
+  const pane = use(ListPaneContext);
+  return pane?.open ?? ((name, params) => navigation.navigate(name, params, { pop: true }));
+}
+
+/** The id of what a wide layout shows beside this list. */
+export const useSelectedId = () => use(ListPaneContext)?.selectedId;
+
+/** A detail screen's way back, or nothing when its list is beside it. */
+export function useBack() {
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const sectionRoutes = ['tabs', ...use(PagesContext).map(({ name }) => name)];
+  const beneath = useNavigationState(
+    ({ routes }) => routes[routes.findIndex((route) => route.key === key) - 1]?.name,
+  );
+  return useWide() && sectionRoutes.includes(beneath) ? undefined : navigation.goBack;
+}

@@ -1,0 +1,52 @@
+import moment from 'moment';
+import { daysBetween } from '#domain/rules/stays.js';
+import { t } from '.';
+
+// Plain dates ('2027-07-15') are the same day on every device. Instants are shown in the device's zone.
+
+const yearIfOther = (date) => (date.year() === moment().year() ? '' : ' YYYY');
+
+/** "Thu 15 Jul". */
+export function formatDate(plainDate) {
+  const date = moment.utc(plainDate);
+  return date.format(`ddd D MMM${yearIfOther(date)}`);
+}
+
+/** "15–19 Jul", or "30 Jul – 2 Aug". */
+export function formatStayDates({ checkIn, checkOut }) {
+  const [from, to] = [moment.utc(checkIn), moment.utc(checkOut)];
+  const end = to.format(`D MMM${yearIfOther(to)}`);
+  return from.isSame(to, 'month') ? `${from.date()}–${end}` : `${from.format('D MMM')} – ${end}`;
+}
+
+export const formatClock = (instant) => moment(instant).format('HH:mm');
+
+export const localDate = (instant) => moment(instant).format('YYYY-MM-DD');
+
+/** "Today", "Yesterday" or "Thu 15 Jul". */
+export function formatDay(instant, now) {
+  const names = { [-1]: t('Tomorrow'), 0: t('Today'), 1: t('Yesterday') };
+  return names[daysBetween(localDate(instant), localDate(now))] ?? formatDate(localDate(instant));
+}
+
+/** As short as can be, for a list: "09:38", "Yesterday", "Mon" or "15 Jul". */
+export function formatWhen(instant, now) {
+  const daysAgo = daysBetween(localDate(instant), localDate(now));
+  if (daysAgo <= 0) return formatClock(instant);
+  if (daysAgo === 1) return t('Yesterday');
+  return moment(instant).format(daysAgo < 7 ? 'ddd' : 'D MMM');
+}
+
+/** "49 min", "3 h" or "2 days". */
+export function formatSpan(ms) {
+  const minutes = Math.max(1, Math.floor(ms / 60_000));
+  if (minutes < 60) return t('{{minutes}} min', { minutes });
+  if (minutes < 48 * 60) return t('{{hours}} h', { hours: Math.floor(minutes / 60) });
+  return t('{{count}} days', { count: Math.floor(minutes / (24 * 60)) });
+}
+
+export const formatMoney = (amount, currency) =>
+  new Intl.NumberFormat('en', { style: 'currency', currency }).format(amount);
+
+/** The parts of a line that are there, set off by dots. */
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');

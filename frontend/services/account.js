@@ -1,0 +1,93 @@
+import { STANDINGS } from '#domain/records/access.js';
+import { createHttp } from './http';
+import { createSession } from './session';
+import { openWorkspace } from './workspace';
+
+const ACCOUNT_KEY = 'innlet.account';
+const SIGN_OUT_OWED_KEY = 'innlet.signOutOwed';
+
+/**
+ * Who is signed in on this device. Its state's `phase` is 'starting', 'elsewhere' (open in another tab),
+ * 'signedOut' (with the `standing` that shut the person out, if any) or 'signedIn' (with their `workspace`).
+ */
+export function createAccount(device) {
+  const { settings, keychain } = device;
+  const send = createHttp(device);
+  const post = (url, data) => send({ method: 'post', url, data });
+  const listeners = new Set();
+  let state = { phase: 'starting' };
+
+  /** Moves to another phase, closing the workspace that was open. */
+  function become(next, closing) {
+    const { workspace } = state;
+    state = next;
+    listeners.forEach((listener) => listener());
+    return workspace?.close(closing);
+  }
+
+  async function leave(code) {
+    const standing = STANDINGS.includes(code) ? code : undefined;
+    await Promise.all([
+      become({ phase: 'signedOut', standing }, { erase: true }),
+      settings.removeItem(ACCOUNT_KEY),
+    ]);
+  }
+
+  async function enter(account, accessToken) {
+    const onEnded = (code) => state.session === session && leave(code);
+    const session = createSession({ send, keychain, memberId: account.memberId, accessToken, onEnded });
+    await become({
+      phase: 'signedIn',
+      session,
+      workspace: await openWorkspace({ device, session, account }),
+    });
+  }
+
+  /** Ends the session on the server too. With no connection, that is tried again at the next start. */
+  async function settleSignOut() {
+    if (!(await settings.getItem(SIGN_OUT_OWED_KEY))) return;
+    await post('/auth/logout', { refreshToken: (await keychain?.read()) ?? undefined });
+    await Promise.all([keychain?.clear(), settings.removeItem(SIGN_OUT_OWED_KEY)]);
+  }
+
+  return {
+    getState: () => state,
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    /** With `takeOver`, another tab that has Innlet open gives way. */
+    async start({ takeOver = false } = {}) {
+      const standBack = () => become({ phase: 'elsewhere' });
+      if (!(await device.claimStorage({ takeOver, onLost: standBack }))) return standBack();
+      const account = JSON.parse(await settings.getItem(ACCOUNT_KEY));
+      if (account) return enter(account);
+      become({ phase: 'signedOut' });
+      await settleSignOut().catch(() => {});
+    },
+
+    stop: () => become({ phase: 'starting' }),
+
+    requestAccess: (request) => post('/access-requests', request),
+
+    askForCode: (email) => post('/auth/code', { email }),
+
+    async signIn(email, code) {
+      await settleSignOut();
+      const { name: deviceName, timeZone } = device;
+      const grant = await post('/auth/login', { email, code, deviceName, timeZone, cookie: !keychain });
+      const account = { memberId: grant.memberId, workspaceId: grant.workspaceId };
+      await keychain?.write(grant.refreshToken);
+      await settings.setItem(ACCOUNT_KEY, JSON.stringify(account));
+      await enter(account, grant.accessToken);
+    },
+
+    async signOut() {
+      await settings.setItem(SIGN_OUT_OWED_KEY, 'yes');
+      await leave();
+      await settleSignOut().catch(() => {});
+    },
+  };
+}

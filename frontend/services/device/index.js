@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { getCalendars, getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
+import { watchNetwork } from './network';
+import { rememberOpeningPath, warnOnClose } from './page';
+import { claimStorage, keychain, openCacheStorage } from './storage';
+
+const NAMES = { web: 'Browser', ios: Platform.isPad ? 'iPad' : 'iPhone', android: Platform.constants?.Model };
+
+/** Everything that the app needs from the phone or browser. A browser's server is its own origin. */
+export const createDevice = ({ apiUrl }) => ({
+  apiUrl: Platform.OS === 'web' ? window.location.origin : apiUrl?.replace(/\/+$/, ''),
+  name: NAMES[Platform.OS],
+  timeZone: getCalendars()[0].timeZone,
+  region: getLocales()[0].regionCode,
+  newId: randomUUID,
+  settings: AsyncStorage,
+  cache: openCacheStorage(),
+  keychain,
+  claimStorage,
+  watchNetwork,
+  openSocket: (url) => new WebSocket(url),
+  copy: setStringAsync,
+  warnOnClose,
+  takeOpeningPath: rememberOpeningPath(),
+});

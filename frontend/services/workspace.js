@@ -1,0 +1,43 @@
+import { openStore } from '@/store';
+import { recordsReceived } from '@/store/records';
+import { openCache } from './cache';
+import { createPull } from './pull';
+import { createReplay } from './replay';
+import { keepInStep } from './socket';
+import { createWrites } from './writes';
+
+/** Opens a member's workspace from the device, and starts keeping it in step with the server. */
+export async function openWorkspace({ device, session, account }) {
+  const { store, persistor } = await openStore(account, device.settings);
+  const cache = await openCache(device.cache, store);
+  const stopper = new AbortController();
+  const { signal } = stopper;
+  const pull = createPull({ session, store, signal });
+  const workspace = { device, session, store, persistor, cache, pull, signal };
+  const replay = createReplay(workspace);
+
+  keepInStep({ ...workspace, onOnline: replay });
+  replay();
+
+  return {
+    store,
+    pull,
+    writes: createWrites(workspace, replay),
+    request: session.request,
+
+    /** Gets records that the device lacks from a route that answers `{ changes }`, and keeps them. */
+    async fetchRecords(url, params) {
+      const answer = await session.request({ url, params, signal });
+      store.dispatch(recordsReceived(answer));
+      return answer;
+    },
+
+    /** With `erase`, the cached records go. The outbox always stays, for when this member is back. */
+    async close({ erase = false } = {}) {
+      stopper.abort();
+      await persistor.flush();
+      persistor.pause();
+      await cache.close({ erase });
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { RECORD_TYPES } from '#domain/records/index.js';
+import { writeDiscarded, writeQueued, writeReleased } from '@/store/outbox';
+import { sendWrite } from './send-write';
+
+/**
+ * How screens change records. A type that `queues` goes through the outbox, online or not: the change shows at
+ * once and the call resolves to `{ id }`. Any other waits for the server, and resolves to the record or throws
+ * an ApiError. Options: `shown` (more fields to draw while it waits) and `quiet` (not worth telling anyone about).
+ */
+export function createWrites(workspace, replay) {
+  const { store, device } = workspace;
+
+  async function write(entry) {
+    const keyed = { ...entry, key: device.newId() };
+    if (!RECORD_TYPES[entry.type].queues) return sendWrite(workspace, keyed);
+    store.dispatch(writeQueued({ ...keyed, madeAt: Date.now() }));
+    replay();
+    return { id: entry.id };
+  }
+
+  return {
+    create: (type, { id = device.newId(), ...values }, options) =>
+      write({ type, id, verb: 'create', values, ...options }),
+    edit: (type, id, values, options) => write({ type, id, verb: 'edit', values, ...options }),
+    remove: (type, id, options) => write({ type, id, verb: 'remove', ...options }),
+    /** `POST /type/id/verb`. */
+    act: (type, id, verb, values, options) => write({ type, id, verb, values, ...options }),
+
+    /** Sends a refused or held write after all. */
+    release(key) {
+      store.dispatch(writeReleased({ key }));
+      replay();
+    },
+    discard: (key) => store.dispatch(writeDiscarded({ key })),
+  };
+}

@@ -1,0 +1,41 @@
+import { configureStore, Tuple } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import { connectionReducer, storageFailed } from './connection';
+import { draftsReducer } from './drafts';
+import { outboxReducer } from './outbox';
+import { recordsReducer } from './records';
+
+/** One member's state on this device, once their outbox has loaded. Nothing in it is shared with another member. */
+export async function openStore(account, storage) {
+  const kept = (name, reducer, options) =>
+    persistReducer(
+      {
+        key: `${name}.${account.memberId}`,
+        keyPrefix: 'innlet.',
+        version: 1,
+        storage,
+        // By default a slow read counts as an empty one, which would then overwrite the outbox.
+        timeout: 0,
+        writeFailHandler: () => store.dispatch(storageFailed()),
+        ...options,
+      },
+      reducer,
+    );
+
+  const store = configureStore({
+    reducer: {
+      account: () => account,
+      records: recordsReducer,
+      outbox: kept('outbox', outboxReducer),
+      drafts: kept('drafts', draftsReducer),
+      connection: kept('connection', connectionReducer, { whitelist: ['syncedAt'] }),
+    },
+    // The default checks walk the whole state on every action.
+    middleware: () => new Tuple(),
+    devTools: false,
+  });
+
+  return new Promise((resolve) => {
+    const persistor = persistStore(store, null, () => resolve({ store, persistor }));
+  });
+}

@@ -1,0 +1,14 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { selectRecord } from './records';
+
+export const selectMe = (state) => selectRecord(state, 'members', state.account.memberId);
+
+export const selectWorkspace = (state) => selectRecord(state, 'workspaces', state.account.workspaceId);
+
+export const selectIsOffline = (state) => state.connection.status === 'offline';
+
+/** Work that exists only on this device. Read marks are not worth a warning. */
+export const selectUnsent = createSelector(
+  (state) => state.outbox.entries,
+  (entries) => entries.filter((entry) => !entry.quiet),
+);

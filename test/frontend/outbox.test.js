@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto';
+import { createAccount } from '@/services/account';
+import { selectRecord, selectRecords } from '@/store/selectors/records';
+import { eventually } from '../support/eventually';
+import { createPhone } from './support/phone';
+import { codeFor, newStay } from './support/server';
+
+let account;
+afterEach(() => account.stop());
+
+const workspace = () => account.getState().workspace;
+const state = () => workspace().store.getState();
+const drained = () => eventually(() => state().outbox.entries.every(({ refusal, held }) => refusal || held));
+const notesOn = async (stay) => (await stay.asOwner('GET', '/sync')).changes.notes.map(({ text }) => text);
+
+async function signIn(email) {
+  await account.askForCode(email);
+  await account.signIn(email, await codeFor(email));
+  await eventually(() => state().connection.status === 'online');
+}
+
+/** Signs an owner in on a phone whose calls pass through `line.carry(config, send)`. */
+async function start(fields) {
+  const stay = await newStay(fields);
+  const phone = createPhone();
+  const line = { carry: (config, send) => send(config) };
+  account = createAccount({ ...phone, httpAdapter: (config) => line.carry(config, phone.httpAdapter) });
+  await account.start();
+  await signIn(stay.email);
+  const addNote = (text) => workspace().writes.create('notes', { bookingId: stay.booking.id, text });
+  return { stay, phone, line, addNote };
+}
+
+test('offline edits show at once and replay in order; a refused one keeps its reason and holds up nothing', async () => {
+  const { stay, phone, addNote } = await start();
+  phone.setOnline(false);
+  const { id } = await addNote('First');
+  const tooLong = await addNote('x'.repeat(2001));
+  await workspace().writes.edit('notes', id, { text: 'Second' });
+  expect(selectRecord(state(), 'notes', id)).toMatchObject({ text: 'Second', waiting: true });
+
+  phone.setOnline(true);
+  await drained();
+  expect(await notesOn(stay)).toEqual(['Second']);
+  expect(selectRecord(state(), 'notes', tooLong.id).refusal.message).toBe('Use at most 2000 characters.');
+});
+
+test('an edit made offline loses to a later one that reached the server first', async () => {
+  const { stay, phone, addNote } = await start();
+  const { id } = await addNote('First');
+  await drained();
+  phone.setOnline(false);
+  await workspace().writes.edit('notes', id, { text: 'Earlier', sharedWithProviders: true });
+  await eventually(() => Date.now() > state().outbox.lastChangedAt);
+  await stay.asOwner('PATCH', `/notes/${id}`, { text: 'Later' });
+  phone.setOnline(true);
+  await drained();
+  expect(selectRecord(state(), 'notes', id)).toMatchObject({ text: 'Later', sharedWithProviders: true });
+});
+
+test('a write whose answer was lost is repeated, and applied once', async () => {
+  const { stay, line, addNote } = await start();
+  let posts = 0;
+  line.carry = async (config, send) => {
+    const answer = await send(config);
+    if (config.url === '/notes' && (posts += 1) === 1) throw new Error('Lost');
+    return answer;
+  };
+  await addNote('Once');
+  await drained();
+  expect([posts, await notesOn(stay)]).toEqual([2, ['Once']]);
+});
+
+test('calls share one refresh, and a refresh that times out signs nobody out', async () => {
+  const { line } = await start();
+  const expired = { response: { status: 401, data: { code: 'signed_out' } } };
+  let refreshes = 0;
+  line.carry = async (config, send) => {
+    if (config.url !== '/auth/refresh') return refreshes < 2 ? Promise.reject(expired) : send(config);
+    await new Promise((resolve) => setTimeout(resolve, 20));
+    if ((refreshes += 1) === 1) throw new Error('Timed out');
+    return send(config);
+  };
+  const threeCalls = () => Promise.allSettled([1, 2, 3].map(() => workspace().request({ url: '/sync' })));
+  expect((await threeCalls()).map(({ reason }) => reason.code)).toEqual(Array(3).fill('unreachable'));
+  expect((await threeCalls()).map(({ status }) => status)).toEqual(Array(3).fill('fulfilled'));
+  expect([refreshes, account.getState().phase]).toEqual([2, 'signedIn']);
+});
+
+test('a message that waited over an hour asks before it goes', async () => {
+  const { stay, phone } = await start({ channels: ['sms'] });
+  phone.setOnline(false);
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - 61 * 60_000);
+  const writing = workspace().writes.create('messages', {
+    bookingId: stay.booking.id,
+    channel: 'sms',
+    body: 'Hola',
+  });
+  clock.mockRestore();
+  const { id } = await writing;
+  phone.setOnline(true);
+  await drained();
+  expect((await stay.asOwner('GET', '/sync')).changes.messages).toEqual([]);
+
+  workspace().writes.release(selectRecord(state(), 'messages', id).held.key);
+  await eventually(() => selectRecord(state(), 'messages', id).status === 'delivered');
+});
+
+test('the next person on the phone sees and sends none of the unsent work, which waits for its author', async () => {
+  const { stay, phone, addNote } = await start();
+  const manager = await stay.asOwner('POST', '/members', {
+    email: `${randomUUID()}@example.com`,
+    role: 'manager',
+  });
+  phone.setOnline(false);
+  await addNote('Unsent');
+  await account.signOut();
+  phone.setOnline(true);
+
+  await signIn(manager.email);
+  expect([selectRecords(state(), 'notes'), await notesOn(stay)]).toEqual([[], []]);
+  await stay.asOwner('DELETE', `/members/${manager.id}`);
+  await eventually(
+    async () => account.getState().phase === 'signedOut' && (await phone.cache.keys()).length === 0,
+  );
+
+  await signIn(stay.email);
+  await drained();
+  expect(await notesOn(stay)).toEqual(['Unsent']);
+});

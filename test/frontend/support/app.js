@@ -1,0 +1,43 @@
+import {
+  act,
+  configure,
+  fireEvent,
+  fireEventAsync,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native';
+import { createApp } from '@/app/_layout';
+import { createPhone } from './phone';
+import { codeFor } from './server';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// The server's events arrive when they will, not inside act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+export async function press(name, role = 'button') {
+  const target = (await screen.findAllByRole(role, { name })).at(-1);
+  // Not awaited: a handler may be waiting for the answer to a dialog.
+  await act(async () => void fireEvent.press(target));
+}
+
+export const type = async (label, words) =>
+  fireEventAsync.changeText((await screen.findAllByLabelText(label)).at(-1), words);
+
+export const see = (words) => screen.findAllByText(words);
+
+/** Starts the whole app on a phone. */
+export async function launch(phone = createPhone()) {
+  const App = createApp(phone);
+  await renderAsync(<App />);
+  return phone;
+}
+
+export async function signIn(email) {
+  await type('Email', email);
+  await press('Email me a code');
+  await see('Check your email');
+  await type('Code', await codeFor(email));
+}

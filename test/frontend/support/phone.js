@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import { request } from 'node:http';
+import { text } from 'node:stream/consumers';
+import WebSocket from 'ws';
+
+export const SERVER_URL = process.env.TEST_SERVER_URL;
+
+/** An axios adapter over Node's own HTTP, since the phone's networking is native code. */
+export async function overNodeHttp({ method, url, params = {}, headers, data }) {
+  const query = new URLSearchParams(Object.entries(params).filter(([, value]) => value != null)).toString();
+  const answer = await new Promise((resolve, reject) =>
+    request(
+      `${SERVER_URL}${url}${query && `?${query}`}`,
+      { method, headers: JSON.parse(JSON.stringify(headers)) },
+      resolve,
+    )
+      .on('error', reject)
+      .end(data),
+  );
+  const response = {
+    status: answer.statusCode,
+    headers: answer.headers,
+    data: JSON.parse(await text(answer)),
+  };
+  if (response.status >= 300) throw Object.assign(new Error(JSON.stringify(response.data)), { response });
+  return response;
+}
+
+/** A phone's services, in memory. What it stores outlives the app, and `setOnline` is its flight mode. */
+export function createPhone() {
+  const [settings, cache, listeners] = [new Map(), new Map(), new Set()];
+  let secret = null;
+  let online = true;
+
+  return {
+    apiUrl: SERVER_URL,
+    name: 'Test phone',
+    timeZone: 'Europe/Lisbon',
+    region: 'PT',
+    newId: randomUUID,
+    settings: {
+      getItem: async (key) => settings.get(key) ?? null,
+      setItem: async (key, value) => settings.set(key, value),
+      removeItem: async (key) => settings.delete(key),
+    },
+    cache: {
+      keys: async () => [...cache.keys()],
+      read: async (keys) => keys.map((key) => cache.get(key)),
+      write: async (pairs) => pairs.forEach((pair) => cache.set(...pair)),
+      remove: async (keys) => keys.forEach((key) => cache.delete(key)),
+    },
+    keychain: {
+      read: async () => secret,
+      write: async (token) => (secret = token),
+      clear: async () => (secret = null),
+    },
+    claimStorage: () => true,
+    httpAdapter: (config) => (online ? overNodeHttp(config) : Promise.reject(new Error('Offline'))),
+    openSocket: (url) => new WebSocket(url).on('error', () => {}),
+    watchNetwork(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    copy: jest.fn(async () => true),
+    warnOnClose: () => undefined,
+    takeOpeningPath: () => undefined,
+
+    setOnline(isOnline) {
+      online = isOnline;
+      listeners.forEach((listener) => listener(isOnline));
+    },
+  };
+}

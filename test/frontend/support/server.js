@@ -1,0 +1,24 @@
+import { overNodeHttp } from './phone';
+
+async function call(method, url, body, token) {
+  const headers = { 'content-type': body && 'application/json', authorization: token && `Bearer ${token}` };
+  return (await overNodeHttp({ method, url, headers, data: JSON.stringify(body) })).data;
+}
+
+export const codeFor = async (email) => (await call('POST', '/test/code', { email })).code;
+
+/** A new workspace with one booking. `asOwner(method, path, body)` is another of its owner's devices. */
+export async function newStay(fields = { channels: [] }) {
+  const { token, ...stay } = await call('POST', '/test/stays', fields);
+  const { id, guestPhone, guestEmail } = stay.booking;
+  return {
+    ...stay,
+    asOwner: (method, path, body) => call(method, path, body, token),
+    guestWrites: (channel, body) =>
+      call('POST', `/test/stays/${id}/guest-writes`, {
+        channel,
+        body,
+        from: channel === 'email' ? guestEmail : guestPhone,
+      }),
+  };
+}

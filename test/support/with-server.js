@@ -1,0 +1,39 @@
+// Runs Jest beside a real server, which can't be loaded into Jest's phone-like environment.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { lastCodeFor } from '../../dev/accounts.js';
+import { startTestServer } from './server.js';
+import { newStay } from './workspace.js';
+
+const stays = new Map();
+
+function addTestRoutes(app) {
+  app.post('/test/stays', async ({ body }) => {
+    const stay = await newStay(server, body);
+    stays.set(stay.booking.id, stay);
+    return {
+      email: stay.owner.email,
+      token: await stay.owner.token(),
+      apartment: stay.apartment,
+      booking: stay.booking,
+    };
+  });
+  app.post('/test/stays/:id/guest-writes', async ({ params, body: { channel, ...message } }) => ({
+    status: await stays.get(params.id)[channel].guestWrites(message),
+  }));
+  app.post('/test/code', ({ body }) => ({ code: lastCodeFor(server, body.email) }));
+}
+
+const server = await startTestServer({ extend: addTestRoutes });
+const jest = spawn(
+  process.execPath,
+  [createRequire(import.meta.url).resolve('jest/bin/jest'), ...process.argv.slice(2)],
+  {
+    env: { ...process.env, TEST_SERVER_URL: server.url },
+    stdio: 'inherit',
+  },
+);
+const [code] = await once(jest, 'exit');
+await server.close();
+process.exitCode = code ?? 1;
