@@ -1,4 +1,5 @@
 import { dateInLanguage, timeInLanguage } from './guest-dates.js';
+import { STAY_LINK_MARK } from './guest-page.js';
 import { chooseLanguage } from './language.js';
 import { nightsOf } from './stays.js';
 
@@ -10,6 +11,7 @@ export const PLACEHOLDERS = {
     label: 'Wifi',
     value: ({ apartment }) => [apartment.wifiName, apartment.wifiPassword].filter(Boolean).join(' / '),
   },
+  stay_link: { label: 'Guest page', value: ({ stayLink }) => stayLink ?? STAY_LINK_MARK },
   apartment_name: { label: 'Apartment', value: ({ apartment }) => apartment.name },
   checkin_date: {
     label: 'Check-in date',
