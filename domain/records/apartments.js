@@ -1,5 +1,18 @@
+import { AMENITIES } from '../rules/amenities.js';
 import { defineRecord } from './define.js';
-import { flag, languageMap, requiredText, text, timeOfDay, timeZone, wholeNumber } from './fields.js';
+import {
+  flag,
+  language,
+  languageMap,
+  oneOf,
+  orBlank,
+  requiredText,
+  setOf,
+  text,
+  timeOfDay,
+  timeZone,
+  wholeNumber,
+} from './fields.js';
 
 export const apartments = defineRecord({
   name: 'apartments',
@@ -9,15 +22,26 @@ export const apartments = defineRecord({
     checkInTime: timeOfDay,
     checkOutTime: timeOfDay,
     address: text(500),
+    addressNotes: text(2000),
     doorCode: text(100),
     wifiName: text(100),
     wifiPassword: text(100),
     accessInstructions: text(5000),
+    accessLanguage: language,
+    accessTranslations: languageMap(5000),
+    title: languageMap(120),
     description: languageMap(5000),
+    houseRules: languageMap(5000),
     capacity: wholeNumber(1, 100),
+    bedrooms: orBlank(wholeNumber(0, 50)),
+    beds: orBlank(wholeNumber(1, 100)),
+    baths: orBlank(wholeNumber(0, 50)),
+    amenities: setOf(oneOf(Object.keys(AMENITIES)), 100),
+    licenceNumber: text(100),
+    teamNotes: text(5000),
     color: text(7).regex(/^#[0-9a-f]{6}$/i, 'Enter a colour, like #10B981.'),
     archived: flag,
   },
   required: ['name'],
-  maps: ['description'],
+  maps: ['title', 'description', 'houseRules', 'accessTranslations'],
 });

@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
+import { openMaps } from './maps';
 import { watchNetwork } from './network';
 import { rememberOpeningPath, warnOnClose } from './page';
 import { claimStorage, keychain, openCacheStorage } from './storage';
@@ -23,6 +24,7 @@ export const createDevice = ({ apiUrl }) => ({
   watchNetwork,
   openSocket: (url) => new WebSocket(url),
   copy: setStringAsync,
+  openMaps,
   warnOnClose,
   takeOpeningPath: rememberOpeningPath(),
 });

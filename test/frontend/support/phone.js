@@ -62,6 +62,7 @@ export function createPhone() {
       return () => listeners.delete(listener);
     },
     copy: jest.fn(async () => true),
+    openMaps: jest.fn(async () => true),
     warnOnClose: () => undefined,
     takeOpeningPath: () => undefined,
 
