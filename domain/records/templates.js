@@ -1,6 +1,7 @@
 import { CHANNELS } from '../rules/fallback.js';
+import { MAX_OFFSET_HOURS, TRIGGERS } from '../rules/schedule.js';
 import { defineRecord } from './define.js';
-import { languageMap, oneOf, requiredText, setOf } from './fields.js';
+import { flag, id, languageMap, oneOf, requiredText, setOf, wholeNumber } from './fields.js';
 
 export const templates = defineRecord({
   name: 'templates',
@@ -9,9 +10,22 @@ export const templates = defineRecord({
     channels: setOf(oneOf(CHANNELS), 8).min(1, 'Choose at least one channel.'),
     bodies: languageMap(4000),
     subjects: languageMap(200),
+    trigger: oneOf(TRIGGERS),
+    offsetHours: wholeNumber(-MAX_OFFSET_HOURS, MAX_OFFSET_HOURS),
+    // None means all.
+    apartmentIds: setOf(id, 1000),
+    active: flag,
+    sendLate: flag,
   },
   required: ['name', 'bodies'],
-  defaults: { channels: ['messenger', 'sms', 'email'] },
+  defaults: {
+    channels: ['messenger', 'sms', 'email'],
+    trigger: 'manual',
+    offsetHours: 0,
+    apartmentIds: [],
+    active: true,
+    sendLate: false,
+  },
   maps: ['bodies', 'subjects'],
   // The order in which the host wrote the bodies decides the last-resort language, and jsonb forgets it.
   derive: ({ languages = [], bodies }) => ({

@@ -1,5 +1,5 @@
 import { defineRecord } from './define.js';
-import { currency, requiredText, timeOfDay, timeZone } from './fields.js';
+import { currency, flag, requiredText, timeOfDay, timeZone } from './fields.js';
 
 export const workspaces = defineRecord({
   name: 'workspaces',
@@ -9,5 +9,6 @@ export const workspaces = defineRecord({
     checkInTime: timeOfDay,
     checkOutTime: timeOfDay,
     currency,
+    automaticPaused: flag,
   },
 });
