@@ -1,5 +1,6 @@
 -- A foreign key is named after the field that people fill in, so that a refusal can name it.
--- An `in_working_set` function says which rows of its table a device's first load brings.
+-- An `in_working_set` function says which rows of its table a device's first load brings. Its body is
+-- quoted, since a table can't gain a column with a default while a parsed body uses its row type.
 
 create table apartments (
   id uuid primary key,
@@ -49,8 +50,9 @@ create unique index on bookings (external_booking_id, workspace_id) where extern
 create index on bookings (apartment_id, check_out);
 call sync_table('bookings', reads => 'stays', adds => 'host', edits => 'host',
   provider_rows => in_own_apartments('apartment_id'), scope => '{apartment_id}');
-create function in_working_set(booking bookings, cutoff date) returns boolean language sql stable
-  return booking.check_out >= cutoff;
+create function in_working_set(booking bookings, cutoff date) returns boolean language sql stable as $$
+  select booking.check_out >= cutoff
+$$;
 
 create table booking_contacts (
   id uuid primary key,

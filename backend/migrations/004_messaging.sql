@@ -58,9 +58,10 @@ call belongs_to_booking('conversations');
 call sync_table('conversations', reads => 'messages', edits => 'messages', deletes => 'host',
   provider_rows => in_own_apartments('apartment_id'), scope => '{apartment_id}');
 create policy only_unmatched on conversations as restrictive for delete using (booking_id is null);
-create function in_working_set(thread conversations, cutoff date) returns boolean language sql stable
-  return thread.last_message_at >= cutoff or thread.waiting_since is not null or thread.failed_count > 0
-    or exists (select from bookings where id = thread.booking_id and check_out >= cutoff);
+create function in_working_set(thread conversations, cutoff date) returns boolean language sql stable as $$
+  select thread.last_message_at >= cutoff or thread.waiting_since is not null or thread.failed_count > 0
+    or exists (select from bookings where id = thread.booking_id and check_out >= cutoff)
+$$;
 
 -- A mark never goes back because a device was behind, and never covers messages that are yet to come.
 create function bound_marks() returns trigger language plpgsql as $$
@@ -116,9 +117,10 @@ call sync_table('messages', reads => 'messages', adds => 'messages',
 create policy in_own_name on messages as restrictive for insert with check (
   (select actor_may('system')) or (direction = 'out' and status = 'queued' and author_id = (select actor_member())));
 -- The last two weeks, and whatever is still to go or needs a host.
-create function in_working_set(message messages, cutoff date) returns boolean language sql stable
-  return coalesce(message.posted_at, message.scheduled_at) >= cutoff + 46 or message.status = 'queued'
-    or (message.status in ('failed', 'unconfirmed') and not message.dismissed);
+create function in_working_set(message messages, cutoff date) returns boolean language sql stable as $$
+  select coalesce(message.posted_at, message.scheduled_at) >= cutoff + 46 or message.status = 'queued'
+    or (message.status in ('failed', 'unconfirmed') and not message.dismissed)
+$$;
 
 -- A service's id can hold the guest's number, and so can its error text and a quoted mail.
 create table message_details (
