@@ -1,3 +1,4 @@
+import { keepPlansFresh } from './statements.js';
 import { Transaction } from './transaction.js';
 import { createWriteQueue } from './write-queue.js';
 
@@ -21,8 +22,11 @@ export function createStore({ db, clock, reactions = {} }) {
   }
 
   const queueWrite = createWriteQueue(inTransaction);
-  const begin = (client, actor) =>
-    new Transaction({ client, actor, now: clock.now(), catalogue: db.catalogue, reactions });
+
+  function begin(client, actor) {
+    keepPlansFresh(client);
+    return new Transaction({ client, actor, now: clock.now(), catalogue: db.catalogue, reactions });
+  }
 
   return {
     /** Reads from one snapshot. */
