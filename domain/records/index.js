@@ -1,4 +1,5 @@
 import { apartments } from './apartments.js';
+import { approvals } from './approvals.js';
 import { bookings } from './bookings.js';
 import { connections } from './connections.js';
 import { conversations } from './conversations.js';
@@ -11,6 +12,7 @@ import { workspaces } from './workspaces.js';
 /** Every synced type by name. The feed, the socket, the cache and the outbox all work from this list. */
 export const RECORD_TYPES = {
   apartments,
+  approvals,
   bookings,
   connections,
   conversations,
