@@ -1,13 +1,14 @@
 import { publishChannels } from './features/connections/index.js';
 import { followGuestContact, recountOnMark, summariseOnMessage } from './features/messages/index.js';
+import { indexGuestName, indexMessage, indexSenderName } from './features/search/index.js';
 
 /**
  * What follows a change to each record type. A reaction gets `(tx, { before, after })`, runs as the system in
  * the same transaction, and makes no network call. `before` is null for a new record, `after` for a deleted one.
  */
 export const REACTIONS = {
-  bookings: [followGuestContact],
+  bookings: [followGuestContact, indexGuestName],
   connections: [publishChannels],
-  conversations: [recountOnMark],
-  messages: [summariseOnMessage],
+  conversations: [recountOnMark, indexSenderName],
+  messages: [summariseOnMessage, indexMessage],
 };

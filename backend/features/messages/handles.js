@@ -9,6 +9,23 @@ export function kindOfHandle(handle) {
 
 export const handleOf = (address) => (kindOfHandle(address) === 'phone' ? phoneKey(address) : address);
 
+/** A sender with no booking, in the fields that an unmatched conversation has for them. */
+export const senderOf = (handle, name) => ({
+  senderHandle: handle,
+  senderKind: kindOfHandle(handle),
+  senderName: name,
+});
+
+/** The sender, if it is a host's link that ties them to this stay. */
+export async function linkedSender(tx, bookingId, handle) {
+  const text = 'select sender_name from linked_senders where booking_id = $1 and handle = $2';
+  const [link] = await tx.query(text, [bookingId, handle]);
+  return link && senderOf(handle, link.sender_name);
+}
+
+export const hasOptedOut = async (tx, handle) =>
+  (await tx.query('select from guest_handles where handle = $1 and sms_opted_out', [handle])).length > 0;
+
 /** The handle of whoever wrote. The messenger may know a number by another spelling, or only by a user id. */
 export async function handleOfSender(tx, channel, { address, userId }) {
   if (channel !== 'messenger') return handleOf(address ?? 'unknown');

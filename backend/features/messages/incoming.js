@@ -5,7 +5,8 @@ import { messages } from '#domain/records/messages.js';
 import { MESSENGER_WINDOW_MS } from '#domain/rules/fallback.js';
 import { stayForMessage } from '#domain/rules/stays.js';
 import { advanceAttempt } from './attempts.js';
-import { handleOfSender, rememberGuest, staysOf } from './handles.js';
+import { detectLanguage } from './detect-language.js';
+import { handleOfSender, hasOptedOut, linkedSender, rememberGuest, staysOf } from './handles.js';
 import {
   conversationOfStay,
   findUnmatched,
@@ -60,27 +61,44 @@ async function noteReach(tx, channel, event, { handle, stays, sentAt }) {
   for (const { id } of unmatched ? [...stays, unmatched] : stays) await publishReach(tx, id);
 }
 
+/** What came with or instead of the text. "Yes" lifts a STOP, and from anyone else is just an answer. */
+async function contentOf(tx, { content, attachments, optOut }, handle) {
+  if (content) return content;
+  if (attachments?.length > 0) return { type: 'attachments', files: attachments };
+  if (optOut) return { type: 'opt_out' };
+  return optOut === false && (await hasOptedOut(tx, handle)) ? { type: 'opt_in' } : undefined;
+}
+
+// Stored already, removed by a host, or the echo of one of our own.
+const SEEN_BEFORE = `
+  select from messages where id = $1
+  union all select from departures where id = $1 and table_name = 'messages' and deleted
+  union all select from deliveries where external_id = $2 and channel = $3`;
+
 async function receiveMessage(tx, channel, event) {
   const id = idFor(tx, channel, event.externalId);
-  const [seen] = await tx.query(
-    `select from messages where id = $1 union all select from deliveries where external_id = $2 and channel = $3`,
-    [id, event.externalId, channel],
-  );
+  const [seen] = await tx.query(SEEN_BEFORE, [id, event.externalId, channel]);
   if (seen) return;
 
   const handle = await handleOfSender(tx, channel, event);
   const stays = await staysOf(tx, handle);
   const sentAt = new Date(Math.min(Date.parse(event.at) || tx.now, tx.now));
   const conversation = await placeMessage(tx, event, handle, stays);
-  const booking = await tx.find(bookings, conversation.id);
-  const { body, subject, content, automatic, externalId, address, quoted } = event;
+  const [booking, linkedFrom, content] = await Promise.all([
+    tx.find(bookings, conversation.id),
+    linkedSender(tx, conversation.id, handle),
+    contentOf(tx, event, handle),
+  ]);
+  const { body, subject, automatic, externalId, address, quoted } = event;
+  const detectedLanguage = automatic ? null : detectLanguage(body, booking?.guestLanguage);
   await tx.create(messages, {
-    ...{ id, channel, body, subject, content, automatic, externalId, address, quoted, sentAt },
+    ...{ id, channel, body, subject, content, automatic, externalId, address, quoted, sentAt, linkedFrom },
     conversationId: conversation.id,
     bookingId: conversation.bookingId,
     direction: 'in',
     status: 'received',
-    language: booking?.guestLanguage ?? 'en',
+    detectedLanguage,
+    language: detectedLanguage ?? booking?.guestLanguage ?? 'en',
     postedAt: nextPostedAt(tx, conversation),
   });
   await noteReach(tx, channel, event, { handle, stays, sentAt });

@@ -1,6 +1,7 @@
 import { conversations } from '#domain/records/conversations.js';
 
-// Only a person's answer that has not failed ends a guest's wait. An automatic reply or a reaction starts none.
+// Only a person's answer that has not failed ends a guest's wait. An automatic reply, a reaction, STOP and START
+// start none. "Cancel" and "Yes" switch texts off and on as well, but may be about the stay.
 const SUMMARY = `
   with thread as not materialized (select * from messages where conversation_id = $1 and posted_at is not null),
   answered as (
@@ -12,7 +13,10 @@ const SUMMARY = `
     count(*) filter (where status in ('failed', 'unconfirmed') and not dismissed)::int as "failedCount",
     min(posted_at) filter (
       where direction = 'in' and not automatic and content ->> 'type' is distinct from 'reaction'
+        and (coalesce(content ->> 'type', '') not in ('opt_out', 'opt_in') or body ~* 'cancel|yes')
         and posted_at > (select up_to from answered)) as "waitingSince",
+    (select detected_language from thread where detected_language is not null
+      order by posted_at desc limit 1) as "writesIn",
     (select json_build_object('body', left(body, 140), 'direction', direction, 'channel', channel, 'status', status,
         'authorId', author_id, 'automatic', automatic, 'contentType', content ->> 'type')
       from thread order by posted_at desc limit 1) as "lastMessage"
@@ -35,7 +39,7 @@ export async function summariseOnMessage(tx, { before, after }) {
   if (!before?.postedAt && !after?.postedAt) return;
   if (!differ(before, after, ['conversationId', 'postedAt', 'status', 'channel', 'body', 'dismissed']))
     return;
-  await summarise(tx, (after ?? before).conversationId);
+  for (const id of new Set([before?.conversationId, after?.conversationId])) if (id) await summarise(tx, id);
 }
 
 export async function recountOnMark(tx, { before, after }) {
