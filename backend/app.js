@@ -15,6 +15,7 @@ import { connectionsFeature } from './features/connections/index.js';
 import { membersFeature } from './features/members/index.js';
 import { createSenders, messagesFeature } from './features/messages/index.js';
 import { notesFeature } from './features/notes/index.js';
+import { schedulingFeature } from './features/scheduling/index.js';
 import { searchFeature } from './features/search/index.js';
 import { templatesFeature } from './features/templates/index.js';
 import { workspacesFeature } from './features/workspaces/index.js';
@@ -33,6 +34,7 @@ const createFeatures = (context) => [
   membersFeature(context),
   messagesFeature(context, createSenders(context)),
   notesFeature(context),
+  schedulingFeature(context),
   searchFeature(context),
   templatesFeature(context),
   workspacesFeature(context),

@@ -1,5 +1,14 @@
 import { publishChannels } from './features/connections/index.js';
 import { followGuestContact, recountOnMark, summariseOnMessage } from './features/messages/index.js';
+import {
+  noteDetailsTold,
+  planOnApartment,
+  planOnBooking,
+  planOnHostName,
+  planOnTemplate,
+  planOnWorkspace,
+  replaceTwin,
+} from './features/scheduling/index.js';
 import { indexGuestName, indexMessage, indexSenderName } from './features/search/index.js';
 
 /**
@@ -7,8 +16,12 @@ import { indexGuestName, indexMessage, indexSenderName } from './features/search
  * the same transaction, and makes no network call. `before` is null for a new record, `after` for a deleted one.
  */
 export const REACTIONS = {
-  bookings: [followGuestContact, indexGuestName],
+  apartments: [planOnApartment],
+  bookings: [followGuestContact, indexGuestName, planOnBooking],
   connections: [publishChannels],
   conversations: [recountOnMark, indexSenderName],
-  messages: [summariseOnMessage, indexMessage],
+  members: [planOnHostName],
+  messages: [summariseOnMessage, indexMessage, replaceTwin, noteDetailsTold],
+  templates: [planOnTemplate],
+  workspaces: [planOnWorkspace],
 };

@@ -1,9 +1,12 @@
-alter table workspaces add automatic_paused boolean not null default false;
+alter table workspaces
+  add automatic_paused boolean not null default false,
+  add automatic_resumed_at timestamptz;
 
 alter table bookings
   add booked_at timestamptz not null default app_now(),
   -- Came with an import, so its guest is not greeted and gets nothing whose time has passed.
   add imported boolean not null default false;
+create index on bookings (workspace_id, check_out, id);
 
 alter table templates
   add trigger text not null default 'manual' check (trigger in

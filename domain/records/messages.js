@@ -2,6 +2,8 @@ import { CHANNELS } from '../rules/fallback.js';
 import { defineRecord } from './define.js';
 import { id, language, oneOf, requiredText, text } from './fields.js';
 
+export const messageBody = requiredText(10_000, 'Write the message first.');
+
 export const messages = defineRecord({
   name: 'messages',
   fields: {
@@ -9,7 +11,7 @@ export const messages = defineRecord({
     conversationId: id,
     templateId: id,
     channel: oneOf(CHANNELS),
-    body: requiredText(10_000, 'Write the message first.'),
+    body: messageBody,
     subject: text(200),
     language,
     // What an everyday reply says in the host's own language. The thread shows it and the guest never gets it.

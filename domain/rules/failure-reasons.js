@@ -18,6 +18,7 @@ export const FAILURE_REASONS = {
   account_problem: 'The service reports a problem with your account or sender.',
   daily_limit: 'Today’s limit for shared email is reached. Connect your own email to send more.',
   service_down: 'The service could not be reached.',
+  stay_cancelled: 'The booking was cancelled before this could go.',
   no_answer: 'The service never confirmed it. The guest may or may not have it.',
 };
 

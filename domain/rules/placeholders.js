@@ -1,7 +1,9 @@
 import { dateInLanguage, timeInLanguage } from './guest-dates.js';
 import { STAY_LINK_MARK } from './guest-page.js';
 import { chooseLanguage } from './language.js';
+import { listingText } from './listing-texts.js';
 import { nightsOf } from './stays.js';
+import { isolatedIn } from './text.js';
 
 /** Each placeholder's label, and its value for a stay: `{ booking, apartment, hostName }`. */
 export const PLACEHOLDERS = {
@@ -32,19 +34,20 @@ export const PLACEHOLDERS = {
   address: { label: 'Address', value: ({ apartment }) => apartment.address },
   access_instructions: {
     label: 'Access instructions',
-    value: ({ apartment }) => apartment.accessInstructions,
+    value: ({ apartment }, language) => listingText(apartment, 'accessInstructions', language).text,
   },
   nights: { label: 'Nights', value: ({ booking }) => String(nightsOf(booking)) },
   guest_name: { label: 'Full name', value: ({ booking }) => booking.guestName },
   host_name: { label: 'Your name', value: ({ hostName }) => hostName },
 };
 
-const PLACEHOLDER = /\{\s*(\w+)\s*\}/g;
+export const PLACEHOLDER = /\{\s*(\w+)\s*\}/g;
 
 /** Fills a text in. Gives it with the placeholders that were `empty`, and the `unknown` ones, which stay as typed. */
 export function fillIn(text, stay, language) {
   const empty = new Set();
   const unknown = new Set();
+  const ownWords = text.replace(PLACEHOLDER, '');
   const filled = text.replace(PLACEHOLDER, (typed, typedName) => {
     const name = typedName.toLowerCase();
     if (!Object.hasOwn(PLACEHOLDERS, name)) {
@@ -53,7 +56,8 @@ export function fillIn(text, stay, language) {
     }
     const value = PLACEHOLDERS[name].value(stay, language) ?? '';
     if (!value) empty.add(name);
-    return value;
+    // A phone would take an isolate's mark for part of the link.
+    return name === 'stay_link' ? value : isolatedIn(ownWords, value);
   });
   return { text: filled, empty: [...empty], unknown: [...unknown] };
 }
@@ -61,7 +65,14 @@ export function fillIn(text, stay, language) {
 /** A template as one guest would get it: `{ language, body, subject, empty, unknown }`. */
 export function renderTemplate(template, stay, wantedLanguage = stay.booking.guestLanguage) {
   const language = chooseLanguage(wantedLanguage, template.languages);
-  const { text: body, empty, unknown } = fillIn(template.bodies[language], stay, language);
-  const subject = fillIn(template.subjects[language] ?? '', stay, language).text || null;
-  return { language, body, subject, empty, unknown };
+  const body = fillIn(template.bodies[language], stay, language);
+  const subject = fillIn(template.subjects[language] ?? '', stay, language);
+  const inEither = (kind) => [...new Set([...body[kind], ...subject[kind]])];
+  return {
+    language,
+    body: body.text,
+    subject: subject.text || null,
+    empty: inEither('empty'),
+    unknown: inEither('unknown'),
+  };
 }

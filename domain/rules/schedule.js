@@ -33,10 +33,11 @@ export function sendTimeOf({ trigger, offsetHours }, { booking, apartment }) {
   return anchor ? new Date(+anchor + offsetHours * HOUR_MS) : null;
 }
 
-/** A guest who booked before the template, or before the channel manager's `connectedAt`, is not greeted. */
-function isNewTo(template, { booking, connectedAt }) {
+/** Nobody is greeted for a booking older than the template or the channel manager's `connectedAt`, or for a past stay. */
+function isNewTo(template, { booking, apartment, connectedAt }) {
+  if (booking.imported || Date.parse(booking.bookedAt) >= checkOutInstant(booking, apartment)) return false;
   const starts = [template.createdAt, booking.externalBookingId && connectedAt].filter(Boolean);
-  return !booking.imported && starts.every((start) => booking.bookedAt >= start);
+  return starts.every((start) => booking.bookedAt >= start);
 }
 
 /** Whether a template is meant for a stay, leaving aside whether its time has passed. */

@@ -7,6 +7,8 @@ const RESPELLED = new RegExp(`[${Object.keys(PLAIN_SPELLINGS).join('')}]`, 'g');
 const LETTER = /\p{L}/u;
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
+const ISOLATED = /[\u2066-\u2068][^\u2069]*\u2069/g;
+
 const firstLetter = (text) => text.match(LETTER)?.[0] ?? '';
 
 /** Text as a search compares it: without case, accents, character width or spare spaces. */
@@ -20,8 +22,18 @@ export const foldText = (text) =>
     .replace(/\s+/g, ' ')
     .trim();
 
-/** Whether text reads from the right. As in Unicode's own rule, its first letter decides. */
-export const isRightToLeft = (text) => RIGHT_TO_LEFT.test(firstLetter(text));
+/** Whether text reads from the right. As in Unicode's own rule, its first letter outside an isolate decides. */
+export const isRightToLeft = (text) => RIGHT_TO_LEFT.test(firstLetter(text.replace(ISOLATED, '')));
+
+/**
+ * A value for use inside `surrounding` text. If that runs the other way, each line gets Unicode's invisible
+ * isolates: without them, the code "48 21#" reads "#21 48" in an Arabic sentence.
+ */
+export function isolatedIn(surrounding, value) {
+  const fromRight = isRightToLeft(value);
+  if (!firstLetter(surrounding) || isRightToLeft(surrounding) === fromRight) return value;
+  return value.replace(/.+/g, `${fromRight ? '\u2067' : '\u2066'}$&\u2069`);
+}
 
 /** "LO" for Lucía Ortega. A script without capitals gets one letter, since two would read as a word. */
 export function initialsOf(name) {

@@ -1,5 +1,6 @@
 import { messages } from '#domain/records/messages.js';
-import { attemptsThisRound } from '#domain/rules/message-status.js';
+import { attemptsThisRound, channelsLeft } from '#domain/rules/message-status.js';
+import { isCancelled } from '#domain/rules/stays.js';
 import { systemOf } from '../../core/db/transaction.js';
 import { advanceAttempt, newAttempt, saveProgress, wakeDelivery } from './attempts.js';
 import { nextChannel } from './outgoing.js';
@@ -16,6 +17,14 @@ const EARLIER_RETRY = `
   select max(retry_at) as at from messages
   where conversation_id = $1 and channel = $2 and posted_at < $3 and status = 'queued'`;
 
+/** Ends an automatic message whose stay was cancelled between two tries. Nobody needs to act on that. */
+function callOff(tx, message) {
+  const givenUp = channelsLeft(message).map((channel) =>
+    newAttempt(tx, message, { channel, status: 'failed', reason: 'stay_cancelled' }),
+  );
+  return saveProgress(tx, message, { attempts: [...message.attempts, ...givenUp], dismissed: true });
+}
+
 /** Commits the next attempt as `sending` before anything is sent. Gives null when there is nothing to do now. */
 async function claim(tx, senders, id) {
   const message = await tx.find(messages, id);
@@ -28,6 +37,11 @@ async function claim(tx, senders, id) {
     const route = canAsk ? await senders[unsettled.channel](tx, message, thread) : {};
     // A look-up under a number that has since changed would prove nothing.
     return { attempt: unsettled, route: route.address === message.address ? route : {}, unsettled: true };
+  }
+
+  if (message.automatic && message.round === 0 && isCancelled(thread.booking)) {
+    await callOff(tx, message);
+    return null;
   }
 
   // A message waits behind an earlier one that is being retried, so that the guest reads them in order.

@@ -7,8 +7,11 @@ import { messageRoutes } from './routes.js';
 import { webhookRoutes } from './webhooks.js';
 
 export { followGuestContact } from './linking.js';
+export { dispatch } from './outgoing.js';
 export { createSenders } from './senders.js';
 export { recountOnMark, summariseOnMessage } from './summary.js';
+export { loadThread, nextPostedAt } from './threads.js';
+export { wordingOf } from './wording.js';
 
 export function messagesFeature(context, senders) {
   const { db, store } = context;

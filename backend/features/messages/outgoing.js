@@ -5,6 +5,7 @@ import { templates } from '#domain/records/templates.js';
 import { chooseChannel } from '#domain/rules/fallback.js';
 import { canRetry, channelsLeft } from '#domain/rules/message-status.js';
 import { renderTemplate } from '#domain/rules/placeholders.js';
+import { detailsIn } from '#domain/rules/stay-details.js';
 import { conflict, invalid } from '../../core/refusals.js';
 import { newAttempt, saveProgress, wakeDelivery } from './attempts.js';
 import { handleOf } from './handles.js';
@@ -15,6 +16,7 @@ import {
   publishReach,
   unmatchedConversation,
 } from './threads.js';
+import { freshWording } from './wording.js';
 
 /** The channel to try next (or null), and the message's attempts with those that had to be passed over. */
 export function nextChannel(tx, message, thread) {
@@ -65,6 +67,7 @@ async function fromTemplate(tx, { templateId, channel, body, language }, thread)
     channels: [...new Set([channel, ...template.channels].filter(Boolean))],
     body: body ?? rendered.body,
     edited: Boolean(body),
+    emptyPlaceholders: body ? [] : rendered.empty,
     subject: rendered.subject,
     language: rendered.language,
   };
@@ -79,6 +82,7 @@ export async function queueMessage(tx, request) {
   const message = await tx.create(messages, {
     ...content,
     id: request.id,
+    carried: thread.booking ? detailsIn(content.body, thread, content.language) : {},
     conversationId: conversation.id,
     bookingId: conversation.bookingId,
     direction: 'out',
@@ -99,6 +103,7 @@ export async function retryMessage(tx, id, { channel }) {
   await tx.asSystem(async () => {
     const thread = await loadThread(tx, message.conversationId);
     const again = await saveProgress(tx, message, {
+      ...(await freshWording(tx, message, thread)),
       round: message.round + 1,
       channels: channel ? [channel] : message.channels,
       dismissed: false,
@@ -109,9 +114,10 @@ export async function retryMessage(tx, id, { channel }) {
   return tx.get(messages, id);
 }
 
-/** Stops counting a failed message among those that need a host. */
+/** Stops counting a failed or skipped message among those that need a host. */
 export async function dismissMessage(tx, id) {
-  if (canRetry(await tx.get(messages, id)))
+  const message = await tx.get(messages, id);
+  if (canRetry(message) || message.status === 'skipped')
     await tx.asSystem(() => tx.update(messages, id, { dismissed: true }));
   return tx.get(messages, id);
 }

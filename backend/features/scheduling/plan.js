@@ -1,0 +1,81 @@
+import { isDeepStrictEqual } from 'node:util';
+import { bookings } from '#domain/records/bookings.js';
+import { conversations } from '#domain/records/conversations.js';
+import { messages } from '#domain/records/messages.js';
+import { templates } from '#domain/records/templates.js';
+import { chooseChannel } from '#domain/rules/fallback.js';
+import { appliesTo, isPlanned, sendTimeOf, usesUpTemplate } from '#domain/rules/schedule.js';
+import { wordingOf } from '../messages/index.js';
+import { loadStays } from './stays.js';
+import { decideTiming } from './timing.js';
+
+function contentOf(template, stay, planned, at) {
+  const wording = planned?.edited ? { body: planned.body } : wordingOf(template, stay);
+  // The likely channel. The real one is chosen when the message goes.
+  const { channel } = chooseChannel(template.channels, stay.reach, new Date(at), wording);
+  return {
+    ...wording,
+    templateName: template.name,
+    channels: template.channels,
+    channel: channel ?? template.channels[0],
+  };
+}
+
+const timeFor = (template, stay) => (stay && appliesTo(template, stay) ? +sendTimeOf(template, stay) : null);
+
+/** The unsent messages that a stay should have: `{ templateId, planned, fields }` for each. */
+function wantedFor(stay, triggered, { now, since = now, was = stay }) {
+  return triggered.flatMap((template) => {
+    const own = stay.messages.filter(({ templateId }) => templateId === template.id);
+    if (own.some(usesUpTemplate)) return [];
+    const planned = own.find(isPlanned);
+    const moved = was !== stay && timeFor(template, was) !== timeFor(template, stay);
+    const timing = decideTiming(template, stay, planned, { now, since, moved });
+    if (!timing) return [];
+    const content = contentOf(template, stay, planned, timing.scheduledAt ?? planned.scheduledAt);
+    return { templateId: template.id, planned, fields: { ...timing, ...content } };
+  });
+}
+
+/** Makes a stay's unsent messages the `wanted` ones, and writes only what differs. */
+async function save(tx, stay, wanted) {
+  const { id: bookingId } = stay.booking;
+  if (wanted.length > 0 && !stay.conversation) await tx.create(conversations, { id: bookingId, bookingId });
+  const inThread = { conversationId: bookingId, bookingId, direction: 'out', automatic: true };
+  const unwanted = stay.messages.filter(
+    (message) => isPlanned(message) && !wanted.some(({ planned }) => planned === message),
+  );
+  await Promise.all([
+    ...unwanted.map(({ id }) => tx.remove(messages, id)),
+    ...wanted.map(({ templateId, planned, fields }) => {
+      if (!planned) return tx.create(messages, { ...inThread, templateId, ...fields });
+      return isDeepStrictEqual(planned, { ...planned, ...fields }) || tx.update(messages, planned.id, fields);
+    }),
+  ]);
+}
+
+export const WAITING = `status = 'queued' and posted_at is null`;
+
+/** A workspace has one alarm, set for its next message, so a change of plan leaves no job behind. */
+export async function setAlarm(tx) {
+  const [next] = await tx.query(`select scheduled_at from messages where ${WAITING} order by 1 limit 1`);
+  if (next) tx.enqueue('release_due', {}, { at: next.scheduled_at, key: `release ${tx.workspaceId}` });
+}
+
+/**
+ * Brings the bookings' unsent messages in line with the templates. `since` is when the change was made, for
+ * work that was put off. For a booking's own change, `was` is its stay before that, or null if it is new.
+ */
+export async function planStays(tx, someBookings, { since, was } = {}) {
+  const [triggered, stays] = await Promise.all([
+    tx.select(templates, `trigger <> 'manual'`),
+    loadStays(tx, someBookings),
+  ]);
+  await Promise.all(
+    stays.map((stay) => save(tx, stay, wantedFor(stay, triggered, { now: tx.now, since, was }))),
+  );
+  if (triggered.length > 0) await setAlarm(tx);
+}
+
+export const planBookings = async (tx, ids) =>
+  planStays(tx, await tx.select(bookings, 'id = any ($1)', [ids]));

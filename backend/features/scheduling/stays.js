@@ -1,0 +1,32 @@
+import { apartments } from '#domain/records/apartments.js';
+import { connections } from '#domain/records/connections.js';
+import { conversations } from '#domain/records/conversations.js';
+import { members } from '#domain/records/members.js';
+import { messages } from '#domain/records/messages.js';
+import { workspaces } from '#domain/records/workspaces.js';
+import { reachOf } from '#domain/rules/fallback.js';
+
+/** Each booking with all that its automatic messages depend on, and its `messages` that came from a template. */
+export async function loadStays(tx, someBookings) {
+  const ids = someBookings.map(({ id }) => id);
+  const [workspace, [owner], [channelManager], places, threads, fromTemplates] = await Promise.all([
+    tx.get(workspaces, tx.workspaceId),
+    tx.select(members, `role = 'owner'`),
+    tx.select(connections, `kind = 'channel-manager'`),
+    tx.select(apartments, 'id = any ($1)', [someBookings.map(({ apartmentId }) => apartmentId)]),
+    tx.select(conversations, 'id = any ($1)', [ids]),
+    tx.select(messages, 'booking_id = any ($1) and template_id is not null', [ids]),
+  ]);
+  return someBookings.map((booking) => {
+    const conversation = threads.find(({ id }) => id === booking.id);
+    return {
+      booking,
+      conversation,
+      apartment: places.find(({ id }) => id === booking.apartmentId),
+      hostName: owner.displayName,
+      connectedAt: channelManager?.createdAt,
+      reach: reachOf({ workspace, booking, conversation }),
+      messages: fromTemplates.filter(({ bookingId }) => bookingId === booking.id),
+    };
+  });
+}
