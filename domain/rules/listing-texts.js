@@ -16,3 +16,34 @@ export function listingText(apartment, field, wanted) {
   const language = chooseLanguage(wanted, Object.keys(texts));
   return { text: texts[language] ?? '', language };
 }
+
+/** The languages in which any of `fields` is written, with the host's own first. */
+export function listingLanguages(apartment, fields = LISTING_TEXTS) {
+  const written = fields.flatMap((field) => Object.keys(textsOf(apartment, field))).sort();
+  return [...new Set([apartment.accessLanguage, 'en', ...written])].filter((code) => written.includes(code));
+}
+
+function changedLanguages(before, after) {
+  const codes = Object.keys({ ...before, ...after });
+  const changed = codes.filter((code) => (before[code] || null) !== (after[code] || null));
+  return Object.fromEntries(changed.map((code) => [code, after[code] || null]));
+}
+
+/**
+ * The edit that gives an apartment these `texts` (`{ field: { language: text } }`). It names only what
+ * differs, so that it leaves alone what someone else has saved since.
+ */
+export function editForTexts(apartment, texts) {
+  const edit = {};
+  for (const [field, byLanguage] of Object.entries(texts)) {
+    const changes = changedLanguages(textsOf(apartment, field), byLanguage);
+    if (Object.keys(changes).length === 0) continue;
+    edit[field === 'accessInstructions' ? 'accessTranslations' : field] = changes;
+  }
+  const original = edit.accessTranslations?.[apartment.accessLanguage];
+  if (original !== undefined) {
+    edit.accessInstructions = original ?? '';
+    edit.accessTranslations[apartment.accessLanguage] = null;
+  }
+  return edit;
+}

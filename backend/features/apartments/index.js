@@ -1,10 +1,15 @@
 import { apartments } from '#domain/records/apartments.js';
 import { workspaces } from '#domain/records/workspaces.js';
+import { APARTMENT_COLOURS } from '#domain/rules/listing.js';
 import { recordRoutes } from '../../core/http/record-routes.js';
 
 export async function addApartment(tx, values) {
-  const { timeZone, checkInTime, checkOutTime } = await tx.get(workspaces, tx.workspaceId);
-  return tx.create(apartments, { timeZone, checkInTime, checkOutTime, ...values });
+  const [{ timeZone, checkInTime, checkOutTime }, [{ count }]] = await Promise.all([
+    tx.get(workspaces, tx.workspaceId),
+    tx.query('select count(*)::integer from apartments'),
+  ]);
+  const color = APARTMENT_COLOURS[count % APARTMENT_COLOURS.length].value;
+  return tx.create(apartments, { timeZone, checkInTime, checkOutTime, color, ...values });
 }
 
 export const apartmentsFeature = ({ store }) => ({

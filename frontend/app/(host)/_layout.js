@@ -1,5 +1,13 @@
 import WorkspaceNavigator from '@/components/navigation/WorkspaceNavigator';
-import { INBOX, INBOX_SCREENS, SETTINGS, STAY_SCREENS } from '../(shared)/_layout';
+import {
+  APARTMENT_SCREENS,
+  APARTMENTS,
+  INBOX,
+  INBOX_SCREENS,
+  SETTINGS,
+  STAY_SCREENS,
+} from '../(shared)/_layout';
+import ApartmentFormScreen from './apartment-form';
 import BookingFormScreen from './booking-form';
 import BookingsScreen from './bookings';
 
@@ -7,6 +15,7 @@ const TABS = [
   // In the bar's order.
   { name: 'bookings', label: 'Bookings', icon: 'calendar', List: BookingsScreen, prompt: 'Choose a booking' },
   INBOX,
+  APARTMENTS,
 ];
 
 const PAGES = [
@@ -18,6 +27,13 @@ const SCREENS = [
   ...INBOX_SCREENS,
   ...STAY_SCREENS,
   { name: 'booking-form', path: 'bookings/edit/:id?', section: 'bookings', component: BookingFormScreen },
+  ...APARTMENT_SCREENS,
+  {
+    name: 'apartment-form',
+    path: 'apartments/edit/:id?',
+    section: 'apartments',
+    component: ApartmentFormScreen,
+  },
 ];
 
 export default function HostLayout() {

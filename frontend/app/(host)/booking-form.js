@@ -26,13 +26,13 @@ const BLANK = {
   price: '',
 };
 
-function BookingForm({ navigation, booking, apartments }) {
+function BookingForm({ navigation, booking, apartments, offeredId }) {
   const writes = useWrites();
   const today = useToday();
   const { currency } = useWorkspace();
   // One id for every try, so that saving again after a lost answer makes no second booking.
   const [id] = useState(useDevice().newId);
-  const apartmentId = apartments.length === 1 ? apartments[0].id : null;
+  const apartmentId = apartments.length === 1 ? apartments[0].id : (offeredId ?? null);
 
   const form = useServerForm({
     schema,
@@ -64,7 +64,14 @@ export default function BookingFormScreen({ navigation, route }) {
 
   if (id && !booking) return <Missing title={t('Edit booking')} loading={loading} />;
   if (apartments.length > 0)
-    return <BookingForm navigation={navigation} booking={booking} apartments={apartments} />;
+    return (
+      <BookingForm
+        navigation={navigation}
+        booking={booking}
+        apartments={apartments}
+        offeredId={route.params?.apartmentId}
+      />
+    );
   return (
     <Screen header={<Header title={t('New booking')} onBack={navigation.goBack} />}>
       <EmptyState

@@ -1,12 +1,19 @@
 import WorkspaceNavigator from '@/components/navigation/WorkspaceNavigator';
 import { useRights } from '@/hooks/useRecords';
-import { INBOX, INBOX_SCREENS, SETTINGS, STAY_SCREENS } from '../(shared)/_layout';
+import {
+  APARTMENT_SCREENS,
+  APARTMENTS,
+  INBOX,
+  INBOX_SCREENS,
+  SETTINGS,
+  STAY_SCREENS,
+} from '../(shared)/_layout';
 
 const PAGES = [SETTINGS];
 
 export default function ProviderLayout() {
   const { messages, stays } = useRights();
-  const tabs = [INBOX];
-  const screens = [...(messages ? INBOX_SCREENS : []), ...(stays ? STAY_SCREENS : [])];
+  const tabs = [APARTMENTS, ...(messages ? [INBOX] : [])];
+  const screens = [...APARTMENT_SCREENS, ...(messages ? INBOX_SCREENS : []), ...(stays ? STAY_SCREENS : [])];
   return <WorkspaceNavigator tabs={tabs} pages={PAGES} screens={screens} />;
 }

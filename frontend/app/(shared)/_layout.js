@@ -1,4 +1,6 @@
 import { selectUnreadThreads } from '@/store/selectors/inbox';
+import ApartmentScreen from './apartment';
+import ApartmentsScreen from './apartments';
 import BookingScreen from './booking';
 import InboxScreen from './inbox';
 import SettingsScreen from './settings';
@@ -21,6 +23,18 @@ export const INBOX_SCREENS = [
 
 export const STAY_SCREENS = [
   { name: 'booking', path: 'bookings/:id', section: 'bookings', component: BookingScreen },
+];
+
+export const APARTMENTS = {
+  name: 'apartments',
+  label: 'Apartments',
+  icon: 'home',
+  List: ApartmentsScreen,
+  prompt: 'Choose an apartment',
+};
+
+export const APARTMENT_SCREENS = [
+  { name: 'apartment', path: 'apartments/:id', section: 'apartments', component: ApartmentScreen },
 ];
 
 export const SETTINGS = {

@@ -1,0 +1,52 @@
+import { LISTING_TEXTS, textsOf } from './listing-texts.js';
+
+/** What tells apartments apart at a glance. New ones take these in turn. */
+export const APARTMENT_COLOURS = [
+  { value: '#10B981', label: 'Green' },
+  { value: '#06B6D4', label: 'Turquoise' },
+  { value: '#3B82F6', label: 'Blue' },
+  { value: '#8B5CF6', label: 'Violet' },
+  { value: '#EC4899', label: 'Pink' },
+  { value: '#F59E0B', label: 'Amber' },
+  { value: '#84CC16', label: 'Lime' },
+];
+
+export const ENOUGH_PHOTOS = 5;
+
+// Nothing that leads to a door or opens it: a copy must never send a guest to the wrong apartment.
+const COPIED = [
+  ...['title', 'description', 'houseRules', 'amenities', 'capacity', 'bedrooms', 'beds', 'baths'],
+  ...['timeZone', 'checkInTime', 'checkOutTime', 'accessLanguage', 'codeLeadHours'],
+];
+
+/** What a new apartment takes from the one that it starts as a copy of. */
+export const listingCopyOf = (apartment) =>
+  Object.fromEntries(COPIED.map((field) => [field, apartment[field]]));
+
+/**
+ * What a listing still lacks: the `missing` essentials, and the `languages` that guests of
+ * `stays` speak and some written `fields` are not in.
+ */
+export function listingGaps(apartment, { photoCount, stays }) {
+  const written = LISTING_TEXTS.filter((field) => Object.keys(textsOf(apartment, field)).length > 0);
+  const essentials = Object.entries({
+    address: apartment.address,
+    accessInstructions: written.includes('accessInstructions'),
+    wifi: apartment.wifiName || (apartment.amenities.length > 0 && !apartment.amenities.includes('wifi')),
+    photos: photoCount >= ENOUGH_PHOTOS,
+    description: written.includes('description'),
+    rooms: apartment.bedrooms !== null && apartment.amenities.length > 0,
+    houseRules: written.includes('houseRules'),
+  });
+  const languages = [...new Set(stays.map((stay) => stay.guestLanguage).filter(Boolean))]
+    .map((language) => ({
+      language,
+      firstStay: stays.find((stay) => stay.guestLanguage === language),
+      fields: written.filter((field) => !textsOf(apartment, field)[language]),
+    }))
+    .filter(({ fields }) => fields.length > 0);
+  return {
+    missing: essentials.filter(([, given]) => !given).map(([key]) => key),
+    languages,
+  };
+}

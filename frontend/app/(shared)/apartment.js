@@ -1,0 +1,61 @@
+import AccessPanel from '@/components/apartments/AccessPanel';
+import ApartmentMenu from '@/components/apartments/ApartmentMenu';
+import CoverScreen from '@/components/apartments/CoverScreen';
+import ListingPanel from '@/components/apartments/ListingPanel';
+import StaysPanel from '@/components/apartments/StaysPanel';
+import { useArchive } from '@/components/apartments/useArchive';
+import { roomsText } from '@/components/apartments/words';
+import Missing from '@/components/navigation/Missing';
+import SyncNotice from '@/components/sync/SyncNotice';
+import { Chip, ChipRow, Notice } from '@/components/ui';
+import { useRecord, useRights } from '@/hooks/useRecords';
+import { t } from '@/locales';
+
+const PANELS = [
+  { tab: 'listing', label: 'Listing', Panel: ListingPanel },
+  { tab: 'access', label: 'Access', Panel: AccessPanel },
+  { tab: 'bookings', label: 'Bookings', Panel: StaysPanel, needs: 'stays' },
+];
+
+function ArchivedNotice({ apartment }) {
+  const { restore } = useArchive(apartment);
+  const action = useRights().host ? { label: t('Restore'), onPress: restore } : undefined;
+  return (
+    <Notice tone="amber" icon="archive-outline" action={action}>
+      {t('This apartment is archived.')}
+    </Notice>
+  );
+}
+
+export default function ApartmentScreen({ navigation, route }) {
+  const rights = useRights();
+  // A provider comes here to get in.
+  const { id, tab: wanted = rights.host ? 'listing' : 'access' } = route.params;
+  const apartment = useRecord('apartments', id);
+  if (!apartment) return <Missing title={t('Apartment')} />;
+
+  const panels = PANELS.filter(({ needs }) => !needs || rights[needs]);
+  const shown = panels.find(({ tab }) => tab === wanted) ?? panels[0];
+
+  return (
+    <CoverScreen
+      apartment={apartment}
+      subtitle={roomsText(apartment)}
+      actions={rights.host && <ApartmentMenu apartment={apartment} />}
+    >
+      <SyncNotice />
+      {apartment.archived && <ArchivedNotice apartment={apartment} />}
+      <ChipRow>
+        {panels.map(({ tab, label }) => (
+          <Chip
+            key={tab}
+            label={t(label)}
+            selected={tab === shown.tab}
+            onPress={() => navigation.setParams({ tab })}
+          />
+        ))}
+      </ChipRow>
+      <shown.Panel apartment={apartment} />
+    </CoverScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { Card, Pill, Stack, Text } from '@/components/ui';
+import { useOpen } from '@/hooks/useOpen';
+import { dotted } from '@/locales/format';
+import { nextArrivalText, sleepsText, todayPill } from '../words';
+import styles from './styles';
+
+/** Without an `occupancy`, for those who may not see stays, it shows the address instead. */
+export default function ApartmentCard({ apartment, occupancy, selected }) {
+  const open = useOpen();
+  return (
+    <Card
+      flush
+      tone={selected ? 'emerald' : undefined}
+      onPress={() => open('apartment', { id: apartment.id })}
+    >
+      <View style={[styles.cover, { backgroundColor: apartment.color }]} />
+      <Stack row style={styles.words}>
+        <Stack grow gap="xxs">
+          <Text variant="subheading" lines={1}>
+            {apartment.name}
+          </Text>
+          <Text variant="detail" lines={1}>
+            {dotted(
+              sleepsText(apartment),
+              occupancy ? nextArrivalText(apartment, occupancy) : apartment.address,
+            )}
+          </Text>
+        </Stack>
+      </Stack>
+      {occupancy && <Pill dot onPhoto style={styles.state} {...todayPill(occupancy)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, Screen, Stack, Text } from '@/components/ui';
+import { useBack } from '@/hooks/useOpen';
+import { useWide } from '@/hooks/useWide';
+import { t } from '@/locales';
+import { LAYOUT } from '@/styles/theme';
+import styles, { BAR_HEIGHT } from './styles';
+
+/** A screen that starts with an apartment's photos. Its buttons lie on them, and become a bar once they are gone. */
+export default function CoverScreen({ apartment, subtitle, actions, children }) {
+  const back = useBack();
+  const framed = useWide(LAYOUT.readable);
+  const insets = useSafeAreaInsets();
+  const [coverHeight, setCoverHeight] = useState(Infinity);
+  const [pastCover, setPastCover] = useState(false);
+
+  return (
+    <Screen fill scroll={false}>
+      <View style={[styles.bar, pastCover && styles.solid]}>
+        <Stack
+          row
+          gap="sm"
+          style={[styles.column, styles.buttons, framed && !pastCover && styles.insideFrame]}
+        >
+          {back && (
+            <IconButton variant="onPhoto" icon="chevron-back" label={t('Back')} onPress={() => back()} />
+          )}
+          <Text variant="subheading" lines={1} grow aria-hidden style={styles.barTitle}>
+            {pastCover && apartment.name}
+          </Text>
+          {actions}
+        </Stack>
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setPastCover(nativeEvent.contentOffset.y > Math.max(0, coverHeight - BAR_HEIGHT))
+        }
+        contentContainerStyle={[styles.column, { paddingBottom: insets.bottom }]}
+      >
+        <View
+          style={framed && styles.frame}
+          onLayout={({ nativeEvent }) => setCoverHeight(nativeEvent.layout.height)}
+        >
+          <View style={[framed ? styles.wideCover : styles.cover, { backgroundColor: apartment.color }]} />
+        </View>
+        <Stack gap="lg" pad="lg" style={styles.body}>
+          <Stack gap="xxs">
+            <Text variant="title" role="heading">
+              {apartment.name}
+            </Text>
+            <Text variant="overline" tone="emerald">
+              {subtitle}
+            </Text>
+          </Stack>
+          {children}
+        </Stack>
+      </ScrollView>
+    </Screen>
+  );
+}

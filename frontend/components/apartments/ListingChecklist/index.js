@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { englishLanguageName } from '#domain/rules/language.js';
+import { ENOUGH_PHOTOS, listingGaps } from '#domain/rules/listing.js';
+import { Icon, Row, RowGroup } from '@/components/ui';
+import { useOccupancy } from '@/hooks/useOccupancy';
+import { useOpen } from '@/hooks/useOpen';
+import { t } from '@/locales';
+import { dotted, formatStayDates } from '@/locales/format';
+import { useEditPart } from '../useEditPart';
+
+const ESSENTIALS = {
+  address: { title: 'Address', icon: 'location-outline', part: 'address' },
+  accessInstructions: { title: 'Access instructions', icon: 'key-outline', part: 'instructions' },
+  wifi: { title: 'Wifi', icon: 'wifi', part: 'codes' },
+  photos: { title: 'At least {{photos}} photos', icon: 'images-outline' },
+  description: { title: 'Description', icon: 'document-text-outline', part: 'description' },
+  rooms: { title: 'Rooms and amenities', icon: 'bed-outline', part: 'rooms' },
+  houseRules: { title: 'House rules', icon: 'list', part: 'rules' },
+};
+
+/** What the listing still lacks, folded into one row. Each line leads to where it is mended. */
+export default function ListingChecklist({ apartment }) {
+  const [unfolded, setUnfolded] = useState(false);
+  const open = useOpen();
+  const edit = useEditPart(apartment);
+  const { stays } = useOccupancy(apartment);
+  const { missing, languages } = listingGaps(apartment, { photoCount: ENOUGH_PHOTOS, stays });
+
+  const rows = [
+    ...missing.map((key) => {
+      const { title, icon, part } = ESSENTIALS[key];
+      const onPress = () => (part ? edit(part) : open('photos', { id: apartment.id }));
+      return { title: t(title, { photos: ENOUGH_PHOTOS }), icon, onPress };
+    }),
+    ...languages.map(({ language, firstStay }) => ({
+      title: t('Texts in {{language}}', { language: t(englishLanguageName(language)) }),
+      detail: dotted(firstStay.guestName, formatStayDates(firstStay)),
+      icon: 'language',
+      onPress: () => edit('texts', language),
+    })),
+  ];
+  if (rows.length === 0) return null;
+
+  return (
+    <RowGroup>
+      <Row
+        lines={1}
+        icon="sparkles-outline"
+        tone="amber"
+        title={t('{{count}} things to add', { count: rows.length, defaultValue_one: '1 thing to add' })}
+        detail={!unfolded && dotted(...rows.map(({ title }) => title))}
+        chevron={false}
+        trailing={<Icon name={unfolded ? 'chevron-up' : 'chevron-down'} tone="muted" size={18} />}
+        aria-expanded={unfolded}
+        onPress={() => setUnfolded(!unfolded)}
+      />
+      {unfolded && rows.map((row) => <Row key={row.title} tone="grey" {...row} />)}
+    </RowGroup>
+  );
+}

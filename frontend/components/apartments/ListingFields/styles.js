@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+import { LAYOUT, RADII, SPACE } from '@/styles/theme';
+
+export default StyleSheet.create({
+  target: { width: LAYOUT.touch, height: LAYOUT.touch, padding: SPACE.xs, borderRadius: RADII.pill },
+  swatch: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
+});

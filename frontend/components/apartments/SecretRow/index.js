@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { Icon, IconButton, Row, Text } from '@/components/ui';
+import { useCopy } from '@/hooks/useCopy';
+import { t } from '@/locales';
+import styles from './styles';
+
+const MASK = '••••••';
+
+/** A code that stays hidden until its row is tapped, and can be copied unseen. */
+export default function SecretRow({ label, value, ...rest }) {
+  const [shown, setShown] = useState(false);
+  const copy = useCopy();
+  return (
+    <Row
+      label={shown ? `${label}: ${value}` : t('Show: {{label}}', { label })}
+      trailing={<Icon name={shown ? 'eye-off-outline' : 'eye-outline'} tone="muted" />}
+      action={
+        <IconButton
+          icon="copy-outline"
+          tone="soft"
+          label={t('Copy: {{label}}', { label })}
+          onPress={() => copy(value)}
+        />
+      }
+      onPress={() => setShown(!shown)}
+      {...rest}
+    >
+      <Text variant="subheading" style={styles.code}>
+        {shown ? value : MASK}
+      </Text>
+      <Text variant="detail">{label}</Text>
+    </Row>
+  );
+}

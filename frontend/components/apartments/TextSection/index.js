@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { listingLanguages, textsOf } from '#domain/rules/listing-texts.js';
+import { Card, Text } from '@/components/ui';
+import LanguageTabs from '../LanguageTabs';
+import { PARTS } from '../parts';
+import PartSection from '../PartSection';
+
+const LOOKS = { title: { variant: 'subheading', tone: 'text' } };
+
+/** A part whose texts are per language, read one language at a time. */
+export default function TextSection({ apartment, part, ...rest }) {
+  const [wanted, setWanted] = useState();
+  const { texts } = PARTS[part];
+  const languages = listingLanguages(apartment, texts);
+  const language = languages.includes(wanted) ? wanted : languages[0];
+
+  return (
+    <PartSection apartment={apartment} part={part} language={language} empty={!language} {...rest}>
+      <Card>
+        <LanguageTabs languages={languages} value={language} onChange={setWanted} />
+        {texts
+          .filter((field) => textsOf(apartment, field)[language])
+          .map((field) => (
+            <Text key={field} userText selectable tone="soft" {...LOOKS[field]}>
+              {textsOf(apartment, field)[language]}
+            </Text>
+          ))}
+      </Card>
+    </PartSection>
+  );
+}

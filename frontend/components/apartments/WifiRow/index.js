@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { wifiQr } from '#domain/rules/wifi.js';
+import CopyRow from '@/components/forms/CopyRow';
+import { Sheet } from '@/components/modals';
+import { IconButton, Text } from '@/components/ui';
+import { t } from '@/locales';
+import { COLORS } from '@/styles/theme';
+import styles from './styles';
+
+function QrCode({ apartment }) {
+  const { size, path } = wifiQr(apartment);
+  return (
+    <View accessible role="img" aria-label={t('Wifi QR code')} style={styles.code}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${size} ${size}`}>
+        <Path d={path} fill={COLORS.page} />
+      </Svg>
+    </View>
+  );
+}
+
+/** The network's name, with the QR code that joins it. */
+export default function WifiRow({ apartment }) {
+  const [shown, setShown] = useState(false);
+  return (
+    <>
+      <CopyRow
+        icon="wifi"
+        tone="blue"
+        label={t('Wifi name')}
+        value={apartment.wifiName}
+        action={
+          <IconButton
+            icon="qr-code-outline"
+            tone="soft"
+            label={t('Show the wifi QR code')}
+            onPress={() => setShown(true)}
+          />
+        }
+      />
+      <Sheet
+        open={shown}
+        onClose={() => setShown(false)}
+        icon="wifi"
+        tone="blue"
+        title={apartment.wifiName}
+        subtitle={apartment.name}
+      >
+        <QrCode apartment={apartment} />
+        <Text tone="soft" align="center">
+          {t('Point a phone’s camera at it to join the wifi.')}
+        </Text>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { LISTING_TEXTS } from '#domain/rules/listing-texts.js';
+import { AddressFields, ArrivalFields, CodeFields, TimeFields } from './ArrivalFields';
+import { IdentityFields, NoteFields, RoomFields } from './ListingFields';
+
+/** The parts in which an apartment is edited. Each has its `Fields`, or the `texts` that it has per language. */
+export const PARTS = {
+  texts: { title: 'Texts and languages', icon: 'language', tone: 'emerald', texts: LISTING_TEXTS },
+  description: { title: 'Title and description', texts: ['title', 'description'] },
+  rules: { title: 'House rules', texts: ['houseRules'] },
+  instructions: { title: 'Getting in', texts: ['accessInstructions'] },
+  rooms: {
+    title: 'Rooms and amenities',
+    icon: 'bed-outline',
+    tone: 'violet',
+    Fields: RoomFields,
+    suggested: { bedrooms: 1, beds: 1, baths: 1 },
+  },
+  codes: { title: 'Door code and wifi', icon: 'keypad-outline', tone: 'amber', Fields: CodeFields },
+  address: { title: 'Address', icon: 'location-outline', tone: 'pink', Fields: AddressFields },
+  times: { title: 'Times', icon: 'time-outline', tone: 'cyan', Fields: TimeFields },
+  notes: { title: 'Team notes', icon: 'people-outline', tone: 'blue', Fields: NoteFields },
+  identity: {
+    title: 'Name, colour, licence',
+    icon: 'pricetag-outline',
+    tone: 'emerald',
+    Fields: IdentityFields,
+  },
+  // All that messages draw on, for whoever comes from a warning about an empty placeholder.
+  arrival: { title: 'Edit apartment', Fields: ArrivalFields },
+};

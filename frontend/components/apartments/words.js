@@ -1,0 +1,56 @@
+import moment from 'moment';
+import { nativeLanguageName } from '#domain/rules/language.js';
+import { daysBetween } from '#domain/rules/stays.js';
+import { t } from '@/locales';
+import { dotted, formatDate } from '@/locales/format';
+
+const STATES = {
+  free: { label: 'Free tonight', tone: 'grey' },
+  arrival: { label: 'Arrival today', tone: 'blue' },
+  occupied: { label: 'Occupied', tone: 'emerald' },
+  departure: { label: 'Check-out today', tone: 'cyan' },
+  turnover: { label: 'Turnover today', tone: 'amber' },
+};
+
+/** Today's state, as a pill's `{ label, tone }`. */
+export function todayPill(occupancy) {
+  const { label, tone } = STATES[occupancy.state];
+  return { label: t(label), tone };
+}
+
+export const TEXT_LABELS = {
+  title: 'Title',
+  description: 'Description',
+  houseRules: 'House rules',
+  accessInstructions: 'Access instructions',
+};
+
+/** "Lucía arrives 15:00", "Yuki arrives Saturday", or that nobody does. */
+export function nextArrivalText(apartment, { next, today }) {
+  if (!next) return t('no arrival booked');
+  const name = next.guestName.split(/\s+/)[0];
+  const days = daysBetween(today, next.checkIn);
+  if (days === 0) return t('{{name}} arrives {{time}}', { name, time: apartment.checkInTime });
+  if (days === 1) return t('{{name}} arrives tomorrow', { name });
+  const day = days < 7 ? moment.utc(next.checkIn).format('dddd') : formatDate(next.checkIn);
+  return t('{{name}} arrives {{day}}', { name, day });
+}
+
+export const sleepsText = ({ capacity }) => t('Sleeps {{count}}', { count: capacity });
+
+export const roomsText = ({ capacity, bedrooms, beds, baths }) =>
+  dotted(
+    sleepsText({ capacity }),
+    bedrooms === 0 && t('Studio'),
+    bedrooms && t('{{count}} bedrooms', { count: bedrooms, defaultValue_one: '1 bedroom' }),
+    beds && t('{{count}} beds', { count: beds, defaultValue_one: '1 bed' }),
+    baths && t('{{count}} baths', { count: baths, defaultValue_one: '1 bath' }),
+  );
+
+/** A reminder that a text has changed, while the same text in these `languages` has not. */
+export function staleTranslationsText(languages) {
+  if (languages.length === 0) return undefined;
+  return t('Check whether this also needs changing in: {{languages}}.', {
+    languages: languages.map(nativeLanguageName).join(', '),
+  });
+}
