@@ -1,6 +1,6 @@
 import { createStore } from './core/db/store.js';
 import { addCommonPlugins, createHttpServer, requireSignIn } from './core/http/server.js';
-import { createTokens } from './core/http/tokens.js';
+import { ACCESS_TOKENS, createTokens, MEDIA_TOKENS } from './core/http/tokens.js';
 import { serveWebApp } from './core/http/web-app.js';
 import { housekeeping } from './core/jobs/housekeeping.js';
 import { startJobs } from './core/jobs/runner.js';
@@ -12,11 +12,13 @@ import { accessFeature } from './features/access/index.js';
 import { apartmentsFeature } from './features/apartments/index.js';
 import { bookingsFeature } from './features/bookings/index.js';
 import { connectionsFeature } from './features/connections/index.js';
+import { mediaFeature } from './features/media/index.js';
 import { membersFeature } from './features/members/index.js';
 import { createSenders, messagesFeature } from './features/messages/index.js';
 import { notesFeature } from './features/notes/index.js';
 import { schedulingFeature } from './features/scheduling/index.js';
 import { searchFeature } from './features/search/index.js';
+import { apartmentPhotos, photosFeature } from './features/photos/index.js';
 import { templatesFeature } from './features/templates/index.js';
 import { workspacesFeature } from './features/workspaces/index.js';
 import { REACTIONS } from './reactions.js';
@@ -31,10 +33,12 @@ const createFeatures = (context) => [
   bookingsFeature(context),
   connectionsFeature(context),
   housekeeping(context),
+  mediaFeature(context, [apartmentPhotos]),
   membersFeature(context),
   messagesFeature(context, createSenders(context)),
   notesFeature(context),
   schedulingFeature(context),
+  photosFeature(context),
   searchFeature(context),
   templatesFeature(context),
   workspacesFeature(context),
@@ -51,7 +55,8 @@ export async function buildServer({ config, db, clock, adapters, webRoot }) {
     adapters,
     secrets,
     log: app.log,
-    tokens: createTokens({ secrets, clock }),
+    tokens: createTokens({ secrets, clock }, ACCESS_TOKENS),
+    mediaTokens: createTokens({ secrets, clock }, MEDIA_TOKENS),
     store: createStore({ db, clock, reactions: REACTIONS }),
     changes: await listenForChanges(db, app.log),
   };

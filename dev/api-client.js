@@ -1,17 +1,26 @@
+/** The body of `POST /media`. */
+export function formWith(fields, bytes, fileName = 'photo.jpg') {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+  form.append('file', new Blob([bytes]), fileName);
+  return form;
+}
+
 /**
  * A client for the server's API. `get`, `post`, `put`, `patch` and `delete` give the answer's body and throw at
- * a refusal; `call` gives `{ status, body, headers }` whatever happens.
+ * a refusal; `call` gives `{ status, body, headers }` whatever happens. `upload(fields, bytes, fileName)` posts a file.
  */
 export function apiClient(url, accessToken) {
   async function call(method, path, body, headers) {
+    const isJson = body && !(body instanceof FormData);
     const response = await fetch(url + path, {
       method,
       headers: {
-        ...(body && { 'content-type': 'application/json' }),
+        ...(isJson && { 'content-type': 'application/json' }),
         ...(accessToken && { authorization: `Bearer ${await accessToken()}` }),
         ...headers,
       },
-      body: JSON.stringify(body),
+      body: isJson ? JSON.stringify(body) : body,
     });
     return { status: response.status, body: await response.json(), headers: response.headers };
   }
@@ -25,5 +34,6 @@ export function apiClient(url, accessToken) {
     verb,
     expectingSuccess(verb.toUpperCase()),
   ]);
-  return { call, ...Object.fromEntries(verbs) };
+  const upload = (...parts) => expectingSuccess('POST')('/media', formWith(...parts));
+  return { call, upload, ...Object.fromEntries(verbs) };
 }

@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { createConsole } from './console/index.js';
@@ -8,6 +9,7 @@ import { prepareWorkspace } from './seed/index.js';
 import { startStack } from './stack.js';
 
 const { PORT = '3000', DATABASE_URL, DEV_DATABASE = 'innlet_dev' } = process.env;
+const { MEDIA_DIR = `media/${DEV_DATABASE}` } = process.env;
 const { values: options } = parseArgs({ options: { fresh: { type: 'boolean' } } });
 
 const lanAddress =
@@ -21,9 +23,13 @@ function printCode({ channel, to, subject }) {
 }
 
 try {
-  if (options.fresh && !DATABASE_URL) await dropDatabase(DEV_DATABASE);
+  if (options.fresh && !DATABASE_URL) {
+    await dropDatabase(DEV_DATABASE);
+    await rm(`media/${DEV_DATABASE}`, { recursive: true, force: true });
+  }
   const settings = {
     DATABASE_URL: DATABASE_URL || (await createDatabase(DEV_DATABASE)),
+    MEDIA_DIR,
     PORT,
     HOST: '0.0.0.0',
   };

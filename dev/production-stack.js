@@ -1,4 +1,7 @@
 import { execFile } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { realClock } from '../backend/core/clock.js';
 import { startServerProcess } from './server-process.js';
@@ -8,7 +11,8 @@ import { startStandIns } from './stand-ins/index.js';
 /** Runs the production entry points as an operator would. Only settings lead them to the stand-ins. */
 export async function startProductionStack(ownSettings) {
   const standIns = await startStandIns();
-  const settings = { ...LOCAL_SETTINGS, ...standIns.env, ...ownSettings };
+  const MEDIA_DIR = await mkdtemp(join(tmpdir(), 'innlet_media_'));
+  const settings = { ...LOCAL_SETTINGS, ...standIns.env, MEDIA_DIR, ...ownSettings };
   const server = await startServerProcess('backend/main.js', settings);
 
   async function admin(...words) {
@@ -22,6 +26,7 @@ export async function startProductionStack(ownSettings) {
     clock: realClock,
     admin,
     operator: { approve: (email) => admin('approve', email) },
-    close: () => server.stop().finally(standIns.close),
+    close: () =>
+      server.stop().finally(() => Promise.all([standIns.close(), rm(MEDIA_DIR, { recursive: true })])),
   };
 }

@@ -33,6 +33,7 @@ export async function startStack({ settings, clock = realClock, standInPorts, we
   const stack = {
     app,
     db,
+    adapters,
     store,
     clock,
     standIns,

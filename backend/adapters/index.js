@@ -1,6 +1,7 @@
 import { createAddressGuard } from './address-guard.js';
 import { createEmail } from './email/index.js';
 import { createServerMail } from './email/server-mail.js';
+import { createFiles } from './files/index.js';
 import { createHttpClient } from './http-client.js';
 import { createMessenger } from './messenger/index.js';
 import { createSms } from './sms/index.js';
@@ -9,6 +10,7 @@ import { createSms } from './sms/index.js';
 export function createAdapters({
   smtpUrl,
   mailFrom,
+  mediaDir,
   messengerApiUrl,
   allowedPrivateHosts = [],
   timeoutMs = 20_000,
@@ -18,16 +20,18 @@ export function createAdapters({
   const workspaceHttp = createHttpClient({ timeoutMs, guard });
   const email = createEmail({ guard, timeoutMs });
   const serverMail = createServerMail({ smtpUrl, mailFrom, timeoutMs });
+  const files = createFiles({ mediaDir });
 
   return {
     messenger: messengerApiUrl ? createMessenger({ apiUrl: messengerApiUrl, http: operatorHttp }) : null,
     sms: createSms({ http: workspaceHttp }),
     email,
     serverMail,
+    files,
     async close() {
       email.close();
       serverMail.close();
-      await Promise.all([operatorHttp.close(), workspaceHttp.close()]);
+      await Promise.all([operatorHttp.close(), workspaceHttp.close(), files.close()]);
     },
   };
 }

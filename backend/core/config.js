@@ -24,6 +24,7 @@ const SETTINGS = z.object({
   MAIL_FROM: z.string('must be set').includes('@', 'must hold an email address'),
   PORT: wholeNumber.min(0).max(65535).default(3000),
   HOST: z.string().default('0.0.0.0'),
+  MEDIA_DIR: z.string().default('media'),
   OPERATOR_EMAIL: z.email('must be an email address').optional(),
   MESSENGER_API_URL: webAddress('https://graph.facebook.com/v26.0').optional(),
   ALLOWED_PRIVATE_HOSTS: list,

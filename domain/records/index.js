@@ -6,6 +6,7 @@ import { conversations } from './conversations.js';
 import { members } from './members.js';
 import { messages } from './messages.js';
 import { notes } from './notes.js';
+import { photos } from './photos.js';
 import { templates } from './templates.js';
 import { workspaces } from './workspaces.js';
 
@@ -19,6 +20,7 @@ export const RECORD_TYPES = {
   members,
   messages,
   notes,
+  photos,
   templates,
   workspaces,
 };

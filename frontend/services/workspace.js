@@ -1,9 +1,11 @@
 import { openStore } from '@/store';
 import { recordsReceived } from '@/store/records';
 import { openCache } from './cache';
+import { createPhotoCache } from './photo-cache';
 import { createPull } from './pull';
 import { createReplay } from './replay';
 import { keepInStep } from './socket';
+import { createUploads } from './uploads';
 import { createWrites } from './writes';
 
 /** Opens a member's workspace from the device, and starts keeping it in step with the server. */
@@ -15,14 +17,18 @@ export async function openWorkspace({ device, session, account }) {
   const pull = createPull({ session, store, signal });
   const workspace = { device, session, store, persistor, cache, pull, signal };
   const replay = createReplay(workspace);
+  const uploads = createUploads(workspace);
+  const photoCache = createPhotoCache(workspace);
 
-  keepInStep({ ...workspace, onOnline: replay });
+  keepInStep({ ...workspace, onOnline: () => replay().then(uploads.send) });
   replay();
 
   return {
     store,
     pull,
     writes: createWrites(workspace, replay),
+    uploads,
+    photoCache,
     request: session.request,
 
     /** Gets records that the device lacks from a route that answers `{ changes }`, and keeps them. */
@@ -32,12 +38,12 @@ export async function openWorkspace({ device, session, account }) {
       return answer;
     },
 
-    /** With `erase`, the cached records go. The outbox always stays, for when this member is back. */
+    /** With `erase`, the cached records and photos go. The outbox and uploads stay, for when this member is back. */
     async close({ erase = false } = {}) {
       stopper.abort();
       await persistor.flush();
       persistor.pause();
-      await cache.close({ erase });
+      await Promise.all([cache.close({ erase }), erase && photoCache.erase()]);
     },
   };
 }

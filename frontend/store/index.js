@@ -4,6 +4,7 @@ import { connectionReducer, storageFailed } from './connection';
 import { draftsReducer } from './drafts';
 import { outboxReducer } from './outbox';
 import { recordsReducer } from './records';
+import { uploadsReducer } from './uploads';
 
 /** One member's state on this device, once their outbox has loaded. Nothing in it is shared with another member. */
 export async function openStore(account, storage) {
@@ -27,6 +28,7 @@ export async function openStore(account, storage) {
       account: () => account,
       records: recordsReducer,
       outbox: kept('outbox', outboxReducer),
+      uploads: kept('uploads', uploadsReducer, { whitelist: ['entries'] }),
       drafts: kept('drafts', draftsReducer),
       connection: kept('connection', connectionReducer, { whitelist: ['syncedAt'] }),
     },

@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { apiClient } from '../../dev/api-client.js';
 import { createDatabase, dropDatabase } from '../../dev/local-database.js';
 import { startStack } from '../../dev/stack.js';
@@ -19,10 +22,11 @@ export async function startTestServer({ startsAt, settings, ...stackOptions } = 
   let ahead = startsAt ? Date.parse(startsAt) - Date.now() : 0;
   const clock = { now: () => new Date(Date.now() + ahead) };
   const database = uniqueName('innlet_test');
+  const mediaDir = join(tmpdir(), database);
   const stack = await startStack({
     clock,
     ...stackOptions,
-    settings: { DATABASE_URL: await createDatabase(database), ...settings },
+    settings: { DATABASE_URL: await createDatabase(database), MEDIA_DIR: mediaDir, ...settings },
   });
 
   /** Waits until every job that is due has run. A job that threw fails the test. */
@@ -43,6 +47,7 @@ export async function startTestServer({ startsAt, settings, ...stackOptions } = 
 
   return {
     ...stack,
+    mediaDir,
     anonymous: apiClient(stack.url),
     settle,
     /** Moves the clock on, and runs the jobs that fall due. */
@@ -50,7 +55,7 @@ export async function startTestServer({ startsAt, settings, ...stackOptions } = 
     passUntil: (instant) => pass(new Date(instant) - clock.now()),
     async close() {
       await stack.close();
-      await dropDatabase(database);
+      await Promise.all([dropDatabase(database), rm(mediaDir, { recursive: true, force: true })]);
     },
   };
 }

@@ -52,11 +52,13 @@ export async function addCommonPlugins(app, { publicUrl }) {
   await app.register(cookie);
 }
 
+export const bearerOf = (request) => request.headers.authorization?.replace(/^bearer /i, '');
+
 /** Lets only signed-in members into a scope, and tells its routes who they are in `request.actor`. */
 export async function requireSignIn(scope, { tokens, config }) {
   scope.decorateRequest('actor', null);
   scope.addHook('onRequest', async (request, reply) => {
-    request.actor = tokens.read(request.headers.authorization?.replace(/^bearer /i, ''));
+    request.actor = tokens.read(bearerOf(request));
     reply.header('cache-control', 'no-store');
   });
   await scope.register(rateLimit, {

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { accessRequestSchema, codeRequestSchema, loginSchema } from '#domain/records/access.js';
+import { MEDIA_TOKENS } from '../../core/http/tokens.js';
 import { admit } from './admission.js';
 import { createCodes } from './codes.js';
 import { requestAccess } from './requests.js';
@@ -19,10 +20,13 @@ export function accessRoutes(app, context) {
     sameSite: 'strict',
     secure: context.config.publicUrl.startsWith('https:'),
   };
+  const mediaCookieOptions = { ...cookieOptions, path: '/media' };
 
   /** A browser's scripts never get to see the refresh token. */
   function inCookie(reply, { refreshToken, ...grant }) {
     reply.setCookie(COOKIE, refreshToken, { ...cookieOptions, maxAge: SESSION_IDLE_MS / 1000 });
+    const mediaToken = context.mediaTokens.issue(context.tokens.read(grant.accessToken));
+    reply.setCookie(MEDIA_TOKENS.cookie, mediaToken, mediaCookieOptions);
     return grant;
   }
   const refreshTokenOf = ({ body, cookies }) => body.refreshToken ?? cookies[COOKIE] ?? '';
@@ -52,7 +56,7 @@ export function accessRoutes(app, context) {
 
   app.post('/auth/logout', { schema: { body: withRefreshToken } }, async (request, reply) => {
     await sessions.end(refreshTokenOf(request));
-    reply.clearCookie(COOKIE, cookieOptions);
+    reply.clearCookie(COOKIE, cookieOptions).clearCookie(MEDIA_TOKENS.cookie, mediaCookieOptions);
     return { status: 'signed_out' };
   });
 }

@@ -4,8 +4,10 @@ import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import { openMaps } from './maps';
+import { openFolder } from './files';
 import { watchNetwork } from './network';
 import { rememberOpeningPath, warnOnClose } from './page';
+import { openSettings, pickFiles, watchDrops } from './pickers';
 import { claimStorage, keychain, openCacheStorage } from './storage';
 
 const NAMES = { web: 'Browser', ios: Platform.isPad ? 'iPad' : 'iPhone', android: Platform.constants?.Model };
@@ -25,6 +27,10 @@ export const createDevice = ({ apiUrl }) => ({
   openSocket: (url) => new WebSocket(url),
   copy: setStringAsync,
   openMaps,
+  openFolder,
+  pickFiles,
+  watchDrops,
+  openSettings,
   warnOnClose,
   takeOpeningPath: rememberOpeningPath(),
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import WebSocket from 'ws';
+import { createFolders } from './folders';
 
 export const SERVER_URL = process.env.TEST_SERVER_URL;
 
@@ -63,6 +64,10 @@ export function createPhone() {
     },
     copy: jest.fn(async () => true),
     openMaps: jest.fn(async () => true),
+    openFolder: createFolders(() => online),
+    pickFiles: jest.fn(async () => ({ files: [] })),
+    watchDrops: () => undefined,
+    openSettings: jest.fn(async () => {}),
     warnOnClose: () => undefined,
     takeOpeningPath: () => undefined,
 

@@ -1,0 +1,43 @@
+import { createWriteStream } from 'node:fs';
+import { mkdir, open, rm } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
+import { join, resolve } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import Tinypool from 'tinypool';
+
+// Processes, not threads: a decoder's crash spares the server, and an idle one gives all its memory back.
+const DECODERS = {
+  filename: new URL('./prepare.js', import.meta.url).href,
+  runtime: 'child_process',
+  execArgv: [],
+  minThreads: 0,
+  maxThreads: availableParallelism() >= 4 ? 2 : 1,
+  idleTimeout: 5000,
+};
+
+/** Files on disk. Each `storagePath` is a folder under `mediaDir`, with a file for each size. */
+export function createFiles({ mediaDir }) {
+  const folderOf = (storagePath) => resolve(mediaDir, storagePath);
+  const uploadIn = (storagePath) => join(folderOf(storagePath), 'upload');
+  const decoders = new Tinypool(DECODERS);
+
+  return {
+    async receive(storagePath, stream) {
+      await mkdir(folderOf(storagePath), { recursive: true, mode: 0o700 });
+      await pipeline(stream, createWriteStream(uploadIn(storagePath)));
+    },
+
+    /** Turns what was received into its stored sizes. Gives its facts, or `{ fault }` when it is no good. */
+    prepare: (storagePath, types) =>
+      decoders.run({ upload: uploadIn(storagePath), folder: folderOf(storagePath), types }),
+
+    async read(storagePath, size) {
+      const file = await open(join(folderOf(storagePath), size));
+      return { length: (await file.stat()).size, stream: file.createReadStream() };
+    },
+
+    remove: (storagePath) => rm(folderOf(storagePath), { recursive: true, force: true }),
+
+    close: () => decoders.destroy(),
+  };
+}

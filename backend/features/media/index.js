@@ -1,0 +1,16 @@
+import { downloadRoute } from './serving.js';
+import { uploadRoute } from './uploading.js';
+
+export { keepFile } from './keeping.js';
+export { sendFile, withSize } from './serving.js';
+
+/**
+ * Each of `kinds` is a record `type` whose table `holds_file`. An upload goes to the kind that has its `kind`
+ * among its `names` and whose `parent` field it gives. `types` are the files that it takes, `schema` checks the
+ * form's fields, and `create(tx, values)` makes the record from them and the file's.
+ */
+export const mediaFeature = (context, kinds) => ({
+  routes: (app) => uploadRoute(app, context, kinds),
+  publicRoutes: (app) => downloadRoute(app, context, kinds),
+  jobs: { remove_file: ({ storagePath }) => context.adapters.files.remove(storagePath) },
+});

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_FILE_BYTES, PDF, storedName, TOO_LARGE } from '#domain/rules/files.js';
+import { refusalFor } from '../../core/http/errors.js';
+import { invalid, Refusal } from '../../core/refusals.js';
+
+// Far longer than any upload takes, so this only clears up after a server that died in the middle of one.
+const ABANDONED_AFTER_MS = 24 * 60 * 60_000;
+
+export const tooLarge = () => new Refusal(413, 'too_large', TOO_LARGE);
+
+export const brokenOff = () => invalid({ file: 'The file did not arrive whole. Try again.' });
+
+const diskFull = () =>
+  new Refusal(
+    507,
+    'storage_full',
+    'The server has no room for more files. Tell whoever runs it, then try again.',
+  );
+
+function refusalOf(fault, types) {
+  const choices = types.includes(PDF) ? 'JPEG, PNG, HEIC or PDF' : 'JPEG, PNG or HEIC';
+  const [status, message] = {
+    wrong_type: [415, `This kind of file can’t be added. Choose a ${choices} file.`],
+    damaged: [422, 'This file is damaged and can’t be opened. Try another copy of it.'],
+    too_many_pixels: [422, 'This picture has more than 120 megapixels. Choose a smaller copy of it.'],
+  }[fault];
+  return new Refusal(status, fault, message);
+}
+
+/** Leaves the stream open when it stops early, so that its sender can still be answered. */
+async function* upToLimit(stream) {
+  let length = 0;
+  try {
+    for await (const chunk of stream.iterator({ destroyOnReturn: false })) {
+      length += chunk.length;
+      if (length > MAX_FILE_BYTES) break;
+      yield chunk;
+    }
+  } catch {
+    throw brokenOff();
+  }
+  if (length > MAX_FILE_BYTES) throw tooLarge();
+}
+
+/**
+ * Stores a stream as a new file, and then runs `work(prepare)` to make and give its record. `await prepare(name, types)`
+ * judges the file and gives the fields of `holds_file`. If anything fails, nothing is left on disk.
+ */
+export async function keepFile({ store, adapters: { files }, log }, actor, stream, work) {
+  const storagePath = `${actor.workspaceId}/${randomUUID()}`;
+  await store.write(actor, (tx) => {
+    const at = new Date(tx.now.getTime() + ABANDONED_AFTER_MS);
+    tx.enqueue('remove_file', { storagePath }, { at, key: storagePath });
+  });
+
+  let mayHaveRecord = false;
+  async function prepare(name, types) {
+    const { fault, ...facts } = await files.prepare(storagePath, types);
+    if (fault) throw refusalOf(fault, types);
+    mayHaveRecord = true;
+    return { ...facts, storagePath, fileName: storedName(name, facts.mimeType) };
+  }
+
+  try {
+    await files.receive(storagePath, upToLimit(stream));
+    const record = await work(prepare);
+    // A repeat is answered with the first try's record, which has its own file.
+    if (record.storagePath !== storagePath) await files.remove(storagePath);
+    return record;
+  } catch (error) {
+    // A commit whose answer was lost may have made the record. Then the booked job knows best.
+    if (!mayHaveRecord || refusalFor(error)) await files.remove(storagePath);
+    if (!['ENOSPC', 'EDQUOT'].includes(error.code)) throw error;
+    log.error('MEDIA_DIR is full');
+    throw diskFull();
+  }
+}

@@ -1,0 +1,41 @@
+import { create as contentDisposition } from 'content-disposition';
+import * as z from 'zod';
+import { oneOf } from '#domain/records/fields.js';
+import { IMAGE_SIZES, PDF } from '#domain/rules/files.js';
+import { withId } from '../../core/http/record-routes.js';
+import { bearerOf } from '../../core/http/server.js';
+import { MEDIA_TOKENS } from '../../core/http/tokens.js';
+import { notFound } from '../../core/refusals.js';
+
+/** The query of a route that serves a file. */
+export const withSize = z.object({ size: oneOf(Object.keys(IMAGE_SIZES)).default('full') });
+
+/** Answers with a record's file. Who may see it, and for how long they may keep it, is the caller's to say. */
+export async function sendFile(reply, files, { storagePath, mimeType }, size = 'full') {
+  const { stream, length } = await files
+    .read(storagePath, mimeType === PDF ? 'full' : size)
+    .catch((error) => {
+      throw error.code === 'ENOENT' ? notFound() : error;
+    });
+  return reply.type(mimeType).header('content-length', length).send(stream);
+}
+
+/** `GET /media/:id`, for whoever may read the file's record. */
+export function downloadRoute(app, { store, tokens, mediaTokens, adapters }, kinds) {
+  const actorOf = (request) =>
+    bearerOf(request)
+      ? tokens.read(bearerOf(request))
+      : mediaTokens.read(request.cookies[MEDIA_TOKENS.cookie]);
+
+  app.get('/media/:id', { schema: { params: withId, querystring: withSize } }, async (request, reply) => {
+    // The app keeps photos itself, where it can erase them. A browser's cache would outlast signing out.
+    reply.header('cache-control', 'no-store');
+    const found = await store.read(actorOf(request), (tx) =>
+      Promise.all(kinds.map(({ type }) => tx.find(type, request.params.id))),
+    );
+    const record = found.find(Boolean);
+    if (!record) throw notFound();
+    reply.header('content-disposition', contentDisposition(record.fileName, { type: 'inline' }));
+    return sendFile(reply, adapters.files, record, request.query.size);
+  });
+}

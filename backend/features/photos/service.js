@@ -1,0 +1,55 @@
+import { photos } from '#domain/records/photos.js';
+import { arranged, GALLERY_FULL, GALLERY_LIMIT } from '#domain/rules/gallery.js';
+import { Refusal } from '../../core/refusals.js';
+
+// Time for an Undo to arrive over a poor connection.
+const BIN_MS = 10 * 60_000;
+
+const RENUMBER = `
+  update photos set "order" = place - 1 from unnest($1::uuid[]) with ordinality as given (id, place)
+  where photos.id = given.id and "order" <> place - 1`;
+
+/** The photos that guests may see, cover first. */
+export const galleryOf = (tx, apartmentId) =>
+  tx.select(photos, `apartment_id = $1 and album = 'gallery' order by "order", id`, [apartmentId]);
+
+/** The place at an album's end. Writes take turns, so the count holds however many uploads race. */
+async function nextPlace(tx, apartmentId, album) {
+  const [{ count, next }] = await tx.query(
+    `select count(*)::int, coalesce(max("order") + 1, 0) as next from photos where apartment_id = $1 and album = $2`,
+    [apartmentId, album],
+  );
+  if (album === 'gallery' && count >= GALLERY_LIMIT) throw new Refusal(409, 'gallery_full', GALLERY_FULL);
+  return next;
+}
+
+export async function addPhoto(tx, values) {
+  const album = values.album ?? ((await tx.standing()).rights.includes('host') ? 'gallery' : 'team');
+  return tx.create(photos, { ...values, album, order: await nextPlace(tx, values.apartmentId, album) });
+}
+
+export const editPhoto = (tx, id, edit, { changedAt }) =>
+  tx.update(photos, id, edit, {
+    changedAt,
+    async alongside({ album }, before) {
+      if (!album || album === before.album) return null;
+      if (album === 'bin') {
+        tx.enqueue('empty_bin', { id }, { at: new Date(tx.now.getTime() + BIN_MS), key: `bin ${id}` });
+        return null;
+      }
+      const order = await nextPlace(tx, before.apartmentId, album);
+      // Out of the bin, a photo goes back to where it was.
+      return before.album === 'bin' ? null : { order };
+    },
+  });
+
+export async function arrangeGallery(tx, id, { ids }) {
+  await tx.require('host');
+  const gallery = await galleryOf(tx, (await tx.get(photos, id)).apartmentId);
+  tx.query(RENUMBER, [arranged(gallery, ids).map((photo) => photo.id)]);
+  return tx.get(photos, id);
+}
+
+export async function removeIfInBin(tx, id) {
+  if ((await tx.find(photos, id))?.album === 'bin') await tx.remove(photos, id);
+}

@@ -1,0 +1,16 @@
+import { defineRecord } from './define.js';
+import { id, oneOf, text } from './fields.js';
+
+export const LONGEST_CAPTION = 200;
+
+/**
+ * A photo is in its apartment's `gallery`, which guests see, or among the `team` photos. One in the `bin` is
+ * deleted a few minutes later, unless it is taken out again.
+ */
+export const photos = defineRecord({
+  name: 'photos',
+  fields: { apartmentId: id, album: oneOf(['gallery', 'team', 'bin']), caption: text(LONGEST_CAPTION) },
+  required: ['apartmentId'],
+  fixed: ['apartmentId'],
+  queues: true,
+});

@@ -1,0 +1,30 @@
+export const MAX_FILE_BYTES = 20 * 1024 * 1024;
+export const MAX_PIXELS = 120_000_000;
+
+/** The long side of each size that an image is stored in. */
+export const IMAGE_SIZES = { thumb: 480, medium: 1200, full: 2000 };
+
+export const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/heic', 'image/heif'];
+export const PDF = 'application/pdf';
+
+export const TOO_LARGE = 'This file is larger than 20 MB. Choose a smaller one.';
+
+/** What an image must shrink to for storing, or null when it is small enough. */
+export function shrunkSize({ width, height }) {
+  const scale = IMAGE_SIZES.full / Math.max(width, height);
+  const scaled = (side) => Math.max(1, Math.round(side * scale));
+  return scale < 1 ? { width: scaled(width), height: scaled(height) } : null;
+}
+
+const LONGEST_NAME = 120;
+
+/** The name that a file is kept under: its own, without folders or unprintable marks, ending as its type does. */
+export function storedName(name, mimeType) {
+  const stem = name
+    .normalize()
+    .replace(/^.*[/\\]/s, '')
+    .replace(/[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu, '')
+    .trim()
+    .replace(/\.(jpe?g|png|hei[cf]|pdf)$/i, '');
+  return `${[...stem].slice(0, LONGEST_NAME).join('') || 'file'}.${mimeType === PDF ? 'pdf' : 'jpg'}`;
+}

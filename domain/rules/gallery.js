@@ -1,0 +1,9 @@
+export const GALLERY_LIMIT = 50;
+
+export const GALLERY_FULL = 'An apartment holds at most 50 photos. Delete one to add another.';
+
+/** Photos in the order of `ids`. Those that it leaves out, such as another device's new ones, follow as they were. */
+export function arranged(photos, ids) {
+  const place = ({ id }) => (ids.includes(id) ? ids.indexOf(id) : ids.length);
+  return [...photos].sort((a, b) => place(a) - place(b));
+}

@@ -1,0 +1,5 @@
+export function formRequest(fields, file) {
+  const data = new FormData();
+  for (const [name, value] of Object.entries({ ...fields, file })) data.append(name, value);
+  return { data };
+}

@@ -1,0 +1,128 @@
+import { IMAGE_TYPES, MAX_FILE_BYTES, TOO_LARGE } from '#domain/rules/files.js';
+import { recordsReceived } from '@/store/records';
+import { uploadJudged, uploadLeft, uploadProgressed, uploadQueued } from '@/store/uploads';
+import { createBackoff } from './backoff';
+import { ApiError } from './http';
+import { oneAtATime } from './one-at-a-time';
+
+const TIMEOUT_MS = 5 * 60_000;
+const SERVER_TRIES = 5;
+const NOT_KEPT = 'This file could not be read or saved. Free some space on this device and choose it again.';
+const LOST = 'This file is no longer on this device. Choose it again.';
+// The file itself is at fault, so another try would end the same way.
+const FINAL_STATUSES = [410, 413, 415, 422];
+
+const keyOf = (id) => `${id}.upload`;
+
+/** The uploads' own lane beside the outbox, so that a photo never holds up an edit. Files go one at a time, in order. */
+export function createUploads({ device, session, store, persistor, cache, signal }) {
+  const folder = device.openFolder(`uploads.${store.getState().account.memberId}`, { lasting: true });
+  const nextEntry = () => store.getState().uploads.entries.find((entry) => !entry.refusal);
+  const isOnline = () => store.getState().connection.status === 'online';
+  const failures = new Map();
+  let current = null;
+
+  async function forget(id) {
+    store.dispatch(uploadLeft({ id }));
+    await persistor.flush();
+    await folder.remove([keyOf(id)]);
+  }
+
+  async function post({ id, fields, name, mimeType }, stopper) {
+    const key = keyOf(id);
+    if (!(await folder.uriOf(key))) throw new ApiError({ status: 410, message: LOST });
+    // What this device can't decode goes as it is, for the server to judge.
+    if (IMAGE_TYPES.includes(mimeType)) await folder.shrink(key, mimeType).catch(() => {});
+    return session.request({
+      ...(await folder.asUpload(key, { ...fields, id, fileName: name })),
+      method: 'post',
+      url: '/media',
+      timeout: TIMEOUT_MS,
+      signal: stopper.signal,
+      onUploadProgress: ({ progress }) =>
+        current?.id === id && store.dispatch(uploadProgressed({ id, progress })),
+    });
+  }
+
+  /** A server's failure is tried a few times only, or one file would hold up all the others. */
+  function needsItsAuthor(id, { isRefusal, status, code }) {
+    if (isRefusal || code === 'storage_full') return true;
+    if (!(status >= 500)) return false;
+    failures.set(id, (failures.get(id) ?? 0) + 1);
+    return failures.get(id) >= SERVER_TRIES;
+  }
+
+  async function settle(entry) {
+    const { id, type } = entry;
+    const stopper = new AbortController();
+    current = { id, stopper };
+    store.dispatch(uploadProgressed({ id, progress: 0 }));
+    try {
+      const record = await post(entry, stopper);
+      store.dispatch(recordsReceived({ changes: { [type]: [record] } }));
+      await cache.save();
+      await forget(id);
+    } catch (error) {
+      if (stopper.signal.aborted && !signal.aborted) return await forget(id);
+      if (!needsItsAuthor(id, error)) throw error;
+      const { status, message } = error;
+      store.dispatch(uploadJudged({ id, refusal: { message, final: FINAL_STATUSES.includes(status) } }));
+    } finally {
+      current = null;
+      store.dispatch(uploadProgressed(null));
+    }
+  }
+
+  const send = oneAtATime(async () => {
+    try {
+      while (nextEntry() && isOnline() && !signal.aborted) await settle(nextEntry());
+      backoff.reset();
+    } catch {
+      if (!signal.aborted) backoff.later();
+    }
+  });
+
+  const backoff = createBackoff(send);
+  signal.addEventListener('abort', () => {
+    backoff.reset();
+    current?.stopper.abort();
+  });
+
+  /** Gives what is wrong, if the file can't be kept for sending. */
+  const keep = async (id, picked) =>
+    picked.size > MAX_FILE_BYTES
+      ? TOO_LARGE
+      : folder.take(keyOf(id), picked).then(
+          () => null,
+          () => NOT_KEPT,
+        );
+
+  return {
+    send,
+
+    /** Queues picked files, each to become a record of `type`. `fields` are those of `POST /media`. */
+    async add(type, fields, files) {
+      for (const picked of files) {
+        const id = device.newId();
+        const message = await keep(id, picked);
+        const refusal = message && { message, final: true };
+        store.dispatch(
+          uploadQueued({ id, type, fields, name: picked.name, mimeType: picked.mimeType, refusal }),
+        );
+        send();
+      }
+    },
+
+    retry(id) {
+      store.dispatch(uploadJudged({ id }));
+      send();
+    },
+
+    discard(id) {
+      if (current?.id === id) current.stopper.abort();
+      return forget(id);
+    },
+
+    uriOf: (id) => folder.uriOf(keyOf(id)),
+  };
+}
