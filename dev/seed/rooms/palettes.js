@@ -1,0 +1,87 @@
+const NOON = { sky: ['#A5D6F3', '#E4F3FA'], sun: '#FFE9A8', water: ['#58ABCF', '#2F84B0'], hills: '#9CC3CF' };
+const GOLDEN = {
+  sky: ['#F9C98F', '#FDEFD3'],
+  sun: '#FFFAE6',
+  water: ['#8FBFC6', '#5C9BAE'],
+  hills: '#DDB592',
+};
+const DUSK = { sky: ['#8E86CF', '#FBC9AE'], sun: '#FFF1CF', water: ['#9A8FCB', '#55589F'], hills: '#9882B8' };
+const SUNSET = {
+  sky: ['#F59C9A', '#FEE3B8'],
+  sun: '#FFF6DC',
+  water: ['#7FB4C4', '#4A8AA8'],
+  hills: '#D9969A',
+};
+
+/** A home's colours, the shape of its windows, what they look out on and in what light. */
+export const PALETTES = {
+  harbour: {
+    wall: '#F0E3CF',
+    floor: '#CB9D6C',
+    wood: '#8A5F3E',
+    main: '#2C6E73',
+    accent: '#E9A23B',
+    clay: '#C9714A',
+    leaf: '#3E8E5F',
+    arched: true,
+    outlook: 'harbour',
+    ...NOON,
+  },
+  terracotta: {
+    wall: '#DCE3D0',
+    floor: '#B98658',
+    wood: '#7C5438',
+    main: '#C4663F',
+    accent: '#E8C16A',
+    clay: '#5E7F66',
+    leaf: '#47825A',
+    outlook: 'rooftops',
+    ...GOLDEN,
+  },
+  azulejo: {
+    wall: '#E3EAF4',
+    floor: '#D3B48E',
+    wood: '#96704B',
+    main: '#2D4F86',
+    accent: '#F0C04F',
+    clay: '#DD7A5F',
+    leaf: '#3C8A69',
+    tiled: true,
+    outlook: 'rooftops',
+    ...NOON,
+  },
+  lemon: {
+    wall: '#F7F0D9',
+    floor: '#D8B583',
+    wood: '#A57A4C',
+    main: '#5B8A5E',
+    accent: '#F2C73F',
+    clay: '#CE7F55',
+    leaf: '#2F7A50',
+    outlook: 'garden',
+    ...NOON,
+  },
+  plum: {
+    wall: '#E7E0EB',
+    floor: '#A47C62',
+    wood: '#5F4338',
+    main: '#5C4785',
+    accent: '#EDAE7C',
+    clay: '#C5728A',
+    leaf: '#3D7D6A',
+    outlook: 'bridge',
+    ...DUSK,
+  },
+  coral: {
+    wall: '#F9E2D5',
+    floor: '#D9A279',
+    wood: '#9A6643',
+    main: '#D25A6B',
+    accent: '#F5B94F',
+    clay: '#2F8286',
+    leaf: '#438F62',
+    arched: true,
+    outlook: 'rooftops',
+    ...SUNSET,
+  },
+};
