@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
+import { openPage, shareText } from './links';
 import { openMaps } from './maps';
 import { openFolder } from './files';
 import { watchNetwork } from './network';
@@ -27,6 +28,8 @@ export const createDevice = ({ apiUrl }) => ({
   openSocket: (url) => new WebSocket(url),
   copy: setStringAsync,
   openMaps,
+  openPage,
+  shareText,
   openFolder,
   pickFiles,
   watchDrops,

@@ -68,6 +68,8 @@ export function createPhone() {
     pickFiles: jest.fn(async () => ({ files: [] })),
     watchDrops: () => undefined,
     openSettings: jest.fn(async () => {}),
+    openPage: jest.fn(async () => {}),
+    shareText: jest.fn(async () => {}),
     warnOnClose: () => undefined,
     takeOpeningPath: () => undefined,
 
