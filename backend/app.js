@@ -9,6 +9,7 @@ import { listenForChanges } from './core/sync/changes.js';
 import { syncRoutes } from './core/sync/routes.js';
 import { serveSockets } from './core/sync/sockets.js';
 import { accessFeature } from './features/access/index.js';
+import { alertsFeature } from './features/alerts/index.js';
 import { apartmentsFeature } from './features/apartments/index.js';
 import { bookingsFeature } from './features/bookings/index.js';
 import { connectionsFeature } from './features/connections/index.js';
@@ -29,6 +30,7 @@ import { REACTIONS } from './reactions.js';
  */
 const createFeatures = (context) => [
   accessFeature(context),
+  alertsFeature(context),
   apartmentsFeature(context),
   bookingsFeature(context),
   connectionsFeature(context),

@@ -1,3 +1,4 @@
+import { followAlertSettings, watchAutomaticSend, watchWaitingGuest } from './features/alerts/index.js';
 import { publishChannels } from './features/connections/index.js';
 import { followGuestContact, recountOnMark, summariseOnMessage } from './features/messages/index.js';
 import {
@@ -19,9 +20,9 @@ export const REACTIONS = {
   apartments: [planOnApartment],
   bookings: [followGuestContact, indexGuestName, planOnBooking],
   connections: [publishChannels],
-  conversations: [recountOnMark, indexSenderName],
+  conversations: [recountOnMark, indexSenderName, watchWaitingGuest],
   members: [planOnHostName],
-  messages: [summariseOnMessage, indexMessage, replaceTwin, noteDetailsTold],
+  messages: [summariseOnMessage, indexMessage, replaceTwin, noteDetailsTold, watchAutomaticSend],
   templates: [planOnTemplate],
-  workspaces: [planOnWorkspace],
+  workspaces: [planOnWorkspace, followAlertSettings],
 };

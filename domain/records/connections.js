@@ -31,11 +31,21 @@ const mailServer = z.object(
       .toLowerCase()
       .regex(/^[a-z\d.:-]*$/, 'Enter only the server’s name, like mail.example.com.'),
     port: wholeNumber(1, 65535),
-    user: requiredText(254),
-    password: requiredText(1000),
+    user: text(254).optional(),
+    password: text(1000).optional(),
   },
   'Fill in the server’s details.',
 );
+
+/** Most providers take the address as the user name, and one sign-in for sending and reading. */
+function withSignIns({ from, smtp, imap }) {
+  const user = smtp.user || readMailbox(from).address;
+  return {
+    from,
+    smtp: { ...smtp, user },
+    imap: imap && { ...imap, user: imap.user || user, password: imap.password || smtp.password },
+  };
+}
 
 export const CREDENTIAL_SCHEMAS = {
   messenger: z.object({
@@ -53,14 +63,16 @@ export const CREDENTIAL_SCHEMAS = {
     from: smsSender,
     signingKey: orBlank(key).optional(),
   }),
-  email: z.object({
-    from: requiredText(320).refine(
-      (value) => email.safeParse(readMailbox(value).address).success,
-      'Enter the address that guests will see, like stay@example.com.',
-    ),
-    smtp: mailServer,
-    imap: mailServer.nullish(),
-  }),
+  email: z
+    .object({
+      from: requiredText(320).refine(
+        (value) => email.safeParse(readMailbox(value).address).success,
+        'Enter the address that guests will see, like stay@example.com.',
+      ),
+      smtp: mailServer.extend({ password: requiredText(1000) }),
+      imap: mailServer.nullish(),
+    })
+    .transform(withSignIns),
 };
 
 export const TEST_SCHEMAS = {
@@ -68,3 +80,5 @@ export const TEST_SCHEMAS = {
   sms: z.object({ to: phone }),
   email: z.object({ to: email }),
 };
+
+export const SENDER_KINDS = Object.keys(TEST_SCHEMAS);

@@ -1,5 +1,17 @@
+import * as z from 'zod';
+import { ALERT_CHANNELS, LONGEST_ALERT_WAIT_MINUTES } from '../rules/alerts.js';
 import { defineRecord } from './define.js';
-import { currency, flag, requiredText, timeOfDay, timeZone } from './fields.js';
+import {
+  currency,
+  flag,
+  id,
+  oneOf,
+  requiredText,
+  setOf,
+  timeOfDay,
+  timeZone,
+  wholeNumber,
+} from './fields.js';
 
 export const workspaces = defineRecord({
   name: 'workspaces',
@@ -10,5 +22,13 @@ export const workspaces = defineRecord({
     checkOutTime: timeOfDay,
     currency,
     automaticPaused: flag,
+    alertsOn: flag,
+    alertAfterMinutes: wholeNumber(1, LONGEST_ALERT_WAIT_MINUTES),
+    alertRecipients: z.record(
+      id,
+      setOf(oneOf(ALERT_CHANNELS), ALERT_CHANNELS.length).nullable(),
+      'Give each member’s channels under their id.',
+    ),
   },
+  maps: ['alertRecipients'],
 });

@@ -10,6 +10,9 @@ const READS_REPLIES = {
   email: ({ imap }) => Boolean(imap),
 };
 
+// A new token for the same number needs no new webhook.
+const keepsWebhook = (earlier, sender) => earlier?.sender === sender && !earlier.awaitsWebhook;
+
 /** Where a mailbox stands now. Taken while connecting, so that a reply a moment later is not behind it. */
 async function presentPosition(adapter, credentials) {
   if (!credentials.imap) return null;
@@ -46,8 +49,12 @@ export function connectionRoutes(app, context) {
       const position = await presentPosition(adapter, credentials);
 
       return store.write(actor, async (tx) => {
-        const readsReplies = READS_REPLIES[kind](credentials);
-        const connection = await connect(context, tx, kind, { credentials, sender, readsReplies });
+        const connection = await connect(context, tx, kind, {
+          credentials,
+          sender,
+          readsReplies: READS_REPLIES[kind](credentials),
+          awaitsWebhook: kind === 'messenger' && !keepsWebhook(await findConnection(tx, kind), sender),
+        });
         await tx.asSystem(async () => {
           // A new password for the same mailbox reads on from where it stopped, so no reply is skipped.
           const stored = (await openConnection(context, tx, kind)).position;

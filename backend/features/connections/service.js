@@ -62,6 +62,12 @@ export async function connectionAt(context, kind, id) {
     : null;
 }
 
+/** The service has proved that it knows our address. */
+export async function confirmWebhook({ store }, { id, workspaceId, awaitsWebhook }) {
+  if (!awaitsWebhook) return;
+  await store.write(systemOf(workspaceId), (tx) => tx.update(connections, id, { awaitsWebhook: false }));
+}
+
 export const savePosition = (tx, { id }, position) =>
   tx.query('update connection_secrets set position = $2 where id = $1', [id, JSON.stringify(position)]);
 

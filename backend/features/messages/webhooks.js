@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { systemOf } from '../../core/db/transaction.js';
 import { withId } from '../../core/http/record-routes.js';
 import { forbidden, notFound } from '../../core/refusals.js';
-import { connectionAt } from '../connections/index.js';
+import { confirmWebhook, connectionAt } from '../connections/index.js';
 import { queueEvents } from './incoming.js';
 
 // The messenger batches up to 3 MB.
@@ -27,8 +27,10 @@ export function webhookRoutes(app, context) {
     '/webhooks/messenger/:id',
     { schema: { params: withId, querystring: handshake } },
     async (request, reply) => {
-      const { verifyToken } = await connectionFor('messenger', request);
-      if (request.query['hub.verify_token'] !== verifyToken) throw forbidden('The verify token is wrong.');
+      const connection = await connectionFor('messenger', request);
+      if (request.query['hub.verify_token'] !== connection.verifyToken)
+        throw forbidden('The verify token is wrong.');
+      await confirmWebhook(context, connection);
       return reply.type('text/plain').send(request.query['hub.challenge']);
     },
   );
@@ -36,7 +38,8 @@ export function webhookRoutes(app, context) {
   for (const channel of ['messenger', 'sms']) {
     const options = { schema: { params: withId }, bodyLimit: MAX_BODY_BYTES };
     app.post(`/webhooks/${channel}/:id`, options, async (request, reply) => {
-      const { credentials, workspaceId } = await connectionFor(channel, request);
+      const connection = await connectionFor(channel, request);
+      const { credentials, workspaceId } = connection;
       const events = adapters[channel].readWebhook(credentials, {
         url: config.publicUrl + request.url,
         headers: request.headers,
@@ -44,6 +47,7 @@ export function webhookRoutes(app, context) {
       });
       if (!events) throw forbidden('The signature is wrong.');
       await store.write(systemOf(workspaceId), (tx) => queueEvents(tx, channel, events));
+      await confirmWebhook(context, connection);
       const { type, body } = adapters[channel].webhookAnswer;
       return reply.type(type).send(body);
     });

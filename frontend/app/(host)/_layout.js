@@ -2,14 +2,17 @@ import WorkspaceNavigator from '@/components/navigation/WorkspaceNavigator';
 import {
   APARTMENT_SCREENS,
   APARTMENTS,
+  ATTENTION,
   INBOX,
   INBOX_SCREENS,
   SETTINGS,
   STAY_SCREENS,
 } from '../(shared)/_layout';
+import AlertsScreen from './alerts';
 import ApartmentFormScreen from './apartment-form';
 import BookingFormScreen from './booking-form';
 import BookingsScreen from './bookings';
+import SenderScreen from './sender';
 
 const TABS = [
   // In the bar's order.
@@ -19,11 +22,14 @@ const TABS = [
 ];
 
 const PAGES = [
+  ATTENTION,
   // In the menu's order.
-  SETTINGS,
+  { ...SETTINGS, prompt: 'Choose a setting' },
 ];
 
 const SCREENS = [
+  { name: 'alerts', path: 'settings/alerts', section: 'settings', component: AlertsScreen },
+  { name: 'sender', path: 'settings/senders/:id', section: 'settings', component: SenderScreen },
   ...INBOX_SCREENS,
   ...STAY_SCREENS,
   { name: 'booking-form', path: 'bookings/edit/:id?', section: 'bookings', component: BookingFormScreen },

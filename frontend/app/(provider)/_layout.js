@@ -3,13 +3,14 @@ import { useRights } from '@/hooks/useRecords';
 import {
   APARTMENT_SCREENS,
   APARTMENTS,
+  ATTENTION,
   INBOX,
   INBOX_SCREENS,
   SETTINGS,
   STAY_SCREENS,
 } from '../(shared)/_layout';
 
-const PAGES = [SETTINGS];
+const PAGES = [ATTENTION, SETTINGS];
 
 export default function ProviderLayout() {
   const { messages, stays } = useRights();

@@ -1,6 +1,8 @@
+import { selectAttentionCount } from '@/components/attention/selectors';
 import { selectUnreadThreads } from '@/store/selectors/inbox';
 import ApartmentScreen from './apartment';
 import ApartmentsScreen from './apartments';
+import AttentionScreen from './attention';
 import BookingScreen from './booking';
 import InboxScreen from './inbox';
 import SettingsScreen from './settings';
@@ -36,6 +38,16 @@ export const APARTMENTS = {
 export const APARTMENT_SCREENS = [
   { name: 'apartment', path: 'apartments/:id', section: 'apartments', component: ApartmentScreen },
 ];
+
+export const ATTENTION = {
+  name: 'attention',
+  label: 'Attention',
+  icon: 'notifications',
+  List: AttentionScreen,
+  prompt: 'What you choose opens here',
+  selectCount: selectAttentionCount,
+  hasOwnButton: true,
+};
 
 export const SETTINGS = {
   name: 'settings',

@@ -1,6 +1,7 @@
 import SectionHeader from '@/components/navigation/SectionHeader';
+import HostSettings from '@/components/settings/HostSettings';
 import { Avatar, Card, Pill, Row, RowGroup, Screen, Stack, Text } from '@/components/ui';
-import { useMe, useWorkspace } from '@/hooks/useRecords';
+import { useMe, useRights, useWorkspace } from '@/hooks/useRecords';
 import { useSignOut } from '@/hooks/useSignOut';
 import { t } from '@/locales';
 import { expo } from '../../../app.json';
@@ -10,6 +11,7 @@ const ROLE_NAMES = { owner: 'Owner', manager: 'Manager', provider: 'Provider' };
 export default function SettingsScreen() {
   const me = useMe();
   const workspace = useWorkspace();
+  const { host } = useRights();
   const signOut = useSignOut();
 
   return (
@@ -28,6 +30,8 @@ export default function SettingsScreen() {
           <Pill label={t(ROLE_NAMES[me.role])} tone="emerald" />
         </Stack>
       </Card>
+
+      {host && <HostSettings />}
 
       <RowGroup>
         <Row icon="log-out-outline" tone="red" title={t('Sign out')} chevron={false} onPress={signOut} />

@@ -8,7 +8,7 @@ import { t } from '@/locales';
 
 /** The avatar, which opens the pages that have no tab. */
 export default function AccountMenu() {
-  const pages = use(PagesContext);
+  const pages = use(PagesContext).filter(({ hasOwnButton }) => !hasOwnButton);
   const { displayName } = useMe();
   const workspace = useWorkspace();
   const open = useOpen();

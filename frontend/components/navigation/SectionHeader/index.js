@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Bell from '@/components/attention/Bell';
 import SyncNotice from '@/components/sync/SyncNotice';
 import { Header } from '@/components/ui';
 import { useWide } from '@/hooks/useWide';
@@ -16,6 +17,7 @@ export default function SectionHeader({ page, actions, children, ...rest }) {
       actions={
         <>
           {actions}
+          {!page && !wide && <Bell />}
           {!page && !wide && <AccountMenu />}
         </>
       }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { getStateFromPath } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import MessageBanner from '@/components/attention/MessageBanner';
 import { EmptyState, Screen, Stack as Column, TabBar } from '@/components/ui';
 import { useDevice } from '@/contexts/DeviceContext';
 import { PagesContext } from '@/contexts/PaneContext';
@@ -64,7 +65,12 @@ export default function WorkspaceNavigator({ tabs, pages, screens }) {
       <Navigation addresses={addresses} initialState={initialState}>
         <Stack.Navigator
           screenOptions={NO_HEADER}
-          layout={(frame) => <WideFrame {...frame} tabs={tabs} pages={pages} screens={screens} />}
+          layout={(frame) => (
+            <>
+              <WideFrame {...frame} tabs={tabs} pages={pages} screens={screens} />
+              <MessageBanner route={frame.state.routes.at(-1)} navigation={frame.navigation} />
+            </>
+          )}
         >
           <Stack.Screen name="tabs">
             {() => (

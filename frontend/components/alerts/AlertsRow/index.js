@@ -1,0 +1,34 @@
+import { Row } from '@/components/ui';
+import { useOpen, useSelectedId } from '@/hooks/useOpen';
+import { useWorkspace } from '@/hooks/useRecords';
+import { t } from '@/locales';
+import { formatSpan } from '@/locales/format';
+import { useRecipients } from '../useRecipients';
+
+function summaryOf({ alertsOn, alertAfterMinutes }, recipients) {
+  const told = recipients.filter(({ channels }) => channels.length > 0);
+  if (!alertsOn) return t('Off');
+  if (told.length === 0) return t('Nobody is alerted');
+  return t('After {{span}}, to {{names}}', {
+    span: formatSpan(alertAfterMinutes * 60_000),
+    names: told.map(({ member }) => member.displayName.split(' ')[0]).join(', '),
+  });
+}
+
+export default function AlertsRow() {
+  const workspace = useWorkspace();
+  const recipients = useRecipients(workspace);
+  const selected = useSelectedId() === 'alerts';
+  const open = useOpen();
+  return (
+    <Row
+      icon="notifications"
+      tone="blue"
+      lines={1}
+      title={t('Alerts')}
+      detail={summaryOf(workspace, recipients)}
+      selected={selected}
+      onPress={() => open('alerts')}
+    />
+  );
+}

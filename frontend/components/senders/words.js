@@ -1,0 +1,36 @@
+import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
+import { formatPhone, readPhone } from '#domain/rules/phone.js';
+import { t } from '@/locales';
+
+const STATES = {
+  connected: { label: 'Connected', tone: 'emerald' },
+  unfinished: { label: 'One step left', tone: 'amber' },
+  failing: { label: 'Failing', tone: 'red' },
+};
+
+const FAULT_TITLES = { sending: 'Messages are not going out', reading: 'Replies are not coming in' };
+
+export const isLive = (connection) => Boolean(connection) && connection.status !== 'disconnected';
+
+/** The props of a live connection's pill. */
+export function pillOf({ status, awaitsWebhook }) {
+  const { label, tone } = STATES[status === 'connected' && awaitsWebhook ? 'unfinished' : status];
+  return { label: t(label), tone, dot: true };
+}
+
+/** The number, name or address that guests see. */
+export const shownSender = ({ sender }) => (readPhone(sender) ? formatPhone(readPhone(sender)) : sender);
+
+/** What is wrong with a connection, as `{ tone, title, body }`, or null. */
+export function troubleWith(connection) {
+  if (!isLive(connection)) return null;
+  const { fault, awaitsWebhook } = connection;
+  if (fault)
+    return { tone: 'red', title: t(FAULT_TITLES[fault.use]), body: t(FAILURE_REASONS[fault.reason]) };
+  if (!awaitsWebhook) return null;
+  return {
+    tone: 'amber',
+    title: t('Guests’ messages can’t arrive yet'),
+    body: t('Give Meta the address and token below. This goes away as soon as it has checked them.'),
+  };
+}

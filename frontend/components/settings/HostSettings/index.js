@@ -1,0 +1,25 @@
+import { SENDER_KINDS } from '#domain/records/connections.js';
+import AlertsRow from '@/components/alerts/AlertsRow';
+import SenderRow from '@/components/senders/SenderRow';
+import { RowGroup, Section } from '@/components/ui';
+import { t } from '@/locales';
+
+/** The parts of Settings that only owners and managers have. */
+export default function HostSettings() {
+  return (
+    <>
+      <Section title={t('Sender identities')}>
+        <RowGroup>
+          {SENDER_KINDS.map((kind) => (
+            <SenderRow key={kind} kind={kind} />
+          ))}
+        </RowGroup>
+      </Section>
+      <Section title={t('Workspace')}>
+        <RowGroup>
+          <AlertsRow />
+        </RowGroup>
+      </Section>
+    </>
+  );
+}
