@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestServer } from '../support/server.js';
-import { loadAll, newStay, untilStatus } from '../support/workspace.js';
+import { loadAll, newOwner, newStay, untilStatus } from '../support/workspace.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -43,6 +43,16 @@ test('the messenger’s handshake needs the verify token', async () => {
     fetch(`${webhookUrl}?hub.mode=subscribe&hub.verify_token=${token}&hub.challenge=4711`);
   assert.equal(await (await shake(verifyToken)).text(), '4711');
   assert.equal((await shake('wrong')).status, 403);
+});
+
+test('the messenger awaits its webhook until the handshake, and not again for a new token', async () => {
+  const owner = await newOwner(server);
+  const account = server.standIns.messenger.openAccount(owner.memberId);
+  const connection = await owner.put('/connections/messenger', account.credentials);
+  assert.equal(connection.awaitsWebhook, true);
+  await account.pointAt(connection);
+  assert.equal((await owner.get('/connections/messenger')).awaitsWebhook, false);
+  assert.equal((await owner.put('/connections/messenger', account.credentials)).awaitsWebhook, false);
 });
 
 test('a test message shows when credentials stop working, and when they work again', async () => {
