@@ -17,7 +17,8 @@ async function stayWithSms(fields) {
   const stay = await newStay(server, { channels: ['sms'], ...fields });
   return {
     ...stay,
-    ask: (body = '¿Cómo entro?', from = LUCIA.guestPhone) => stay.sms.guestWrites({ from, body }).then(server.settle),
+    ask: (body = '¿Cómo entro?', from = LUCIA.guestPhone) =>
+      stay.sms.guestWrites({ from, body }).then(server.settle),
     answer: () => stay.owner.post('/messages', { bookingId: stay.booking.id, channel: 'sms', body: 'Voy' }),
   };
 }
@@ -99,7 +100,10 @@ test('of those chosen, exactly the members who can open the conversation are tol
   const opens = await Promise.all(team.map(({ call }) => call('GET', `/conversations/${booking.id}`)));
   await passMinutes(15);
   const counts = () => team.map((member) => alertsTo(member).length);
-  assert.deepEqual(counts(), opens.map(({ status }) => Number(status === 200)));
+  assert.deepEqual(
+    counts(),
+    opens.map(({ status }) => Number(status === 200)),
+  );
 
   await ask('Hola', '+447700900555');
   await passMinutes(15);
@@ -125,9 +129,15 @@ test('an alert goes by SMS when chosen, and by email when the SMS can’t', asyn
   await setAlerts(owner, { alertRecipients: { [owner.memberId]: ['sms'] } });
   await ask();
   await passMinutes(15);
-  assert.deepEqual(sms.sent.map(({ to, body }) => [to, body]), [
-    [phone, `Innlet: Lucía Ortega (Harbour Loft) is waiting for a reply. ${server.url}/app/inbox/${booking.id}`],
-  ]);
+  assert.deepEqual(
+    sms.sent.map(({ to, body }) => [to, body]),
+    [
+      [
+        phone,
+        `Innlet: Lucía Ortega (Harbour Loft) is waiting for a reply. ${server.url}/app/inbox/${booking.id}`,
+      ],
+    ],
+  );
   assert.deepEqual(alertsTo(owner), []);
 
   await answer();

@@ -2,7 +2,7 @@ import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
 import { PLACEHOLDERS } from '#domain/rules/placeholders.js';
 import { isScheduled, SKIP_REASONS, wasMissed } from '#domain/rules/schedule.js';
 import { channelName, CHANNEL_LOOKS, previewOf } from '@/components/messages/words';
-import { troubleWith } from '@/components/senders/words';
+import { shownSender, troubleWith } from '@/components/senders/words';
 import { t } from '@/locales';
 import { recordsWhere } from '@/store/selectors/where';
 
@@ -44,7 +44,7 @@ const describeWait = ({ id, lastMessage }) => ({
 const describeSender = (connection) => ({
   title: channelName(connection.kind),
   detail: troubleWith(connection).title,
-  about: connection.sender,
+  about: shownSender(connection),
   to: ['sender', { id: connection.kind }],
 });
 

@@ -42,6 +42,11 @@ export default function MessengerSteps({ form }) {
         <PastedField form={form} name="accessToken" label={t('Access token')} secret />
         <PastedField form={form} name="appSecret" label={t('App secret')} secret />
       </Step>
+      <Step
+        number={3}
+        title={t('Let replies in')}
+        how={t('Once you connect, Innlet shows an address and a token to paste into your Meta app.')}
+      />
     </>
   );
 }

@@ -28,7 +28,7 @@ export default function SmsSteps({ form }) {
         <ProviderChips
           form={form}
           providers={GATEWAYS}
-          onChange={(key) => form.setValue('url', GATEWAYS[key].url)}
+          onChange={(key) => form.setValue('url', GATEWAYS[key].url, { shouldValidate: key !== 'other' })}
         />
         <PastedField form={form} name="url" label={t('API address')} placeholder="https://" inputMode="url" />
       </Step>
@@ -52,6 +52,11 @@ export default function SmsSteps({ form }) {
       >
         <PastedField form={form} name="from" label={t('Sender number or name')} />
       </Step>
+      <Step
+        number={4}
+        title={t('Let replies in')}
+        how={t('Once you connect, Innlet shows an address to paste into your gateway.')}
+      />
     </>
   );
 }

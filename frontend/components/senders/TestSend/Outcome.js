@@ -38,7 +38,7 @@ export default function Outcome({ message, readsReplies }) {
       </Stack>
       {error && (
         <Notice tone={status === 'failed' ? 'red' : 'amber'} title={t(error)}>
-          {errorDetail}
+          {errorDetail && t('The service said: “{{words}}”', { words: errorDetail })}
         </Notice>
       )}
       {answeredAt && (
