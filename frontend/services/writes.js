@@ -1,5 +1,6 @@
 import { RECORD_TYPES } from '#domain/records/index.js';
 import { writeDiscarded, writeQueued, writeReleased } from '@/store/outbox';
+import { circumstancesOf } from './second-thoughts';
 import { sendWrite } from './send-write';
 
 /**
@@ -13,7 +14,9 @@ export function createWrites(workspace, replay) {
   async function write(entry) {
     const keyed = { ...entry, key: device.newId() };
     if (!RECORD_TYPES[entry.type].queues) return sendWrite(workspace, keyed);
-    store.dispatch(writeQueued({ ...keyed, madeAt: Date.now() }));
+    store.dispatch(
+      writeQueued({ ...keyed, ...circumstancesOf(store.getState(), entry), madeAt: Date.now() }),
+    );
     replay();
     return { id: entry.id };
   }

@@ -12,6 +12,8 @@ import AlertsScreen from './alerts';
 import ApartmentFormScreen from './apartment-form';
 import BookingFormScreen from './booking-form';
 import BookingsScreen from './bookings';
+import ScheduledScreen from './scheduled';
+import ScheduledMessageScreen from './scheduled-message';
 import SenderScreen from './sender';
 
 const TABS = [
@@ -31,6 +33,8 @@ const SCREENS = [
   { name: 'alerts', path: 'settings/alerts', section: 'settings', component: AlertsScreen },
   { name: 'sender', path: 'settings/senders/:id', section: 'settings', component: SenderScreen },
   ...INBOX_SCREENS,
+  { name: 'scheduled', path: 'scheduled', section: 'inbox', component: ScheduledScreen },
+  { name: 'scheduled-message', path: 'scheduled/:id', section: 'inbox', component: ScheduledMessageScreen },
   ...STAY_SCREENS,
   { name: 'booking-form', path: 'bookings/edit/:id?', section: 'bookings', component: BookingFormScreen },
   ...APARTMENT_SCREENS,

@@ -4,6 +4,7 @@ import { t } from '@/locales';
 
 const WHY_HELD = {
   stale: 'You wrote this over an hour ago. Should it still go?',
+  twin: 'The guest got this template while you were offline. Should it go again?',
 };
 
 /** Why a record's write was refused or held back, and the two ways on. Draws nothing for any other record. */

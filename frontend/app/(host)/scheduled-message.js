@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { messageBody } from '#domain/records/messages.js';
+import { nativeLanguageName } from '#domain/rules/language.js';
+import { renderTemplate } from '#domain/rules/placeholders.js';
+import { isPlanned } from '#domain/rules/schedule.js';
+import Missing from '@/components/navigation/Missing';
+import PlannedWarnings from '@/components/scheduling/PlannedWarnings';
+import { useOutlook } from '@/components/scheduling/useOutlook';
+import { usePlannedActions } from '@/components/scheduling/usePlannedActions';
+import StuckWrite from '@/components/sync/StuckWrite';
+import { Avatar, Button, Field, Header, Notice, Row, RowGroup, Screen, Stack } from '@/components/ui';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useOpen } from '@/hooks/useOpen';
+import { useRecord, useWorkspace } from '@/hooks/useRecords';
+import { useStay } from '@/hooks/useStay';
+import { t } from '@/locales';
+import { dotted, formatStayDates } from '@/locales/format';
+
+function PlannedMessage({ navigation, message, stay, settled }) {
+  const { booking, apartment } = stay;
+  const open = useOpen();
+  const template = useRecord('templates', message.templateId);
+  const owner = useRecord('members', useWorkspace().ownerId);
+  const { channelLabel, standing, warnings } = useOutlook(message, stay);
+  const { sendNow, aside, reword, followTemplate } = usePlannedActions(message);
+  const [typed, setTyped] = useState(null);
+  const { data: body, error } = messageBody.safeParse(typed ?? message.body);
+  const unsaved = typed !== null && body !== message.body;
+  const leave = useLeaveGuard(unsaved);
+
+  function saveAnd(next) {
+    if (unsaved) reword(body);
+    next?.();
+    leave();
+  }
+  function undoEdit() {
+    setTyped(null);
+    followTemplate(renderTemplate(template, { ...stay, hostName: owner.displayName }).body);
+  }
+
+  const header = (
+    <Header
+      title={message.templateName}
+      subtitle={t('Scheduled message')}
+      onBack={navigation.goBack}
+      actions={!settled && <Button small label={t('Save')} disabled={!body} onPress={() => saveAnd()} />}
+    >
+      {settled && <Notice tone="amber">{settled}</Notice>}
+    </Header>
+  );
+
+  return (
+    <Screen header={header}>
+      <RowGroup>
+        <Row
+          leading={<Avatar name={booking.guestName} size={40} />}
+          title={booking.guestName}
+          detail={dotted(apartment.name, formatStayDates(booking))}
+          onPress={() => open('thread', { id: booking.id })}
+        />
+        {!settled && (
+          <Row
+            icon="time-outline"
+            tone="amber"
+            title={standing}
+            detail={dotted(channelLabel, nativeLanguageName(message.language))}
+          />
+        )}
+      </RowGroup>
+      {!settled && <PlannedWarnings warnings={warnings} />}
+      <Field
+        multiline
+        label={t('What the guest gets')}
+        value={typed ?? message.body}
+        error={error && t(error.issues[0].message)}
+        hint={t('An edit is for this guest only, and goes as you wrote it even if the stay changes.')}
+        onChange={setTyped}
+      />
+      <StuckWrite record={message} />
+      {!settled && (
+        <Stack row>
+          <Button
+            variant="secondary"
+            grow
+            icon="paper-plane-outline"
+            label={t('Send now')}
+            disabled={!body}
+            onPress={() => saveAnd(sendNow)}
+          />
+          {aside && <Button variant="secondary" grow {...aside} />}
+        </Stack>
+      )}
+      {!settled && message.edited && template && (
+        <Button variant="text" label={t('Use the template’s text again')} onPress={undoEdit} />
+      )}
+    </Screen>
+  );
+}
+
+function whySettled(message) {
+  if (!message) return t('This message is no longer scheduled.');
+  return isPlanned(message) ? null : t('This message has already gone.');
+}
+
+export default function ScheduledMessageScreen({ navigation, route }) {
+  const current = useRecord('messages', route.params.id);
+  // A message that is called off while it is open stays on screen, with whatever was typed.
+  const [lastSeen, setLastSeen] = useState(current);
+  if (current && current !== lastSeen) setLastSeen(current);
+  const message = current ?? lastSeen;
+  const { loading, ...stay } = useStay(message?.bookingId);
+  if (!message?.scheduledAt || !stay.booking)
+    return <Missing title={t('Scheduled message')} loading={loading} />;
+  return (
+    <PlannedMessage
+      key={message.id}
+      navigation={navigation}
+      message={message}
+      stay={stay}
+      settled={whySettled(current)}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { CHANNELS, chooseChannel } from '#domain/rules/fallback.js';
+import { detailsOf, updateFor } from '#domain/rules/stay-details.js';
+import { channelName } from '@/components/messages/words';
+import { Button, Card, IconTile, Stack, Text } from '@/components/ui';
+import { useNow, useWrites } from '@/contexts/WorkspaceContext';
+import { useReach } from '@/hooks/useReach';
+import { useMe, useRecordsBy } from '@/hooks/useRecords';
+import { t } from '@/locales';
+import { detailNames } from '../words';
+import styles from './styles';
+
+/** Says that the guest holds details that have `changed`, and sends them the new ones in one tap. */
+export default function ChangedDetails({ thread, changed }) {
+  const { id, booking, conversation } = thread;
+  const writes = useWrites();
+  const me = useMe();
+  const update = updateFor(changed, thread);
+  const likely = [conversation.lastMessage?.channel, ...CHANNELS].filter(Boolean);
+  const channel = chooseChannel(likely, useReach(thread), useNow(), update).channel ?? likely[0];
+  const messages = useRecordsBy('messages', 'conversationId', id);
+  if (messages.some(({ body, status }) => status === 'queued' && body === update.body)) return null;
+
+  function send() {
+    const shown = { conversationId: id, direction: 'out', status: 'queued', authorId: me.id };
+    writes.create('messages', { ...update, bookingId: id, channel }, { shown });
+  }
+  function waive() {
+    const details = detailsOf(thread);
+    writes.act('conversations', id, 'waive', { details }, { shown: { waived: details } });
+  }
+
+  return (
+    <Card role="status" style={styles.card}>
+      <Stack row>
+        <IconTile icon="swap-horizontal" tone="amber" />
+        <Stack grow gap="xxs">
+          <Text variant="strong">{t('The guest has old details')}</Text>
+          <Text variant="detail" tone="amber">
+            {t('Changed since you wrote: {{names}}', { names: detailNames(changed) })}
+          </Text>
+        </Stack>
+      </Stack>
+      <Text userText variant="detail" tone="soft" style={styles.update}>
+        {update.body}
+      </Text>
+      <Stack row wrap>
+        <Button
+          small
+          grow
+          label={t('Send update by {{channel}}', { channel: channelName(channel, booking) })}
+          onPress={send}
+        />
+        <Button variant="text" small tone="grey" label={t('Not needed')} onPress={waive} />
+      </Stack>
+    </Card>
+  );
+}

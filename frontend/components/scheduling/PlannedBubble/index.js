@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+import { wasMissed } from '#domain/rules/schedule.js';
+import StuckWrite from '@/components/sync/StuckWrite';
+import { Button, Icon, Stack, Text } from '@/components/ui';
+import { useOpen } from '@/hooks/useOpen';
+import { useIsOffline, useRights } from '@/hooks/useRecords';
+import { t } from '@/locales';
+import { dotted } from '@/locales/format';
+import PlannedWarnings from '../PlannedWarnings';
+import { useOutlook } from '../useOutlook';
+import { usePlannedActions } from '../usePlannedActions';
+import styles from './styles';
+
+/** An automatic message that waits for its time, or was skipped. */
+export default function PlannedBubble({ message, thread }) {
+  const { host } = useRights();
+  const open = useOpen();
+  const offline = useIsOffline();
+  const { channelLabel, standing, held, warnings } = useOutlook(message, thread);
+  const { sendNow, aside } = usePlannedActions(message);
+  const skipped = message.status === 'skipped';
+  const tone = held ? 'amber' : 'soft';
+  const icon = held ? 'pause-circle-outline' : 'time-outline';
+
+  return (
+    <View
+      role="article"
+      style={[styles.bubble, skipped && styles.skipped, wasMissed(message) && styles.missed]}
+    >
+      <Text userText lines={4} tone={skipped ? 'muted' : 'text'}>
+        {message.body.replace(/\n+/g, '\n')}
+      </Text>
+      <Stack row gap="xs" align="start">
+        <Icon name={skipped ? 'play-skip-forward-outline' : icon} size={14} tone={tone} />
+        <Text variant="caption" tone={tone} style={styles.facts}>
+          {dotted(message.templateName, message.edited && t('Edited'), channelLabel, standing)}
+        </Text>
+      </Stack>
+      {message.waiting && offline && (
+        <Text variant="caption" tone="amber">
+          {t('Your change takes effect once you’re connected.')}
+        </Text>
+      )}
+      {host && <PlannedWarnings warnings={warnings} />}
+      {host && !message.refusal && (
+        <Stack row wrap gap="sm" rowGap="none" style={styles.actions}>
+          <Button variant="text" small label={t('Send now')} onPress={sendNow} />
+          <Button
+            variant="text"
+            small
+            label={t('Edit')}
+            onPress={() => open('scheduled-message', { id: message.id })}
+          />
+          {aside && <Button variant="text" small {...aside} />}
+        </Stack>
+      )}
+      <StuckWrite record={message} />
+    </View>
+  );
+}

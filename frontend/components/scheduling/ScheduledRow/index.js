@@ -1,0 +1,44 @@
+import { CHANNEL_LOOKS } from '@/components/messages/words';
+import { Avatar, Icon, Row, Stack, Text } from '@/components/ui';
+import { t } from '@/locales';
+import { dotted, formatDate } from '@/locales/format';
+import { useOutlook } from '../useOutlook';
+import { sendClock } from '../words';
+
+export default function ScheduledRow({ entry, onPress }) {
+  const { message, booking, apartment, day } = entry;
+  const { channel, channelLabel, held, warnings } = useOutlook(message, entry);
+  const { icon, tone } = CHANNEL_LOOKS[channel];
+  return (
+    <Row
+      leading={<Avatar name={booking.guestName} icon={icon} iconTone={tone} />}
+      chevron={false}
+      onPress={onPress}
+    >
+      <Stack row gap="sm">
+        <Text variant="strong" lines={1} grow>
+          {booking.guestName}
+        </Text>
+        <Text variant="label" tone={held ? 'amber' : 'soft'}>
+          {message.status === 'skipped'
+            ? formatDate(day)
+            : dotted(held && t('Paused'), sendClock(message, apartment))}
+        </Text>
+      </Stack>
+      <Text variant="detail" tone="soft" lines={1} userText>
+        {message.body.replace(/\s+/g, ' ')}
+      </Text>
+      <Text variant="caption" lines={1}>
+        {dotted(message.templateName, apartment.name, channelLabel)}
+      </Text>
+      {warnings.length > 0 && (
+        <Stack row gap="xs" align="start">
+          <Icon name="warning-outline" tone="amber" size={14} />
+          <Text variant="caption" tone="amber" lines={2} grow>
+            {warnings[0].text}
+          </Text>
+        </Stack>
+      )}
+    </Row>
+  );
+}
