@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { changedDetails, detailsOf, updateFor } from '#domain/rules/stay-details.js';
 import { addDays } from '#domain/rules/stays.js';
-import { addTemplate, automaticMessages, bodiesOf, HOUR } from '../support/scheduling.js';
+import { addTemplate, automaticMessages, bodiesOf, HOUR, passTimeOf } from '../support/scheduling.js';
 import { startTestServer } from '../support/server.js';
 import { addApartment, addBooking, LUCIA, newStay, untilStatus } from '../support/workspace.js';
 
@@ -56,7 +56,7 @@ test('with “send late” on, a guest who books at 17:00 for tonight gets the d
 test('a stay moves two days and its messages move', async () => {
   const { message, move, sms } = await begin();
   await move(2);
-  await server.passUntil(message.scheduledAt);
+  await passTimeOf(server, message);
   await server.pass(48 * HOUR - 60_000);
   assert.deepEqual(sms.sent, []);
   await server.pass(60_000);
@@ -72,7 +72,7 @@ test('the messenger fails a minute after accepting, and the SMS goes by itself',
   const { owner, message, messenger, sms } = await begin({ channels, inDays: 1, template: { channels } });
   await messenger.guestWrites({ from: LUCIA.guestPhone, body: 'Hola', at: server.clock.now() });
   messenger.holdReceipts = true;
-  await server.passUntil(message.scheduledAt);
+  await passTimeOf(server, message);
   assert.equal((await untilStatus(owner, message, 'sent')).channel, 'messenger');
   await server.pass(60_000);
   await messenger.report(messenger.sent[0].id, 'failed');
@@ -88,7 +88,7 @@ test('a stay that is cancelled between two tries gets no further one', async () 
   });
   await messenger.guestWrites({ from: LUCIA.guestPhone, body: 'Hola', at: server.clock.now() });
   messenger.holdReceipts = true;
-  await server.passUntil(message.scheduledAt);
+  await passTimeOf(server, message);
   await untilStatus(owner, message, 'sent');
   await owner.delete(`/bookings/${booking.id}`);
   await messenger.report(messenger.sent[0].id, 'failed');
@@ -124,8 +124,8 @@ test('the text is rendered again at sending, unless the host edited it', async (
   await act('reword', { body: 'Lucía, es el 4821' });
   // Behind the planner's back, as for a stay that a batch has yet to reach.
   await server.db.owner.query(`update apartments set door_code = '9000' where id = $1`, [apartment.id]);
-  await server.passUntil(message.scheduledAt);
-  await server.pass(HOUR + 1000);
+  await passTimeOf(server, message);
+  await server.pass(HOUR);
   assert.deepEqual(bodiesOf(sms), ['Lucía, es el 4821', 'Again: 9000']);
 });
 
@@ -136,8 +136,7 @@ test('an edited message can follow its template again, and a skipped one never g
   await assert.rejects(act('reword', { body: ' ' }), /answered 400/);
   assert.equal((await act('reword', { body: null })).body, 'Código 9000');
   await act('skip');
-  await server.passUntil(message.scheduledAt);
-  await server.pass(1000);
+  await passTimeOf(server, message);
   assert.deepEqual(sms.sent, []);
 });
 
@@ -160,7 +159,7 @@ test('nothing goes while paused, and on resuming only what may still go does', a
   await addTemplate(owner, { offsetHours: -23, sendLate: true, bodies: { en: 'Late but wanted' } });
   await addTemplate(owner, { offsetHours: -21, bodies: { en: 'Just due' } });
   await pause(true);
-  await server.passUntil(message.scheduledAt);
+  await passTimeOf(server, message);
   await server.pass(3.5 * HOUR);
   assert.deepEqual(sms.sent, []);
   await pause(false);
@@ -177,7 +176,7 @@ test('“send late” ends at check-out', async () => {
 
 test('a message that comes out empty is skipped, not sent blank', async () => {
   const { owner, message, act } = await begin({ template: { bodies: { en: '{wifi}' } } });
-  await server.passUntil(message.scheduledAt);
+  await passTimeOf(server, message);
   assert.equal((await untilStatus(owner, message, 'skipped')).skipReason, 'empty');
   await assert.rejects(act('send-now'), /answered 409/);
 });
@@ -185,7 +184,7 @@ test('a message that comes out empty is skipped, not sent blank', async () => {
 test('an automatic send with no way to the guest fails with its reason, and a retry has today’s details', async () => {
   const stay = await begin({ guestPhone: null });
   const { owner, booking, message } = stay;
-  await server.passUntil(message.scheduledAt);
+  await passTimeOf(server, message);
   assert.equal((await untilStatus(owner, message, 'failed')).error, 'The guest has no phone number.');
   assert.equal((await threadNow(stay)).conversation.failedCount, 1);
 

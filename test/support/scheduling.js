@@ -21,3 +21,6 @@ export const automaticMessages = async (host) =>
     .sort(ascending('scheduledAt'));
 
 export const bodiesOf = ({ sent }) => sent.map(({ body }) => body.trim());
+
+/** Moves the clock to just past a message's time. */
+export const passTimeOf = (server, { scheduledAt }) => server.passUntil(+new Date(scheduledAt) + 10_000);
