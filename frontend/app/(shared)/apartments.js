@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { matcherFor } from '#domain/rules/text.js';
 import ApartmentCard from '@/components/apartments/ApartmentCard';
@@ -28,7 +28,7 @@ function summaryOf(apartments, occupancies) {
   );
 }
 
-function NoApartments({ searching, add }) {
+function NoApartments({ searching, hasArchive, add }) {
   if (searching) {
     return (
       <EmptyState
@@ -42,7 +42,14 @@ function NoApartments({ searching, add }) {
   const body = add
     ? t('Its name is enough to start. Photos, door code and wifi can follow.')
     : t('The apartments that your host assigns to you will show here.');
-  return <EmptyState icon="home-outline" title={t('No apartments yet')} body={body} action={add} />;
+  return (
+    <EmptyState
+      icon="home-outline"
+      title={hasArchive ? t('No active apartments') : t('No apartments yet')}
+      body={body}
+      action={add}
+    />
+  );
 }
 
 export default function ApartmentsScreen() {
@@ -54,6 +61,7 @@ export default function ApartmentsScreen() {
   const [roomy, besideDetail] = [useWide(TWO_COLUMNS_FROM), useWide()];
   const apartments = useSelector(selectApartmentsByName);
   const occupancies = useSelector((state) => (rights.stays ? selectOccupancies(state, now) : undefined));
+  const list = useRef(null);
   const [typed, setTyped] = useState('');
   const [wantsArchive, setWantsArchive] = useState(false);
 
@@ -67,6 +75,11 @@ export default function ApartmentsScreen() {
   const hasArchive = apartments.some((apartment) => apartment.archived);
   if (wantsArchive && !hasArchive) setWantsArchive(false);
 
+  function searchFor(text) {
+    setTyped(text);
+    list.current.scrollToTop();
+  }
+
   const add = rights.host
     ? { label: t('Add apartment'), icon: 'add', onPress: () => open('apartment-form', { next: 'listing' }) }
     : undefined;
@@ -74,7 +87,7 @@ export default function ApartmentsScreen() {
     <SectionHeader title={t('Apartments')} subtitle={summaryOf(apartments, occupancies)}>
       {apartments.length > 0 && (
         <Stack row gap="sm">
-          <SearchField grow label={t('Search apartments')} value={typed} onChange={setTyped} />
+          <SearchField grow label={t('Search apartments')} value={typed} onChange={searchFor} />
           {add && <IconButton {...add} />}
         </Stack>
       )}
@@ -102,10 +115,11 @@ export default function ApartmentsScreen() {
     <Screen scroll={false} header={header}>
       <List
         key={wantsArchive}
+        ref={list}
         inCard={wantsArchive}
         numColumns={roomy && !besideDetail && !wantsArchive ? 2 : 1}
         data={wantsArchive ? archived : active}
-        empty={<NoApartments searching={Boolean(search)} add={add} />}
+        empty={<NoApartments searching={Boolean(search)} hasArchive={hasArchive} add={add} />}
         renderItem={({ item }) => (
           <Item apartment={item} occupancy={occupancies?.[item.id]} selected={item.id === selectedId} />
         )}

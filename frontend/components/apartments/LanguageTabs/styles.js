@@ -3,6 +3,7 @@ import { COLORS, LAYOUT, SPACE } from '@/styles/theme';
 
 export default StyleSheet.create({
   tabs: { marginTop: -SPACE.md, marginBottom: -SPACE.sm },
+  list: { flexShrink: 1 },
   tab: {
     minHeight: LAYOUT.touch,
     minWidth: LAYOUT.touch,

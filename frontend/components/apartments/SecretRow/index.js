@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { Icon, IconButton, Row, Text } from '@/components/ui';
-import { useCopy } from '@/hooks/useCopy';
+import { Icon, Row, Text } from '@/components/ui';
 import { t } from '@/locales';
+import CopyButton from '../CopyButton';
 import styles from './styles';
 
 const MASK = '••••••';
@@ -9,19 +9,11 @@ const MASK = '••••••';
 /** A code that stays hidden until its row is tapped, and can be copied unseen. */
 export default function SecretRow({ label, value, ...rest }) {
   const [shown, setShown] = useState(false);
-  const copy = useCopy();
   return (
     <Row
       label={shown ? `${label}: ${value}` : t('Show: {{label}}', { label })}
       trailing={<Icon name={shown ? 'eye-off-outline' : 'eye-outline'} tone="muted" />}
-      action={
-        <IconButton
-          icon="copy-outline"
-          tone="soft"
-          label={t('Copy: {{label}}', { label })}
-          onPress={() => copy(value)}
-        />
-      }
+      action={<CopyButton label={label} value={value} />}
       onPress={() => setShown(!shown)}
       {...rest}
     >

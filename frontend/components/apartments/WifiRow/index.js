@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { wifiQr } from '#domain/rules/wifi.js';
-import CopyRow from '@/components/forms/CopyRow';
 import { Sheet } from '@/components/modals';
-import { IconButton, Text } from '@/components/ui';
+import { Icon, Row, Text } from '@/components/ui';
 import { t } from '@/locales';
 import { COLORS } from '@/styles/theme';
+import CopyButton from '../CopyButton';
 import styles from './styles';
 
 function QrCode({ apartment }) {
@@ -25,19 +25,14 @@ export default function WifiRow({ apartment }) {
   const [shown, setShown] = useState(false);
   return (
     <>
-      <CopyRow
+      <Row
         icon="wifi"
         tone="blue"
-        label={t('Wifi name')}
-        value={apartment.wifiName}
-        action={
-          <IconButton
-            icon="qr-code-outline"
-            tone="soft"
-            label={t('Show the wifi QR code')}
-            onPress={() => setShown(true)}
-          />
-        }
+        title={apartment.wifiName}
+        detail={t('Wifi name')}
+        trailing={<Icon name="qr-code-outline" tone="emerald" label={t('Show the QR code')} />}
+        action={<CopyButton label={t('Wifi name')} value={apartment.wifiName} />}
+        onPress={() => setShown(true)}
       />
       <Sheet
         open={shown}
