@@ -2,13 +2,13 @@ import { LISTING_TEXTS, textsOf } from './listing-texts.js';
 
 /** What tells apartments apart at a glance. New ones take these in turn. */
 export const APARTMENT_COLOURS = [
-  { value: '#10B981', label: 'Green' },
-  { value: '#06B6D4', label: 'Turquoise' },
-  { value: '#3B82F6', label: 'Blue' },
-  { value: '#8B5CF6', label: 'Violet' },
-  { value: '#EC4899', label: 'Pink' },
-  { value: '#F59E0B', label: 'Amber' },
-  { value: '#84CC16', label: 'Lime' },
+  { hex: '#10B981', label: 'Green' },
+  { hex: '#06B6D4', label: 'Turquoise' },
+  { hex: '#3B82F6', label: 'Blue' },
+  { hex: '#8B5CF6', label: 'Violet' },
+  { hex: '#EC4899', label: 'Pink' },
+  { hex: '#F59E0B', label: 'Amber' },
+  { hex: '#84CC16', label: 'Lime' },
 ];
 
 export const ENOUGH_PHOTOS = 5;

@@ -100,7 +100,8 @@ test('a copy takes the listing and none of the way in; archiving warns, and can 
     address: 'Calçada 21',
     accessInstructions: 'Blue door',
   });
-  const page = await device({ as: owner, at: `apartments/${apartment.id}` });
+  const page = await device({ as: owner, at: 'apartments' });
+  await press(page, /Harbour Loft/);
   await choose(page, 'Edit apartment', 'Make a copy');
   await field(page, 'Name').fill('Upper Loft');
   await press(page, 'Save');

@@ -8,7 +8,7 @@ export async function addApartment(tx, values) {
     tx.get(workspaces, tx.workspaceId),
     tx.query('select count(*)::integer from apartments'),
   ]);
-  const color = APARTMENT_COLOURS[count % APARTMENT_COLOURS.length].value;
+  const color = APARTMENT_COLOURS[count % APARTMENT_COLOURS.length].hex;
   return tx.create(apartments, { timeZone, checkInTime, checkOutTime, color, ...values });
 }
 

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import CoverPhoto from '@/components/photos/CoverPhoto';
 import { Card, Pill, Stack, Text } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
 import { dotted } from '@/locales/format';
@@ -14,7 +14,7 @@ export default function ApartmentCard({ apartment, occupancy, selected }) {
       tone={selected ? 'emerald' : undefined}
       onPress={() => open('apartment', { id: apartment.id })}
     >
-      <View style={[styles.cover, { backgroundColor: apartment.color }]} />
+      <CoverPhoto apartment={apartment} style={styles.cover} />
       <Stack row style={styles.words}>
         <Stack grow gap="xxs">
           <Text variant="subheading" lines={1}>

@@ -4,6 +4,7 @@ import { ENOUGH_PHOTOS, listingGaps } from '#domain/rules/listing.js';
 import { Icon, Row, RowGroup } from '@/components/ui';
 import { useOccupancy } from '@/hooks/useOccupancy';
 import { useOpen } from '@/hooks/useOpen';
+import { usePhotos } from '@/hooks/usePhotos';
 import { t } from '@/locales';
 import { dotted, formatStayDates } from '@/locales/format';
 import { useEditPart } from '../useEditPart';
@@ -24,7 +25,8 @@ export default function ListingChecklist({ apartment }) {
   const open = useOpen();
   const edit = useEditPart(apartment);
   const { stays } = useOccupancy(apartment);
-  const { missing, languages } = listingGaps(apartment, { photoCount: ENOUGH_PHOTOS, stays });
+  const { gallery } = usePhotos(apartment.id);
+  const { missing, languages } = listingGaps(apartment, { photoCount: gallery.length, stays });
 
   const rows = [
     ...missing.map((key) => {

@@ -11,17 +11,17 @@ function Swatches({ label, value, onChange, error }) {
     <Labelled label={label} error={error}>
       <Stack row wrap gap="xxs" role="radiogroup" aria-label={label}>
         {APARTMENT_COLOURS.map((colour) => {
-          const chosen = colour.value === value.toUpperCase();
+          const chosen = colour.hex === value.toUpperCase();
           return (
             <Tappable
-              key={colour.value}
+              key={colour.hex}
               role="radio"
               label={t(colour.label)}
               aria-checked={chosen}
               style={styles.target}
-              onPress={() => onChange(colour.value)}
+              onPress={() => onChange(colour.hex)}
             >
-              <View style={[styles.swatch, { backgroundColor: colour.value }]}>
+              <View style={[styles.swatch, { backgroundColor: colour.hex }]}>
                 {chosen && <Icon name="checkmark" tone="onAccent" />}
               </View>
             </Tappable>
