@@ -45,7 +45,7 @@ export default [
   },
   {
     files: ['backend/**', 'dev/**', 'bench/**', 'test/**', '*.config.js'],
-    languageOptions: { globals: globals.node },
+    languageOptions: { ecmaVersion: 'latest', globals: globals.node },
     rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   {

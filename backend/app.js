@@ -13,6 +13,7 @@ import { alertsFeature } from './features/alerts/index.js';
 import { apartmentsFeature } from './features/apartments/index.js';
 import { bookingsFeature } from './features/bookings/index.js';
 import { connectionsFeature } from './features/connections/index.js';
+import { guestPagesFeature, withStayLinks } from './features/guest-pages/index.js';
 import { mediaFeature } from './features/media/index.js';
 import { membersFeature } from './features/members/index.js';
 import { createSenders, messagesFeature } from './features/messages/index.js';
@@ -34,10 +35,11 @@ const createFeatures = (context) => [
   apartmentsFeature(context),
   bookingsFeature(context),
   connectionsFeature(context),
+  guestPagesFeature(context),
   housekeeping(context),
   mediaFeature(context, [apartmentPhotos]),
   membersFeature(context),
-  messagesFeature(context, createSenders(context)),
+  messagesFeature(context, withStayLinks(context, createSenders(context))),
   notesFeature(context),
   schedulingFeature(context),
   photosFeature(context),

@@ -1,5 +1,6 @@
 import { followAlertSettings, watchAutomaticSend, watchWaitingGuest } from './features/alerts/index.js';
 import { publishChannels } from './features/connections/index.js';
+import { hideStayLinks } from './features/guest-pages/index.js';
 import { followGuestContact, recountOnMark, summariseOnMessage } from './features/messages/index.js';
 import {
   noteDetailsTold,
@@ -22,7 +23,15 @@ export const REACTIONS = {
   connections: [publishChannels],
   conversations: [recountOnMark, indexSenderName, watchWaitingGuest],
   members: [planOnHostName],
-  messages: [summariseOnMessage, indexMessage, replaceTwin, noteDetailsTold, watchAutomaticSend],
+  // `hideStayLinks` rewrites the message, which runs the others again, so it stays last.
+  messages: [
+    summariseOnMessage,
+    indexMessage,
+    replaceTwin,
+    noteDetailsTold,
+    watchAutomaticSend,
+    hideStayLinks,
+  ],
   templates: [planOnTemplate],
   workspaces: [planOnWorkspace, followAlertSettings],
 };

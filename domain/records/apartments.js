@@ -24,6 +24,7 @@ export const apartments = defineRecord({
     address: text(500),
     addressNotes: text(2000),
     doorCode: text(100),
+    codeLeadHours: wholeNumber(0, 168),
     wifiName: text(100),
     wifiPassword: text(100),
     accessInstructions: text(5000),

@@ -1,0 +1,24 @@
+import { PAGE_WORDS } from '#domain/phrases/guest-pages/index.js';
+import { readLanguage } from '#domain/rules/language.js';
+import { LISTING_TEXTS, textsOf } from '#domain/rules/listing-texts.js';
+
+const MAPS_LINKS = [
+  [/iPhone|iPad|Macintosh/, 'maps:?q='],
+  [/Android/, 'geo:0,0?q='],
+];
+
+/**
+ * Who is reading. Their `language` is the one picked on the page, else the guest's, else the browser's. A host
+ * may have written in one that the page has no `words` for, and those then stay English.
+ */
+export function readerOf({ query, headers }, { apartment, guestLanguage } = {}) {
+  const written = apartment ? LISTING_TEXTS.flatMap((field) => Object.keys(textsOf(apartment, field))) : [];
+  const languages = [...new Set([...Object.keys(PAGE_WORDS), ...written])];
+  const accepted = (headers['accept-language'] ?? '').split(',').map((range) => range.split(';')[0]);
+  const language = [query.lang, guestLanguage, ...accepted, 'en']
+    .map((tag) => readLanguage(String(tag)))
+    .find((code) => languages.includes(code));
+  const wordsLanguage = language in PAGE_WORDS ? language : 'en';
+  const [, mapsLink] = MAPS_LINKS.find(([device]) => device.test(headers['user-agent'])) ?? [];
+  return { language, languages, wordsLanguage, words: PAGE_WORDS[wordsLanguage], mapsLink };
+}

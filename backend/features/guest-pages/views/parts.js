@@ -1,0 +1,90 @@
+import { amenitiesOf } from '#domain/rules/amenities.js';
+import { frame } from './frame.js';
+import { html, icon } from './html.js';
+
+/** A host's text, a paragraph to a line, each in its own direction. */
+export const prose = ({ text, language = '' }) =>
+  html`<div class="prose" lang="${language}">
+    ${text.split(/\s*\n\s*/).map((line) => html`<p dir="auto">${line}</p>`)}
+  </div>`;
+
+export const textSection = (heading, written) =>
+  written.text &&
+  html`<section>
+    <h2>${heading}</h2>
+    ${prose(written)}
+  </section>`;
+
+function gallery({ photos }, { path, words }) {
+  const slide = ({ id, caption }, index) =>
+    html`<figure>
+      <a href="${path}/photos/${id}?size=full">
+        <img
+          src="${path}/photos/${id}"
+          alt="${caption || `${words.photos} ${index + 1}`}"
+          loading="${index ? 'lazy' : 'eager'}"
+        />
+      </a>
+      <figcaption>
+        ${caption && html`<bdi>${caption}</bdi>`}<span dir="ltr">${index + 1} / ${photos.length}</span>
+      </figcaption>
+    </figure>`;
+  return (
+    photos.length > 0 &&
+    html`<div class="gallery" role="group" aria-label="${words.photos}">${photos.map(slide)}</div>`
+  );
+}
+
+export const heading = (above, title) =>
+  html`<header>
+    <p class="above">${above}</p>
+    <h1><bdi lang="${title.language}">${title.text}</bdi></h1>
+  </header>`;
+
+export function facts({ capacity, bedrooms, beds, baths }, words) {
+  const known = [
+    ['people', capacity, words.guests],
+    bedrooms === 0 ? ['home', 1, words.studio] : ['home', bedrooms, words.bedrooms],
+    ['bed', beds, words.beds],
+    ['water', baths, words.baths],
+  ].filter(([, count]) => count);
+  return html`<ul class="facts card">
+    ${known.map(([name, count, label]) => html`<li><b>${icon(name)}${count}</b><small>${label}</small></li>`)}
+  </ul>`;
+}
+
+export const amenities = (listing, words) =>
+  listing.amenities.length > 0 &&
+  html`<section>
+    <h2>${words.amenitiesTitle}</h2>
+    <ul class="amenities">
+      ${amenitiesOf(listing).map((amenity) => html`<li>${icon(amenity.icon)}${words.amenities[amenity.key]}</li>`)}
+    </ul>
+  </section>`;
+
+export const footer = ({ licenceNumber }, { hostName, words }, note) =>
+  html`<footer>
+    <p>
+      <small>${words.host}</small><b><bdi>${hostName}</bdi></b>
+    </p>
+    ${note && html`<small>${note}</small>`}
+    ${licenceNumber && html`<small>${words.licence} · <bdi>${licenceNumber}</bdi></small>`}
+  </footer>`;
+
+export const cardHeading = (name, text) => html`<h2><span class="tile">${icon(name)}</span>${text}</h2>`;
+
+export const copyButton = (value, words) =>
+  html`<button type="button" class="quiet" data-copy="${value}" data-done="${words.copied}" hidden>
+    ${icon('copy')}<span aria-live="polite">${words.copy}</span>
+  </button>`;
+
+/** A page about a home: its photos over `sections`, and a `summary` for the link's preview. */
+export function homePage(page, listing, summary, sections) {
+  const [cover] = listing.photos;
+  const preview = {
+    title: listing.title.text,
+    description: summary,
+    image: cover && `${page.url}/photos/${cover.id}`,
+  };
+  return frame(page, preview, [gallery(listing, page), html`<main>${sections}</main>`]);
+}
