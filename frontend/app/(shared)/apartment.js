@@ -5,6 +5,7 @@ import ListingPanel from '@/components/apartments/ListingPanel';
 import StaysPanel from '@/components/apartments/StaysPanel';
 import { useArchive } from '@/components/apartments/useArchive';
 import { roomsText } from '@/components/apartments/words';
+import ShareListing from '@/components/guest-pages/ShareListing';
 import Missing from '@/components/navigation/Missing';
 import SyncNotice from '@/components/sync/SyncNotice';
 import { Chip, ChipRow, Notice } from '@/components/ui';
@@ -41,7 +42,14 @@ export default function ApartmentScreen({ navigation, route }) {
     <CoverScreen
       apartment={apartment}
       subtitle={roomsText(apartment)}
-      actions={rights.host && <ApartmentMenu apartment={apartment} />}
+      actions={
+        rights.host && (
+          <>
+            <ShareListing apartment={apartment} />
+            <ApartmentMenu apartment={apartment} />
+          </>
+        )
+      }
     >
       <SyncNotice />
       {apartment.archived && <ArchivedNotice apartment={apartment} />}

@@ -1,6 +1,7 @@
 import { isCancelled } from '#domain/rules/stays.js';
 import GuestContact from '@/components/bookings/GuestContact';
 import StayCard from '@/components/bookings/StayCard';
+import GuestPageRow from '@/components/guest-pages/GuestPageRow';
 import LatestMessage from '@/components/messages/LatestMessage';
 import Missing from '@/components/navigation/Missing';
 import { Button, Header, IconButton, Screen } from '@/components/ui';
@@ -69,6 +70,7 @@ export default function BookingScreen({ route }) {
       )}
       <LatestMessage conversationId={id} />
       <GuestContact booking={booking} />
+      {rights.host && <GuestPageRow booking={booking} apartment={apartment} />}
       {rights.host && <CancelOrReinstate booking={booking} />}
     </Screen>
   );

@@ -1,5 +1,7 @@
 import { zoneCity } from '@/components/forms/TimeZoneField';
+import CodeTiming from '@/components/guest-pages/CodeTiming';
 import { Card, Row, RowGroup, Text } from '@/components/ui';
+import { useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import AddressCard from '../AddressCard';
 import PartSection from '../PartSection';
@@ -9,6 +11,7 @@ import WifiRow from '../WifiRow';
 
 export default function AccessPanel({ apartment }) {
   const { doorCode, wifiName, wifiPassword, address, addressNotes, teamNotes } = apartment;
+  const rights = useRights();
   return (
     <>
       <PartSection
@@ -33,6 +36,7 @@ export default function AccessPanel({ apartment }) {
               value={wifiPassword}
             />
           )}
+          {rights.host && <CodeTiming apartment={apartment} />}
         </RowGroup>
       </PartSection>
       <TextSection

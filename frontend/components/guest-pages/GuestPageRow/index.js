@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { codeWindow } from '#domain/rules/guest-page.js';
+import { Sheet } from '@/components/modals';
+import { Row, RowGroup, Text } from '@/components/ui';
+import { useNow } from '@/contexts/WorkspaceContext';
+import { useRecordsBy } from '@/hooks/useRecords';
+import { t } from '@/locales';
+import { formatDate } from '@/locales/format';
+import LinkPanel from '../LinkPanel';
+import { useLink } from '../useLink';
+
+const CODE_TEXTS = {
+  early: ({ date, time }) => t('Codes show from {{date}}, {{time}}', { date: formatDate(date), time }),
+  occupied: () => t('Codes are hidden until the earlier guest has left'),
+  open: () => t('Codes are showing until check-out'),
+};
+
+function StayLink({ booking, onClose }) {
+  const link = useLink('bookings', booking.id, { alwaysOn: true });
+  return (
+    <LinkPanel
+      link={link}
+      label={t('For this guest only')}
+      replaceWarning={t(
+        'The link that {{name}} has stops working, so send them the new one. Scheduled messages will carry it by themselves.',
+        { name: booking.guestName },
+      )}
+      onClose={onClose}
+    />
+  );
+}
+
+/** For hosts: what a booking's guest page shows now, and its link. Gone once the stay is over. */
+export default function GuestPageRow({ booking, apartment }) {
+  const [open, setOpen] = useState(false);
+  const stays = useRecordsBy('bookings', 'apartmentId', apartment.id);
+  const codes = codeWindow({ booking, apartment, stays }, useNow());
+  if (codes.state === 'over') return null;
+
+  const close = () => setOpen(false);
+  const look = { icon: 'phone-portrait-outline', tone: 'violet', title: t('Guest page') };
+  const status = CODE_TEXTS[codes.state](codes);
+  return (
+    <>
+      <RowGroup>
+        <Row
+          {...look}
+          detail={status}
+          detailTone={codes.state === 'occupied' ? 'amber' : undefined}
+          onPress={() => setOpen(true)}
+        />
+      </RowGroup>
+      <Sheet {...look} subtitle={status} open={open} onClose={close}>
+        <Text tone="soft">
+          {t(
+            'Photos, address, house rules, door code and wifi, in the guest’s language. It follows changes to the booking and closes at check-out.',
+          )}
+        </Text>
+        <StayLink key={booking.id} booking={booking} onClose={close} />
+      </Sheet>
+    </>
+  );
+}
