@@ -4,6 +4,7 @@ import { LOGINS } from '../logins.js';
 import { seedApartments } from './apartments.js';
 import { seedBookings } from './bookings.js';
 import { seedConversations } from './conversations.js';
+import { seedPhotos } from './photos.js';
 import { seedTeam } from './team.js';
 import { seedTemplates } from './templates.js';
 
@@ -11,6 +12,7 @@ import { seedTemplates } from './templates.js';
 const PARTS = [
   // In the order in which they depend on each other.
   seedApartments,
+  seedPhotos,
   seedTeam,
   seedBookings,
   seedTemplates,
