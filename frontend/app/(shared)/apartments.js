@@ -16,6 +16,15 @@ import { selectApartmentsByName, selectOccupancies } from '@/store/selectors/apa
 
 const TWO_COLUMNS_FROM = 600;
 
+/** Those found by name come before those found by address or licence. */
+function searchIn(apartments, search) {
+  const matches = matcherFor(search);
+  const found = apartments.filter(({ name, address, licenceNumber }) =>
+    matches(name, address, licenceNumber),
+  );
+  return [...new Set([...found.filter(({ name }) => matches(name)), ...found])];
+}
+
 function summaryOf(apartments, occupancies) {
   const homes = apartments.filter(({ archived }) => !archived);
   if (homes.length === 0) return undefined;
@@ -66,10 +75,7 @@ export default function ApartmentsScreen() {
   const [wantsArchive, setWantsArchive] = useState(false);
 
   const search = useDeferredValue(typed);
-  const matches = matcherFor(search);
-  const found = apartments.filter(({ name, address, licenceNumber }) =>
-    matches(name, address, licenceNumber),
-  );
+  const found = searchIn(apartments, search);
   const active = found.filter((apartment) => !apartment.archived);
   const archived = found.filter((apartment) => apartment.archived);
   const hasArchive = apartments.some((apartment) => apartment.archived);
