@@ -1,4 +1,4 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, getStateFromPath, NavigationContainer } from '@react-navigation/native';
 import { COLORS } from '@/styles/theme';
 
 const THEME = {
@@ -11,7 +11,7 @@ const DOCUMENT_TITLE = { formatter: (options) => (options?.title ? `${options.ti
 /** The linking configuration for screens by name and path. The web app lives under /app. */
 export const addressesOf = (initialRouteName, screens) => ({ path: 'app', initialRouteName, screens });
 
-export default function Navigation({ addresses, ...rest }) {
-  const linking = { prefixes: ['innlet://'], config: addresses };
+export default function Navigation({ addresses, stateAt = getStateFromPath, ...rest }) {
+  const linking = { prefixes: ['innlet://'], config: addresses, getStateFromPath: stateAt };
   return <NavigationContainer theme={THEME} linking={linking} documentTitle={DOCUMENT_TITLE} {...rest} />;
 }

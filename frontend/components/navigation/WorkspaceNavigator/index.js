@@ -9,6 +9,7 @@ import { PagesContext } from '@/contexts/PaneContext';
 import { useWide } from '@/hooks/useWide';
 import { t } from '@/locales';
 import Navigation, { addressesOf } from '../Navigation';
+import { underSection } from './underSection';
 import { useNavItems } from './useNavItems';
 import WideFrame from './WideFrame';
 
@@ -48,9 +49,10 @@ export default function WorkspaceNavigator({ tabs, pages, screens }) {
     tabs: { screens: pathsOf(tabs) },
     ...pathsOf([...pages, ...screens]),
   });
+  const stateAt = (path) => underSection(getStateFromPath(path, addresses), { tabs, pages, screens });
   const [initialState] = useState(() => {
     const path = takeOpeningPath();
-    return path ? getStateFromPath(path, addresses) : undefined;
+    return path ? stateAt(path) : undefined;
   });
   const titleOf = (name) => t([...tabs, ...pages].find((section) => section.name === name)?.label ?? '');
 
@@ -62,7 +64,7 @@ export default function WorkspaceNavigator({ tabs, pages, screens }) {
 
   return (
     <PagesContext value={pages}>
-      <Navigation addresses={addresses} initialState={initialState}>
+      <Navigation addresses={addresses} stateAt={stateAt} initialState={initialState}>
         <Stack.Navigator
           screenOptions={NO_HEADER}
           layout={(frame) => (
