@@ -1,6 +1,7 @@
 import { connectChannels, openWorkspace, signIn } from '../accounts.js';
 import { apiClient } from '../api-client.js';
 import { LOGINS } from '../logins.js';
+import { seedAlerts } from './alerts.js';
 import { seedApartments } from './apartments.js';
 import { seedBookings } from './bookings.js';
 import { seedConversations } from './conversations.js';
@@ -17,6 +18,7 @@ const PARTS = [
   seedBookings,
   seedTemplates,
   seedConversations,
+  seedAlerts,
 ];
 
 const requestOf = ({ name, email }, businessName, apartmentCount) => ({

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { addTemplate, automaticMessages } from '../support/scheduling.js';
 import { startTestServer } from '../support/server.js';
 import { addApartment, LUCIA, newMember, newStay, untilStatus } from '../support/workspace.js';
 
@@ -146,6 +147,28 @@ test('an alert goes by SMS when chosen, and by email when the SMS can’t', asyn
   await passMinutes(15);
   assert.equal(alertsTo(owner).length, 1);
   assert.equal((await owner.get('/connections/sms')).status, 'failing');
+});
+
+test('automatic messages that fail on every channel alert once, without their code', async () => {
+  const { owner, sms } = await stayWithSms({ inDays: 4 });
+  await addTemplate(owner, { offsetHours: -40, channels: ['sms', 'email'] });
+  for (const offsetHours of [-30, -20, -10])
+    await addTemplate(owner, { offsetHours, bodies: { es: 'Código X{door_code}' } });
+  const planned = await automaticMessages(owner);
+  const alertsAfter = async ({ scheduledAt }) => {
+    sms.failNext('refuse');
+    await server.passUntil(scheduledAt);
+    return alertsTo(owner).length;
+  };
+  assert.equal(await alertsAfter(planned[0]), 0, 'the email went instead');
+  assert.equal(await alertsAfter(planned[1]), 1);
+  assert.equal(await alertsAfter(planned[2]), 1);
+  const [{ subject, body, html }] = alertsTo(owner);
+  assert.equal(subject, 'An automatic message to Lucía Ortega (Harbour Loft) did not get through');
+  assert.doesNotMatch(body + html, /X4821|Código/);
+
+  for (const { id } of planned.slice(1, 3)) await owner.post(`/messages/${id}/dismiss`, {});
+  assert.equal(await alertsAfter(planned[3]), 2);
 });
 
 test('a suspended workspace alerts nobody', async () => {

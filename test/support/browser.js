@@ -10,15 +10,16 @@ export { DESKTOP, expect, PHONE };
 const NETWORK_NOISE = /Failed to load resource|WebSocket/;
 
 /**
- * `server` serves the built app on a database of the test's own; `test.use({ startsAt })` sets its clock.
+ * `server` serves the built app on a database of the test's own; `test.use({ startsAt, settings })` sets it up.
  * `device({ as, at, ...contextOptions })` opens it on another phone (or a DESKTOP), signed in `as` a member.
  * An error or warning in any page's console fails the test.
  */
 export const test = base.extend({
   startsAt: [undefined, { option: true }],
+  settings: [undefined, { option: true }],
 
-  async server({ startsAt }, provide) {
-    const server = await startTestServer({ startsAt, webRoot: resolve('dist') });
+  async server({ startsAt, settings }, provide) {
+    const server = await startTestServer({ startsAt, settings, webRoot: resolve('dist') });
     await provide(server);
     await server.close();
   },

@@ -1,10 +1,11 @@
 import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
 import { PLACEHOLDERS } from '#domain/rules/placeholders.js';
-import { isScheduled, SKIP_REASONS, wasMissed } from '#domain/rules/schedule.js';
+import { isOver, isScheduled, SKIP_REASONS, wasMissed } from '#domain/rules/schedule.js';
+import { changedDetails } from '#domain/rules/stay-details.js';
 import { channelName, CHANNEL_LOOKS, previewOf } from '@/components/messages/words';
 import { shownSender, troubleWith } from '@/components/senders/words';
 import { t } from '@/locales';
-import { recordsWhere } from '@/store/selectors/where';
+import { recordsWhere, whoseStay } from '@/store/selectors/where';
 
 const DUE_SOON_MS = 48 * 60 * 60_000;
 
@@ -15,6 +16,9 @@ const goesSoonWithGaps = (message, now) =>
   message.emptyPlaceholders?.length > 0 &&
   Date.parse(message.scheduledAt) - now <= DUE_SOON_MS;
 
+const holdsOldDetails = (conversation, stay, now) =>
+  changedDetails({ conversation, ...stay }, now).length > 0;
+
 const inThread = (message, detail) => ({
   conversationId: message.conversationId,
   detail,
@@ -24,7 +28,10 @@ const inThread = (message, detail) => ({
 
 const describeFailure = (message) => inThread(message, t(FAILURE_REASONS[message.reason]));
 
-const describeMiss = (message) => inThread(message, t(SKIP_REASONS[message.skipReason]));
+const describeMiss = (message) => ({
+  ...inThread(message, t(SKIP_REASONS[message.skipReason])),
+  to: ['scheduled-message', { id: message.id }],
+});
 
 function describeGaps(message) {
   const names = message.emptyPlaceholders.map((name) => t(PLACEHOLDERS[name].label)).join(', ');
@@ -39,6 +46,15 @@ const describeWait = ({ id, lastMessage }) => ({
   conversationId: id,
   detail: lastMessage.direction === 'in' ? previewOf(lastMessage) : t('Their message has no answer yet.'),
   to: ['thread', { id }],
+});
+
+const describeOldDetails = ({ id }) =>
+  inThread({ conversationId: id }, t('The dates, apartment or door code changed after you wrote.'));
+
+const describePause = () => ({
+  title: t('Automatic sending is paused'),
+  detail: t('No scheduled message goes until you resume.'),
+  to: ['scheduled'],
 });
 
 const describeSender = (connection) => ({
@@ -82,7 +98,7 @@ export const SOURCES = [
     icon: 'play-skip-forward-outline',
     tone: 'amber',
     hostsOnly: true,
-    select: recordsWhere('messages', wasMissed),
+    select: whoseStay(recordsWhere('messages', wasMissed), (_, stay, now) => !isOver(stay, now)),
     at: 'scheduledAt',
     describe: describeMiss,
   },
@@ -93,6 +109,25 @@ export const SOURCES = [
     select: undismissed('unconfirmed'),
     at: 'postedAt',
     describe: describeFailure,
+  },
+  {
+    heading: 'Guests with old details',
+    icon: 'swap-horizontal',
+    tone: 'amber',
+    hostsOnly: true,
+    select: whoseStay(
+      recordsWhere('conversations', ({ lastMessageAt }) => lastMessageAt),
+      holdsOldDetails,
+    ),
+    describe: describeOldDetails,
+  },
+  {
+    heading: 'Paused',
+    icon: 'pause',
+    tone: 'amber',
+    hostsOnly: true,
+    select: recordsWhere('workspaces', ({ automaticPaused }) => automaticPaused),
+    describe: describePause,
   },
   {
     heading: 'Going out with a gap',
