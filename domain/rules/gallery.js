@@ -1,3 +1,5 @@
+import { rightsOf } from '../records/members.js';
+
 export const GALLERY_LIMIT = 50;
 
 export const GALLERY_FULL = 'An apartment holds at most 50 photos. Delete one to add another.';
@@ -7,3 +9,12 @@ export function arranged(photos, ids) {
   const place = ({ id }) => (ids.includes(id) ? ids.indexOf(id) : ids.length);
   return [...photos].sort((a, b) => place(a) - place(b));
 }
+
+export function moved(items, from, to) {
+  const others = items.filter((_, index) => index !== from);
+  return [...others.slice(0, to), items[from], ...others.slice(to)];
+}
+
+/** A provider changes only their own photos, outside the gallery. The database holds them to it. */
+export const mayChangePhoto = (member, photo) =>
+  rightsOf(member).host || (photo.album !== 'gallery' && photo.uploadedBy === member?.id);

@@ -15,6 +15,7 @@ import BookingsScreen from './bookings';
 import ScheduledScreen from './scheduled';
 import ScheduledMessageScreen from './scheduled-message';
 import SenderScreen from './sender';
+import PhotosScreen from './photos';
 
 const TABS = [
   // In the bar's order.
@@ -38,6 +39,7 @@ const SCREENS = [
   ...STAY_SCREENS,
   { name: 'booking-form', path: 'bookings/edit/:id?', section: 'bookings', component: BookingFormScreen },
   ...APARTMENT_SCREENS,
+  { name: 'photos', path: 'apartments/:id/photos', section: 'apartments', component: PhotosScreen },
   {
     name: 'apartment-form',
     path: 'apartments/edit/:id?',

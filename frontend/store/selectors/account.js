@@ -7,8 +7,9 @@ export const selectWorkspace = (state) => selectRecord(state, 'workspaces', stat
 
 export const selectIsOffline = (state) => state.connection.status === 'offline';
 
-/** Work that exists only on this device. Read marks are not worth a warning. */
+/** Writes and uploads that exist only on this device. Read marks are not worth a warning. */
 export const selectUnsent = createSelector(
   (state) => state.outbox.entries,
-  (entries) => entries.filter((entry) => !entry.quiet),
+  (state) => state.uploads.entries,
+  (writes, uploads) => [...writes.filter((entry) => !entry.quiet), ...uploads],
 );

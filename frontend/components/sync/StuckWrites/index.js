@@ -1,5 +1,6 @@
 import { Sheet } from '@/components/modals';
 import { Card, Text } from '@/components/ui';
+import RefusedUpload from '@/components/uploads/RefusedUpload';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/locales';
@@ -8,12 +9,12 @@ import StuckWrite from '../StuckWrite';
 
 function Entry({ entry: { key, type, id, values, shown, changedAt, refusal, held } }) {
   const now = useNow();
-  const { body, text, name, comment } = { ...useRecord(type, id), ...values, ...shown };
+  const { body, text, name, comment, caption } = { ...useRecord(type, id), ...values, ...shown };
   return (
     <Card gap="sm">
       <Text variant="caption">{dotted(formatDay(changedAt, now), formatClock(changedAt))}</Text>
       <Text userText selectable>
-        {body || text || name || comment || t('A change that you made')}
+        {body || text || name || comment || caption || t('A change that you made')}
       </Text>
       <StuckWrite record={{ refusal: refusal && { ...refusal, key }, held: held && { key, reason: held } }} />
     </Card>
@@ -24,9 +25,13 @@ function Entry({ entry: { key, type, id, values, shown, changedAt, refusal, held
 export default function StuckWrites({ entries, ...rest }) {
   return (
     <Sheet title={t('Changes that need you')} icon="alert-circle-outline" tone="red" {...rest}>
-      {entries.map((entry) => (
-        <Entry key={entry.key} entry={entry} />
-      ))}
+      {entries.map((entry) =>
+        entry.verb ? (
+          <Entry key={entry.key} entry={entry} />
+        ) : (
+          <RefusedUpload key={entry.id} upload={entry} />
+        ),
+      )}
     </Sheet>
   );
 }

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { LONGEST_CAPTION } from '#domain/records/photos.js';
+import { Sheet } from '@/components/modals';
+import { Button, Chip, ChipRow, Field, Stack } from '@/components/ui';
+import { useWrites } from '@/contexts/WorkspaceContext';
+import { useMayDiscard } from '@/hooks/useLeaveGuard';
+import { t } from '@/locales';
+import Photo from '../Photo';
+import styles from './styles';
+
+const ROOMS = ['Living room', 'Bedroom', 'Kitchen', 'Bathroom', 'Terrace', 'View'];
+
+export default function CaptionSheet({ photo, onClose }) {
+  const writes = useWrites();
+  const mayDiscard = useMayDiscard();
+  const [typed, setTyped] = useState(photo.caption);
+  const caption = typed.trim();
+  const changed = caption !== photo.caption;
+
+  function save() {
+    if (changed) writes.edit('photos', photo.id, { caption });
+    onClose();
+  }
+  const leave = async () => (!changed || (await mayDiscard())) && onClose();
+
+  return (
+    <Sheet
+      open
+      title={t('What does it show?')}
+      onClose={leave}
+      footer={<Button label={t('Save')} onPress={save} />}
+    >
+      <Stack row>
+        <Photo photo={photo} style={styles.thumb} />
+        <Field
+          grow
+          compact
+          autoFocus
+          label={t('Caption')}
+          placeholder={t('Caption')}
+          value={typed}
+          onChange={setTyped}
+          maxLength={LONGEST_CAPTION}
+          returnKeyType="done"
+          onSubmitEditing={save}
+        />
+      </Stack>
+      <ChipRow wrap>
+        {ROOMS.map((room) => (
+          <Chip key={room} label={t(room)} selected={caption === t(room)} onPress={() => setTyped(t(room))} />
+        ))}
+      </ChipRow>
+    </Sheet>
+  );
+}

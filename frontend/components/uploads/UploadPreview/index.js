@@ -1,0 +1,46 @@
+import { Image } from 'expo-image';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Icon, IconButton, ProgressBar, Stack, Text } from '@/components/ui';
+import { useServer } from '@/contexts/WorkspaceContext';
+import { useIsOffline } from '@/hooks/useRecords';
+import { t } from '@/locales';
+import styles from './styles';
+
+/** A file that is on its way, with its progress and a way to stop it. It fills its parent. */
+export default function UploadPreview({ upload: { id, name } }) {
+  const { uploads } = useServer();
+  const offline = useIsOffline();
+  const progress = useSelector(({ uploads: { sending } }) => (sending?.id === id ? sending.progress : null));
+  const [uri, setUri] = useState(null);
+  useEffect(() => void uploads.uriOf(id).then(setUri), [uploads, id]);
+
+  return (
+    <View style={styles.fill}>
+      {uri && <Image source={{ uri }} cachePolicy="memory" alt="" style={styles.picture} />}
+      <Stack gap="xs" pad="sm" justify="end" style={styles.fill}>
+        {offline ? (
+          <>
+            <Icon name="cloud-offline-outline" tone="amber" size={18} />
+            <Text variant="tag" tone="amber">
+              {t('Waiting for connection')}
+            </Text>
+          </>
+        ) : (
+          <>
+            <Text variant="tag">{progress === null ? t('Queued') : t('Uploading')}</Text>
+            <ProgressBar value={progress} label={t('Uploading {{name}}', { name })} />
+          </>
+        )}
+      </Stack>
+      <IconButton
+        variant="plain"
+        icon="close"
+        label={t('Cancel the upload of {{name}}', { name })}
+        onPress={() => uploads.discard(id)}
+        style={styles.cancel}
+      />
+    </View>
+  );
+}
