@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import CoverGallery from '@/components/photos/CoverGallery';
 import { IconButton, Screen, Stack, Text } from '@/components/ui';
 import { useBack } from '@/hooks/useOpen';
 import { useWide } from '@/hooks/useWide';
@@ -45,7 +46,7 @@ export default function CoverScreen({ apartment, subtitle, actions, children }) 
           style={framed && styles.frame}
           onLayout={({ nativeEvent }) => setCoverHeight(nativeEvent.layout.height)}
         >
-          <View style={[framed ? styles.wideCover : styles.cover, { backgroundColor: apartment.color }]} />
+          <CoverGallery apartment={apartment} style={framed ? styles.wideCover : styles.cover} />
         </View>
         <Stack gap="lg" pad="lg" style={styles.body}>
           <Stack gap="xxs">

@@ -1,5 +1,6 @@
 import { amenitiesOf } from '#domain/rules/amenities.js';
 import CopyRow from '@/components/forms/CopyRow';
+import PhotoSection from '@/components/photos/PhotoSection';
 import { Card, Icon, RowGroup, Stack, Text } from '@/components/ui';
 import { useRights } from '@/hooks/useRecords';
 import { useWide } from '@/hooks/useWide';
@@ -23,6 +24,7 @@ export default function ListingPanel({ apartment }) {
         title={t('About')}
         prompt={{ title: t('Describe the apartment'), detail: t('In as many languages as you like') }}
       />
+      <PhotoSection apartment={apartment} />
       <PartSection
         apartment={apartment}
         part="rooms"

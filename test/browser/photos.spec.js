@@ -1,0 +1,185 @@
+import { readFile } from 'node:fs/promises';
+import { choose, DESKTOP, expect, field, press, test, text } from '../support/browser.js';
+import { centreOf, dragMouse, slide } from '../support/gestures.js';
+import { addPhoto, jpeg, plain } from '../support/pictures.js';
+import { addApartment, loadAll, newMember, newOwner } from '../support/workspace.js';
+
+const file = (name, buffer, mimeType = 'image/jpeg') => ({ name, mimeType, buffer });
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const rows = (page) => page.getByRole('listitem');
+
+async function pick(page, buttonName, files) {
+  const chooser = page.waitForEvent('filechooser');
+  await choose(page, buttonName, 'Choose files');
+  await (await chooser).setFiles(files);
+}
+
+async function strokeBetween(page, from, to) {
+  const handle = (number) => page.getByRole('img', { name: `Drag photo ${number}` });
+  await handle(from).hover({ trial: true });
+  return [await centreOf(handle(from)), await centreOf(handle(to))];
+}
+
+const keptPhotos = (page, { memberId }) =>
+  page.evaluate(async (name) => {
+    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    return result((await result(indexedDB.open(name))).transaction('files').objectStore('files').count());
+  }, `innlet.photos.${memberId}`);
+
+test('a listing is built from nothing, arranged by touch and by mouse, and is the same on both devices', async ({
+  server,
+  device,
+}) => {
+  const owner = await newOwner(server);
+  const phone = await device({ as: owner, at: 'apartments' });
+  await press(phone, 'Add apartment');
+  await field(phone, 'Name').fill('Harbour Loft');
+  await press(phone, 'Save');
+  await press(phone, /Describe the apartment/);
+  await field(phone, 'Description').fill('A bright loft above the harbour.');
+  await press(phone, 'Save');
+  await pick(phone, 'Add photos', [
+    file('sofa.jpg', await plain('teal', 3000, 1500).withMetadata({ orientation: 6 }).jpeg().toBuffer()),
+    file('bed.jpg', await readFile('test/support/red.heic')),
+    file('poster.jpg', Buffer.alloc(25_000_000)),
+    file('notes.jpg', Buffer.from('Not a picture')),
+  ]);
+  await expect(text(phone, /larger than 20 MB/)).toBeVisible();
+  await expect(text(phone, /Choose a JPEG, PNG or HEIC file/)).toBeVisible();
+  await press(phone, 'Discard poster.jpg');
+  await press(phone, 'Discard notes.jpg');
+  const { apartments, photos } = await loadAll(owner);
+  expect(photos).toMatchObject([{ width: 1000, height: 2000 }, { width: 96 }]);
+
+  const desk = await device({ as: owner, at: `apartments/${apartments[0].id}`, ...DESKTOP });
+  await expect(text(desk, 'A bright loft above the harbour.')).toBeVisible();
+  const dataTransfer = await desk.evaluateHandle(
+    (bytes) => {
+      const dragged = new DataTransfer();
+      dragged.items.add(new File([new Uint8Array(bytes)], 'view.jpg', { type: 'image/jpeg' }));
+      return dragged;
+    },
+    [...(await jpeg('gold'))],
+  );
+  await button(desk, 'Add photos').dispatchEvent('drop', { dataTransfer });
+  for (const page of [phone, desk]) await press(page, 'Arrange');
+  for (const [index, caption] of ['Sofa', 'Bed', 'View'].entries()) {
+    await press(phone, `Caption photo ${index + 1}`);
+    await field(phone, 'Caption').fill(caption);
+    await press(phone, 'Save');
+  }
+
+  const bothShow = (...captions) =>
+    Promise.all(
+      [phone, desk].map((page) => expect(rows(page)).toHaveText(captions.map((word) => new RegExp(word)))),
+    );
+  await slide(phone, await strokeBetween(phone, 3, 1));
+  await bothShow('View', 'Sofa', 'Bed');
+  await dragMouse(desk, await strokeBetween(desk, 2, 3));
+  await bothShow('View', 'Bed', 'Sofa');
+  await choose(phone, 'Options for photo 3', 'Make it the cover');
+  await bothShow('Sofa', 'View', 'Bed');
+  await choose(phone, 'Options for photo 2', 'Delete');
+  await bothShow('Sofa', 'Bed');
+  await press(phone, 'Undo');
+  await bothShow('Sofa', 'View', 'Bed');
+});
+
+test('the cover and the viewer are swiped, zoomed and stepped through', async ({ server, device }) => {
+  const owner = await newOwner(server);
+  const apartment = await addApartment(owner);
+  for (const caption of ['Sofa', 'Bed', 'View']) await addPhoto(owner, apartment, { caption });
+  const at = `apartments/${apartment.id}`;
+  const leftwards = (y) => [
+    { x: 340, y },
+    { x: 40, y },
+  ];
+
+  const phone = await device({ as: owner, at });
+  await expect(text(phone, '1 / 3')).toBeVisible();
+  await button(phone, 'View full screen').tap({ trial: true });
+  await slide(phone, leftwards(180));
+  await expect(text(phone, '2 / 3')).toBeVisible();
+  await button(phone, 'View full screen').tap();
+  const viewer = phone.getByRole('dialog');
+  await expect(viewer).toContainText('2 of 3');
+  await slide(phone, leftwards(300));
+  await expect(viewer).toContainText(/3 of 3.*View/);
+  await slide(
+    phone,
+    [
+      { x: 170, y: 420 },
+      { x: 70, y: 420 },
+    ],
+    [
+      { x: 220, y: 420 },
+      { x: 320, y: 420 },
+    ],
+  );
+  await press(phone, 'Zoom out');
+  await expect(button(phone, 'Zoom in')).toBeVisible();
+  await slide(phone, [
+    { x: 200, y: 300 },
+    { x: 200, y: 650 },
+  ]);
+  await expect(viewer).toBeHidden();
+
+  const desk = await device({ as: owner, at, ...DESKTOP });
+  await press(desk, 'Next photo');
+  await expect(text(desk, '2 / 3')).toBeVisible();
+  await press(desk, 'Photo 1 · Sofa');
+  await expect(desk.getByRole('dialog')).toContainText('1 of 3');
+  await desk.keyboard.press('ArrowRight');
+  await expect(desk.getByRole('dialog')).toContainText(/2 of 3.*Bed/);
+});
+
+test('photos picked offline outlive a restart, and seen ones stay until signing out', async ({
+  server,
+  device,
+}) => {
+  const owner = await newOwner(server);
+  const apartment = await addApartment(owner);
+  await addPhoto(owner, apartment, { caption: 'Sofa' });
+  const page = await device({ as: owner, at: `apartments/${apartment.id}` });
+  await expect.poll(() => keptPhotos(page, owner)).toBe(2);
+
+  const api = /\/(auth|media|sync)\b/;
+  await page.route(api, (route) => route.abort());
+  await page.reload();
+  await pick(page, 'Add photos', [file('bed.jpg', await jpeg('gold'))]);
+  await expect(text(page, 'Offline · 1 change waiting for connection')).toBeVisible();
+  await page.reload();
+  await expect(text(page, /^Waiting for connection/)).toBeVisible();
+  await expect(button(page, 'Photo 1 · Sofa').locator('img').last()).toHaveJSProperty('naturalWidth', 60);
+
+  await page.unroute(api);
+  await page.reload();
+  await expect(text(page, 'Photos · 2 of 50')).toBeVisible();
+  await page.goto('./settings');
+  await press(page, 'Sign out');
+  await press(page, 'Sign out');
+  await expect.poll(() => keptPhotos(page, owner)).toBe(0);
+});
+
+test('a provider adds a team photo, gets no other apartment’s file, and keeps none once taken off', async ({
+  server,
+  device,
+}) => {
+  const owner = await newOwner(server);
+  const apartment = await addApartment(owner);
+  const own = await addPhoto(owner, apartment, { caption: 'Sofa' });
+  const hidden = await addPhoto(owner, await addApartment(owner, { name: 'Alfama Nest' }));
+  const provider = await newMember(server, owner, { role: 'provider', apartmentIds: [apartment.id] });
+  const page = await device({ as: provider, at: `apartments/${apartment.id}?tab=listing` });
+
+  await expect(button(page, 'Photo 1 · Sofa')).toBeVisible();
+  await expect(button(page, 'Add photos').or(button(page, 'Arrange'))).toHaveCount(0);
+  await pick(page, 'Add team photos', [file('shelf.jpg', await jpeg('gold'))]);
+  await expect(button(page, 'Photo 1')).toBeVisible();
+
+  const statusOf = ({ id }) => page.evaluate(async (url) => (await fetch(url)).status, `/media/${id}`);
+  expect([await statusOf(own), await statusOf(hidden)]).toEqual([200, 404]);
+  await expect.poll(() => keptPhotos(page, provider)).toBeGreaterThan(0);
+  await owner.patch(`/members/${provider.memberId}`, { apartmentIds: [] });
+  await expect.poll(() => keptPhotos(page, provider)).toBe(0);
+});

@@ -1,0 +1,96 @@
+import { readFileSync } from 'node:fs';
+import { screen } from '@testing-library/react-native';
+import { eventually } from '../support/eventually';
+import { launch, press, see, signIn, type } from './support/app';
+import { createPhone } from './support/phone';
+import { newStay } from './support/server';
+
+const bytes = readFileSync('test/support/red.heic');
+const picked = (name, more) => ({ name, bytes, size: bytes.length, mimeType: 'image/heic', ...more });
+
+async function openListing(phone = createPhone()) {
+  const stay = await newStay();
+  phone.takeOpeningPath = () => `/app/apartments/${stay.apartment.id}`;
+  await launch(phone);
+  await signIn(stay.email);
+  await see('Add photos');
+  return { phone, saved: async () => (await stay.asOwner('GET', '/sync')).changes.photos ?? [] };
+}
+
+async function add(phone, buttonName, result) {
+  phone.pickFiles.mockResolvedValueOnce(result);
+  await press(buttonName);
+  await press('Take a photo');
+}
+
+test('a host adds, captions, arranges and views photos, and moves a team photo into the gallery', async () => {
+  const { phone, saved } = await openListing();
+  await add(phone, 'Add photos', { files: [picked('sofa.heic'), picked('poster.heic', { size: 25e6 })] });
+  await see('Photos · 1 of 50');
+  await see(/larger than 20 MB/);
+
+  await add(phone, 'Add team photos', { files: [picked('bed.heic')] });
+  await see('Team photos · hidden from guests');
+  await press('Photo 1');
+  await press('Photo options');
+  await press(/Move to the gallery/);
+
+  await press('Arrange');
+  await press('Caption photo 2');
+  await type('Caption', ' Bedroom ');
+  await press('Save');
+  await press('Options for photo 2');
+  await press('Move earlier');
+  await press('Photo 1 · Bedroom');
+  await see('1 of 2');
+  await eventually(async () =>
+    (await saved()).some(({ caption, order }) => caption === 'Bedroom' && order === 0),
+  );
+});
+
+test('an upload waits for a connection through a restart, and a lost answer makes no second photo', async () => {
+  const phone = createPhone();
+  const { httpAdapter } = phone;
+  let tries = 0;
+  phone.httpAdapter = async (config) => {
+    const answer = await httpAdapter(config);
+    if (config.url === '/media' && (tries += 1) === 1) throw new Error('The answer was lost');
+    return answer;
+  };
+  const { saved } = await openListing(phone);
+  phone.setOnline(false);
+  await add(phone, 'Add photos', { files: [picked('sofa.heic'), picked('blurred.heic')] });
+  await press('Cancel the upload of blurred.heic');
+  await see('Offline · 1 change waiting for connection');
+
+  await screen.unmountAsync();
+  await launch(phone);
+  await see('Waiting for connection');
+  phone.setOnline(true);
+  await eventually(() => tries === 2);
+  await see('Photos · 1 of 50');
+  expect(await saved()).toMatchObject([{ fileName: 'sofa.jpg' }]);
+});
+
+test('an upload that a full server turned down can be tried again', async () => {
+  const phone = createPhone();
+  const { httpAdapter } = phone;
+  const answers = [{ status: 507, data: { code: 'storage_full', message: 'No room.' } }];
+  phone.httpAdapter = (config) =>
+    config.url === '/media' && answers.length > 0
+      ? Promise.reject(Object.assign(new Error('Full'), { response: answers.pop() }))
+      : httpAdapter(config);
+  await openListing(phone);
+  await add(phone, 'Add photos', { files: [picked('sofa.heic')] });
+  await see('No room.');
+  await press('Try sofa.heic again');
+  await see('Photos · 1 of 50');
+});
+
+test('a denied camera is explained, with the way to Settings', async () => {
+  const { phone } = await openListing();
+  await add(phone, 'Add photos', { files: [], denied: true });
+  await see('Innlet may not use your camera');
+  await press('Open Settings');
+  await eventually(() => phone.openSettings.mock.calls.length === 1);
+});
