@@ -22,6 +22,8 @@ async function strokeBetween(page, from, to) {
 
 const keptPhotos = (page, { memberId }) =>
   page.evaluate(async (name) => {
+    // Opening it would create it.
+    if (!(await indexedDB.databases()).some((database) => database.name === name)) return 0;
     const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     return result((await result(indexedDB.open(name))).transaction('files').objectStore('files').count());
   }, `innlet.photos.${memberId}`);

@@ -24,6 +24,7 @@ export function useGestures({ frame: { width, height }, picture, index, count, o
   const pull = useSharedValue(0);
   const zoom = useSharedValue({ ...WHOLE });
   const drag = useSharedValue('page');
+  const touchedAt = useSharedValue({ x: 0, y: 0 });
   const [zoomed, setZoomed] = useState(false);
   const fit = Math.min(width / picture.width, height / picture.height);
   const drawn = { width: picture.width * fit, height: picture.height * fit };
@@ -71,10 +72,15 @@ export function useGestures({ frame: { width, height }, picture, index, count, o
 
   const pan = Gesture.Pan()
     .averageTouches(true)
-    .onStart(({ velocityX, velocityY }) => {
+    .onBegin(({ x, y }) => {
       'worklet';
+      touchedAt.set({ x, y });
+    })
+    .onStart(({ x, y }) => {
+      'worklet';
+      const from = touchedAt.get();
       if (zoom.get().scale > 1) drag.set('picture');
-      else drag.set(Math.abs(velocityY) > Math.abs(velocityX) ? 'away' : 'page');
+      else drag.set(Math.abs(y - from.y) > Math.abs(x - from.x) ? 'away' : 'page');
     })
     .onChange(({ changeX, changeY, translationX, translationY }) => {
       'worklet';
