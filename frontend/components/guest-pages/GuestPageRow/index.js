@@ -53,7 +53,7 @@ export default function GuestPageRow({ booking, apartment }) {
       <Sheet {...look} subtitle={status} open={open} onClose={close}>
         <Text tone="soft">
           {t(
-            'Photos, address, house rules, door code and wifi, in the guest’s language. It follows changes to the booking and closes at check-out.',
+            'Photos, address, house rules, door code and wifi, in the guest’s language. It follows changes to the booking and ends with the stay.',
           )}
         </Text>
         <StayLink key={booking.id} booking={booking} onClose={close} />

@@ -1,7 +1,7 @@
 import CopyRow from '@/components/forms/CopyRow';
 import { Button, Notice, Row, RowGroup, Skeleton, Stack } from '@/components/ui';
 import { useDevice } from '@/contexts/DeviceContext';
-import { useConfirm, useToast } from '@/contexts/FeedbackContext';
+import { useConfirm } from '@/contexts/FeedbackContext';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useCopy } from '@/hooks/useCopy';
 import { t } from '@/locales';
@@ -27,7 +27,6 @@ export default function LinkPanel({ link, label, replaceWarning, onClose, childr
   const { openPage, shareText } = useDevice();
   const attempt = useAttempt();
   const confirm = useConfirm();
-  const toast = useToast();
   const copy = useCopy();
   const { url, busy } = link;
   if (!url) return <Unknown link={link} />;
@@ -46,7 +45,7 @@ export default function LinkPanel({ link, label, replaceWarning, onClose, childr
       tone: 'amber',
       icon: 'refresh',
     });
-    if (agreed && (await link.replace())) toast(t('Link replaced'));
+    if (agreed) await link.replace();
   }
 
   const main = shareText

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Sheet } from '@/components/modals';
 import { Button, IconButton, Notice, Row, Text } from '@/components/ui';
-import { useConfirm, useToast } from '@/contexts/FeedbackContext';
+import { useConfirm } from '@/contexts/FeedbackContext';
 import { t } from '@/locales';
 import LinkPanel from '../LinkPanel';
 import { useLink } from '../useLink';
@@ -9,7 +9,6 @@ import { useLink } from '../useLink';
 function ShareLink({ apartment, onClose }) {
   const link = useLink('apartments', apartment.id);
   const confirm = useConfirm();
-  const toast = useToast();
 
   async function turnOff() {
     const agreed = await confirm({
@@ -19,7 +18,7 @@ function ShareLink({ apartment, onClose }) {
       tone: 'red',
       icon: 'unlink',
     });
-    if (agreed && (await link.turnOff())) toast(t('Link turned off'));
+    if (agreed) await link.turnOff();
   }
 
   if (link.url === null)
