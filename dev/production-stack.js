@@ -9,11 +9,11 @@ import { LOCAL_SETTINGS } from './stack.js';
 import { startStandIns } from './stand-ins/index.js';
 
 /** Runs the production entry points as an operator would. Only settings lead them to the stand-ins. */
-export async function startProductionStack(ownSettings) {
+export async function startProductionStack(ownSettings, output) {
   const standIns = await startStandIns();
   const MEDIA_DIR = await mkdtemp(join(tmpdir(), 'innlet_media_'));
   const settings = { ...LOCAL_SETTINGS, ...standIns.env, MEDIA_DIR, ...ownSettings };
-  const server = await startServerProcess('backend/main.js', settings);
+  const server = await startServerProcess('backend/main.js', settings, output);
 
   async function admin(...words) {
     const options = { env: { ...process.env, ...settings, PUBLIC_URL: server.url } };

@@ -12,12 +12,12 @@ export async function freePort() {
 }
 
 /** Runs a server's script in a process of its own, on a free port, and waits until it is healthy. */
-export async function startServerProcess(script, settings) {
+export async function startServerProcess(script, settings, output = 'inherit') {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, [script], {
     env: { ...process.env, PORT: port, PUBLIC_URL: url, ...settings },
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', output, output],
   });
   const exited = once(child, 'exit');
   while (!(await fetch(`${url}/health`).catch(() => pause(50)))) {
