@@ -21,6 +21,8 @@ import { notesFeature } from './features/notes/index.js';
 import { schedulingFeature } from './features/scheduling/index.js';
 import { searchFeature } from './features/search/index.js';
 import { apartmentPhotos, photosFeature } from './features/photos/index.js';
+import { shoppingFeature } from './features/shopping/index.js';
+import { stockFeature } from './features/stock/index.js';
 import { templatesFeature } from './features/templates/index.js';
 import { workspacesFeature } from './features/workspaces/index.js';
 import { REACTIONS } from './reactions.js';
@@ -44,6 +46,8 @@ const createFeatures = (context) => [
   schedulingFeature(context),
   photosFeature(context),
   searchFeature(context),
+  shoppingFeature(context),
+  stockFeature(context),
   templatesFeature(context),
   workspacesFeature(context),
 ];

@@ -6,6 +6,7 @@ import { seedApartments } from './apartments.js';
 import { seedBookings } from './bookings.js';
 import { seedConversations } from './conversations.js';
 import { seedPhotos } from './photos.js';
+import { seedSupplies } from './supplies.js';
 import { seedTeam } from './team.js';
 import { seedTemplates } from './templates.js';
 
@@ -15,6 +16,7 @@ const PARTS = [
   seedApartments,
   seedPhotos,
   seedTeam,
+  seedSupplies,
   seedBookings,
   seedTemplates,
   seedConversations,

@@ -7,6 +7,8 @@ import { members } from './members.js';
 import { messages } from './messages.js';
 import { notes } from './notes.js';
 import { photos } from './photos.js';
+import { shoppingItems } from './shopping-items.js';
+import { stockItems } from './stock-items.js';
 import { templates } from './templates.js';
 import { workspaces } from './workspaces.js';
 
@@ -21,6 +23,8 @@ export const RECORD_TYPES = {
   messages,
   notes,
   photos,
+  shoppingItems,
+  stockItems,
   templates,
   workspaces,
 };

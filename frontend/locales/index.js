@@ -20,3 +20,6 @@ i18n.init({
  * A plural gives its singular beside it: `t('{{count}} nights', { count, defaultValue_one: '1 night' })`.
  */
 export const t = (text, values) => i18n.t(text, values);
+
+/** The member's language, as an ISO 639-1 code. */
+export const currentLanguage = () => i18n.language;

@@ -6,7 +6,9 @@ import {
   INBOX,
   INBOX_SCREENS,
   SETTINGS,
+  SHOPPING,
   STAY_SCREENS,
+  STOCK_SCREENS,
 } from '../(shared)/_layout';
 import AlertsScreen from './alerts';
 import ApartmentFormScreen from './apartment-form';
@@ -22,6 +24,7 @@ const TABS = [
   { name: 'bookings', label: 'Bookings', icon: 'calendar', List: BookingsScreen, prompt: 'Choose a booking' },
   INBOX,
   APARTMENTS,
+  SHOPPING,
 ];
 
 const PAGES = [
@@ -38,6 +41,7 @@ const SCREENS = [
   { name: 'scheduled-message', path: 'scheduled/:id', section: 'inbox', component: ScheduledMessageScreen },
   ...STAY_SCREENS,
   { name: 'booking-form', path: 'bookings/edit/:id?', section: 'bookings', component: BookingFormScreen },
+  ...STOCK_SCREENS,
   ...APARTMENT_SCREENS,
   { name: 'photos', path: 'apartments/:id/photos', section: 'apartments', component: PhotosScreen },
   {

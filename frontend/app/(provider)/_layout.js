@@ -7,14 +7,21 @@ import {
   INBOX,
   INBOX_SCREENS,
   SETTINGS,
+  SHOPPING,
   STAY_SCREENS,
+  STOCK_SCREENS,
 } from '../(shared)/_layout';
 
 const PAGES = [ATTENTION, SETTINGS];
 
 export default function ProviderLayout() {
   const { messages, stays } = useRights();
-  const tabs = [APARTMENTS, ...(messages ? [INBOX] : [])];
-  const screens = [...APARTMENT_SCREENS, ...(messages ? INBOX_SCREENS : []), ...(stays ? STAY_SCREENS : [])];
+  const tabs = [APARTMENTS, SHOPPING, ...(messages ? [INBOX] : [])];
+  const screens = [
+    ...APARTMENT_SCREENS,
+    ...STOCK_SCREENS,
+    ...(messages ? INBOX_SCREENS : []),
+    ...(stays ? STAY_SCREENS : []),
+  ];
   return <WorkspaceNavigator tabs={tabs} pages={PAGES} screens={screens} />;
 }

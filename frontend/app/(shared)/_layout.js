@@ -5,7 +5,10 @@ import ApartmentsScreen from './apartments';
 import AttentionScreen from './attention';
 import BookingScreen from './booking';
 import InboxScreen from './inbox';
+import LowStockScreen from './low-stock';
 import SettingsScreen from './settings';
+import ShoppingScreen from './shopping';
+import StockScreen from './stock';
 import ThreadScreen from './thread';
 
 // Sections and screens that the hosts' and the providers' layouts both draw on.
@@ -37,6 +40,13 @@ export const APARTMENTS = {
 
 export const APARTMENT_SCREENS = [
   { name: 'apartment', path: 'apartments/:id', section: 'apartments', component: ApartmentScreen },
+];
+
+export const SHOPPING = { name: 'shopping', label: 'Shopping', icon: 'cart', List: ShoppingScreen };
+
+export const STOCK_SCREENS = [
+  { name: 'low-stock', path: 'stock', section: 'shopping', component: LowStockScreen },
+  { name: 'stock', path: 'stock/:id', section: 'shopping', component: StockScreen },
 ];
 
 export const ATTENTION = {

@@ -4,8 +4,10 @@ import { isOver, isScheduled, SKIP_REASONS, wasMissed } from '#domain/rules/sche
 import { changedDetails } from '#domain/rules/stay-details.js';
 import { channelName, CHANNEL_LOOKS, previewOf } from '@/components/messages/words';
 import { shownSender, troubleWith } from '@/components/senders/words';
+import { supplyName } from '@/components/stock/words';
 import { t } from '@/locales';
 import { recordsWhere, whoseStay } from '@/store/selectors/where';
+import { selectLowStock } from '@/store/selectors/supplies';
 
 const DUE_SOON_MS = 48 * 60 * 60_000;
 
@@ -62,6 +64,12 @@ const describeSender = (connection) => ({
   detail: troubleWith(connection).title,
   about: shownSender(connection),
   to: ['sender', { id: connection.kind }],
+});
+
+const describeLowStock = ({ id, apartment, items }) => ({
+  title: apartment.name,
+  detail: items.map(supplyName).sort().join(', '),
+  to: ['stock', { id }],
 });
 
 /**
@@ -137,5 +145,12 @@ export const SOURCES = [
     select: recordsWhere('messages', goesSoonWithGaps),
     at: 'scheduledAt',
     describe: describeGaps,
+  },
+  {
+    heading: 'Low stock',
+    icon: 'cube-outline',
+    tone: 'amber',
+    select: (state) => selectLowStock(state),
+    describe: describeLowStock,
   },
 ];

@@ -6,8 +6,10 @@ import { Platform } from 'react-native';
 import { openPage, shareText } from './links';
 import { openMaps } from './maps';
 import { openFolder } from './files';
+import { hapticTick } from './haptics';
 import { watchNetwork } from './network';
 import { rememberOpeningPath, warnOnClose } from './page';
+import { sharePdf } from './pdf';
 import { openSettings, pickFiles, watchDrops } from './pickers';
 import { claimStorage, keychain, openCacheStorage } from './storage';
 
@@ -30,6 +32,8 @@ export const createDevice = ({ apiUrl }) => ({
   openMaps,
   openPage,
   shareText,
+  sharePdf,
+  hapticTick,
   openFolder,
   pickFiles,
   watchDrops,

@@ -1,7 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { RECORD_TYPES } from '#domain/records/index.js';
 import { applyEdit } from '#domain/rules/merge.js';
+import { isSupplyType } from '#domain/rules/supplies/index.js';
 import { bucketOf } from '../records';
+import { selectSuppliesOverlay } from './supplies-overlay';
 
 const NONE = [];
 
@@ -31,13 +33,16 @@ const keepIfSame = { memoizeOptions: { resultEqualityCheck: sameItems } };
 
 function selectorsFor(type) {
   const buckets = (state) => state.records.buckets[type.name];
+  // Stock and shopping work out their waiting writes together, which leaves only the refused ones to mark here.
+  const isSupply = isSupplyType(type.name);
+  const workedOut = (state) => (isSupply ? selectSuppliesOverlay(state)?.[type.name] : undefined);
   const entries = createSelector(
     (state) => state.outbox.entries,
-    (all) => all.filter((entry) => entry.type === type.name),
+    (all) => all.filter((entry) => entry.type === type.name && (!isSupply || entry.refusal)),
     keepIfSame,
   );
-  const edited = createSelector(buckets, entries, (stored, waiting) => {
-    const byId = new Map();
+  const edited = createSelector(buckets, entries, workedOut, (stored, waiting, changed) => {
+    const byId = new Map(changed);
     for (const entry of waiting) {
       const record = byId.has(entry.id) ? byId.get(entry.id) : stored[bucketOf(entry.id)]?.[entry.id];
       byId.set(entry.id, layOver(type, record, entry));

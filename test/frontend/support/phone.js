@@ -62,6 +62,8 @@ export function createPhone() {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    hapticTick: jest.fn(),
+    sharePdf: jest.fn(async () => {}),
     copy: jest.fn(async () => true),
     openMaps: jest.fn(async () => true),
     openFolder: createFolders(() => online),

@@ -1,0 +1,61 @@
+import { shoppingItems } from '#domain/records/shopping-items.js';
+import { stockItems } from '#domain/records/stock-items.js';
+import { indexRecords, openLedger } from '#domain/rules/supplies/ledger.js';
+
+const UNFINISHED = `
+  (apartment_id = any ($1) or (apartment_id is null and $2))
+  and not stocked and (not done or stock_item_id is not null)`;
+
+/** The record with this id, or the one that it was merged into. */
+export async function resolve(tx, type, id) {
+  if (!id) return undefined;
+  return (await tx.find(type, id)) ?? (await tx.select(type, `merged <> '{}' and merged ? $1`, [id]))[0];
+}
+
+/** All that a write can reach: the stock and unfinished shopping of the apartments that it names. */
+export async function loadLedger(tx, type, target, { apartmentId, stockItemId, partId, seen }) {
+  const [shelf, part] = await Promise.all([
+    resolve(tx, stockItems, stockItemId),
+    resolve(tx, shoppingItems, partId),
+  ]);
+  const places = [target?.apartmentId ?? null, apartmentId, shelf?.apartmentId, seen?.apartmentId];
+  const apartmentIds = places.filter(Boolean);
+  const [stock, unfinished] = await Promise.all([
+    tx.select(stockItems, 'apartment_id = any ($1)', [apartmentIds]),
+    tx.select(shoppingItems, UNFINISHED, [apartmentIds, places.includes(null)]),
+  ]);
+  const listed = [...unfinished, type === shoppingItems && target, part].filter(Boolean);
+  return openLedger(
+    indexRecords(stock),
+    indexRecords(new Map(listed.map((item) => [item.id, item])).values()),
+  );
+}
+
+/** Saves a ledger's changes. Gives the saved records as `changes`, and the deleted ones as `dropped`, by type. */
+export async function saveLedger(tx, ledger) {
+  const changes = { stockItems: [], shoppingItems: [] };
+  const dropped = { stockItems: [], shoppingItems: [] };
+
+  async function save(type, isDue) {
+    const book = ledger[type.name];
+    for (const [id, record] of book.changes) {
+      if (!isDue(record)) continue;
+      const original = book.original(id);
+      if (record) {
+        const { version, updatedAt, ...fields } = record;
+        changes[type.name].push(await (original ? tx.update(type, id, fields) : tx.create(type, fields)));
+      } else if (original) {
+        await tx.remove(type, id);
+        dropped[type.name].push({ id, version: original.version });
+      }
+    }
+  }
+
+  // A suggestion makes way before the next one opens, and a stock item outlasts the links to it.
+  const isOpenSuggestion = (item) => Boolean(item?.suggested && !item.done);
+  await save(stockItems, Boolean);
+  await save(shoppingItems, (item) => !isOpenSuggestion(item));
+  await save(shoppingItems, isOpenSuggestion);
+  await save(stockItems, (stock) => !stock);
+  return { changes, dropped };
+}

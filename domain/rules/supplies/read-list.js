@@ -1,0 +1,97 @@
+import { shoppingItems } from '../../records/shopping-items.js';
+import { knownUnit, supplyNamed } from './catalogue.js';
+
+export const MAX_LINES = 100;
+const MAX_LINE_LENGTH = 1000;
+
+const NUMBER = String.raw`[-−]?(?:\d+(?:[.,/⁄']\d+| \d{3}\b)*|[.,]\d+)(?:e[-+]\d+)?`;
+const pattern = (source) => new RegExp(`^${source.replace('#', `(${NUMBER})`)}$`, 'i');
+
+const WIDE_FORMS_AND_FRACTIONS = /[\uff01-\uff5e¼-¾⅐-⅞]/g;
+const HEADING = /^(?:#+ |```)|:$/;
+const BULLET = /^(?:[-–—](?!\d)|[*•·◦▪☐□]|\[ ?\]|\d+[.)](?=\s))\s*/;
+const SEPARATOR = /[;\t]|,(?!\d)|(?<!\d),/;
+const AMOUNT_ONLY = pattern(String.raw`[x×]? ?#(?: ?[x×]| (\S+))?`);
+const AMOUNT_FIRST = pattern(String.raw`[x×]?#(?: ?[x×])? (.+)`);
+const AMOUNT_LAST = pattern(String.raw`(.+?)( x ?| ?[×*] ?|: ?| [-–] | \(| )#(?: ?[x×]| ([^\s)]+))?\)?`);
+// A number before one of these says which kind, not how many: 60 W bulbs, 3 in 1 tablets, 40 x 60 towels.
+const MEASURE_FIRST =
+  /^[\d.,]+ (?:w|watts?|v|volts?|mm|cm|m|ml|cl|g|%|ply|up|(?:in|en|em) 1|[x×] \d+)(?: |$)/i;
+const OF = /^(?:(?:of|de|di) |d['’])/i;
+
+function withUnit(quantity, rest) {
+  const [word, ...others] = rest.split(' ');
+  // "Bolsas de basura" starts with a unit, and is a name all the same.
+  if (others.length === 0 || !knownUnit(word) || supplyNamed(rest)) return { name: rest, quantity };
+  return { name: others.join(' ').replace(OF, ''), quantity, unit: word };
+}
+
+/** One item's words as `{ name, quantity, unit }`, still unchecked. */
+export function splitAmount(words) {
+  const alone = words.match(AMOUNT_ONLY);
+  if (alone && !alone[2]) return { name: '', quantity: alone[1] };
+
+  const first = !MEASURE_FIRST.test(words) && words.match(AMOUNT_FIRST);
+  if (first) return withUnit(first[1], first[2]);
+
+  const [, name, mark, quantity, unit] = words.match(AMOUNT_LAST) ?? [];
+  if (!name) return { name: words };
+  if (unit) return knownUnit(unit) ? { name, quantity, unit } : { name: words };
+  // A bare number may belong to the name, as in "WD 40" and "towels 40 x 60".
+  const counts = mark === ' ' ? supplyNamed(name) : !(mark === ' x ' && / \d+$/.test(name));
+  return counts ? { name, quantity } : { name: words };
+}
+
+function isAmount(cell) {
+  const [matched, , unit] = cell.match(AMOUNT_ONLY) ?? [];
+  return Boolean(matched) && (!unit || Boolean(knownUnit(unit)));
+}
+
+/** A line's items. Commas part them, but a spreadsheet's cell with only an amount or a unit joins its name. */
+function itemsOn(line) {
+  const cells = line
+    .replace(BULLET, '')
+    .replace(BULLET, '')
+    .split(SEPARATOR)
+    .map((cell) =>
+      cell
+        .replace(/\s+/g, ' ')
+        .trim()
+        .replace(/^"(.*)"$/, '$1'),
+    )
+    .filter(Boolean);
+  const items = [];
+  for (const cell of cells) {
+    const last = items.at(-1);
+    if (isAmount(cell)) {
+      const [, quantity, unit] = cell.match(AMOUNT_ONLY);
+      if (last && !last.quantity) Object.assign(last, { quantity }, unit && { unit });
+      else items.push(cells.length > 1 ? { name: '', quantity, ...(unit && { unit }) } : splitAmount(cell));
+    } else if (last?.quantity && !last.unit && knownUnit(cell)) last.unit = cell;
+    else if (last?.name === '') last.name = cell;
+    else items.push(splitAmount(cell));
+  }
+  return items;
+}
+
+/** What was typed or pasted, as `{ items }`, or the first `{ fault }` and the `line` that has it. */
+export function readList(text) {
+  const lines = text
+    .normalize()
+    .replace(WIDE_FORMS_AND_FRACTIONS, (sign) => sign.normalize('NFKC'))
+    .replace(/[\u200b\ufeff]/g, '')
+    .split(/[\r\n\u2028]+/)
+    .map((line) => line.trim())
+    .filter((line) => line && !HEADING.test(line));
+  const items = [];
+  for (const line of lines) {
+    if (line.length > MAX_LINE_LENGTH)
+      return { fault: 'This is too long. Put each item on a line of its own.' };
+    for (const item of itemsOn(line)) {
+      const { data, error } = shoppingItems.createSchema.safeParse({ quantity: 1, ...item });
+      if (error) return { fault: error.issues[0].message, line };
+      if (items.push(data) > MAX_LINES) return { fault: `Add at most ${MAX_LINES} items at a time.` };
+    }
+  }
+  return items.length > 0 ? { items } : { fault: 'Say what to buy, like “6 sponges”.' };
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { recentlyBought } from '#domain/rules/supplies/grouping.js';
+import SectionHeader from '@/components/navigation/SectionHeader';
+import AddItem from '@/components/shopping/AddItem';
+import ShoppingList from '@/components/shopping/ShoppingList';
+import { useSections } from '@/components/shopping/ShoppingList/useSections';
+import ViewChips from '@/components/shopping/ViewChips';
+import { tallyText } from '@/components/shopping/words';
+import LowStock from '@/components/stock/LowStock';
+import { IconButton, Screen, SplitView } from '@/components/ui';
+import { useNow } from '@/contexts/WorkspaceContext';
+import { useOpen } from '@/hooks/useOpen';
+import { useRecords } from '@/hooks/useRecords';
+import { useWide } from '@/hooks/useWide';
+import { t } from '@/locales';
+import { selectLowCount } from '@/store/selectors/supplies';
+import { LAYOUT } from '@/styles/theme';
+
+function LowStockButton() {
+  const open = useOpen();
+  const count = useSelector(selectLowCount);
+  if (useWide(LAYOUT.threePanesFrom)) return null;
+  return (
+    <IconButton icon="cube-outline" label={t('Low stock')} count={count} onPress={() => open('low-stock')} />
+  );
+}
+
+export default function ShoppingScreen() {
+  const all = useRecords('shoppingItems');
+  const now = useNow();
+  const [byApartment, setByApartment] = useState(false);
+  const [run, setRun] = useState([]);
+  const [addingFor, setAddingFor] = useState('');
+
+  // What is for the whole team belongs to every run.
+  const items =
+    run.length > 0 ? all.filter(({ apartmentId }) => !apartmentId || run.includes(apartmentId)) : all;
+  const sections = useSections(
+    items.filter(({ done }) => !done),
+    byApartment,
+  );
+
+  function chooseRun(apartmentIds) {
+    setRun(apartmentIds);
+    setAddingFor(apartmentIds.length === 1 ? apartmentIds[0] : '');
+  }
+  function addFor(apartmentId) {
+    setAddingFor(apartmentId);
+    if (apartmentId && run.length > 0 && !run.includes(apartmentId)) setRun([...run, apartmentId]);
+  }
+
+  const header = (
+    <SectionHeader
+      title={t('Shopping')}
+      subtitle={tallyText(sections, items, now)}
+      actions={<LowStockButton />}
+    >
+      <AddItem apartmentId={addingFor} onApartment={addFor}>
+        <ViewChips
+          byApartment={byApartment}
+          onByApartment={setByApartment}
+          run={run}
+          onRun={chooseRun}
+          sections={sections}
+        />
+      </AddItem>
+    </SectionHeader>
+  );
+  return (
+    <SplitView aside={<LowStock />}>
+      <Screen scroll={false} header={header}>
+        <ShoppingList
+          sections={sections}
+          bought={recentlyBought(items, now)}
+          byApartment={byApartment}
+          isFiltered={run.length > 0}
+        />
+      </Screen>
+    </SplitView>
+  );
+}

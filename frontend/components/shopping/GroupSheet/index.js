@@ -1,0 +1,41 @@
+import { useSelector } from 'react-redux';
+import { Sheet } from '@/components/modals';
+import { amountOf, placeName, supplyLook, supplyName } from '@/components/stock/words';
+import { Checkbox, Row, RowGroup } from '@/components/ui';
+import { t } from '@/locales';
+import { dotted } from '@/locales/format';
+import { selectApartmentNames } from '@/store/selectors/bookings';
+import { selectMemberNames } from '@/store/selectors/supplies';
+
+/** A total taken apart, to tick or change one apartment's share. */
+export default function GroupSheet({ line, onTick, onOpen, onClose }) {
+  const apartmentNames = useSelector(selectApartmentNames);
+  const memberNames = useSelector(selectMemberNames);
+  const originOf = ({ suggested, createdBy }) =>
+    suggested ? t('Low stock') : t('Added by {{name}}', { name: memberNames[createdBy] });
+  return (
+    <Sheet
+      open
+      onClose={onClose}
+      title={supplyName(line)}
+      subtitle={t('{{amount}} in all', { amount: amountOf(line) })}
+      {...supplyLook(line)}
+    >
+      <RowGroup>
+        {line.items.map((item) => {
+          const place = placeName(apartmentNames, item.apartmentId);
+          return (
+            <Row
+              key={item.id}
+              control={<Checkbox compact label={place} value={false} onChange={() => onTick([item])} />}
+              title={place}
+              detail={dotted(item.urgent && t('Urgent'), originOf(item), item.note)}
+              trailing={amountOf(item)}
+              onPress={() => onOpen(item)}
+            />
+          );
+        })}
+      </RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,70 @@
+import { useSelector } from 'react-redux';
+import { isLow } from '#domain/rules/supplies/levels.js';
+import Refusal from '@/components/stock/Refusal';
+import WaitingMark from '@/components/stock/WaitingMark';
+import { amountOf, placeName, supplyName } from '@/components/stock/words';
+import { Checkbox, Pill, Row, Stack, Text } from '@/components/ui';
+import { useRecord } from '@/hooks/useRecords';
+import { t } from '@/locales';
+import { dotted } from '@/locales/format';
+import { selectApartmentNames } from '@/store/selectors/bookings';
+import { selectMemberNames } from '@/store/selectors/supplies';
+
+function useDetail({ items }, stock, placeless) {
+  const apartmentNames = useSelector(selectApartmentNames);
+  const [{ apartmentId, createdBy, suggested }] = items;
+  const name = useSelector(selectMemberNames)[createdBy];
+  if (items.length > 1) {
+    return dotted(
+      ...items.map((item) => `${apartmentNames[item.apartmentId] ?? t('Team')} ${item.quantity}`),
+    );
+  }
+  const origin =
+    suggested && stock
+      ? t('{{count}} left', { count: stock.quantity })
+      : name && t('added by {{name}}', { name });
+  return dotted(!placeless && placeName(apartmentNames, apartmentId), origin);
+}
+
+/** One thing to buy, for one apartment or several. `placeless` is for under an apartment's own heading. */
+export default function OpenRow({ line, placeless, onTick, onOpen }) {
+  const { items, urgent } = line;
+  const stock = useRecord('stockItems', items[0].stockItemId);
+  const detail = useDetail(line, stock, placeless);
+  const notes = dotted(...new Set(items.map(({ note }) => note)));
+  const refused = items.find(({ refusal }) => refusal);
+  return (
+    <>
+      <Row
+        control={
+          <Checkbox
+            compact
+            label={supplyName(line)}
+            value={false}
+            hitSlop={8}
+            onChange={() => onTick(items)}
+          />
+        }
+        title={supplyName(line)}
+        detail={detail}
+        chevron={false}
+        onPress={() => onOpen(line)}
+        trailing={
+          <Stack row gap="sm">
+            {items.some(({ waiting }) => waiting) && <WaitingMark />}
+            {urgent && <Pill tone="red" label={t('Urgent')} />}
+            {!urgent && stock && isLow(stock) && items.length === 1 && <Pill tone="amber" label={t('Low')} />}
+            <Text variant="strong">{amountOf(line)}</Text>
+          </Stack>
+        }
+      >
+        {!!notes && (
+          <Text variant="detail" tone="soft" lines={2} userText>
+            {notes}
+          </Text>
+        )}
+      </Row>
+      <Refusal record={refused} />
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+import { EmptyState } from '@/components/ui';
+import { t } from '@/locales';
+
+export default function NoStock({ action }) {
+  return (
+    <EmptyState
+      icon="cube-outline"
+      title={t('No stock kept yet')}
+      body={t(
+        'Keep count of this apartment’s supplies, and whatever runs low goes on the shopping list by itself.',
+      )}
+      action={action}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { useSelector } from 'react-redux';
+import { ascending } from '#domain/rules/order.js';
+import { isOnItsWay } from '#domain/rules/supplies/levels.js';
+import { Pill, Row, RowGroup, Section } from '@/components/ui';
+import { useNow } from '@/contexts/WorkspaceContext';
+import { useFirstSight } from '@/hooks/useFirstSight';
+import { useRecordsBy } from '@/hooks/useRecords';
+import { useShopping } from '@/hooks/useSupplies';
+import { t } from '@/locales';
+import { dotted, formatWhen } from '@/locales/format';
+import { selectMemberNames } from '@/store/selectors/supplies';
+import PutInStock from '../PutInStock';
+import { markedAmountOf, supplyLook, supplyName } from '../words';
+
+/** An apartment's purchases that have yet to reach its shelves. One that does keeps its row for this visit. */
+export function useArrivals(apartmentId) {
+  const items = useRecordsBy('shoppingItems', 'apartmentId', apartmentId);
+  const seen = useFirstSight(items.filter(isOnItsWay));
+  return items
+    .filter((item) => item.id in seen && (item.stocked || isOnItsWay(item)))
+    .sort(ascending('doneAt'));
+}
+
+export default function OnItsWay({ items }) {
+  const { putInStock } = useShopping();
+  const now = useNow();
+  const memberNames = useSelector(selectMemberNames);
+  const due = items.filter(isOnItsWay);
+  if (items.length === 0) return null;
+  return (
+    <Section
+      title={t('On its way')}
+      action={due.length > 1 && { label: t('Put all in stock'), onPress: () => putInStock(due) }}
+    >
+      <RowGroup>
+        {items.map((item) => (
+          <Row
+            key={item.id}
+            {...supplyLook(item)}
+            lines={1}
+            title={supplyName(item)}
+            detail={dotted(markedAmountOf(item), memberNames[item.doneBy], formatWhen(item.doneAt, now))}
+            action={
+              item.stocked ? (
+                <Pill tone="emerald" icon="checkmark" label={t('In stock')} />
+              ) : (
+                <PutInStock item={item} />
+              )
+            }
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,17 @@
+import { Button } from '@/components/ui';
+import { useShopping } from '@/hooks/useSupplies';
+import { t } from '@/locales';
+import { supplyName } from '../words';
+
+export default function PutInStock({ item }) {
+  const { putInStock } = useShopping();
+  return (
+    <Button
+      variant="text"
+      small
+      label={t('Put in stock')}
+      aria-label={t('Put in stock: {{name}}', { name: supplyName(item) })}
+      onPress={() => putInStock([item])}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { useSelector, useStore } from 'react-redux';
+import { nameKey, standardKit } from '#domain/rules/supplies/catalogue.js';
+import { ChoiceSheet } from '@/components/modals';
+import { useToast } from '@/contexts/FeedbackContext';
+import { useStock } from '@/hooks/useSupplies';
+import { currentLanguage, t } from '@/locales';
+import { selectRecordsBy } from '@/store/selectors/records';
+import { selectSuppliedApartments } from '@/store/selectors/supplies';
+
+/** Adds what an apartment's `stock` lacks of the standard kit, or of another apartment's. */
+export default function StartStockSheet({ apartmentId, stock, onClose }) {
+  const { startWith } = useStock();
+  const toast = useToast();
+  const store = useStore();
+  const apartments = useSelector(selectSuppliedApartments);
+  const kept = new Set(stock.map(({ name }) => nameKey(name)));
+
+  function optionFor(source, items) {
+    const lacking = items.filter(({ name }) => !kept.has(nameKey(name)));
+    const count = lacking.length;
+    const detail =
+      count > 0 ? t('Adds {{count}} items', { count, defaultValue_one: 'Adds 1 item' }) : t('Nothing new');
+    return items.length > 0 ? [{ ...source, lacking, detail, disabled: count === 0 }] : [];
+  }
+  const options = [
+    ...optionFor(
+      { value: 'kit', label: t('Standard kit'), icon: 'cube-outline' },
+      standardKit(currentLanguage()),
+    ),
+    ...apartments
+      .filter(({ id }) => id !== apartmentId)
+      .flatMap(({ id, name }) =>
+        optionFor(
+          { value: id, label: t('Copy {{name}}', { name }), icon: 'copy-outline', tone: 'blue' },
+          selectRecordsBy(store.getState(), 'stockItems', 'apartmentId', id),
+        ),
+      ),
+  ];
+
+  function start(source) {
+    startWith(apartmentId, options.find(({ value }) => value === source).lacking);
+    toast(t('Added as full shelves. Now count what is there.'));
+  }
+  return (
+    <ChoiceSheet
+      open
+      onClose={onClose}
+      title={t('Start from a kit')}
+      icon="cube-outline"
+      options={options}
+      onChange={start}
+    />
+  );
+}

@@ -1,0 +1,132 @@
+import { useWatch } from 'react-hook-form';
+import { stockItems } from '#domain/records/stock-items.js';
+import { CATEGORIES, categoryOf, nameKey } from '#domain/rules/supplies/catalogue.js';
+import { NAME_TAKEN } from '#domain/rules/supplies/stock.js';
+import FormField from '@/components/forms/FormField';
+import FormSheet from '@/components/forms/FormSheet';
+import { Button, ChipRow, SelectField, Stack } from '@/components/ui';
+import { useConfirm } from '@/contexts/FeedbackContext';
+import { useServerForm } from '@/hooks/useServerForm';
+import { useStock } from '@/hooks/useSupplies';
+import { t } from '@/locales';
+import Completions from '../Completions';
+import { CATEGORY_LOOKS, supplyLook, supplyName } from '../words';
+
+const BLANK = { name: '', unit: '', quantity: '', minimum: '1', target: '', category: '' };
+
+const typedFrom = (item) => ({
+  name: supplyName(item),
+  unit: item.unit,
+  minimum: String(item.minimum),
+  target: String(item.target ?? ''),
+  category: item.category ?? '',
+});
+
+const schemaBeside = (others) =>
+  stockItems.createSchema
+    .refine(({ name }) => !others.some((other) => nameKey(other.name) === nameKey(name)), {
+      path: ['name'],
+      error: NAME_TAKEN,
+    })
+    .refine(({ minimum, target }) => !target || target >= minimum, {
+      path: ['target'],
+      error: 'Refill to the minimum or more.',
+    });
+
+/** Adds to an apartment's `stock`, or changes one `item` of it. */
+export default function StockItemSheet({ apartmentId, stock, item, onClose }) {
+  const { add, edit, remove } = useStock();
+  const confirm = useConfirm();
+  const form = useServerForm({
+    schema: schemaBeside(stock.filter(({ id }) => id !== item?.id)),
+    initial: { apartmentId, ...(item ? typedFrom(item) : BLANK) },
+    onSubmit: (values, changed) => (item ? edit(item, changed) : add(values)),
+  });
+  const name = useWatch({ control: form.control, name: 'name' });
+  const number = { form, inputMode: 'numeric', grow: true };
+
+  async function askToRemove() {
+    const agreed = await confirm({
+      title: t('Remove {{name}}?', { name: supplyName(item) }),
+      body: t('Its count and history go. What someone added to the shopping list stays there.'),
+      confirmLabel: t('Remove'),
+      tone: 'red',
+      icon: 'trash-outline',
+    });
+    if (!agreed) return;
+    remove(item);
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      onClose={onClose}
+      title={item ? supplyName(item) : t('New stock item')}
+      {...supplyLook({ ...item, name })}
+    >
+      <FormField
+        form={form}
+        name="name"
+        label={t('Name')}
+        placeholder={t('Toilet paper')}
+        autoFocus={!item}
+      />
+      {!item && !!name && (
+        <ChipRow>
+          <Completions
+            typed={name}
+            onPick={(picked) => form.setValue('name', picked, { shouldDirty: true })}
+          />
+        </ChipRow>
+      )}
+      <Stack row align="start">
+        {!item && <FormField {...number} name="quantity" label={t('Quantity')} />}
+        <FormField
+          form={form}
+          name="unit"
+          label={t('Unit')}
+          placeholder={t('rolls, bottles…')}
+          autoCapitalize="none"
+          grow
+        />
+      </Stack>
+      <Stack row align="start">
+        <FormField
+          {...number}
+          name="minimum"
+          label={t('Minimum')}
+          hint={t('Below this it goes on the shopping list.')}
+        />
+        <FormField
+          {...number}
+          name="target"
+          label={t('Refill to')}
+          hint={t('Twice the minimum if left empty.')}
+        />
+      </Stack>
+      <FormField
+        form={form}
+        name="category"
+        as={SelectField}
+        label={t('Category')}
+        icon="pricetag-outline"
+        placeholder={t(CATEGORY_LOOKS[categoryOf({ name })].label)}
+        options={CATEGORIES.map((value) => ({
+          ...CATEGORY_LOOKS[value],
+          value,
+          label: t(CATEGORY_LOOKS[value].label),
+        }))}
+      />
+      {item && (
+        <Button
+          variant="text"
+          tone="red"
+          icon="trash-outline"
+          label={t('Remove from the stock')}
+          onPress={askToRemove}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,42 @@
+import { byNameIn } from '#domain/rules/supplies/grouping.js';
+import { isLow } from '#domain/rules/supplies/levels.js';
+import { List, Section } from '@/components/ui';
+import { useFirstSight } from '@/hooks/useFirstSight';
+import { useRefresh } from '@/hooks/useRefresh';
+import { currentLanguage, t } from '@/locales';
+import OnItsWay, { useArrivals } from '../OnItsWay';
+import StockRow from '../StockRow';
+import { isHeading, underHeading } from '../rows';
+
+/** An apartment's stock, with what was low on arrival first. Rows keep their places until the next visit. */
+export default function StockList({ apartmentId, stock, onEdit, onCount, ...rest }) {
+  const refresh = useRefresh();
+  const arrivals = useArrivals(apartmentId);
+  const onArrival = useFirstSight(stock);
+  const sorted = [...stock].sort(byNameIn(currentLanguage()));
+  const wasLow = ({ id }) => isLow(onArrival[id]);
+  return (
+    <List
+      inCard
+      data={[
+        ...underHeading('low', { title: t('Below minimum') }, sorted.filter(wasLow)),
+        ...underHeading(
+          'fine',
+          { title: t('In stock') },
+          sorted.filter((item) => !wasLow(item)),
+        ),
+      ]}
+      isHeading={isHeading}
+      header={arrivals.length > 0 && <OnItsWay items={arrivals} />}
+      renderItem={({ item }) =>
+        item.heading ? (
+          <Section {...item.heading} />
+        ) : (
+          <StockRow item={item} onEdit={onEdit} onCount={onCount} />
+        )
+      }
+      {...refresh}
+      {...rest}
+    />
+  );
+}

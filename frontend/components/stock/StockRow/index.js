@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+import { fullLevel, isLow, MAX_QUANTITY } from '#domain/rules/supplies/levels.js';
+import { IconButton, ProgressBar, Stack, Tappable, Text } from '@/components/ui';
+import { useStock } from '@/hooks/useSupplies';
+import { t } from '@/locales';
+import { dotted } from '@/locales/format';
+import { selectComing } from '@/store/selectors/supplies';
+import ListAgain from '../ListAgain';
+import Refusal from '../Refusal';
+import WaitingMark from '../WaitingMark';
+import { amountOf, comingText, supplyName } from '../words';
+import styles from './styles';
+
+/** A stock item with − and +. Its lines never wrap, so that no count changes its height. */
+export default function StockRow({ item, onEdit, onCount }) {
+  const { step } = useStock();
+  const coming = useSelector((state) => selectComing(state)[item.id], shallowEqual);
+  const { quantity, minimum, unit } = item;
+  const label = supplyName(item);
+  const low = isLow(item);
+  const floor =
+    minimum > 0
+      ? t('min {{amount}}', { amount: coming ? minimum : amountOf({ quantity: minimum, unit }) })
+      : t('no minimum');
+
+  return (
+    <View role="group" aria-label={label}>
+      <Stack row gap="none" style={styles.row}>
+        <Tappable onPress={() => onEdit(item)} style={styles.about}>
+          <Stack row gap="sm">
+            <Text variant="strong" lines={1} style={styles.name}>
+              {label}
+            </Text>
+            {item.waiting && <WaitingMark />}
+          </Stack>
+          <Text variant="detail" tone={low ? 'amber' : undefined} lines={1} style={styles.detail}>
+            {dotted(low && t('Low'), comingText(coming), floor)}
+          </Text>
+          <ProgressBar
+            value={quantity / fullLevel(item)}
+            tone={low ? 'amber' : 'emerald'}
+            label={t('Shelf')}
+          />
+        </Tappable>
+        {low && !coming && <ListAgain item={item} variant="plain" />}
+        <IconButton
+          icon="remove"
+          label={t('Fewer: {{label}}', { label })}
+          disabled={quantity === 0}
+          onPress={() => step(item, -1)}
+        />
+        <Tappable
+          highlight
+          label={t('Count {{label}}: {{quantity}}', { label, quantity })}
+          onPress={() => onCount(item)}
+          style={styles.figure}
+        >
+          <Text variant="subheading" style={quantity > 999 && styles.longFigure}>
+            {quantity}
+          </Text>
+        </Tappable>
+        <IconButton
+          icon="add"
+          label={t('More: {{label}}', { label })}
+          disabled={quantity === MAX_QUANTITY}
+          onPress={() => step(item, 1)}
+        />
+      </Stack>
+      <Refusal record={item} />
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { byNameIn } from '#domain/rules/supplies/grouping.js';
+import { isLow } from '#domain/rules/supplies/levels.js';
+import { Row, RowGroup, Section, Stack } from '@/components/ui';
+import { useOpen } from '@/hooks/useOpen';
+import { useRecordsBy } from '@/hooks/useRecords';
+import { currentLanguage, t } from '@/locales';
+import { dotted } from '@/locales/format';
+import LowRow from '../LowRow';
+import NoStock from '../NoStock';
+import OnItsWay, { useArrivals } from '../OnItsWay';
+import { useLastCount } from '../useLastCount';
+
+/** On an apartment's page: the way to its stock, what is on its way, and what is low. */
+export default function StockSummary({ apartmentId }) {
+  const open = useOpen();
+  const stock = useRecordsBy('stockItems', 'apartmentId', apartmentId);
+  const arrivals = useArrivals(apartmentId);
+  const lastCount = useLastCount(stock);
+  const low = stock.filter(isLow).sort(byNameIn(currentLanguage()));
+  const openStock = () => open('stock', { id: apartmentId });
+
+  if (stock.length === 0) return <NoStock action={{ label: t('Set up the stock'), onPress: openStock }} />;
+  return (
+    <Stack>
+      <RowGroup>
+        <Row
+          icon="cube-outline"
+          title={t('Count the stock')}
+          detail={dotted(
+            t('{{count}} items', { count: stock.length, defaultValue_one: '1 item' }),
+            lastCount,
+          )}
+          onPress={openStock}
+        />
+      </RowGroup>
+      <OnItsWay items={arrivals} />
+      {low.length > 0 && (
+        <Section title={t('Below minimum')}>
+          <RowGroup>
+            {low.map((item) => (
+              <LowRow key={item.id} item={item} onPress={openStock} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </Stack>
+  );
+}

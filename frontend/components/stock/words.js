@@ -1,0 +1,37 @@
+import { categoryOf, nameIn, supplyNamed, unitIn } from '#domain/rules/supplies/catalogue.js';
+import { currentLanguage, t } from '@/locales';
+
+export const CATEGORY_LOOKS = {
+  bathroom: { label: 'Bathroom', icon: 'water-outline', tone: 'cyan' },
+  kitchen: { label: 'Kitchen', icon: 'restaurant-outline', tone: 'amber' },
+  pantry: { label: 'Food and drink', icon: 'cafe-outline', tone: 'pink' },
+  cleaning: { label: 'Cleaning', icon: 'sparkles-outline', tone: 'emerald' },
+  laundry: { label: 'Laundry', icon: 'shirt-outline', tone: 'blue' },
+  linen: { label: 'Linen', icon: 'bed-outline', tone: 'violet' },
+  household: { label: 'Household', icon: 'bulb-outline', tone: 'blue' },
+  other: { label: 'Other', icon: 'basket-outline', tone: 'grey' },
+};
+
+export const supplyName = ({ name }) => nameIn(currentLanguage(), name);
+
+/** A supply's `icon` and `tone`. */
+export function supplyLook(item) {
+  const { icon, tone } = CATEGORY_LOOKS[categoryOf(item)];
+  const supply = supplyNamed(item.name);
+  return { icon: supply ? `${supply.icon}-outline` : icon, tone };
+}
+
+/** "12 rolls", or just "12". */
+export const amountOf = ({ quantity, unit }) =>
+  unit ? `${quantity} ${unitIn(currentLanguage(), unit, quantity)}` : String(quantity);
+
+/** "12 rolls" or "×12", for a line of details in which a bare number would say nothing. */
+export const markedAmountOf = (item) => (item.unit ? amountOf(item) : `×${item.quantity}`);
+
+export const placeName = (apartmentNames, id) => (id ? apartmentNames[id] : t('For the team'));
+
+/** Where a stock item's refill is, from `selectComing`. */
+export function comingText(coming) {
+  if (coming?.bought) return t('{{count}} on the way', { count: coming.bought });
+  return coming && t('on the list');
+}

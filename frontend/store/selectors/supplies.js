@@ -1,0 +1,75 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { descending } from '#domain/rules/order.js';
+import { nameKey } from '#domain/rules/supplies/catalogue.js';
+import { isLow } from '#domain/rules/supplies/levels.js';
+import { selectApartmentsByName } from './apartments';
+import { selectRecords } from './records';
+
+export const selectMemberNames = createSelector(
+  (state) => selectRecords(state, 'members'),
+  (members) => Object.fromEntries(members.map(({ id, displayName }) => [id, displayName.split(' ')[0]])),
+);
+
+/** The apartments that are shopped for, by name. */
+export const selectSuppliedApartments = createSelector(selectApartmentsByName, (apartments) =>
+  apartments.filter(({ archived }) => !archived),
+);
+
+/** `{ id, apartment, items }` for each apartment that is low on something. */
+export const selectLowStock = createSelector(
+  selectSuppliedApartments,
+  (state) => selectRecords(state, 'stockItems'),
+  (apartments, stock) => {
+    const groups = new Map(
+      apartments.map((apartment) => [apartment.id, { id: apartment.id, apartment, items: [] }]),
+    );
+    for (const item of stock) if (isLow(item)) groups.get(item.apartmentId)?.items.push(item);
+    return [...groups.values()].filter(({ items }) => items.length > 0);
+  },
+);
+
+/** By stock item, how many are `listed` and how many are `bought` and on their way. */
+export const selectComing = createSelector(
+  (state) => selectRecords(state, 'shoppingItems'),
+  (items) => {
+    const coming = {};
+    for (const { stockItemId, stocked, done, quantity } of items) {
+      if (!stockItemId || stocked) continue;
+      coming[stockItemId] ??= { listed: 0, bought: 0 };
+      coming[stockItemId][done ? 'bought' : 'listed'] += quantity;
+    }
+    return coming;
+  },
+);
+
+/** The latest purchase of each thing for each apartment, newest first, and whether it `isListed` again. */
+export const selectPastPurchases = createSelector(
+  (state) => selectRecords(state, 'shoppingItems'),
+  (items) => {
+    const keyOf = ({ apartmentId, name }) => `${apartmentId} ${nameKey(name)}`;
+    const listed = new Set(items.filter(({ done }) => !done).map(keyOf));
+    const latest = new Map();
+    for (const item of items.filter(({ done }) => done).sort(descending('doneAt'))) {
+      const key = keyOf(item);
+      if (!latest.has(key)) latest.set(key, { ...item, isListed: listed.has(key) });
+    }
+    return [...latest.values()];
+  },
+);
+
+/** Every name in the stock or in past purchases, once. */
+export const selectKnownNames = createSelector(
+  (state) => selectRecords(state, 'stockItems'),
+  selectPastPurchases,
+  (stock, purchases) => [...new Set([...stock, ...purchases].map(({ name }) => name))],
+);
+
+/** By stock item, the category that someone chose for it. */
+export const selectShelfCategories = createSelector(
+  (state) => selectRecords(state, 'stockItems'),
+  (stock) =>
+    Object.fromEntries(stock.filter(({ category }) => category).map(({ id, category }) => [id, category])),
+);
+
+export const selectLowCount = (state) =>
+  selectLowStock(state).reduce((sum, { items }) => sum + items.length, 0);

@@ -1,0 +1,100 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { SUPPLY_PHRASES } from '#domain/phrases/supplies/index.js';
+import { CATALOGUE, nameIn, nameKey, supplyNamed, unitIn } from '#domain/rules/supplies/catalogue.js';
+import { completionsFor } from '#domain/rules/supplies/completions.js';
+import { readList } from '#domain/rules/supplies/read-list.js';
+
+const read = (text) =>
+  readList(text).items?.map(({ quantity, unit, name }) => [quantity, unit, name].filter(Boolean).join('|'));
+
+test('an amount is understood before or after the name', () => {
+  const spellings = [
+    '6 sponges',
+    'sponges x6',
+    '6x sponges',
+    '6 × sponges',
+    'sponges X 6',
+    'sponges 6',
+    'sponges (6)',
+    'sponges: 6',
+    'sponges - 6',
+    ' ６\u00a0 sponges ',
+    'sponges\t6',
+    '6;sponges',
+    'sponges, 6',
+  ];
+  for (const typed of spellings) assert.deepEqual(read(typed), ['6|sponges'], typed);
+  for (const typed of ['2 rolls bin bags', '2 rolls of bin bags', 'bin bags 2 rolls', 'bin bags\t2\trolls']) {
+    assert.deepEqual(read(typed), ['2|rolls|bin bags'], typed);
+  }
+  assert.deepEqual(read('3 rollos de papel higiénico'), ['3|rollos|papel higiénico']);
+  assert.deepEqual(read('2 bolsas de basura'), ['2|bolsas de basura']);
+  assert.deepEqual(read('4 60W bulbs'), ['4|60W bulbs']);
+});
+
+test('a number that is part of the name stays there', () => {
+  for (const name of [
+    '7up',
+    '7 up',
+    '60W bulbs',
+    '60 W bulbs',
+    'WD 40',
+    'WD-40',
+    '3 in 1 tablets',
+    'towels 40 x 60',
+    '1.5L water',
+    'Kleenex',
+    'filtros nº4',
+  ]) {
+    assert.deepEqual(read(name), [`1|${name}`]);
+  }
+});
+
+test('a pasted list loses its headings, bullets, numbering and empty lines', () => {
+  const pasted = '\ufeffKitchen:\n- 6 sponges\r\n\r\n• bleach\r\n3. 7up x2\n- [ ] milk, 2 jars jam\n';
+  assert.deepEqual(read(pasted), ['6|sponges', '1|bleach', '2|7up', '1|milk', '2|jars|jam']);
+});
+
+test('a negative, fractional or absurd quantity, or no name, is named with its line', () => {
+  for (const line of [
+    '-3 sponges',
+    '0 sponges',
+    '1.5 sponges',
+    '1,5 sponges',
+    '1/2 sponges',
+    'sponges x-2',
+    '99999 sponges',
+    '1,000 sponges',
+    '10 000 sponges',
+  ]) {
+    assert.deepEqual(readList(`milk\n${line}`), { fault: 'Enter a whole number from 1 to 9999.', line });
+  }
+  assert.match(readList('½ kg sugar').fault, /whole number/);
+  for (const typed of ['', '  ', '6', 'x6']) assert.match(readList(typed).fault, /Say what to buy/);
+  assert.match(readList('milk\n'.repeat(101)).fault, /at most 100/);
+});
+
+test('each catalogue supply has a name in every language, which is read back as that supply alone', () => {
+  for (const { id, names } of CATALOGUE) {
+    for (const phrases of Object.values(SUPPLY_PHRASES)) assert.ok(phrases.names[id], id);
+    for (const name of names) assert.equal(supplyNamed(readList(`2 ${name}`).items[0].name)?.id, id, name);
+  }
+});
+
+test('members read catalogue names and units in their own language, and other names as typed', () => {
+  assert.equal(nameIn('en', ' PAPEL  higienico'), 'Toilet paper');
+  assert.equal(nameIn('de', 'sponge'), 'Schwämme');
+  assert.equal(nameIn('ja', 'lejía'), 'Bleach');
+  assert.equal(nameIn('fr', 'Pastéis de nata'), 'Pastéis de nata');
+  assert.equal(nameKey('Pastéis de nata'), nameKey('pasteis  denata'));
+  assert.deepEqual(
+    [unitIn('en', 'rollos', 1), unitIn('pt', 'box', 2), unitIn('en', 'crates', 1)],
+    ['roll', 'caixas', 'crates'],
+  );
+});
+
+test('completions put the team’s own names first, and find the catalogue in any language', () => {
+  assert.deepEqual(completionsFor('toi', ['Toile cirée'], 'en').slice(0, 2), ['Toile cirée', 'Toilet paper']);
+  assert.deepEqual(completionsFor('papel hig', [], 'en'), ['Toilet paper']);
+});

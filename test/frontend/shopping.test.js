@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+import { eventually } from '../support/eventually';
+import { launch, press, see, signIn, type } from './support/app';
+import { newStay } from './support/server';
+
+async function openShopping() {
+  const stay = await newStay();
+  const phone = await launch();
+  await signIn(stay.email);
+  await press(/^Shopping/, 'tab');
+  const stored = async (name) => (await stay.asOwner('GET', '/sync')).changes[name];
+  return { ...stay, phone, stored };
+}
+
+test('items are added, totalled, shared, bought in part and bought again', async () => {
+  const { phone, asOwner, apartment, stored } = await openShopping();
+  await see('Nothing to buy');
+  await type('Add an item', '-2 sponges');
+  await press('Add');
+  await see('Enter a whole number from 1 to 9999.');
+  expect(screen.getByLabelText('Add an item')).toHaveDisplayValue('-2 sponges');
+
+  await type('Add an item', '6 esponjas\n<b>Fuses</b>');
+  await press('Add');
+  await asOwner('POST', '/shopping-items', { name: 'sponge', quantity: 2, apartmentId: apartment.id });
+  await see('Harbour Loft 2 · Team 6');
+
+  await press('Share');
+  await press(/^PDF/);
+  expect(phone.sharePdf.mock.calls[0][0].html).toContain('&lt;b&gt;Fuses&lt;/b&gt;');
+  await press('Share');
+  await press(/^Send as text/);
+  expect(phone.shareText.mock.calls[0][0]).toContain(
+    'Kitchen\n☐ Sponges: 8 (Harbour Loft 2 · For the team 6)',
+  );
+
+  await press(/^Sponges/);
+  await press(/^For the team/);
+  await type('How many you bought', '4');
+  await press('Buy');
+  await see('Harbour Loft 2 · Team 2');
+
+  await press('<b>Fuses</b>', 'checkbox');
+  await press('Buy again');
+  await press('Buy again: <b>Fuses</b>');
+  await eventually(async () => (await stored('shoppingItems')).length === 5);
+});
+
+test('stock starts from the kit, is counted, runs low, and takes its purchase', async () => {
+  const { phone, stored } = await openShopping();
+  await press('Low stock');
+  await press(/^Harbour Loft/);
+  await press('Add a stock item');
+  await type('Name', 'Aprons');
+  await type('Quantity', '2');
+  await press('Save');
+  await press('Fewer: Aprons');
+  expect(phone.hapticTick).toHaveBeenCalledTimes(1);
+
+  await press('Count Aprons: 1');
+  await see('2 → 1');
+  await type('How many are there?', '0.5');
+  await press('Save count');
+  await see('Enter a whole number from 0 to 9999.');
+  await type('How many are there?', '0');
+  await press('Save count');
+  await see('Low · on the list · min 1');
+
+  await press('Add from a kit or another apartment');
+  await press(/^Standard kit/);
+  await press('Back');
+  await see('None left · on the list');
+  await press('Back');
+  await press('Aprons', 'checkbox');
+  await press('Put in stock: Aprons');
+  await eventually(async () => (await stored('shoppingItems'))[0]?.stocked);
+  const stock = await stored('stockItems');
+  expect([stock.length, stock.find(({ name }) => name === 'Aprons').quantity]).toEqual([16, 2]);
+});
