@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useWrites } from '@/contexts/WorkspaceContext';
 import { isUnread } from '@/store/selectors/inbox';
@@ -17,9 +17,15 @@ export function useMarkRead(conversation) {
   const focused = useIsFocused();
   const inFront = useSyncExternalStore(watchAppState, isInFront);
   const id = conversation?.id;
-  const readUpTo = focused && inFront && conversation && isUnread(conversation) && conversation.lastMessageAt;
+  const readUpTo = focused && inFront && conversation?.lastMessageAt;
+
+  // Only coming into view or a new message counts, so that a teammate's "unread" holds while this stays open.
+  const markRead = useEffectEvent(() => {
+    if (isUnread(conversation))
+      writes.edit('conversations', id, { readUpTo, markedUnread: false }, { quiet: true });
+  });
 
   useEffect(() => {
-    if (readUpTo) writes.edit('conversations', id, { readUpTo, markedUnread: false }, { quiet: true });
-  }, [id, readUpTo, writes]);
+    if (readUpTo) markRead();
+  }, [id, readUpTo]);
 }

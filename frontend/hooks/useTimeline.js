@@ -4,8 +4,11 @@ import { useServer } from '@/contexts/WorkspaceContext';
 import { selectTimeline } from '@/store/selectors/inbox';
 import { useIsOffline, useRecord } from './useRecords';
 
-/** A conversation's messages. The device starts with the recent ones; `loadOlder` fetches a page of the rest. */
-export function useTimeline(id) {
+/**
+ * A conversation's messages. The device starts with the recent ones; `loadOlder` fetches a page of the rest.
+ * The first page goes back as far as `foundAt`, and the thread is `opening` while it has nothing to show without it.
+ */
+export function useTimeline(id, foundAt) {
   const { fetchRecords } = useServer();
   const offline = useIsOffline();
   const messages = useSelector((state) => selectTimeline(state, id), shallowEqual);
@@ -20,12 +23,15 @@ export function useTimeline(id) {
 
   useEffect(() => {
     if (!loading) return;
-    fetchRecords(`/sync/threads/${id}`, { before: fetchedDownTo.current })
+    const before = fetchedDownTo.current;
+    fetchRecords(`/sync/threads/${id}`, before ? { before } : { reaching: foundAt })
       .then(({ changes }) => (fetchedDownTo.current = changes.messages.at(-1)?.postedAt))
       // The way to older messages stays on offer.
       .catch(() => {})
       .finally(() => setPagesTried(pagesWanted));
-  }, [loading, pagesWanted, id, fetchRecords]);
+  }, [loading, pagesWanted, id, foundAt, fetchRecords]);
 
-  return { messages, hasOlder, loading, loadOlder: () => setPagesWanted(pagesTried + 1) };
+  const opening =
+    loading && pagesTried === 0 && !messages.some(({ postedAt }) => !foundAt || postedAt === foundAt);
+  return { messages, hasOlder, loading, opening, loadOlder: () => setPagesWanted(pagesTried + 1) };
 }

@@ -1,59 +1,64 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { MAX_SEARCH_LENGTH } from '#domain/rules/search.js';
 import BookingPicker from '@/components/bookings/BookingPicker';
-import ConversationRow from '@/components/inbox/ConversationRow';
+import ConversationList from '@/components/inbox/ConversationList';
+import InboxFilters from '@/components/inbox/InboxFilters';
 import SectionHeader from '@/components/navigation/SectionHeader';
-import { EmptyState, IconButton, List, Screen } from '@/components/ui';
-import { useOpen, useSelectedId } from '@/hooks/useOpen';
-import { useRefresh } from '@/hooks/useRefresh';
+import { IconButton, Screen, SearchField, Stack } from '@/components/ui';
+import { useInbox } from '@/hooks/useInbox';
+import { useOpen } from '@/hooks/useOpen';
 import { t } from '@/locales';
-import { selectInbox } from '@/store/selectors/inbox';
+import { selectWaitingCount } from '@/store/selectors/inbox';
+
+const EVERYTHING = { view: 'all', apartmentId: null };
 
 export default function InboxScreen() {
-  const conversations = useSelector(selectInbox);
-  const selectedId = useSelectedId();
-  const open = useOpen();
-  const refresh = useRefresh();
+  const [typed, setTyped] = useState('');
+  const [filter, setFilter] = useState(EVERYTHING);
   const [picking, setPicking] = useState(false);
+  // The field and the chips answer at once, and the list follows.
+  const search = useDeferredValue(typed);
+  const { view, apartmentId } = useDeferredValue(filter);
+  const { views, words, history } = useInbox({ search, apartmentId });
+  const count = useSelector(selectWaitingCount);
+  const open = useOpen();
 
-  const count = conversations.filter(({ waitingSince }) => waitingSince).length;
-  const openThread = (id) => open('thread', { id });
   const write = { label: t('Write to a guest'), icon: 'create-outline', onPress: () => setPicking(true) };
+  const showAll = { label: t('Show all'), onPress: () => setFilter(EVERYTHING) };
 
   const header = (
     <SectionHeader
       title={t('Inbox')}
       subtitle={count > 0 ? t('{{count}} waiting for a reply', { count }) : t('Nobody is waiting')}
-      actions={<IconButton {...write} />}
-    />
+    >
+      <Stack gap="xs">
+        <Stack row gap="sm">
+          <SearchField
+            grow
+            label={t('Search guests and messages')}
+            maxLength={MAX_SEARCH_LENGTH}
+            value={typed}
+            onChange={setTyped}
+          />
+          <IconButton {...write} />
+        </Stack>
+        <InboxFilters views={views} value={filter} onChange={setFilter} />
+      </Stack>
+    </SectionHeader>
   );
   return (
     <Screen scroll={false} header={header}>
-      <List
-        inCard
-        data={conversations}
-        renderItem={({ item }) => (
-          <ConversationRow
-            conversation={item}
-            selected={item.id === selectedId}
-            onPress={() => openThread(item.id)}
-          />
-        )}
-        empty={
-          <EmptyState
-            icon="chatbubbles-outline"
-            title={t('No conversations yet')}
-            body={t('WhatsApp, SMS and email come together here, in one thread for each stay.')}
-            action={write}
-          />
-        }
-        {...refresh}
+      <ConversationList
+        conversations={views[view]}
+        {...{ view, apartmentId, words, history }}
+        actions={{ write, showAll }}
       />
       <BookingPicker
         open={picking}
         onClose={() => setPicking(false)}
         title={write.label}
-        onChange={openThread}
+        onChange={(id) => open('thread', { id })}
       />
     </Screen>
   );

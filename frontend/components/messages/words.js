@@ -1,6 +1,7 @@
 import { formatPhone } from '#domain/rules/phone.js';
 import { SOURCES } from '@/components/bookings/words';
 import { t } from '@/locales';
+import { dotted } from '@/locales/format';
 
 export const CHANNEL_LOOKS = {
   platform: { label: 'Platform', icon: 'globe-outline', tone: 'blue' },
@@ -17,26 +18,62 @@ export const channelName = (channel, booking) =>
       : CHANNEL_LOOKS[channel].label,
   );
 
-export const CONTENT_LOOKS = {
-  location: { label: 'Location', icon: 'location-outline' },
-  image: { label: 'Photo', icon: 'image-outline' },
-  document: { label: 'Document', icon: 'document-outline' },
-  audio: { label: 'Voice message', icon: 'mic-outline' },
-  video: { label: 'Video', icon: 'videocam-outline' },
-  sticker: { label: 'Sticker', icon: 'happy-outline' },
+const CONTENT_LOOKS = {
+  location: { label: 'Location', icon: 'location', tone: 'cyan' },
+  image: { label: 'Photo', icon: 'image-outline', tone: 'blue' },
+  document: { label: 'Document', icon: 'document-outline', tone: 'blue' },
+  attachments: { label: 'Attachment', icon: 'attach' },
+  audio: {
+    label: 'Voice message',
+    icon: 'mic-outline',
+    tone: 'violet',
+    hint: 'It can’t be played here. Ask the guest to type it.',
+  },
+  video: { label: 'Video', icon: 'videocam-outline', tone: 'violet', hint: 'It can’t be played here.' },
+  sticker: { label: 'Sticker', icon: 'happy-outline', tone: 'amber' },
   reaction: { label: 'Reaction', icon: 'heart-outline' },
-  contacts: { label: 'Contact card', icon: 'person-circle-outline' },
-  unsupported: { label: 'Something that Innlet can’t show', icon: 'help-circle-outline' },
+  contacts: { label: 'Contact card', icon: 'person-circle-outline', tone: 'blue' },
+  order: { label: 'Order from your catalogue', icon: 'bag-outline' },
+  poll: { label: 'Poll', icon: 'stats-chart-outline', hint: 'WhatsApp does not pass on what it asks.' },
+  new_number: {
+    label: 'Changed to this number',
+    icon: 'swap-horizontal',
+    tone: 'amber',
+    hint: 'Put it on the booking, so that messages reach them.',
+  },
+  opt_out: {
+    label: 'Turned SMS off',
+    icon: 'hand-left-outline',
+    tone: 'amber',
+    hint: 'No SMS can reach them until they text START.',
+  },
+  opt_in: { label: 'Turned SMS back on', icon: 'checkmark-circle-outline', tone: 'emerald' },
+  unsupported: {
+    label: 'Something that Innlet can’t show',
+    icon: 'help-circle-outline',
+    hint: 'Ask the guest to send it as text.',
+  },
 };
 
+export const lookOfContent = (type) => CONTENT_LOOKS[type] ?? CONTENT_LOOKS.unsupported;
+
+export const firstNameOf = (member) => member?.displayName.split(' ')[0];
+
+/** An unmatched sender's number or email address. A username has neither. */
+export const senderAddress = ({ senderKind, senderHandle }) =>
+  ({ phone: senderHandle && formatPhone(senderHandle), email: senderHandle })[senderKind];
+
 /** Who a conversation is with: the guest, or whatever is known of an unmatched sender. */
-export function partnerName(conversation, booking) {
-  if (booking) return booking.guestName;
-  const { senderName, senderKind, senderHandle } = conversation;
-  const address = { phone: senderHandle && formatPhone(senderHandle), email: senderHandle }[senderKind];
-  return senderName || address || t('Guest');
-}
+export const partnerName = (conversation, booking) =>
+  booking?.guestName || conversation.senderName || senderAddress(conversation) || t('Guest');
+
+// Their text is a keyword or a number, which says less than their label.
+const TOLD_BY_LABEL = ['opt_out', 'opt_in', 'new_number'];
 
 /** A message in one line. */
-export const previewOf = ({ body, contentType }) =>
-  body.replace(/\s+/g, ' ') || t((CONTENT_LOOKS[contentType] ?? CONTENT_LOOKS.unsupported).label);
+export function previewOf({ body, contentType }) {
+  const line = body.replace(/\s+/g, ' ');
+  if (!contentType) return line;
+  const label = t(lookOfContent(contentType).label);
+  return TOLD_BY_LABEL.includes(contentType) ? dotted(line, label) : line || label;
+}

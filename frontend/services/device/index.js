@@ -21,6 +21,7 @@ export const createDevice = ({ apiUrl }) => ({
   name: NAMES[Platform.OS],
   timeZone: getCalendars()[0].timeZone,
   region: getLocales()[0].regionCode,
+  language: getLocales()[0].languageCode,
   newId: randomUUID,
   settings: AsyncStorage,
   cache: openCacheStorage(),

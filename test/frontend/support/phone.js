@@ -38,6 +38,7 @@ export function createPhone() {
     name: 'Test phone',
     timeZone: 'Europe/Lisbon',
     region: 'PT',
+    language: 'en',
     newId: randomUUID,
     settings: {
       getItem: async (key) => settings.get(key) ?? null,

@@ -1,41 +1,43 @@
 import { stayTiming } from '@/components/bookings/words';
-import { CHANNEL_LOOKS, partnerName, previewOf } from '@/components/messages/words';
-import { Avatar, Count, Pill, Stack, Tappable, Text } from '@/components/ui';
+import { CHANNEL_LOOKS, partnerName } from '@/components/messages/words';
+import { Avatar, Count, Icon, Pill, Stack, Tappable, Text } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
-import { useMe, useRecord } from '@/hooks/useRecords';
+import { useOpen } from '@/hooks/useOpen';
 import { useStay } from '@/hooks/useStay';
 import { t } from '@/locales';
 import { dotted, formatSpan, formatWhen } from '@/locales/format';
-import { isUnread } from '@/store/selectors/inbox';
+import LastLine from './LastLine';
 import styles from './styles';
 
 const LONG_WAIT_MS = 15 * 60_000;
 
-function Flag({ conversation: { failedCount, waitingSince }, now }) {
-  if (failedCount > 0) return <Pill tone="red" icon="alert-circle" label={t('Failed')} />;
+function Flag({ conversation: { failedCount, waitingSince }, timed, now }) {
+  if (failedCount > 0 && !timed) return <Pill tone="red" icon="alert-circle" label={t('Failed')} />;
   const waited = waitingSince ? now - Date.parse(waitingSince) : 0;
-  return waited > LONG_WAIT_MS ? <Pill tone="amber" icon="time-outline" label={formatSpan(waited)} /> : null;
+  const long = waited > LONG_WAIT_MS;
+  return (
+    (long || timed) && <Pill tone={long ? 'amber' : 'grey'} icon="time-outline" label={formatSpan(waited)} />
+  );
 }
 
-function useLastLine(lastMessage) {
-  const me = useMe();
-  const author = useRecord('members', lastMessage.authorId);
-  const text = previewOf(lastMessage);
-  if (lastMessage.direction === 'in') return text;
-  if (author?.id === me.id) return t('You: {{text}}', { text });
-  return `${author?.displayName.split(' ')[0] ?? t('Automatic')}: ${text}`;
-}
-
-export default function ConversationRow({ conversation, selected, onPress }) {
-  const { booking, apartment } = useStay(conversation.bookingId);
+/** A search's match brings the message that it `found` by those `words`. `timed` shows even a short wait. */
+export default function ConversationRow({ conversation, words, timed, selected, onHold }) {
+  const { id, bookingId, found, lastMessage, unreadCount, markedUnread } = conversation;
+  const { booking, apartment } = useStay(bookingId);
   const now = useNow();
-  const lastLine = useLastLine(conversation.lastMessage);
+  const open = useOpen();
   const name = partnerName(conversation, booking);
-  const { icon, tone } = CHANNEL_LOOKS[conversation.lastMessage.channel];
+  const { icon, tone } = CHANNEL_LOOKS[(found ?? lastMessage)?.channel] ?? {};
+  const at = found?.postedAt ?? conversation.lastMessageAt;
   const stay = booking && dotted(apartment.name, stayTiming(booking, apartment, now));
 
   return (
-    <Tappable highlight onPress={onPress} style={[styles.row, selected && styles.selected]}>
+    <Tappable
+      highlight
+      onPress={() => open('thread', found ? { id, at } : { id })}
+      onLongPress={conversation.messageCount > 0 ? () => onHold(id) : undefined}
+      style={[styles.row, selected && styles.selected]}
+    >
       <Avatar name={name} icon={icon} iconTone={tone} />
       <Stack grow gap="xxs">
         <Stack row gap="sm">
@@ -43,21 +45,22 @@ export default function ConversationRow({ conversation, selected, onPress }) {
             {name}
           </Text>
           <Text variant="tag" tone="muted" style={styles.language}>
-            {booking?.guestLanguage.toUpperCase()}
+            {(booking?.guestLanguage ?? conversation.writesIn)?.toUpperCase()}
           </Text>
-          <Text variant="caption">{formatWhen(conversation.lastMessageAt, now)}</Text>
+          {at && <Text variant="caption">{formatWhen(at, now)}</Text>}
         </Stack>
-        <Stack row gap="sm">
-          <Text variant="detail" tone={isUnread(conversation) ? 'text' : 'muted'} align="left" lines={1} grow>
-            {lastLine}
-          </Text>
-          <Count value={conversation.unreadCount} />
+        <Stack row gap="sm" style={styles.middle}>
+          <LastLine conversation={conversation} words={words} selected={selected} />
+          <Count value={unreadCount} />
+          {markedUnread && !unreadCount && (
+            <Icon name="ellipse" tone="emerald" size={14} label={t('Unread')} />
+          )}
         </Stack>
         <Stack row gap="sm" style={styles.foot}>
           <Text variant="caption" lines={1} grow>
-            {conversation.bookingId ? stay : t('Not linked to a booking')}
+            {bookingId ? stay : t('Not linked to a booking')}
           </Text>
-          <Flag conversation={conversation} now={now} />
+          <Flag conversation={conversation} timed={timed} now={now} />
         </Stack>
       </Stack>
     </Tappable>

@@ -13,5 +13,6 @@ export default StyleSheet.create({
   selected: { backgroundColor: TONES.emerald.fill, borderRadius: 0 },
   name: { flexShrink: 1 },
   language: { flexGrow: 1, flexShrink: 0 },
+  middle: { minHeight: 20 },
   foot: { minHeight: SPACE.xl },
 });

@@ -13,7 +13,7 @@ export default function Attempts({ message, booking }) {
   if (lines.length === 0) return null;
 
   return (
-    <Stack gap="xxs" style={styles.attempts}>
+    <Stack gap="xxs" style={styles.ruled}>
       {[...new Set(lines)].map((line) => {
         const times = lines.filter((other) => other === line).length;
         return (

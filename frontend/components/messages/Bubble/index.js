@@ -1,52 +1,79 @@
 import { View } from 'react-native';
 import { canRetry } from '#domain/rules/message-status.js';
 import StuckWrite from '@/components/sync/StuckWrite';
-import { Icon, Stack, Text } from '@/components/ui';
-import { useRecord } from '@/hooks/useRecords';
+import { Icon, Pill, Stack, Text } from '@/components/ui';
+import { useRecord, useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { dotted, formatClock } from '@/locales/format';
 import MessageStatus from '../MessageStatus';
-import { channelName, CONTENT_LOOKS } from '../words';
+import { channelName, firstNameOf, partnerName } from '../words';
 import Attempts from './Attempts';
+import Content from './Content';
 import Failure from './Failure';
+import Folded from './Folded';
 import styles from './styles';
+import Words from './Words';
 
-function Content({ content }) {
-  const { label, icon } = CONTENT_LOOKS[content.type] ?? CONTENT_LOOKS.unsupported;
+function Heading({ message: { direction, automatic, linkedFrom, channel, subject, body } }) {
   return (
-    <Stack row gap="sm">
-      <Icon name={icon} tone="soft" />
-      <Text tone="soft">{dotted(t(label), content.emoji ?? content.fileName ?? content.name)}</Text>
+    <>
+      {automatic && direction === 'in' && <Pill icon="flash-outline" label={t('Automatic reply')} />}
+      {linkedFrom && (
+        <Text variant="label" tone="blue" lines={1}>
+          {partnerName(linkedFrom)}
+        </Text>
+      )}
+      {channel === 'email' && Boolean(subject) && subject !== body && (
+        <Text variant="label" tone="soft" lines={2} userText>
+          {subject}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function Facts({ message, booking }) {
+  const author = useRecord('members', message.authorId);
+  const facts = dotted(
+    firstNameOf(author),
+    message.templateName,
+    channelName(message.channel, booking),
+    formatClock(message.sentAt ?? message.postedAt ?? message.createdAt),
+  );
+  return (
+    <Stack row wrap gap="xs" rowGap="none">
+      {message.automatic && message.direction === 'out' && (
+        <Icon name="flash" tone="soft" size={12} label={t('Automatic')} />
+      )}
+      <Text variant="caption" tone="soft" style={styles.shrinks}>{`${facts} ·`}</Text>
+      <MessageStatus message={message} />
     </Stack>
   );
 }
 
-export default function Bubble({ message, thread }) {
-  const author = useRecord('members', message.authorId);
-  const outgoing = message.direction === 'out';
+/** One message. `found` rings the one that a search led to. */
+export default function Bubble({ message, thread, found }) {
+  const { id, direction, content, body, hostBody, quoted, errorDetail } = message;
+  const { host } = useRights();
   const troubled = canRetry(message) || message.refusal || message.held;
-  const facts = dotted(
-    message.templateName ?? author?.displayName.split(' ')[0],
-    channelName(message.channel, thread.booking),
-    formatClock(message.sentAt ?? message.postedAt ?? message.createdAt),
-  );
+  const side = direction === 'out' ? styles.outgoing : styles.incoming;
 
   return (
-    <View
-      role="article"
-      style={[styles.bubble, outgoing ? styles.outgoing : styles.incoming, troubled && styles.troubled]}
-    >
-      {message.content && <Content content={message.content} />}
-      {Boolean(message.body) && (
-        <Text userText selectable>
-          {message.body}
-        </Text>
+    <View role="article" style={[styles.bubble, side, troubled && styles.troubled, found && styles.found]}>
+      <Heading message={message} />
+      {Boolean(body) && <Words text={body} />}
+      {content && <Content content={content} />}
+      {Boolean(hostBody) && (
+        <View style={styles.ruled}>
+          <Words text={hostBody} variant="detail" tone="accentPale" />
+        </View>
       )}
-      <Stack row wrap gap="xs" rowGap="none">
-        <Text variant="caption" tone="soft">{`${facts} ·`}</Text>
-        <MessageStatus message={message} />
-      </Stack>
+      {Boolean(quoted) && <Folded key={`${id} quoted`} label={t('Quoted text')} text={quoted} />}
+      <Facts message={message} booking={thread.booking} />
       <Attempts message={message} booking={thread.booking} />
+      {host && Boolean(errorDetail) && (
+        <Folded key={id} label={t('What the service said')} text={errorDetail} />
+      )}
       {canRetry(message) && !message.refusal && <Failure message={message} thread={thread} />}
       <StuckWrite record={message} />
     </View>

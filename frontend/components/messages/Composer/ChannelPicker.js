@@ -1,5 +1,5 @@
 import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
-import { CHANNELS, obstacleOn } from '#domain/rules/fallback.js';
+import { CHANNELS, isWindowOpen, obstacleOn } from '#domain/rules/fallback.js';
 import { formatPhone } from '#domain/rules/phone.js';
 import { Sheet } from '@/components/modals';
 import { Button, Icon, Row, RowGroup } from '@/components/ui';
@@ -10,18 +10,20 @@ import { CHANNEL_LOOKS, channelName } from '../words';
 import { useRemedy } from './useRemedy';
 
 /** Each channel with where it leads, or why it can't be used and what would mend that. */
-export default function ChannelPicker({ composer, booking, onClose, ...rest }) {
-  const { reach, body, change } = composer;
+export default function ChannelPicker({ composer, booking, pickTemplate, onClose, ...rest }) {
+  const { reach, body, approved, change } = composer;
   const now = useNow();
-  const remedyFor = useRemedy(booking);
+  const remedyFor = useRemedy(booking, pickTemplate);
   const closeAnd = (action) => () => {
     onClose();
     action();
   };
   const details = {
-    messenger: t('Open for another {{time}}', {
-      time: formatSpan(Date.parse(reach.messengerOpenUntil) - now),
-    }),
+    messenger: isWindowOpen(reach, now)
+      ? t('Open for another {{time}}', {
+          time: formatSpan(Date.parse(reach.messengerOpenUntil) - now),
+        })
+      : t('This template is approved for any time'),
     sms: booking?.guestPhone && formatPhone(booking.guestPhone),
     email: booking?.guestEmail,
   };
@@ -29,7 +31,7 @@ export default function ChannelPicker({ composer, booking, onClose, ...rest }) {
   function renderChannel(channel) {
     const { icon, tone } = CHANNEL_LOOKS[channel];
     const title = channelName(channel, booking);
-    const obstacle = obstacleOn(channel, reach, now, { body });
+    const obstacle = obstacleOn(channel, reach, now, { body, approved });
     if (obstacle === 'no_platform') return null;
     if (obstacle) {
       const remedy = remedyFor(channel, obstacle);

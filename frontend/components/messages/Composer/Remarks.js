@@ -7,9 +7,13 @@ import { t } from '@/locales';
 import { useRemedy } from './useRemedy';
 
 /** The one thing that most needs saying before this message goes. */
-export default function Remarks({ composer: { channel, obstacle, rendered, language }, booking }) {
+export default function Remarks({
+  composer: { channel, obstacle, rendered, template, language },
+  booking,
+  pickTemplate,
+}) {
   const { readsEmailReplies } = useWorkspace();
-  const remedyFor = useRemedy(booking);
+  const remedyFor = useRemedy(booking, pickTemplate);
 
   if (obstacle) {
     return (
@@ -24,7 +28,13 @@ export default function Remarks({ composer: { channel, obstacle, rendered, langu
   }
   if (rendered && rendered.language !== language) {
     const names = { wanted: nativeLanguageName(language), used: nativeLanguageName(rendered.language) };
-    return <Notice>{t('This template is not written in {{wanted}}, so it goes in {{used}}.', names)}</Notice>;
+    return (
+      <Notice>
+        {template
+          ? t('This template is not written in {{wanted}}, so it goes in {{used}}.', names)
+          : t('Everyday replies are not written in {{wanted}}, so this goes in {{used}}.', names)}
+      </Notice>
+    );
   }
   if (channel === 'email' && !readsEmailReplies) {
     return (

@@ -1,23 +1,27 @@
+import { isApproved } from '#domain/rules/approvals.js';
 import { ascending } from '#domain/rules/order.js';
 import { renderTemplate } from '#domain/rules/placeholders.js';
 import { ChoiceSheet } from '@/components/modals';
 import { EmptyState } from '@/components/ui';
-import { useMayDiscard } from '@/hooks/useLeaveGuard';
 import { useOpen } from '@/hooks/useOpen';
 import { useRecords } from '@/hooks/useRecords';
 import { t } from '@/locales';
+import { previewOf } from '../words';
 
 /** The workspace's templates, each as this guest would read it. */
 export default function TemplatePicker({ composer, onClose, ...rest }) {
-  const { stay, language, body, rendered, change } = composer;
+  const { stay, language, approvals, startFrom } = composer;
   const templates = useRecords('templates');
   const open = useOpen();
-  const mayDiscard = useMayDiscard();
 
-  async function pick(templateId) {
-    const hasOwnWords = body.trim() && body !== rendered?.body;
-    if (!hasOwnWords || (await mayDiscard())) change({ templateId, text: undefined });
-  }
+  const options = [...templates].sort(ascending('name')).map((template) => {
+    const rendered = renderTemplate(template, stay, language);
+    const approved = isApproved(approvals, template, rendered.language);
+    const look = approved
+      ? { icon: 'logo-whatsapp', tone: 'emerald' }
+      : { icon: 'flash-outline', tone: 'grey' };
+    return { value: template.id, label: template.name, detail: previewOf(rendered), approved, ...look };
+  });
 
   function writeOne() {
     onClose();
@@ -29,11 +33,10 @@ export default function TemplatePicker({ composer, onClose, ...rest }) {
       title={t('Templates')}
       icon="flash-outline"
       tone="amber"
-      options={[...templates].sort(ascending('name')).map((template) => ({
-        value: template.id,
-        label: template.name,
-        detail: renderTemplate(template, stay, language).body,
-      }))}
+      subtitle={
+        options.some(({ approved }) => approved) && t('Those with WhatsApp’s mark can go there at any time.')
+      }
+      options={options}
       empty={
         <EmptyState
           icon="flash-outline"
@@ -42,7 +45,7 @@ export default function TemplatePicker({ composer, onClose, ...rest }) {
           action={{ label: t('New template'), onPress: writeOne }}
         />
       }
-      onChange={pick}
+      onChange={(templateId) => startFrom({ templateId })}
       onClose={onClose}
       {...rest}
     />

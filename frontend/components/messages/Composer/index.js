@@ -1,33 +1,39 @@
 import { useState } from 'react';
 import { englishLanguageName, nativeLanguageName } from '#domain/rules/language.js';
+import { isRightToLeft } from '#domain/rules/text.js';
 import { languageOptions } from '@/components/forms/languages';
 import { ChoiceSheet } from '@/components/modals';
 import { Chip, ChipRow, IconButton, Stack, TextBox } from '@/components/ui';
 import { useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { CHANNEL_LOOKS, channelName } from '../words';
+import ChannelHint from './ChannelHint';
 import ChannelPicker from './ChannelPicker';
+import Hint from './Hint';
+import LanguageOffer from './LanguageOffer';
+import ReadingPicker from './ReadingPicker';
 import Remarks from './Remarks';
+import ReplyPicker from './ReplyPicker';
 import styles from './styles';
 import TemplatePicker from './TemplatePicker';
 import { useComposer } from './useComposer';
 
 export default function Composer({ thread }) {
   const composer = useComposer(thread);
-  const { body, channel, language, template, canSend, change, send } = composer;
+  const { body, hostBody, channel, language, template, canSend, change, type, send } = composer;
   const { booking } = thread;
   const { host } = useRights();
   const [picker, setPicker] = useState(null);
   const sheet = (name) => ({ open: picker === name, onClose: () => setPicker(null) });
+  const pickTemplate = () => setPicker('template');
 
-  // Emptying the box lets go of the template.
-  const type = (text) => change(text ? { text } : { text: undefined, templateId: undefined });
   const sendOnShortcut = ({ nativeEvent: { key, ctrlKey, metaKey } }) =>
     key === 'Enter' && (ctrlKey || metaKey) && send();
 
   return (
     <Stack gap="xs" style={styles.composer}>
-      <Remarks composer={composer} booking={booking} />
+      <LanguageOffer thread={thread} composer={composer} />
+      <Remarks composer={composer} booking={booking} pickTemplate={pickTemplate} />
       <ChipRow>
         <Chip
           menu
@@ -50,11 +56,17 @@ export default function Composer({ thread }) {
             icon="flash-outline"
             selected={Boolean(template)}
             label={template?.name ?? t('Templates')}
-            onPress={() => setPicker('template')}
+            onPress={pickTemplate}
           />
         )}
       </ChipRow>
       <Stack row gap="sm" align="end">
+        <IconButton
+          icon="chatbubbles-outline"
+          tone="emerald"
+          label={t('Everyday replies')}
+          onPress={() => setPicker('reply')}
+        />
         <TextBox
           multiline
           label={t('Message')}
@@ -62,23 +74,40 @@ export default function Composer({ thread }) {
           value={body}
           onChange={type}
           onKeyPress={sendOnShortcut}
-          style={styles.box}
+          style={[styles.box, isRightToLeft(body) && styles.fromRight]}
         />
         <IconButton variant="primary" icon="arrow-up" label={t('Send')} disabled={!canSend} onPress={send} />
       </Stack>
+      {hostBody && (
+        <Hint icon="language" tone="accentPale">
+          {hostBody}
+        </Hint>
+      )}
+      <ChannelHint composer={composer} />
 
-      <ChannelPicker {...sheet('channel')} composer={composer} booking={booking} />
-      <ChoiceSheet
-        {...sheet('language')}
-        title={t('Language')}
-        subtitle={t('Templates go in this language. What you type goes as typed.')}
-        icon="language"
-        tone="blue"
-        options={languageOptions([language])}
-        value={language}
-        onChange={(code) => change({ language: code })}
+      <ChannelPicker
+        {...sheet('channel')}
+        composer={composer}
+        booking={booking}
+        pickTemplate={pickTemplate}
       />
+      {picker === 'language' && (
+        <ChoiceSheet
+          {...sheet('language')}
+          title={t('Language')}
+          subtitle={t('Templates and replies go in this language. What you type goes as typed.')}
+          icon="language"
+          tone="blue"
+          options={languageOptions([language])}
+          value={language}
+          onChange={(code) => change({ language: code })}
+        />
+      )}
       {picker === 'template' && <TemplatePicker {...sheet('template')} composer={composer} />}
+      {picker === 'reply' && (
+        <ReplyPicker {...sheet('reply')} composer={composer} onChangeReading={() => setPicker('reading')} />
+      )}
+      {picker === 'reading' && <ReadingPicker open onClose={() => setPicker('reply')} />}
     </Stack>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { COLORS, LAYOUT, SPACE, SURFACES } from '@/styles/theme';
+import { COLORS, LAYOUT, RADII, SPACE, SURFACES, TONES } from '@/styles/theme';
 
 export default StyleSheet.create({
   composer: { marginTop: -SPACE.xs },
@@ -13,4 +13,10 @@ export default StyleSheet.create({
     paddingTop: 10,
     paddingBottom: 10,
   },
+  fromRight: { writingDirection: 'rtl', textAlign: 'right' },
+  hint: { paddingTop: SPACE.xxs, paddingHorizontal: SPACE.xs },
+  offer: { paddingLeft: SPACE.md, borderRadius: RADII.row, backgroundColor: TONES.blue.fill },
+  replySearch: { paddingHorizontal: LAYOUT.gutter, paddingBottom: SPACE.sm },
+  group: { paddingTop: SPACE.xs, paddingLeft: SPACE.xs },
+  reply: { gap: SPACE.xxs, minHeight: LAYOUT.touch, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
 });

@@ -1,16 +1,19 @@
 import { useDispatch, useSelector } from 'react-redux';
+import { isApproved } from '#domain/rules/approvals.js';
 import { CHANNELS, chooseChannel, obstacleOn } from '#domain/rules/fallback.js';
 import { renderTemplate } from '#domain/rules/placeholders.js';
 import { useNow, useWrites } from '@/contexts/WorkspaceContext';
+import { useMayDiscard } from '@/hooks/useLeaveGuard';
 import { useReach } from '@/hooks/useReach';
-import { useMe, useRecord, useWorkspace } from '@/hooks/useRecords';
+import { useMe, useRecord, useRecords, useWorkspace } from '@/hooks/useRecords';
 import { draftKept } from '@/store/drafts';
+import { useReplies } from './useReplies';
 
 const NO_DRAFT = {};
 
 /**
- * What is being written in a thread. The draft holds only what the member chose (`text`, `templateId`, `channel`,
- * `language`); the rest follows from the guest. A template's text stays live until it is typed over.
+ * What is being written in a thread. The draft holds only what the member chose (`text`, `templateId`, `reply`,
+ * `channel`, `language`); the rest follows from the guest. A template or reply stays live until it is typed over.
  */
 export function useComposer(thread) {
   const { id, booking, apartment, conversation } = thread;
@@ -22,41 +25,56 @@ export function useComposer(thread) {
   const owner = useRecord('members', useWorkspace().ownerId);
   const draft = useSelector((state) => state.drafts.byId[id] ?? NO_DRAFT);
   const template = useRecord('templates', draft.templateId);
+  const approvals = useRecords('approvals');
+  const mayDiscard = useMayDiscard();
 
   const stay = { booking, apartment, hostName: owner.displayName };
-  const language = draft.language ?? booking?.guestLanguage ?? 'en';
-  const rendered = template && renderTemplate(template, stay, language);
+  const language = draft.language ?? booking?.guestLanguage ?? conversation.writesIn ?? 'en';
+  const replies = useReplies(stay, language, Boolean(draft.reply));
+  const rendered = template ? renderTemplate(template, stay, language) : replies.render(draft.reply?.key);
   const body = draft.text ?? rendered?.body ?? '';
+  const asRendered = Boolean(rendered) && body.trim() === rendered.body.trim();
+  // Once a reply is reworded, its translation is no longer what the guest reads.
+  const hostBody = asRendered ? rendered.hostBody : undefined;
+  const approved = asRendered && Boolean(template) && isApproved(approvals, template, rendered.language);
 
   // Free text answers where the conversation last was.
   const likely = template?.channels ?? [conversation?.lastMessage?.channel, ...CHANNELS].filter(Boolean);
-  const channel = draft.channel ?? chooseChannel(likely, reach, now, rendered).channel ?? likely.at(-1);
-  const obstacle = obstacleOn(channel, reach, now, { body });
+  const channel =
+    draft.channel ?? chooseChannel(likely, reach, now, { body, approved }).channel ?? likely.at(-1);
+  const obstacle = obstacleOn(channel, reach, now, { body, approved });
 
   const keep = (next) => dispatch(draftKept({ id, draft: next }));
   const change = (fields) => keep({ ...draft, ...fields });
   const canSend = Boolean(body.trim()) && !obstacle;
 
+  /** Puts a template or a reply in the box. */
+  async function startFrom({ templateId, reply }) {
+    if (!body.trim() || asRendered || (await mayDiscard())) change({ templateId, reply, text: undefined });
+  }
+
+  // Emptying the box lets go of the template or reply.
+  const type = (text) =>
+    change(text ? { text } : { text: undefined, templateId: undefined, reply: undefined });
+
   function send() {
     if (!canSend) return;
     const to = booking ? { bookingId: id } : { conversationId: id };
     const what = template
-      ? { templateId: template.id, channel: draft.channel, body: draft.text }
-      : { channel, body };
+      ? { templateId: template.id, channel: draft.channel, body: asRendered ? undefined : body, language }
+      : { channel, body, hostBody, language: rendered?.language ?? language };
     const shown = {
       conversationId: id,
+      apartmentId: apartment?.id,
       direction: 'out',
       status: 'queued',
       authorId: me.id,
       templateName: template?.name,
     };
-    writes.create(
-      'messages',
-      { ...to, ...what, language },
-      { shown: { ...shown, channel, body: body.trim() } },
-    );
+    writes.create('messages', { ...to, ...what }, { shown: { ...shown, channel, body: body.trim() } });
     keep(draft.language ? { language } : null);
   }
 
-  return { stay, reach, template, rendered, body, language, channel, obstacle, canSend, change, send };
+  const message = { template, rendered, body, hostBody, language, channel, approved };
+  return { ...message, stay, reach, approvals, obstacle, canSend, change, startFrom, type, send };
 }

@@ -1,30 +1,22 @@
-import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
-import { Button, EmptyState, Stack, Text } from '@/components/ui';
-import { useNow } from '@/contexts/WorkspaceContext';
+import { Button, EmptyState, Skeleton, Stack, Text } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useRecords';
 import { useTimeline } from '@/hooks/useTimeline';
 import { t } from '@/locales';
-import { formatDay, localDate } from '@/locales/format';
-import Bubble from '../Bubble';
-import styles from './styles';
+import Entries from './Entries';
+import Waiting from './Waiting';
 
-const FOLLOW_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
-
-const placeOf = (message) => message.postedAt ?? message.createdAt;
-
-export default function Timeline({ thread }) {
-  const { messages, hasOlder, loading, loadOlder } = useTimeline(thread.id);
-  const now = useNow();
+/** A thread's messages. It opens at its end, or on the message that was posted at `foundAt`. */
+export default function Timeline({ thread, foundAt }) {
+  const { messages, hasOlder, loading, opening, loadOlder } = useTimeline(thread.id, foundAt);
   const offline = useIsOffline();
-  const list = useRef(null);
 
-  // What one has just written comes into view, however far up one had scrolled.
-  const justWritten = messages.findLast(({ version }) => !version)?.id;
-  useEffect(() => {
-    if (justWritten) list.current?.scrollToEnd();
-  }, [justWritten]);
-
+  if (opening) {
+    return (
+      <Stack pad="lg">
+        <Skeleton rows={4} />
+      </Stack>
+    );
+  }
   if (messages.length === 0 && !hasOlder) {
     return (
       <Stack grow justify="center">
@@ -37,19 +29,6 @@ export default function Timeline({ thread }) {
     );
   }
 
-  const renderItem = ({ item, index }) => {
-    const startsDay = index === 0 || localDate(placeOf(messages[index - 1])) !== localDate(placeOf(item));
-    return (
-      <Stack gap="sm" style={styles.entry}>
-        {startsDay && (
-          <Text variant="tag" tone="muted" align="center" style={styles.day}>
-            {formatDay(placeOf(item), now)}
-          </Text>
-        )}
-        <Bubble key={item.id} message={item} thread={thread} />
-      </Stack>
-    );
-  };
   const older = offline ? (
     <Text variant="caption" align="center">
       {t('Earlier messages need a connection.')}
@@ -57,19 +36,14 @@ export default function Timeline({ thread }) {
   ) : (
     <Button variant="text" label={t('Earlier messages')} busy={loading} onPress={loadOlder} />
   );
+  const footer = <>{thread.conversation?.waitingSince && <Waiting conversation={thread.conversation} />}</>;
 
   return (
-    <FlashList
-      ref={list}
-      role="log"
-      data={messages}
-      renderItem={renderItem}
-      keyExtractor={({ id }) => id}
+    <Entries
+      {...{ messages, thread, foundAt }}
       ListHeaderComponent={hasOlder ? older : null}
+      ListFooterComponent={footer}
       onStartReached={loadOlder}
-      maintainVisibleContentPosition={FOLLOW_THE_END}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
     />
   );
 }

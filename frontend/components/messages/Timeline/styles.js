@@ -3,6 +3,7 @@ import { LAYOUT, SPACE } from '@/styles/theme';
 
 export default StyleSheet.create({
   content: { paddingHorizontal: LAYOUT.gutter },
-  entry: { paddingBottom: SPACE.md },
+  entry: { paddingTop: SPACE.xxs, paddingBottom: SPACE.md - SPACE.xxs },
+  waiting: { marginTop: -SPACE.sm, paddingLeft: SPACE.xs },
   day: { paddingTop: SPACE.xs },
 });

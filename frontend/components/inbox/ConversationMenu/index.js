@@ -1,0 +1,56 @@
+import { partnerName, senderAddress } from '@/components/messages/words';
+import { ChoiceSheet } from '@/components/modals';
+import { useConversationActions } from '@/hooks/useConversationActions';
+import { useRecord, useRecordsBy, useRights } from '@/hooks/useRecords';
+import { t } from '@/locales';
+import { dotted } from '@/locales/format';
+import { isUnread, linkedSendersIn } from '@/store/selectors/inbox';
+
+function OpenMenu({ conversation, onLeave, onClose }) {
+  const booking = useRecord('bookings', conversation.bookingId);
+  const messages = useRecordsBy('messages', 'conversationId', conversation.id);
+  const actions = useConversationActions(conversation, onLeave);
+  const { host } = useRights();
+
+  const unlinking = (sender) => ({
+    label: t('Unlink {{name}}', { name: partnerName(sender) }),
+    detail: dotted(sender.senderName && senderAddress(sender), t('Linked to this stay by hand')),
+    icon: 'unlink-outline',
+    tone: 'amber',
+    run: () => actions.unlink(sender.senderHandle, partnerName(sender)),
+  });
+  const choices = [
+    conversation.waitingSince && {
+      label: t('Mark as handled'),
+      detail: t('It needs no reply, or you answered another way.'),
+      icon: 'checkmark-done',
+      run: actions.markHandled,
+    },
+    isUnread(conversation)
+      ? { label: t('Mark as read'), icon: 'mail-open-outline', tone: 'blue', run: actions.markRead }
+      : { label: t('Mark as unread'), icon: 'mail-unread-outline', tone: 'blue', run: actions.markUnread },
+    ...(host ? linkedSendersIn(messages).map(unlinking) : []),
+    !conversation.bookingId && {
+      label: t('Remove conversation'),
+      icon: 'trash-outline',
+      tone: 'red',
+      run: actions.remove,
+    },
+  ].filter(Boolean);
+
+  return (
+    <ChoiceSheet
+      open
+      title={partnerName(conversation, booking)}
+      options={choices.map((choice, value) => ({ ...choice, value }))}
+      onChange={(value) => choices[value].run()}
+      onClose={onClose}
+    />
+  );
+}
+
+/** What can be done to a conversation. It is open while it has a `conversationId`. */
+export default function ConversationMenu({ conversationId, ...rest }) {
+  const conversation = useRecord('conversations', conversationId);
+  return conversation ? <OpenMenu conversation={conversation} {...rest} /> : null;
+}

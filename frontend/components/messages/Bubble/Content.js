@@ -1,0 +1,81 @@
+import { Button, Icon, IconTile, Stack, Text } from '@/components/ui';
+import { useDevice } from '@/contexts/DeviceContext';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useCopy } from '@/hooks/useCopy';
+import { t } from '@/locales';
+import { lookOfContent } from '../words';
+import styles from './styles';
+
+function Kind({ type, title, detail }) {
+  const { label, icon, tone = 'grey', hint } = lookOfContent(type);
+  const below = detail || (hint && t(hint));
+  return (
+    <Stack row style={styles.kind}>
+      <IconTile icon={icon} tone={tone} />
+      <Stack gap="none" style={styles.shrinks}>
+        <Text variant="strong" selectable>
+          {title || t(label)}
+        </Text>
+        {Boolean(below) && (
+          <Text variant="detail" tone="soft" selectable>
+            {below}
+          </Text>
+        )}
+      </Stack>
+    </Stack>
+  );
+}
+
+function Location({ content: { name, address, latitude, longitude } }) {
+  const { openMaps } = useDevice();
+  const attempt = useAttempt();
+  const copy = useCopy();
+  const point = [latitude, longitude].map((degrees) => Number(degrees).toFixed(5)).join(', ');
+  const showOnMap = () => attempt(openMaps({ latitude, longitude }));
+  return (
+    <>
+      <Kind type="location" title={name} detail={address || point} />
+      <Stack row wrap rowGap="none" style={styles.inlineActions}>
+        {openMaps && (
+          <Button
+            variant="text"
+            small
+            icon="navigate-outline"
+            label={t('Open in maps')}
+            onPress={showOnMap}
+          />
+        )}
+        <Button
+          variant="text"
+          small
+          icon="copy-outline"
+          label={t('Copy location')}
+          onPress={() => copy(point)}
+        />
+      </Stack>
+    </>
+  );
+}
+
+function Attachments({ content: { files } }) {
+  return files.map(({ fileName }, index) => (
+    <Stack key={index} row gap="xs" style={styles.file}>
+      <Icon name="attach" tone="soft" size={16} />
+      <Text variant="detail" tone="soft" lines={2} style={styles.shrinks}>
+        {fileName || t('Attachment')}
+      </Text>
+    </Stack>
+  ));
+}
+
+const Reaction = ({ content }) => <Text>{t('Reacted with {{emoji}}', { emoji: content.emoji })}</Text>;
+
+const Other = ({ content }) => <Kind type={content.type} detail={content.fileName} />;
+
+const DRAWN_AS = { location: Location, attachments: Attachments, reaction: Reaction };
+
+/** What came with or instead of text. */
+export default function Content({ content }) {
+  const Drawn = DRAWN_AS[content.type] ?? Other;
+  return <Drawn content={content} />;
+}

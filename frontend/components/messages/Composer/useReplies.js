@@ -1,0 +1,34 @@
+import { useSelector } from 'react-redux';
+import { PHRASE_LANGUAGES } from '#domain/phrases/index.js';
+import { chooseLanguage } from '#domain/rules/language.js';
+import { fillIn } from '#domain/rules/placeholders.js';
+import { useDevice } from '@/contexts/DeviceContext';
+import { usePhrases } from '@/hooks/usePhrases';
+
+/** The language that this member reads everyday replies in: the one that they chose, else their device's. */
+export function useReadingLanguage() {
+  const device = useDevice();
+  const chosen = useSelector((state) => state.drafts.readingLanguage);
+  return chooseLanguage(chosen ?? device.language, PHRASE_LANGUAGES);
+}
+
+/**
+ * The everyday replies, loaded once `wanted`. `render(key)` gives one as the guest gets it (`body`) and, where
+ * that differs, as the member reads it (`hostBody`). One that needs a stay gives nothing for a sender with none.
+ */
+export function useReplies(stay, guestLanguage, wanted = true) {
+  const reading = useReadingLanguage();
+  const language = chooseLanguage(guestLanguage, PHRASE_LANGUAGES);
+  const { phrases, failed, retry } = usePhrases(wanted ? [reading, language] : []);
+
+  function render(key) {
+    const text = phrases?.[language]?.replies[key];
+    if (!text || (!stay.booking && text.includes('{'))) return undefined;
+    const { text: body, empty } = fillIn(text, stay, language);
+    const hostBody =
+      reading === language ? undefined : fillIn(phrases[reading].replies[key], stay, reading).text;
+    return { language, body, hostBody, empty };
+  }
+
+  return { render, language, loaded: Boolean(phrases), failed, retry };
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import ConversationMenu from '@/components/inbox/ConversationMenu';
+import { Avatar, Header, IconButton } from '@/components/ui';
+import { useBack, useOpen } from '@/hooks/useOpen';
+import { useWide } from '@/hooks/useWide';
+import { t } from '@/locales';
+import { dotted, formatStayDates } from '@/locales/format';
+import { LAYOUT } from '@/styles/theme';
+import UnmatchedNotice from '../UnmatchedNotice';
+import { partnerName, senderAddress } from '../words';
+import ReturningGuest from './ReturningGuest';
+
+export default function ThreadHeader({ thread: { id, conversation, booking, apartment }, earlierStays }) {
+  const navigation = useNavigation();
+  const open = useOpen();
+  const back = useBack();
+  const hasAside = useWide(LAYOUT.threePanesFrom);
+  const [menuOpen, setMenuOpen] = useState(false);
+  const name = partnerName(conversation, booking);
+  const subtitle = booking
+    ? dotted(apartment.name, formatStayDates(booking))
+    : conversation.senderName && senderAddress(conversation);
+
+  const actions = (
+    <>
+      {booking && (
+        <IconButton icon="information" label={t('Booking')} onPress={() => open('booking', { id })} />
+      )}
+      {conversation?.messageCount > 0 && (
+        <IconButton icon="ellipsis-horizontal" label={t('More')} onPress={() => setMenuOpen(true)} />
+      )}
+    </>
+  );
+  return (
+    <>
+      <Header
+        title={name}
+        subtitle={subtitle}
+        onBack={back}
+        leading={!back && <Avatar name={name} />}
+        actions={actions}
+      >
+        {!booking && <UnmatchedNotice conversation={conversation} />}
+        {earlierStays.length > 0 && !hasAside && <ReturningGuest name={name} stays={earlierStays} />}
+      </Header>
+      <ConversationMenu
+        conversationId={menuOpen ? id : null}
+        onClose={() => setMenuOpen(false)}
+        onLeave={navigation.goBack}
+      />
+    </>
+  );
+}
