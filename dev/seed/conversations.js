@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { loadPhrases } from '#domain/phrases/index.js';
 import { messages } from '#domain/records/messages.js';
 import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
-import { renderTemplate } from '#domain/rules/placeholders.js';
+import { fillIn, renderTemplate } from '#domain/rules/placeholders.js';
+import { addDays } from '#domain/rules/stays.js';
 import { createStore } from '../../backend/core/db/store.js';
 import { systemOf } from '../../backend/core/db/transaction.js';
 import { receiveEvent } from '../../backend/features/messages/incoming.js';
@@ -11,12 +13,21 @@ import { REACTIONS } from '../../backend/reactions.js';
 const HOURS = 60;
 const DAYS = 24 * HOURS;
 
-// Minutes ago, who wrote, channel, text or template, and why it failed. The texts are model-written.
+const STATION = {
+  type: 'location',
+  name: 'Cais do Sodré',
+  address: 'Praça Duque de Terceira, Lisboa',
+  latitude: 38.70601,
+  longitude: -9.14432,
+};
+
+// Minutes ago, who wrote, channel, text (or a template, or more fields), and why it failed. The texts are model-written.
 const THREADS = {
   'Lucía Ortega': [
     [1 * DAYS, 'owner', 'sms', { template: 'Arrival details' }],
     [20 * HOURS, 'guest', 'messenger', '¡Hola! Aterrizamos a las 10:20. ¿Tenéis cuna?'],
     [19 * HOURS, 'manager', 'messenger', 'Sí, la cuna ya está en el dormitorio. ¡Buen viaje!'],
+    [19 * HOURS - 2, 'manager', 'messenger', { reply: 'checkInTime' }],
     [3, 'guest', 'messenger', '¡Gracias! ¿Podemos dejar las maletas antes?'],
   ],
   'Joost de Vries': [
@@ -25,20 +36,34 @@ const THREADS = {
     [49, 'guest', 'sms', 'Is er parkeergelegenheid in de buurt?'],
   ],
   'Nour Haddad': [
+    [3 * DAYS + 35, 'guest', 'messenger', { body: '', content: STATION }],
     [3 * DAYS, 'guest', 'messenger', 'وصلنا، الشقة رائعة. شكرًا!'],
     [3 * DAYS - 12, 'owner', 'messenger', 'أهلًا وسهلًا! نتمنى لكم إقامة سعيدة.'],
     [91, 'guest', 'messenger', 'هل يمكن تأخير المغادرة ساعة؟'],
   ],
   'Camille Dubois': [
     [2 * DAYS, 'owner', 'email', { template: 'Arrival details' }],
-    [23 * HOURS, 'guest', 'email', 'Nous sommes bien arrivés, tout est parfait. Merci !'],
+    [
+      23 * HOURS,
+      'guest',
+      'email',
+      {
+        subject: 'Re: Votre arrivée à Alfama Nest',
+        body: 'Nous sommes bien arrivés, tout est parfait, comme l’an dernier. Voici la fiche signée.',
+        quoted: 'Lisbon Stays a écrit :\nBonjour Camille, nous avons hâte de vous accueillir à Alfama Nest.',
+        attachments: [{ fileName: 'fiche-voyageur.pdf', mimeType: 'application/pdf' }],
+      },
+    ],
     [22 * HOURS, 'owner', 'email', 'Bon séjour à Lisbonne !'],
   ],
   'Anna Weber': [[25 * HOURS, 'owner', 'sms', { template: 'Check-out reminder' }, 'unreachable']],
   'Yuki Tanaka': [
     [3 * DAYS + 40, 'guest', 'email', '空港からの行き方を教えていただけますか？'],
     [3 * DAYS + 20, 'owner', 'email', 'タクシーで約20分です。お待ちしております。'],
+    [3 * DAYS + 18, 'owner', 'email', { reply: 'arrivalTime' }],
   ],
+  'Elin Lindqvist': [[2 * HOURS, 'guest', 'messenger', 'Hi! What time can we check in tomorrow?']],
+  'Irina Sokolova': [[6 * DAYS, 'guest', 'sms', { body: 'STOP', optOut: true }]],
   'Marek Kowal': [
     [5 * DAYS, 'guest', 'messenger', 'Gdzie znajdę żelazko?'],
     [5 * DAYS - 6, 'manager', 'messenger', 'W szafie w przedpokoju, na górnej półce.'],
@@ -48,6 +73,12 @@ const THREADS = {
 const receive = (tx, channel, event) =>
   receiveEvent(tx, channel, { kind: 'message', externalId: randomUUID(), ...event });
 
+async function wordingOf(text, template, thread) {
+  if (!text.reply) return { body: template ? renderTemplate(template, thread).body : text };
+  const replyIn = async (code) => fillIn((await loadPhrases(code)).replies[text.reply], thread, code).text;
+  return { body: await replyIn(thread.booking.guestLanguage), hostBody: await replyIn('en') };
+}
+
 async function recordSent(tx, booking, { channel, text, template, reason, authorId }) {
   await conversationOfStay(tx, booking.id);
   const status = reason ? 'failed' : { email: 'sent' }[channel] || 'delivered';
@@ -56,7 +87,7 @@ async function recordSent(tx, booking, { channel, text, template, reason, author
     conversationId: booking.id,
     bookingId: booking.id,
     direction: 'out',
-    body: template ? renderTemplate(template, await loadThread(tx, booking.id)).body : text,
+    ...(await wordingOf(text, template, await loadThread(tx, booking.id))),
     language: booking.guestLanguage,
     templateId: template?.id,
     templateName: template?.name,
@@ -83,6 +114,7 @@ export async function seedConversations({ db, clock }, world) {
     const booking = bookings[guest];
     for (const [minutesAgo, who, channel, text, reason] of lines) {
       const address = channel === 'email' ? booking.guestEmail : booking.guestPhone;
+      const said = typeof text === 'string' ? { body: text } : text;
       const sent = {
         channel,
         text,
@@ -91,11 +123,19 @@ export async function seedConversations({ db, clock }, world) {
         authorId: world[who]?.memberId,
       };
       await backThen(minutesAgo, (tx) =>
-        who === 'guest' ? receive(tx, channel, { address, body: text }) : recordSent(tx, booking, sent),
+        who === 'guest' ? receive(tx, channel, { address, ...said }) : recordSent(tx, booking, sent),
       );
       if (who !== 'guest') await owner.patch(`/conversations/${booking.id}`, { readUpTo: clock.now() });
     }
   }
+
+  const { guestName, guestEmail, guestLanguage, checkIn } = bookings['Camille Dubois'];
+  await owner.post('/bookings', {
+    ...{ guestName, guestEmail, guestLanguage },
+    apartmentId: world.apartments['Garden Studio'].id,
+    checkIn: addDays(checkIn, -330),
+    checkOut: addDays(checkIn, -326),
+  });
 
   const enquiry = {
     address: '+447700900555',

@@ -88,6 +88,17 @@ test('STOP and START are labelled and need no answer, but a plain yes or cancel 
   }
 });
 
+test('a guest’s new number is told in the thread, to those who may see numbers', async () => {
+  const { owner, apartment, booking, messenger } = await newStay(server, { channels: ['messenger'] });
+  const content = { type: 'system', system: { type: 'user_changed_number', wa_id: '447700900999' } };
+  await writes(messenger, '', { from: LUCIA.guestPhone, content });
+  const [notice] = await threadOf(owner, booking);
+  assert.deepEqual([notice.content.type, notice.address], ['new_number', '+447700900999']);
+  assert.equal((await owner.get(`/conversations/${booking.id}`)).messengerOpenUntil, null);
+  const provider = await newMember(server, owner, { apartmentIds: [apartment.id], canSeeMessages: true });
+  assert.doesNotMatch(JSON.stringify(await loadAll(provider)), /7700900999/);
+});
+
 test('a conversation keeps the language that its guest last clearly wrote in', async () => {
   const { owner, booking, sms } = await newStay(server, { channels: ['sms'] });
   for (const [body, language] of [

@@ -46,19 +46,23 @@ function readContent(message) {
       return { content: { type, emoji: part.emoji } };
     case 'contacts':
       return { body: listOf(part).map(contactLine).join('\n'), content: { type } };
+    case 'order':
+      return { body: part.text, content: { type } };
+    case 'system':
+      return { content: { type: 'new_number' }, newAddress: phoneOf(part.wa_id) };
     default:
-      return { content: { type: 'unsupported' } };
+      return { content: { type: /^poll/.test(part.type) ? 'poll' : 'unsupported' } };
   }
 }
 
-// A notice of a changed number and a withdrawn reaction are nothing that the guest said.
-const isFromGuest = ({ id, type, reaction }) =>
-  id && type !== 'system' && (type !== 'reaction' || reaction?.emoji);
+// A withdrawn reaction says nothing, and of the service's own notices only a new number concerns a host.
+const isFromGuest = ({ id, type, reaction, system }) =>
+  id && (type !== 'system' || system?.wa_id) && (type !== 'reaction' || reaction?.emoji);
 
 function messageEvent(message, contacts) {
   const ids = [message.from, message.from_user_id].filter(Boolean);
   const contact = contacts.find(({ wa_id, user_id }) => ids.includes(wa_id) || ids.includes(user_id));
-  const { body, content } = readContent(message);
+  const { body, content, newAddress } = readContent(message);
   return {
     kind: 'message',
     externalId: message.id,
@@ -68,6 +72,7 @@ function messageEvent(message, contacts) {
     body: body ?? '',
     at: timeOf(message.timestamp),
     content,
+    newAddress,
   };
 }
 

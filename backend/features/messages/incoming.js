@@ -89,7 +89,8 @@ async function receiveMessage(tx, channel, event) {
     linkedSender(tx, conversation.id, handle),
     contentOf(tx, event, handle),
   ]);
-  const { body, subject, automatic, externalId, address, quoted } = event;
+  const { body, subject, automatic, externalId, quoted } = event;
+  const address = event.newAddress ?? event.address;
   const detectedLanguage = automatic ? null : detectLanguage(body, booking?.guestLanguage);
   await tx.create(messages, {
     ...{ id, channel, body, subject, content, automatic, externalId, address, quoted, sentAt, linkedFrom },
@@ -101,7 +102,8 @@ async function receiveMessage(tx, channel, event) {
     language: detectedLanguage ?? booking?.guestLanguage ?? 'en',
     postedAt: nextPostedAt(tx, conversation),
   });
-  await noteReach(tx, channel, event, { handle, stays, sentAt });
+  // A notice of a new number comes from the old one, and opens no window there.
+  if (!event.newAddress) await noteReach(tx, channel, event, { handle, stays, sentAt });
 }
 
 // A bounce in plain prose names only the address, and mail servers give up within about five days.

@@ -36,7 +36,7 @@ const CONTENT_LOOKS = {
   order: { label: 'Order from your catalogue', icon: 'bag-outline' },
   poll: { label: 'Poll', icon: 'stats-chart-outline', hint: 'WhatsApp does not pass on what it asks.' },
   new_number: {
-    label: 'Changed to this number',
+    label: 'Changed their number',
     icon: 'swap-horizontal',
     tone: 'amber',
     hint: 'Put it on the booking, so that messages reach them.',
@@ -67,8 +67,8 @@ export const senderAddress = ({ senderKind, senderHandle }) =>
 export const partnerName = (conversation, booking) =>
   booking?.guestName || conversation.senderName || senderAddress(conversation) || t('Guest');
 
-// Their text is a keyword or a number, which says less than their label.
-const TOLD_BY_LABEL = ['opt_out', 'opt_in', 'new_number'];
+// Their text is a keyword, which says less than their label.
+const TOLD_BY_LABEL = ['opt_out', 'opt_in'];
 
 /** A message in one line. */
 export function previewOf({ body, contentType }) {

@@ -175,6 +175,9 @@ test('every kind of message shows what it was', () => {
     said('reaction', { emoji: '👍' }),
     said('reaction', { emoji: '' }),
     said('contacts', [{ name: { formatted_name: 'Taxi' }, phones: [{ phone: '+351 1' }] }]),
+    said('order', { text: 'Two breakfasts' }),
+    said('unsupported', { type: 'poll' }),
+    said('system', { type: 'user_changed_user_id', user_id: 'PT.2' }),
     said('hologram', {}),
   ];
   assert.deepEqual(
@@ -185,6 +188,8 @@ test('every kind of message shows what it was', () => {
       ['', { type: 'audio', mediaId: '6', mimeType: 'audio/ogg' }],
       ['', { type: 'reaction', emoji: '👍' }],
       ['Taxi, +351 1', { type: 'contacts' }],
+      ['Two breakfasts', { type: 'order' }],
+      ['', { type: 'poll' }],
       ['', { type: 'unsupported' }],
     ],
   );

@@ -14,11 +14,12 @@ export async function newStay(fields = { channels: [] }) {
   return {
     ...stay,
     asOwner: (method, path, body) => call(method, path, body, token),
-    guestWrites: (channel, body) =>
+    guestWrites: (channel, body, more) =>
       call('POST', `/test/stays/${id}/guest-writes`, {
         channel,
         body,
         from: channel === 'email' ? guestEmail : guestPhone,
+        ...more,
       }),
   };
 }

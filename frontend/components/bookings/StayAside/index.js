@@ -1,16 +1,35 @@
+import { descending } from '#domain/rules/order.js';
 import CopyRow from '@/components/forms/CopyRow';
-import { Header, RowGroup, Screen, Section } from '@/components/ui';
+import CoverPhoto from '@/components/photos/CoverPhoto';
+import { Card, RowGroup, Screen, Section, Stack, Text } from '@/components/ui';
+import { useOpen } from '@/hooks/useOpen';
+import { useRecordsBy } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { dotted } from '@/locales/format';
+import EarlierStays from '../EarlierStays';
 import GuestContact from '../GuestContact';
 import StayCard from '../StayCard';
+import styles from './styles';
 
 /** What a host looks up while answering a guest, beside the thread on a wide screen. */
-export default function StayAside({ booking, apartment }) {
-  const { name, address, doorCode, wifiName, wifiPassword } = apartment;
+export default function StayAside({ booking, apartment, earlierStays }) {
+  const { id, name, address, doorCode, wifiName, wifiPassword } = apartment;
+  const notes = useRecordsBy('notes', 'bookingId', booking.id);
+  const open = useOpen();
   return (
-    <Screen header={<Header title={name} subtitle={address} />}>
-      <StayCard narrow booking={booking} apartment={apartment} />
+    <Screen>
+      <Stack style={styles.top}>
+        <Card flush gap="none" label={name} onPress={() => open('apartment', { id })}>
+          <CoverPhoto apartment={apartment} size="thumb" />
+          <Stack gap="xxs" style={styles.caption}>
+            <Text variant="subheading" lines={2}>
+              {name}
+            </Text>
+            {Boolean(address) && <Text variant="detail">{address}</Text>}
+          </Stack>
+        </Card>
+        <StayCard narrow booking={booking} apartment={apartment} />
+      </Stack>
       {Boolean(doorCode || wifiPassword) && (
         <Section title={t('Access')}>
           <RowGroup>
@@ -21,6 +40,22 @@ export default function StayAside({ booking, apartment }) {
               <CopyRow icon="wifi" tone="blue" label={dotted(t('Wifi'), wifiName)} value={wifiPassword} />
             )}
           </RowGroup>
+        </Section>
+      )}
+      {earlierStays.length > 0 && (
+        <Section title={t('Earlier stays')}>
+          <EarlierStays stays={earlierStays} />
+        </Section>
+      )}
+      {notes.length > 0 && (
+        <Section title={t('Notes')}>
+          {[...notes].sort(descending('createdAt')).map((note) => (
+            <Card key={note.id}>
+              <Text userText selectable>
+                {note.text}
+              </Text>
+            </Card>
+          ))}
         </Section>
       )}
       <GuestContact booking={booking} />

@@ -1,14 +1,15 @@
 import { useState } from 'react';
-import { ascending } from '#domain/rules/order.js';
+import { useSelector } from 'react-redux';
 import { ChoiceSheet } from '@/components/modals';
 import { Chip, ChipRow } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
-import { useRecord, useRecords, useRights } from '@/hooks/useRecords';
+import { useRecord, useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
+import { selectApartmentsByName } from '@/store/selectors/apartments';
 
 /** The chips above the inbox. `value` is `{ view, apartmentId }`. */
 export default function InboxFilters({ views, value, onChange }) {
-  const apartments = useRecords('apartments');
+  const apartments = useSelector(selectApartmentsByName);
   const chosen = useRecord('apartments', value.apartmentId);
   const { host } = useRights();
   const open = useOpen();
@@ -19,7 +20,7 @@ export default function InboxFilters({ views, value, onChange }) {
     selected: value.view === view,
     onPress: () => onChange({ ...value, view }),
   });
-  const options = [...apartments].sort(ascending('name')).map(({ id, name }) => ({ value: id, label: name }));
+  const options = apartments.map(({ id, name }) => ({ value: id, label: name }));
   const apartmentChip = (
     <Chip
       menu

@@ -1,3 +1,4 @@
+import { formatPhone } from '#domain/rules/phone.js';
 import { Button, Icon, IconTile, Stack, Text } from '@/components/ui';
 import { useDevice } from '@/contexts/DeviceContext';
 import { useAttempt } from '@/hooks/useAttempt';
@@ -70,12 +71,16 @@ function Attachments({ content: { files } }) {
 
 const Reaction = ({ content }) => <Text>{t('Reacted with {{emoji}}', { emoji: content.emoji })}</Text>;
 
+const NewNumber = ({ address }) => (
+  <Kind type="new_number" title={address && t('New number: {{number}}', { number: formatPhone(address) })} />
+);
+
 const Other = ({ content }) => <Kind type={content.type} detail={content.fileName} />;
 
-const DRAWN_AS = { location: Location, attachments: Attachments, reaction: Reaction };
+const DRAWN_AS = { location: Location, attachments: Attachments, reaction: Reaction, new_number: NewNumber };
 
 /** What came with or instead of text. */
-export default function Content({ content }) {
+export default function Content({ message: { content, address } }) {
   const Drawn = DRAWN_AS[content.type] ?? Other;
-  return <Drawn content={content} />;
+  return <Drawn content={content} address={address} />;
 }

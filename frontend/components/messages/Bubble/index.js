@@ -62,7 +62,7 @@ export default function Bubble({ message, thread, found }) {
     <View role="article" style={[styles.bubble, side, troubled && styles.troubled, found && styles.found]}>
       <Heading message={message} />
       {Boolean(body) && <Words text={body} />}
-      {content && <Content content={content} />}
+      {content && <Content message={message} />}
       {Boolean(hostBody) && (
         <View style={styles.ruled}>
           <Words text={hostBody} variant="detail" tone="accentPale" />

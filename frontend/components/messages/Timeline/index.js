@@ -1,8 +1,11 @@
+import { ScrollView } from 'react-native';
+import ScheduledMessages from '@/components/scheduling/ScheduledMessages';
 import { Button, EmptyState, Skeleton, Stack, Text } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useRecords';
 import { useTimeline } from '@/hooks/useTimeline';
 import { t } from '@/locales';
 import Entries from './Entries';
+import styles from './styles';
 import Waiting from './Waiting';
 
 /** A thread's messages. It opens at its end, or on the message that was posted at `foundAt`. */
@@ -19,13 +22,16 @@ export default function Timeline({ thread, foundAt }) {
   }
   if (messages.length === 0 && !hasOlder) {
     return (
-      <Stack grow justify="center">
-        <EmptyState
-          icon="chatbubble-ellipses-outline"
-          title={t('No messages yet')}
-          body={t('Write below to start the conversation.')}
-        />
-      </Stack>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, styles.fills]}>
+        <Stack justify="center" style={styles.fills}>
+          <EmptyState
+            icon="chatbubble-ellipses-outline"
+            title={t('No messages yet')}
+            body={t('Write below to start the conversation.')}
+          />
+        </Stack>
+        <ScheduledMessages thread={thread} />
+      </ScrollView>
     );
   }
 
@@ -36,7 +42,12 @@ export default function Timeline({ thread, foundAt }) {
   ) : (
     <Button variant="text" label={t('Earlier messages')} busy={loading} onPress={loadOlder} />
   );
-  const footer = <>{thread.conversation?.waitingSince && <Waiting conversation={thread.conversation} />}</>;
+  const footer = (
+    <>
+      {thread.conversation?.waitingSince && <Waiting conversation={thread.conversation} />}
+      <ScheduledMessages thread={thread} />
+    </>
+  );
 
   return (
     <Entries

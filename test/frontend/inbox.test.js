@@ -1,0 +1,67 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { launch, press, see, signIn, type } from './support/app';
+import { newStay } from './support/server';
+
+const gone = (words) => waitFor(() => expect(screen.queryByText(words)).toBeNull());
+
+async function openInbox(channel, ...written) {
+  const stay = await newStay({ channels: [channel] });
+  for (const [body, more] of written) await stay.guestWrites(channel, body, more);
+  const phone = await launch();
+  await signIn(stay.email);
+  await press(/^Inbox/, 'tab');
+  return { ...stay, phone };
+}
+
+test('the inbox is searched offline, and a conversation is marked handled and unread', async () => {
+  const { phone } = await openInbox('sms', ['¿Tenéis cuna?'], ['Gracias']);
+  await see('Gracias');
+  phone.setOnline(false);
+  await type('Search guests and messages', 'TENEIS');
+  await see('Tenéis');
+  await see(/only the messages on this device/);
+  await type('Search guests and messages', 'piscina');
+  await see('Nothing matches');
+  await press('Clear');
+
+  await press('Needs reply, 1');
+  await press(/Gracias/);
+  await press('No reply needed');
+  await press('Undo');
+  await press('More');
+  await press(/Mark as handled/);
+  await press('More');
+  await press(/Mark as unread/);
+  await see('Everyone has an answer');
+  await press('Show all');
+  expect(await screen.findByLabelText('Unread')).toBeOnTheScreen();
+});
+
+test('a host takes up the guest’s language, and sends an everyday reply in it', async () => {
+  const stay = await openInbox('sms', ['Wir kommen leider erst gegen 22 Uhr an, ist das in Ordnung?']);
+  await press(/Wir kommen/);
+  await see('This guest writes in German.');
+  await press('Switch');
+  await gone('This guest writes in German.');
+
+  await press('Everyday replies');
+  await type('Search replies', 'door code');
+  await press(/The door code is 4821/);
+  await see(/^1 SMS · \d+ characters left/);
+  await press('Send');
+  await see('Delivered');
+  expect(screen.getByText('The door code is 4821.')).toBeOnTheScreen();
+  const [sent] = (await stay.asOwner('GET', `/sync/threads/${stay.booking.id}`)).changes.messages;
+  expect(sent).toMatchObject({ language: 'de', body: expect.stringMatching(/Türcode.*4821/) });
+});
+
+test('a location opens in the phone’s maps, or is copied', async () => {
+  const location = { latitude: 38.7, longitude: -9.14 };
+  const { phone } = await openInbox('messenger', ['', { content: { type: 'location', location } }]);
+  await press(/Location/);
+  await see(/WhatsApp is open for another 2[34] h/);
+  await press('Open in maps');
+  expect(phone.openMaps).toHaveBeenCalledWith(location);
+  await press('Copy location');
+  expect(phone.copy).toHaveBeenCalledWith('38.70000, -9.14000');
+});
