@@ -12,7 +12,7 @@ export const searchWords = (search) => foldText(search).split(' ').filter(Boolea
 /** All of a message that a search looks through. A mail's quoted history is left out: it repeats other messages. */
 export function searchableText({ body, hostBody, subject, content }) {
   const fileNames = (content?.files ?? [content]).map((file) => file?.fileName);
-  return [body, hostBody, subject, content?.name, content?.address, ...fileNames].filter(Boolean).join(' · ');
+  return [body, hostBody, subject, content?.name, content?.address, ...fileNames].filter(Boolean).join('\n');
 }
 
 /** What a search knows a conversation's guest by. */
@@ -33,7 +33,10 @@ function foundPlaces(characters, words) {
 
 /** A text on one line, from just before the first of `words`, as pieces: `{ text, found }`. */
 export function excerptOf(text, words) {
-  const characters = text.normalize('NFC').replace(/\s+/g, ' ').match(CHARACTER) ?? [];
+  const lines = text.split('\n');
+  const firstLine = lines.findIndex((line) => words.some((word) => foldText(line).includes(word)));
+  const rest = lines.slice(Math.max(0, firstLine)).join(' ');
+  const characters = rest.normalize('NFC').replace(/\s+/g, ' ').match(CHARACTER) ?? [];
   const places = foundPlaces(characters, words);
   const first = places.size > 0 ? Math.min(...places) : 0;
   const earliest = Math.max(0, first - LEAD_IN);

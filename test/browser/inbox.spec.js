@@ -43,9 +43,10 @@ test('a first message that is still a draft is listed, and a returning guest is 
   server,
   device,
 }) => {
-  const { owner, apartment, booking } = await newStay(server, { channels: [] });
+  const { owner, apartment } = await newStay(server, { channels: [] });
   await addBooking(server, owner, { apartmentId: apartment.id, inDays: -300 });
-  const page = await device({ as: owner, at: `inbox/${booking.id}` });
+  const page = await device({ as: owner, at: 'inbox' });
+  await choose(page, 'Write to a guest', LUCIA.guestName);
   await expect(text(page, 'Stayed with you once before')).toBeVisible();
   await field(page, 'Message').fill('Bienvenida de nuevo');
   await press(page, 'Back');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { passagesOf } from '#domain/rules/direction.js';
+import { passagesOf, withNumbersIntact } from '#domain/rules/direction.js';
 import { measureSms } from '#domain/rules/sms.js';
 
 test('a text is counted in the parts that it is charged in', () => {
@@ -23,7 +23,15 @@ test('each passage keeps its direction, and numbers stay whole in right-to-left 
     'رقمي \u2066+971 50 123\u2069\nوالرمز \u20664821#\u2069 في 12\n',
     'My code is 4821#',
   ]);
-  assert.deepEqual(passagesOf('الشبكة loft-24-7x'), ['الشبكة loft-24-7x']);
+  for (const kept of [
+    'loft-24-7',
+    '24-7x',
+    'https://example.org/12-34#5',
+    '15:00',
+    '\u2066Loft / 12-34\u2069',
+  ]) {
+    assert.equal(withNumbersIntact(`هنا ${kept}`), `هنا ${kept}`);
+  }
 });
 
 test('passages lose nothing of a message', () => {

@@ -32,7 +32,7 @@ export default function InboxScreen() {
       title={t('Inbox')}
       subtitle={count > 0 ? t('{{count}} waiting for a reply', { count }) : t('Nobody is waiting')}
     >
-      <Stack gap="xs">
+      <Stack>
         <Stack row gap="sm">
           <SearchField
             grow

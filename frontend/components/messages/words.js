@@ -1,3 +1,4 @@
+import { withNumbersIntact } from '#domain/rules/direction.js';
 import { formatPhone } from '#domain/rules/phone.js';
 import { SOURCES } from '@/components/bookings/words';
 import { t } from '@/locales';
@@ -72,7 +73,7 @@ const TOLD_BY_LABEL = ['opt_out', 'opt_in'];
 
 /** A message in one line. */
 export function previewOf({ body, contentType }) {
-  const line = body.replace(/\s+/g, ' ');
+  const line = withNumbersIntact(body.replace(/\s+/g, ' '));
   if (!contentType) return line;
   const label = t(lookOfContent(contentType).label);
   return TOLD_BY_LABEL.includes(contentType) ? dotted(line, label) : line || label;

@@ -14,10 +14,18 @@ import Folded from './Folded';
 import styles from './styles';
 import Words from './Words';
 
-function Heading({ message: { direction, automatic, linkedFrom, channel, subject, body } }) {
+function Heading({ message: { direction, automatic, templateName, linkedFrom, channel, subject, body } }) {
   return (
     <>
       {automatic && direction === 'in' && <Pill icon="flash-outline" label={t('Automatic reply')} />}
+      {Boolean(templateName) && (
+        <Stack row gap="xs">
+          <Icon name="flash" tone="accentPale" size={12} />
+          <Text variant="tag" tone="accentPale" lines={1} style={styles.shrinks}>
+            {templateName}
+          </Text>
+        </Stack>
+      )}
       {linkedFrom && (
         <Text variant="label" tone="blue" lines={1}>
           {partnerName(linkedFrom)}
@@ -34,18 +42,14 @@ function Heading({ message: { direction, automatic, linkedFrom, channel, subject
 
 function Facts({ message, booking }) {
   const author = useRecord('members', message.authorId);
-  const facts = dotted(
-    firstNameOf(author),
-    message.templateName,
-    channelName(message.channel, booking),
-    formatClock(message.sentAt ?? message.postedAt ?? message.createdAt),
-  );
+  const sender = message.automatic && message.direction === 'out' ? t('Automatic') : firstNameOf(author);
+  const time = formatClock(message.sentAt ?? message.postedAt ?? message.createdAt);
   return (
     <Stack row wrap gap="xs" rowGap="none">
-      {message.automatic && message.direction === 'out' && (
-        <Icon name="flash" tone="soft" size={12} label={t('Automatic')} />
-      )}
-      <Text variant="caption" tone="soft" style={styles.shrinks}>{`${facts} ·`}</Text>
+      <Text
+        variant="caption"
+        tone="soft"
+      >{`${dotted(sender, channelName(message.channel, booking), time)} ·`}</Text>
       <MessageStatus message={message} />
     </Stack>
   );

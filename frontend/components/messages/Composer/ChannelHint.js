@@ -11,13 +11,13 @@ const CLOSING_SOON_MS = 2 * 3600_000;
 const SmsCount = lazy(() => import('./SmsCount').catch(() => ({ default: () => null })));
 
 /** The chosen channel's own rule, as it stands for this message. */
-export default function ChannelHint({ composer: { channel, obstacle, reach, body } }) {
+export default function ChannelHint({ composer: { channel, obstacle, reach, sentBody } }) {
   const now = useNow();
   if (obstacle) return null;
-  if (channel === 'sms' && body.trim()) {
+  if (channel === 'sms' && sentBody) {
     return (
       <Suspense>
-        <SmsCount body={body.trim()} />
+        <SmsCount body={sentBody} />
       </Suspense>
     );
   }

@@ -31,7 +31,7 @@ export default function Composer({ thread }) {
     key === 'Enter' && (ctrlKey || metaKey) && send();
 
   return (
-    <Stack gap="xs" style={styles.composer}>
+    <Stack gap="sm" style={styles.composer}>
       <LanguageOffer thread={thread} composer={composer} />
       <Remarks composer={composer} booking={booking} pickTemplate={pickTemplate} />
       <ChipRow>

@@ -14,7 +14,7 @@ export default StyleSheet.create({
     paddingBottom: 10,
   },
   fromRight: { writingDirection: 'rtl', textAlign: 'right' },
-  hint: { paddingTop: SPACE.xxs, paddingHorizontal: SPACE.xs },
+  hint: { marginVertical: -SPACE.xxs, paddingHorizontal: SPACE.xs },
   offer: { paddingLeft: SPACE.md, borderRadius: RADII.row, backgroundColor: TONES.blue.fill },
   replySearch: { paddingHorizontal: LAYOUT.gutter, paddingBottom: SPACE.sm },
   group: { paddingTop: SPACE.xs, paddingLeft: SPACE.xs },

@@ -1,5 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { isApproved } from '#domain/rules/approvals.js';
+import { withNumbersIntact } from '#domain/rules/direction.js';
 import { CHANNELS, chooseChannel, obstacleOn } from '#domain/rules/fallback.js';
 import { renderTemplate } from '#domain/rules/placeholders.js';
 import { useNow, useWrites } from '@/contexts/WorkspaceContext';
@@ -34,6 +35,7 @@ export function useComposer(thread) {
   const rendered = template ? renderTemplate(template, stay, language) : replies.render(draft.reply?.key);
   const body = draft.text ?? rendered?.body ?? '';
   const asRendered = Boolean(rendered) && body.trim() === rendered.body.trim();
+  const sentBody = asRendered ? body.trim() : withNumbersIntact(body.trim());
   // Once a reply is reworded, its translation is no longer what the guest reads.
   const hostBody = asRendered ? rendered.hostBody : undefined;
   const approved = asRendered && Boolean(template) && isApproved(approvals, template, rendered.language);
@@ -41,8 +43,8 @@ export function useComposer(thread) {
   // Free text answers where the conversation last was.
   const likely = template?.channels ?? [conversation?.lastMessage?.channel, ...CHANNELS].filter(Boolean);
   const channel =
-    draft.channel ?? chooseChannel(likely, reach, now, { body, approved }).channel ?? likely.at(-1);
-  const obstacle = obstacleOn(channel, reach, now, { body, approved });
+    draft.channel ?? chooseChannel(likely, reach, now, { body: sentBody, approved }).channel ?? likely.at(-1);
+  const obstacle = obstacleOn(channel, reach, now, { body: sentBody, approved });
 
   const keep = (next) => dispatch(draftKept({ id, draft: next }));
   const change = (fields) => keep({ ...draft, ...fields });
@@ -61,8 +63,8 @@ export function useComposer(thread) {
     if (!canSend) return;
     const to = booking ? { bookingId: id } : { conversationId: id };
     const what = template
-      ? { templateId: template.id, channel: draft.channel, body: asRendered ? undefined : body, language }
-      : { channel, body, hostBody, language: rendered?.language ?? language };
+      ? { templateId: template.id, channel: draft.channel, body: asRendered ? undefined : sentBody, language }
+      : { channel, body: sentBody, hostBody, language: rendered?.language ?? language };
     const shown = {
       conversationId: id,
       apartmentId: apartment?.id,
@@ -71,10 +73,10 @@ export function useComposer(thread) {
       authorId: me.id,
       templateName: template?.name,
     };
-    writes.create('messages', { ...to, ...what }, { shown: { ...shown, channel, body: body.trim() } });
+    writes.create('messages', { ...to, ...what }, { shown: { ...shown, channel, body: sentBody } });
     keep(draft.language ? { language } : null);
   }
 
-  const message = { template, rendered, body, hostBody, language, channel, approved };
+  const message = { template, rendered, body, sentBody, hostBody, language, channel, approved };
   return { ...message, stay, reach, approvals, obstacle, canSend, change, startFrom, type, send };
 }

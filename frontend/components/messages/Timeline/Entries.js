@@ -1,12 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { Appear, Stack, Text } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { formatDay, localDate } from '@/locales/format';
 import Bubble from '../Bubble';
 import styles from './styles';
-
-const FOLLOW_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
+import { useScrolling } from './useScrolling';
 
 const placeOf = (message) => message.postedAt ?? message.createdAt;
 
@@ -27,20 +26,13 @@ function Entry({ message, previous, thread, isNew, found }) {
 }
 
 export default function Entries({ messages, thread, foundAt, ...rest }) {
-  const list = useRef(null);
   const isFound = (message) => Boolean(foundAt) && message.postedAt === foundAt;
   const lastId = messages.at(-1)?.id;
   const [opened] = useState(() => ({ lastId, foundIndex: messages.findIndex(isFound) }));
-
-  // What one has just written comes into view, however far up one had scrolled.
-  const justWritten = messages.findLast(({ version }) => !version)?.id;
-  useEffect(() => {
-    if (justWritten) list.current?.scrollToEnd();
-  }, [justWritten]);
+  const scrolling = useScrolling(messages, opened.foundIndex);
 
   return (
     <FlashList
-      ref={list}
       role="log"
       data={messages}
       renderItem={({ item, index }) => (
@@ -53,10 +45,9 @@ export default function Entries({ messages, thread, foundAt, ...rest }) {
         />
       )}
       keyExtractor={({ id }) => id}
-      initialScrollIndex={opened.foundIndex < 0 ? undefined : opened.foundIndex}
-      maintainVisibleContentPosition={FOLLOW_THE_END}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      {...scrolling}
       {...rest}
     />
   );
