@@ -6,6 +6,7 @@ import { seedApartments } from './apartments.js';
 import { seedBookings } from './bookings.js';
 import { seedConversations } from './conversations.js';
 import { seedPhotos } from './photos.js';
+import { seedScheduling } from './scheduling.js';
 import { seedSupplies } from './supplies.js';
 import { seedTeam } from './team.js';
 import { seedTemplates } from './templates.js';
@@ -20,6 +21,7 @@ const PARTS = [
   seedBookings,
   seedTemplates,
   seedConversations,
+  seedScheduling,
   seedAlerts,
 ];
 

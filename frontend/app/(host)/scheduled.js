@@ -10,7 +10,7 @@ import { useBack, useOpen } from '@/hooks/useOpen';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/locales';
-import { selectSchedule } from '@/store/selectors/scheduling';
+import { selectMissed, selectQueued } from '@/store/selectors/scheduling';
 
 const under = (heading, entries) => (entries.length > 0 ? [heading, ...entries] : []);
 
@@ -27,7 +27,8 @@ export default function ScheduledScreen() {
   const now = useNow();
   const today = useToday();
   const refresh = useRefresh();
-  const { queued, missed } = useSelector((state) => selectSchedule(state, now));
+  const queued = useSelector(selectQueued);
+  const missed = useSelector((state) => selectMissed(state, now));
   const [search, setSearch] = useState('');
 
   const matches = matcherFor(search);

@@ -1,38 +1,31 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { ascending } from '#domain/rules/order.js';
 import { isOver, isScheduled, wasMissed } from '#domain/rules/schedule.js';
 import { dateIn } from '#domain/rules/stays.js';
-import { selectRecords } from './records';
+import { recordsWhere, selectApartmentsById, selectBookingsById, whoseStay } from './where';
 
-const byId = (records) => new Map(records.map((record) => [record.id, record]));
+/** `{ id, message, booking, apartment, day }` for each message that `select` gives, soonest first. */
+const entriesOf = (select) =>
+  createSelector(select, selectBookingsById, selectApartmentsById, (messages, bookings, apartments) => {
+    // Thousands of messages share a few hundred times.
+    const dayOf = weakMapMemoize(dateIn);
+    return [...messages].sort(ascending('scheduledAt')).flatMap((message) => {
+      const booking = bookings.get(message.bookingId);
+      const apartment = apartments.get(booking?.apartmentId);
+      if (!apartment) return [];
+      return {
+        id: message.id,
+        message,
+        booking,
+        apartment,
+        day: dayOf(apartment.timeZone, message.scheduledAt),
+      };
+    });
+  });
 
-/** `{ id, message, booking, apartment, day }` for what is `queued`, and for what stays still to end have `missed`. */
-export const selectSchedule = createSelector(
-  (state) => selectRecords(state, 'messages'),
-  (state) => selectRecords(state, 'bookings'),
-  (state) => selectRecords(state, 'apartments'),
-  (_, now) => now,
-  (messages, bookings, apartments, now) => {
-    const [bookingsById, apartmentsById] = [byId(bookings), byId(apartments)];
-    const entriesOf = (test) =>
-      messages
-        .filter(test)
-        .sort(ascending('scheduledAt'))
-        .flatMap((message) => {
-          const booking = bookingsById.get(message.bookingId);
-          const apartment = apartmentsById.get(booking?.apartmentId);
-          if (!apartment) return [];
-          return {
-            id: message.id,
-            message,
-            booking,
-            apartment,
-            day: dateIn(apartment.timeZone, message.scheduledAt),
-          };
-        });
-    return {
-      queued: entriesOf(isScheduled),
-      missed: entriesOf(wasMissed).filter((stay) => !isOver(stay, now)),
-    };
-  },
+export const selectQueued = entriesOf(recordsWhere('messages', isScheduled));
+
+/** What stays that have yet to end have missed. */
+export const selectMissed = entriesOf(
+  whoseStay(recordsWhere('messages', wasMissed), (_, stay, now) => !isOver(stay, now)),
 );

@@ -23,8 +23,8 @@ const byId = (name) =>
     (state) => selectRecords(state, name),
     (records) => new Map(records.map((record) => [record.id, record])),
   );
-const selectBookingsById = byId('bookings');
-const selectApartmentsById = byId('apartments');
+export const selectBookingsById = byId('bookings');
+export const selectApartmentsById = byId('apartments');
 
 /** Narrows what `select` gives to the records whose stay passes `test(record, { booking, apartment }, now)`. */
 export const whoseStay = (select, test) =>

@@ -27,10 +27,8 @@ export default function PauseSwitch() {
         label={t('Pause automatic sending')}
         hint={
           paused
-            ? t(
-                'Nothing goes by itself. What is over an hour late when you resume is skipped, unless it may send late.',
-              )
-            : t('Messages go at their time.')
+            ? t('Paused. When you resume, messages over an hour late are skipped unless “send late” is on.')
+            : t('Not paused. Messages go on time.')
         }
         value={paused}
         onChange={change}

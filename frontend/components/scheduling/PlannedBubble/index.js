@@ -30,11 +30,16 @@ export default function PlannedBubble({ message, thread }) {
       <Text userText lines={4} tone={skipped ? 'muted' : 'text'}>
         {message.body.replace(/\n+/g, '\n')}
       </Text>
-      <Stack row gap="xs" align="start">
-        <Icon name={skipped ? 'play-skip-forward-outline' : icon} size={14} tone={tone} />
-        <Text variant="caption" tone={tone} style={styles.facts}>
-          {dotted(message.templateName, message.edited && t('Edited'), channelLabel, standing)}
+      <Stack row wrap gap="sm" rowGap="xxs">
+        <Text variant="caption" tone="soft" style={styles.facts}>
+          {dotted(message.templateName, message.edited && t('Edited'), channelLabel)}
         </Text>
+        <Stack row gap="xs" style={styles.facts}>
+          <Icon name={skipped ? 'play-skip-forward-outline' : icon} size={14} tone={tone} />
+          <Text variant="caption" tone={tone} style={styles.facts}>
+            {standing}
+          </Text>
+        </Stack>
       </Stack>
       {message.waiting && offline && (
         <Text variant="caption" tone="amber">
