@@ -11,6 +11,7 @@ import { serveSockets } from './core/sync/sockets.js';
 import { accessFeature } from './features/access/index.js';
 import { alertsFeature } from './features/alerts/index.js';
 import { apartmentsFeature } from './features/apartments/index.js';
+import { approvalsFeature } from './features/approvals/index.js';
 import { bookingsFeature } from './features/bookings/index.js';
 import { connectionsFeature } from './features/connections/index.js';
 import { guestPagesFeature, withStayLinks } from './features/guest-pages/index.js';
@@ -35,6 +36,7 @@ const createFeatures = (context) => [
   accessFeature(context),
   alertsFeature(context),
   apartmentsFeature(context),
+  approvalsFeature(context),
   bookingsFeature(context),
   connectionsFeature(context),
   guestPagesFeature(context),

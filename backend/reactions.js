@@ -1,4 +1,5 @@
 import { followAlertSettings, watchAutomaticSend, watchWaitingGuest } from './features/alerts/index.js';
+import { recheckOnReconnect } from './features/approvals/index.js';
 import { publishChannels } from './features/connections/index.js';
 import { hideStayLinks } from './features/guest-pages/index.js';
 import { followGuestContact, recountOnMark, summariseOnMessage } from './features/messages/index.js';
@@ -20,7 +21,7 @@ import { indexGuestName, indexMessage, indexSenderName } from './features/search
 export const REACTIONS = {
   apartments: [planOnApartment],
   bookings: [followGuestContact, indexGuestName, planOnBooking],
-  connections: [publishChannels],
+  connections: [publishChannels, recheckOnReconnect],
   conversations: [recountOnMark, indexSenderName, watchWaitingGuest],
   members: [planOnHostName],
   // `hideStayLinks` rewrites the message, which runs the others again, so it stays last.

@@ -1,8 +1,7 @@
 create table approvals (
   id uuid primary key,
   workspace_id uuid not null references workspaces on delete cascade,
-  -- The business account that reviews it, and its name there.
-  account_id text not null,
+  -- Its name at the messenger.
   name text not null,
   language text not null,
   -- As the host wrote it, with its placeholders.

@@ -1,12 +1,16 @@
 import { defineRecord } from './define.js';
-import { id, language } from './fields.js';
+import { language, requiredText } from './fields.js';
 
 /**
  * The messenger's review of one `body` in one `language`. Its `status` is `submitting`, `pending`, `approved`,
- * `paused`, `rejected`, or `failed` when the messenger did not take it for review; `detail` says why.
+ * `paused`, `rejected`, or `failed` when the messenger does not have it; `detail` says why.
  */
 export const approvals = defineRecord({
   name: 'approvals',
-  fields: { templateId: id, language },
-  required: ['templateId', 'language'],
+  fields: {
+    name: requiredText(120, 'Give the template a name.'),
+    language,
+    body: requiredText(4000, 'Write the message first.'),
+  },
+  required: ['name', 'language', 'body'],
 });

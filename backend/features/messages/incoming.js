@@ -4,6 +4,7 @@ import { conversations } from '#domain/records/conversations.js';
 import { messages } from '#domain/records/messages.js';
 import { MESSENGER_WINDOW_MS } from '#domain/rules/fallback.js';
 import { stayForMessage } from '#domain/rules/stays.js';
+import { receiveVerdict } from '../approvals/index.js';
 import { advanceAttempt } from './attempts.js';
 import { detectLanguage } from './detect-language.js';
 import { handleOfSender, hasOptedOut, linkedSender, rememberGuest, staysOf } from './handles.js';
@@ -128,7 +129,7 @@ async function receiveReceipt(tx, channel, receipt) {
   if (attempt) await advanceAttempt(tx, attempt.id, receipt);
 }
 
-const RECEIVERS = { message: receiveMessage, receipt: receiveReceipt };
+const RECEIVERS = { message: receiveMessage, receipt: receiveReceipt, verdict: receiveVerdict };
 
 export const receiveEvent = (tx, channel, event) => RECEIVERS[event.kind]?.(tx, channel, event);
 

@@ -2,6 +2,7 @@ import { bookings } from '#domain/records/bookings.js';
 import { conversations } from '#domain/records/conversations.js';
 import { messages } from '#domain/records/messages.js';
 import { templates } from '#domain/records/templates.js';
+import { approvedFormOf } from '#domain/rules/approvals.js';
 import { chooseChannel } from '#domain/rules/fallback.js';
 import { canRetry, channelsLeft } from '#domain/rules/message-status.js';
 import { renderTemplate } from '#domain/rules/placeholders.js';
@@ -20,7 +21,8 @@ import { freshWording } from './wording.js';
 
 /** The channel to try next (or null), and the message's attempts with those that had to be passed over. */
 export function nextChannel(tx, message, thread) {
-  const { channel, passedOver } = chooseChannel(channelsLeft(message), thread.reach, tx.now, message);
+  const content = { ...message, approved: Boolean(approvedFormOf(message, thread)) };
+  const { channel, passedOver } = chooseChannel(channelsLeft(message), thread.reach, tx.now, content);
   const failed = passedOver.map((obstacle) => newAttempt(tx, message, { ...obstacle, status: 'failed' }));
   return { channel, attempts: [...message.attempts, ...failed] };
 }

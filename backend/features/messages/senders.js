@@ -1,4 +1,7 @@
+import { approvedFormOf } from '#domain/rules/approvals.js';
+import { isWindowOpen } from '#domain/rules/fallback.js';
 import { dateInLanguage } from '#domain/rules/guest-dates.js';
+import { asMessengerTemplate } from '../approvals/index.js';
 import { openConnection } from '../connections/index.js';
 
 /** Guest mails that a workspace may send in 24 hours through the server's own mail. */
@@ -38,12 +41,15 @@ export function createSenders(context) {
   const { adapters } = context;
 
   return {
-    async messenger(tx, { body }, { recipient }) {
+    async messenger(tx, message, thread) {
       const { credentials } = await openConnection(context, tx, 'messenger');
-      const { messengerAddress: to, messengerUserId: userId } = recipient;
+      const { messengerAddress: to, messengerUserId: userId } = thread.recipient;
+      // Inside the window plain text is better: it keeps a value's line breaks.
+      const approval = !isWindowOpen(thread.reach, tx.now) && approvedFormOf(message, thread);
+      const content = approval ? { template: asMessengerTemplate(approval, thread) } : { body: message.body };
       return {
         address: to,
-        send: (reference) => adapters.messenger.send(credentials, { to, userId, body, reference }),
+        send: (reference) => adapters.messenger.send(credentials, { ...content, to, userId, reference }),
       };
     },
 

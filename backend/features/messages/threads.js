@@ -4,6 +4,7 @@ import { conversations } from '#domain/records/conversations.js';
 import { members } from '#domain/records/members.js';
 import { workspaces } from '#domain/records/workspaces.js';
 import { reachOf } from '#domain/rules/fallback.js';
+import { approvedTexts } from '../approvals/index.js';
 import { kindOfHandle, recipientOf } from './handles.js';
 
 // These read what a provider may not, so they are called as the system.
@@ -31,9 +32,10 @@ export async function loadThread(tx, conversationId) {
     tx.get(workspaces, tx.workspaceId),
     tx.select(members, `role = 'owner'`),
   ]);
-  const [apartment, recipient] = await Promise.all([
+  const [apartment, recipient, approvals] = await Promise.all([
     booking && tx.get(apartments, booking.apartmentId),
     recipientOf(tx, { booking, conversation }),
+    workspace.connectedChannels.includes('messenger') ? approvedTexts(tx) : [],
   ]);
   const reach = reachOf({ workspace, booking, conversation: { ...conversation, ...recipient } });
   return {
@@ -45,6 +47,7 @@ export async function loadThread(tx, conversationId) {
     hostName: owner.displayName,
     recipient,
     reach,
+    approvals,
   };
 }
 
