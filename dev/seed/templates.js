@@ -1,15 +1,22 @@
+import { loadPhrasesIn, PHRASE_LANGUAGES } from '#domain/phrases/index.js';
+import { starterTemplate } from '#domain/phrases/starters.js';
+
+// The confirmation and the first morning are left in the library, to be added by hand.
+const FROM_THE_LIBRARY = {
+  arrival: { sendLate: true },
+  doorCode: { sendLate: true, channels: ['sms', 'email', 'platform'] },
+  checkOut: {},
+  thanks: { active: false },
+};
+
 // The translations are model-written.
-const TEMPLATES = [
+const OWN = [
   {
-    name: 'Arrival details',
-    channels: ['messenger', 'sms', 'email'],
+    name: 'Parking',
     bodies: {
-      en: 'Hello {guest_first_name}, we look forward to welcoming you to {apartment_name} on {checkin_date}, from {checkin_time}.',
-      es: 'Hola {guest_first_name}, te esperamos en {apartment_name} el {checkin_date}, a partir de las {checkin_time}.',
-      de: 'Hallo {guest_first_name}, wir erwarten Sie am {checkin_date} ab {checkin_time} Uhr im {apartment_name}.',
-      fr: 'Bonjour {guest_first_name}, nous vous attendons à {apartment_name} le {checkin_date}, à partir de {checkin_time}.',
-      it: 'Ciao {guest_first_name}, ti aspettiamo a {apartment_name} {checkin_date}, dalle {checkin_time}.',
-      nl: 'Hallo {guest_first_name}, we verwachten je op {checkin_date} vanaf {checkin_time} in {apartment_name}.',
+      en: 'Hello {guest_first_name}, the nearest car park is five minutes from {apartment_name}. Shall we reserve a space for you?',
+      es: 'Hola, {guest_first_name}: el aparcamiento más cercano está a cinco minutos de {apartment_name}. ¿Te reservamos una plaza?',
+      de: 'Hallo {guest_first_name}, das nächste Parkhaus liegt fünf Minuten von {apartment_name} entfernt. Sollen wir Ihnen einen Platz reservieren?',
     },
   },
   {
@@ -22,18 +29,20 @@ const TEMPLATES = [
       ja: 'ドアの暗証番号は {door_code} です。Wi-Fi：{wifi}',
     },
   },
-  {
-    name: 'Check-out reminder',
-    channels: ['messenger', 'sms'],
-    bodies: {
-      en: 'Check-out is tomorrow at {checkout_time}. Please leave the keys on the table.',
-      de: 'Check-out ist morgen um {checkout_time} Uhr. Bitte lassen Sie die Schlüssel auf dem Tisch.',
-    },
-  },
 ];
 
 export async function seedTemplates(_, { owner }) {
+  const phrases = await loadPhrasesIn(PHRASE_LANGUAGES);
+  const starters = Object.entries(FROM_THE_LIBRARY).map(([key, fields]) => ({
+    ...starterTemplate(key, phrases),
+    ...fields,
+  }));
   const templates = {};
-  for (const template of TEMPLATES) templates[template.name] = await owner.post('/templates', template);
+  for (const template of [...starters, ...OWN])
+    templates[template.name] = await owner.post('/templates', template);
+
+  const { name, bodies } = templates['Arrival details'];
+  for (const language of ['en', 'es', 'fr', 'de'])
+    await owner.post('/approvals', { name, language, body: bodies[language] });
   return { templates };
 }

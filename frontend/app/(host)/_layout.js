@@ -18,6 +18,9 @@ import ScheduledScreen from './scheduled';
 import ScheduledMessageScreen from './scheduled-message';
 import SenderScreen from './sender';
 import PhotosScreen from './photos';
+import TemplateScreen from './template';
+import TemplateLibraryScreen from './template-library';
+import TemplatesScreen from './templates';
 
 const TABS = [
   // In the bar's order.
@@ -30,6 +33,14 @@ const TABS = [
 const PAGES = [
   ATTENTION,
   // In the menu's order.
+  {
+    name: 'templates',
+    label: 'Templates',
+    icon: 'flash',
+    tone: 'amber',
+    List: TemplatesScreen,
+    prompt: 'Choose a template',
+  },
   { ...SETTINGS, prompt: 'Choose a setting' },
 ];
 
@@ -49,6 +60,13 @@ const SCREENS = [
     path: 'apartments/edit/:id?',
     section: 'apartments',
     component: ApartmentFormScreen,
+  },
+  { name: 'template', path: 'templates/edit/:id?', section: 'templates', component: TemplateScreen },
+  {
+    name: 'template-library',
+    path: 'templates/library',
+    section: 'templates',
+    component: TemplateLibraryScreen,
   },
 ];
 

@@ -34,6 +34,7 @@ export { default as SplitView } from './SplitView';
 export { default as Stack } from './Stack';
 export { default as Stepper } from './Stepper';
 export { default as SwitchRow } from './SwitchRow';
+export { default as SwitchTrack } from './SwitchTrack';
 export { default as TabBar } from './TabBar';
 export { default as Tappable } from './Tappable';
 export { default as Text } from './Text';

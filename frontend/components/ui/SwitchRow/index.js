@@ -1,16 +1,8 @@
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { MOTION } from '@/styles/theme';
 import Row from '../Row';
-import styles from './styles';
-
-const KNOB_TRAVEL = 20;
+import SwitchTrack from '../SwitchTrack';
 
 /** A row, for a RowGroup, that is one large on-off switch. */
 export default function SwitchRow({ label, value, onChange, error, hint, ...rest }) {
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? KNOB_TRAVEL : 0, { duration: MOTION.quick }) }],
-  }));
   return (
     <Row
       role="switch"
@@ -23,11 +15,7 @@ export default function SwitchRow({ label, value, onChange, error, hint, ...rest
       lines={5}
       chevron={false}
       onPress={() => onChange(!value)}
-      trailing={
-        <View style={[styles.track, value && styles.on]}>
-          <Animated.View style={[styles.knob, slide]} />
-        </View>
-      }
+      trailing={<SwitchTrack value={value} />}
       {...rest}
     />
   );

@@ -1,0 +1,66 @@
+import { CHANNELS } from '#domain/rules/fallback.js';
+import { CHANNEL_LOOKS, channelName } from '@/components/messages/words';
+import { Sheet } from '@/components/modals';
+import { Button, Checkbox, IconButton, Row, RowGroup } from '@/components/ui';
+import { useToast } from '@/contexts/FeedbackContext';
+import { useWorkspace } from '@/hooks/useRecords';
+import { t } from '@/locales';
+import { dotted } from '@/locales/format';
+
+export default function ChannelsSheet({ plan: { channels }, onChange, ...sheet }) {
+  const { connectedChannels } = useWorkspace();
+  const toast = useToast();
+  const without = (channel) => channels.filter((other) => other !== channel);
+  const places = [t('First'), t('Second'), t('Third'), t('Fourth')];
+
+  function toggle(channel, used) {
+    if (used || channels.length > 1) onChange({ channels: used ? [...channels, channel] : without(channel) });
+    else toast(t('Choose at least one channel.'), { tone: 'amber' });
+  }
+
+  function moveTo(channel, place) {
+    const others = without(channel);
+    onChange({ channels: [...others.slice(0, place), channel, ...others.slice(place)] });
+  }
+
+  return (
+    <Sheet
+      icon="git-branch-outline"
+      tone="blue"
+      title={t('Channels')}
+      subtitle={t('If one fails, the next is tried')}
+      footer={<Button label={t('Done')} onPress={sheet.onClose} />}
+      {...sheet}
+    >
+      <RowGroup>
+        {[...new Set([...channels, ...CHANNELS])].map((channel, place) => {
+          const name = channelName(channel);
+          const used = channels.includes(channel);
+          const connected = channel === 'email' || connectedChannels.includes(channel);
+          return (
+            <Row
+              key={channel}
+              control={
+                <Checkbox compact label={name} value={used} onChange={(next) => toggle(channel, next)} />
+              }
+              icon={CHANNEL_LOOKS[channel].icon}
+              tone={used ? CHANNEL_LOOKS[channel].tone : 'grey'}
+              title={name}
+              detail={dotted(used ? places[place] : t('Not used'), !connected && t('not connected'))}
+              action={
+                used &&
+                place > 0 && (
+                  <IconButton
+                    icon="arrow-up"
+                    label={t('Try {{name}} earlier', { name })}
+                    onPress={() => moveTo(channel, place - 1)}
+                  />
+                )
+              }
+            />
+          );
+        })}
+      </RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useStore } from 'react-redux';
+import { exampleStay } from '#domain/rules/example-stay.js';
+import { chooseLanguage } from '#domain/rules/language.js';
+import { renderTemplate } from '#domain/rules/placeholders.js';
+import BookingPicker from '@/components/bookings/BookingPicker';
+import { Card, Section, Text } from '@/components/ui';
+import { useStay } from '@/hooks/useStay';
+import { useToday } from '@/hooks/useToday';
+import { t } from '@/locales';
+import { selectRecord } from '@/store/selectors/records';
+import GuestBubble from '../GuestBubble';
+import { useDraft } from '../useDraft';
+import { useStays } from '../useStays';
+import { languageInWords } from '../words';
+import StayPreview from './StayPreview';
+
+function Content({ draft, language, stay }) {
+  const today = useToday();
+  if (!draft.bodies[language])
+    return <Text tone="muted">{t('Write the message to see it as a guest will.')}</Text>;
+  if (stay) return <StayPreview draft={draft} stay={stay} />;
+  return (
+    <GuestBubble
+      body={renderTemplate(draft, exampleStay(today), language).body}
+      footnote={t('An example, as no guest would get {{language}} yet', {
+        language: languageInWords(language),
+      })}
+    />
+  );
+}
+
+/** The language on screen, as a guest who would get it reads it. Choosing a guest turns to their language. */
+export default function TemplatePreview({ form, language, onLanguage }) {
+  const store = useStore();
+  const draft = useDraft(form);
+  const stays = useStays(draft.apartmentIds);
+  const [chosenId, setChosenId] = useState(null);
+  const [picking, setPicking] = useState(false);
+  const chosen = useStay(chosenId);
+
+  const languageFor = (booking) => chooseLanguage(booking.guestLanguage, draft.languages) ?? language;
+  const readsThis = ({ booking }) => booking && languageFor(booking) === language;
+  const stay = readsThis(chosen) ? chosen : stays.find(readsThis);
+
+  function choose(id) {
+    setChosenId(id);
+    onLanguage(languageFor(selectRecord(store.getState(), 'bookings', id)));
+  }
+
+  return (
+    <Section
+      title={t('Preview')}
+      action={{
+        label: stay?.booking.guestName ?? t('Choose a guest'),
+        icon: 'swap-horizontal',
+        onPress: () => setPicking(true),
+      }}
+    >
+      <Card>
+        <Content draft={draft} language={language} stay={stay} />
+      </Card>
+      <BookingPicker
+        open={picking}
+        onClose={() => setPicking(false)}
+        title={t('Preview for')}
+        value={stay?.booking.id ?? null}
+        onChange={choose}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,40 @@
+import { useStore } from 'react-redux';
+import { wouldQueue } from '#domain/rules/schedule.js';
+import { shouldSendLate } from '#domain/rules/template-advice.js';
+import { useConfirm } from '@/contexts/FeedbackContext';
+import { useNow } from '@/contexts/WorkspaceContext';
+import { t } from '@/locales';
+import { selectRecords } from '@/store/selectors/records';
+import { useStays } from './useStays';
+import { queueInWords } from './words';
+
+/** What a host is asked before a template starts sending. Each question gives the fields to save with it. */
+export function useQuestions() {
+  const confirm = useConfirm();
+  const store = useStore();
+  const stays = useStays();
+  const now = useNow();
+
+  async function askSendLate(template) {
+    if (!shouldSendLate(template)) return {};
+    const sendLate = await confirm({
+      title: t('Send it to last-minute guests too?'),
+      body: t(
+        'A guest who books after its send time would otherwise never get it, and may be left at the door. We recommend yes.',
+      ),
+      confirmLabel: t('Yes, send late'),
+      cancelLabel: t('No, skip them'),
+      icon: 'key-outline',
+    });
+    return { sendLate };
+  }
+
+  /** Null if the host would rather not. */
+  async function askToTurnOn(template, { title, confirmLabel }) {
+    const queued = wouldQueue(template, stays, now, selectRecords(store.getState(), 'messages'));
+    const agreed = await confirm({ title, confirmLabel, body: queueInWords(queued), icon: 'flash-outline' });
+    return agreed ? { active: true, ...(await askSendLate({ ...template, active: true })) } : null;
+  }
+
+  return { askSendLate, askToTurnOn };
+}

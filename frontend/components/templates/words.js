@@ -1,0 +1,61 @@
+import moment from 'moment-timezone';
+import { englishLanguageName } from '#domain/rules/language.js';
+import { channelName } from '@/components/messages/words';
+import { t } from '@/locales';
+
+/** `sign` is the direction in which each trigger's offset runs. */
+export const TRIGGER_LOOKS = {
+  manual: { label: 'By hand', icon: 'hand-left-outline', tone: 'grey', sign: 0 },
+  booking_confirmed: { label: 'After booking', icon: 'calendar-outline', tone: 'blue', sign: 1 },
+  before_checkin: { label: 'Before check-in', icon: 'key-outline', tone: 'emerald', sign: -1 },
+  after_checkin: { label: 'After check-in', icon: 'sunny-outline', tone: 'amber', sign: 1 },
+  before_checkout: { label: 'Before check-out', icon: 'exit-outline', tone: 'violet', sign: -1 },
+  after_checkout: { label: 'After check-out', icon: 'heart-outline', tone: 'pink', sign: 1 },
+};
+
+const hoursInWords = (count) => t('{{count}} hours', { count, defaultValue_one: '1 hour' });
+
+function spanInWords(hours) {
+  if (hours < 48) return hoursInWords(hours);
+  const days = t('{{count}} days', { count: Math.floor(hours / 24) });
+  return hours % 24 ? t('{{days}} and {{hours}}', { days, hours: hoursInWords(hours % 24) }) : days;
+}
+
+/** "24 hours before check-in". */
+export function timingInWords({ trigger, offsetHours }) {
+  const span = spanInWords(Math.abs(offsetHours));
+  if (trigger === 'manual') return t('Sent by hand');
+  if (trigger === 'booking_confirmed')
+    return offsetHours > 0 ? t('{{span}} after booking', { span }) : t('As soon as they book');
+  const [before, at, after] = trigger.endsWith('checkin')
+    ? [t('{{span}} before check-in', { span }), t('At check-in time'), t('{{span}} after check-in', { span })]
+    : [
+        t('{{span}} before check-out', { span }),
+        t('At check-out time'),
+        t('{{span}} after check-out', { span }),
+      ];
+  if (offsetHours === 0) return at;
+  return offsetHours < 0 ? before : after;
+}
+
+export const channelsInWords = (channels) => channels.map((channel) => channelName(channel)).join(' → ');
+
+export const languageInWords = (code) => t(englishLanguageName(code));
+
+/** "Wed 14 Jul, 15:00 in Lisbon". */
+export const sendTimeInWords = (at, { timeZone }) =>
+  t('{{time}} in {{place}}', {
+    time: moment.tz(at, timeZone).format('ddd D MMM, HH:mm'),
+    place: timeZone.split('/').pop().replaceAll('_', ' '),
+  });
+
+/** Puts what `wouldQueue` gave in a sentence or two. */
+export function queueInWords(queued) {
+  if (queued.length === 0)
+    return t('Nothing is queued for the bookings you have now. New bookings will get it.');
+  return t('This queues {{count}} messages. The first goes {{when}}.', {
+    count: queued.length,
+    when: sendTimeInWords(queued[0].at, queued[0].apartment),
+    defaultValue_one: 'This queues 1 message. It goes {{when}}.',
+  });
+}
