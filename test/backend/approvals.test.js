@@ -53,15 +53,15 @@ test('only the approved words, in their language, go by messenger outside the wi
   assert.equal(await channelUsed(stay, template), 'messenger');
 });
 
-test('an automatic message uses its approval', async () => {
+test('an automatic message uses its approval, with the guest’s real link', async () => {
   const stay = await newStay(server);
-  const body = 'Tu estancia: {apartment_name} ¡Buen viaje!';
+  const body = 'Tu estancia: {stay_link} ¡Buen viaje!';
   await untilVerdict(stay, await submit(stay, body), 'approved');
   await addTemplate(stay, { bodies: { es: body }, trigger: 'booking_confirmed' });
   await addBooking(server, stay.owner, { apartmentId: stay.apartment.id, inDays: 20 });
   const sent = await eventually(() => stay.messenger.sent[0]);
   assert.match(sent.template, /^llegada_ya_/);
-  assert.match(sent.body, /^Tu estancia: Harbour Loft ¡Buen viaje!$/);
+  assert.match(sent.body, /^Tu estancia: http\S+ ¡Buen viaje!$/);
 });
 
 test('a refusal says why, and a paused text is no longer used', async () => {
