@@ -1,4 +1,5 @@
 import { choose, DESKTOP, expect, field, press, test, text } from '../support/browser.js';
+import { addPhoto } from '../support/pictures.js';
 import { addApartment, newMember, newOwner, newStay } from '../support/workspace.js';
 
 const reread = (member, { id }) => member.get(`/apartments/${id}`);
@@ -133,13 +134,17 @@ test('a copy takes the listing and none of the way in; archiving warns, and can 
 test('a provider sees their own apartments and nothing of the others', async ({ server, device }) => {
   const { owner, apartment } = await newStay(server, { channels: [] });
   await owner.patch(`/apartments/${apartment.id}`, { teamNotes: 'Linen is in the hall' });
+  await addPhoto(owner, apartment, { caption: 'Living room' });
+  await owner.post('/stock-items', { apartmentId: apartment.id, name: 'Soap', quantity: 1, minimum: 2 });
   const other = await addApartment(owner, { name: 'Other Place' });
   const provider = await newMember(server, owner, { apartmentIds: [apartment.id] });
   const page = await device({ as: provider, at: 'apartments', ...DESKTOP });
-  await press(page, /Harbour Loft/);
+  await press(page, /Harbour Loft.*1 low/);
   await press(page, 'Show: Door code');
-  await expect(page.getByRole('main')).toContainText(/4821.*Linen is in the hall/);
+  await expect(page.getByRole('main')).toContainText(/Living room.*4821.*Linen is in the hall/);
   await expect(page.locator('body')).not.toContainText(/Other Place|Lucía|Inbox|Edit|Free tonight/);
+  await press(page, 'Stock');
+  await expect(text(page, 'Soap')).toBeVisible();
 
   await page.goto(`./apartments/${other.id}`);
   await expect(text(page, 'Not found')).toBeVisible();

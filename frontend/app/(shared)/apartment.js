@@ -7,14 +7,18 @@ import { useArchive } from '@/components/apartments/useArchive';
 import { roomsText } from '@/components/apartments/words';
 import ShareListing from '@/components/guest-pages/ShareListing';
 import Missing from '@/components/navigation/Missing';
+import StockSummary from '@/components/stock/StockSummary';
 import SyncNotice from '@/components/sync/SyncNotice';
 import { Chip, ChipRow, Notice } from '@/components/ui';
 import { useRecord, useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
 
+const StockPanel = ({ apartment }) => <StockSummary apartmentId={apartment.id} />;
+
 const PANELS = [
   { tab: 'listing', label: 'Listing', Panel: ListingPanel },
   { tab: 'access', label: 'Access', Panel: AccessPanel },
+  { tab: 'stock', label: 'Stock', Panel: StockPanel },
   { tab: 'bookings', label: 'Bookings', Panel: StaysPanel, needs: 'stays' },
 ];
 

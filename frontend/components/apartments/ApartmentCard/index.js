@@ -1,4 +1,5 @@
 import CoverPhoto from '@/components/photos/CoverPhoto';
+import LowPill from '@/components/stock/LowPill';
 import { Card, Pill, Stack, Text } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
 import { dotted } from '@/locales/format';
@@ -27,6 +28,7 @@ export default function ApartmentCard({ apartment, occupancy, selected }) {
             )}
           </Text>
         </Stack>
+        <LowPill apartmentId={apartment.id} />
       </Stack>
       {occupancy && <Pill dot onPhoto style={styles.state} {...todayPill(occupancy)} />}
     </Card>
