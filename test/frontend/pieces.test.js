@@ -4,12 +4,6 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { Button, CodeField, DateField, Screen, SelectField, Stepper, SwitchRow } from '@/components/ui';
 import { FeedbackProvider, useConfirm, useToast } from '@/contexts/FeedbackContext';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 const press = (role, name) =>
   act(async () => {
     fireEvent.press(screen.getByRole(role, { name }));

@@ -6,6 +6,13 @@ jest.mock(
 // Nothing is laid out here, so a list that measures its rows would draw none.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 
+// On Android, importing the picker already needs its native module.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 // Hermes has none of these.
 delete Intl.PluralRules;
 delete Intl.DisplayNames;
