@@ -54,6 +54,40 @@ test('a first message that is still a draft is listed, and a returning guest is 
   await expect(field(page, 'Message')).toHaveValue('Bienvenida de nuevo');
 });
 
+test('outside the 24 hours, WhatsApp takes an approved template and no free text', async ({
+  server,
+  device,
+}) => {
+  const { owner, booking, messenger } = await newStay(server, { channels: ['messenger'], guestEmail: null });
+  await messenger.guestWrites({
+    from: LUCIA.guestPhone,
+    body: 'Hola',
+    at: new Date(Date.now() - 2 * DAY_MS),
+  });
+  const bodies = { es: 'Hola {guest_first_name}, te esperamos mañana en el apartamento.' };
+  await owner.post('/templates', { name: 'See you', channels: ['messenger'], bodies });
+  await owner.post('/approvals', { name: 'See you', language: 'es', body: bodies.es });
+  await server.settle();
+
+  const page = await device({ as: owner, at: `inbox/${booking.id}` });
+  await expect(text(page, /for 24 hours after the guest last wrote/)).toBeVisible();
+  await choose(page, 'Use a template', 'See you');
+  await expect(text(page, /Approved by WhatsApp/)).toBeVisible();
+  await press(page, 'Send');
+  await expect(bubble(page, 'te esperamos mañana')).toContainText(/WhatsApp.*Delivered/);
+});
+
+test('a list under another screen draws no further rows', async ({ server, device }) => {
+  const { owner, sms } = await newStay(server, { channels: ['sms'] });
+  for (let n = 200; n < 240; n++) await sms.guestWrites({ from: `+447700900${n}`, body: `Offer ${n}` });
+  await server.settle();
+  const page = await device({ as: owner, at: 'inbox' });
+  await press(page, /Offer 239/);
+  await press(page, 'No reply needed');
+  await expect(text(page, 'Marked as handled')).toBeVisible();
+  expect(await page.getByText(/^Offer/).count()).toBeLessThan(30);
+});
+
 test('a mail shows its subject and files, with the history folded', async ({ server, device }) => {
   const { owner, booking, email } = await newStay(server, { channels: ['email'] });
   const mail = { bookingId: booking.id, channel: 'email', subject: 'Llegada', body: '¿A qué hora?' };
@@ -66,6 +100,7 @@ test('a mail shows its subject and files, with the history folded', async ({ ser
   const page = await device({ as: owner, at: `inbox/${booking.id}` });
   await expect(bubble(page, 'De vacaciones')).toContainText('Automatic reply');
   await expect(bubble(page, 'billete.pdf')).toBeVisible();
+  await expect(text(page, 'No reply needed')).toBeInViewport();
   const reply = bubble(page, 'A las tres');
   await expect(reply).toContainText('Re: Llegada');
   await expect(reply).not.toContainText('¿A qué hora?');

@@ -60,13 +60,15 @@ export default function Bubble({ message, thread, found }) {
   const { id, direction, content, body, hostBody, quoted, errorDetail } = message;
   const { host } = useRights();
   const troubled = canRetry(message) || message.refusal || message.held;
+  const enclosed = content?.type === 'attachments';
   const side = direction === 'out' ? styles.outgoing : styles.incoming;
 
   return (
     <View role="article" style={[styles.bubble, side, troubled && styles.troubled, found && styles.found]}>
       <Heading message={message} />
+      {content && !enclosed && <Content message={message} />}
       {Boolean(body) && <Words text={body} />}
-      {content && <Content message={message} />}
+      {enclosed && <Content message={message} />}
       {Boolean(hostBody) && (
         <View style={styles.ruled}>
           <Words text={hostBody} variant="detail" tone="accentPale" />

@@ -41,9 +41,13 @@ export function useComposer(thread) {
   const approved = asRendered && Boolean(template) && isApproved(approvals, template, rendered.language);
 
   // Free text answers where the conversation last was.
-  const likely = template?.channels ?? [conversation?.lastMessage?.channel, ...CHANNELS].filter(Boolean);
+  const lastChannel = conversation?.lastMessage?.channel;
+  const likely = template?.channels ?? [lastChannel, ...CHANNELS].filter(Boolean);
   const channel =
-    draft.channel ?? chooseChannel(likely, reach, now, { body: sentBody, approved }).channel ?? likely.at(-1);
+    draft.channel ??
+    chooseChannel(likely, reach, now, { body: sentBody, approved }).channel ??
+    lastChannel ??
+    likely.at(-1);
   const obstacle = obstacleOn(channel, reach, now, { body: sentBody, approved });
 
   const keep = (next) => dispatch(draftKept({ id, draft: next }));

@@ -1,11 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { Appear, Stack, Text } from '@/components/ui';
+import { Appear, Stack, Text, WhileInView } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { formatDay, localDate } from '@/locales/format';
 import Bubble from '../Bubble';
 import styles from './styles';
 import { useScrolling } from './useScrolling';
+
+// A row like the others, since the list would push its own footer out of view in a short thread.
+const FOOT = { id: 'foot' };
 
 const placeOf = (message) => message.postedAt ?? message.createdAt;
 
@@ -25,30 +28,37 @@ function Entry({ message, previous, thread, isNew, found }) {
   );
 }
 
-export default function Entries({ messages, thread, foundAt, ...rest }) {
+export default function Entries({ messages, thread, foundAt, foot, ...rest }) {
   const isFound = (message) => Boolean(foundAt) && message.postedAt === foundAt;
   const lastId = messages.at(-1)?.id;
   const [opened] = useState(() => ({ lastId, foundIndex: messages.findIndex(isFound) }));
   const scrolling = useScrolling(messages, opened.foundIndex);
 
   return (
-    <FlashList
-      role="log"
-      data={messages}
-      renderItem={({ item, index }) => (
-        <Entry
-          message={item}
-          previous={messages[index - 1]}
-          thread={thread}
-          isNew={item.id === lastId && lastId !== opened.lastId}
-          found={isFound(item)}
-        />
-      )}
-      keyExtractor={({ id }) => id}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      {...scrolling}
-      {...rest}
-    />
+    <WhileInView>
+      <FlashList
+        role="log"
+        data={[...messages, FOOT]}
+        getItemType={(item) => item.direction ?? item.id}
+        renderItem={({ item, index }) =>
+          item === FOOT ? (
+            foot
+          ) : (
+            <Entry
+              message={item}
+              previous={messages[index - 1]}
+              thread={thread}
+              isNew={item.id === lastId && lastId !== opened.lastId}
+              found={isFound(item)}
+            />
+          )
+        }
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        {...scrolling}
+        {...rest}
+      />
+    </WhileInView>
   );
 }

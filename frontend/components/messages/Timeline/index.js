@@ -42,7 +42,7 @@ export default function Timeline({ thread, foundAt }) {
   ) : (
     <Button variant="text" label={t('Earlier messages')} busy={loading} onPress={loadOlder} />
   );
-  const footer = (
+  const foot = (
     <>
       {thread.conversation?.waitingSince && <Waiting conversation={thread.conversation} />}
       <ScheduledMessages thread={thread} />
@@ -51,9 +51,8 @@ export default function Timeline({ thread, foundAt }) {
 
   return (
     <Entries
-      {...{ messages, thread, foundAt }}
+      {...{ messages, thread, foundAt, foot }}
       ListHeaderComponent={hasOlder ? older : null}
-      ListFooterComponent={footer}
       onStartReached={loadOlder}
     />
   );

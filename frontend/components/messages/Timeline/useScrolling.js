@@ -19,13 +19,6 @@ export function useScrolling(messages, foundIndex) {
     ref: list,
     initialScrollIndex: foundIndex < 0 ? undefined : foundIndex,
     maintainVisibleContentPosition: FOLLOW_THE_END,
-
-    // By itself the list leaves a short thread's foot out of view.
-    onLoad() {
-      const place =
-        foundIndex < 0 ? { index: messages.length - 1 } : { index: foundIndex, viewPosition: 0.4 };
-      if (place.index >= 0) list.current?.scrollToIndex(place);
-    },
     onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
       atEnd.current = contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_THE_END;
     },

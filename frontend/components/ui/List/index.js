@@ -5,6 +5,7 @@ import { LAYOUT, SPACE } from '@/styles/theme';
 import Divider from '../Divider';
 import { ClearanceContext } from '../Screen/clearance';
 import { pullToRefresh } from '../Screen/pullToRefresh';
+import WhileInView from '../WhileInView';
 import styles from './styles';
 
 const byId = (item) => item.id;
@@ -44,23 +45,25 @@ export default function List({
   const slot = (content) => (content ? <View style={styles.apart}>{content}</View> : null);
 
   return (
-    <FlashList
-      data={data}
-      renderItem={renderCell}
-      keyExtractor={byId}
-      getItemType={(item) => (isHeading(item) ? 'heading' : 'row')}
-      ListHeaderComponent={slot(header)}
-      ListFooterComponent={slot(footer)}
-      ListEmptyComponent={slot(empty)}
-      refreshControl={pullToRefresh(onRefresh, refreshing)}
-      maintainVisibleContentPosition={SHOW_NEW_FIRST_ROWS}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{
-        paddingHorizontal: LAYOUT.gutter - SPACE.md / 2,
-        paddingTop: SPACE.xs,
-        paddingBottom: clearance + SPACE.md,
-      }}
-      {...rest}
-    />
+    <WhileInView>
+      <FlashList
+        data={data}
+        renderItem={renderCell}
+        keyExtractor={byId}
+        getItemType={(item) => (isHeading(item) ? 'heading' : 'row')}
+        ListHeaderComponent={slot(header)}
+        ListFooterComponent={slot(footer)}
+        ListEmptyComponent={slot(empty)}
+        refreshControl={pullToRefresh(onRefresh, refreshing)}
+        maintainVisibleContentPosition={SHOW_NEW_FIRST_ROWS}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingHorizontal: LAYOUT.gutter - SPACE.md / 2,
+          paddingTop: SPACE.xs,
+          paddingBottom: clearance + SPACE.md,
+        }}
+        {...rest}
+      />
+    </WhileInView>
   );
 }
