@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import AccessPanel from '@/components/apartments/AccessPanel';
 import ApartmentMenu from '@/components/apartments/ApartmentMenu';
 import CoverScreen from '@/components/apartments/CoverScreen';
@@ -21,6 +22,12 @@ const PANELS = [
   { tab: 'stock', label: 'Stock', Panel: StockPanel },
   { tab: 'bookings', label: 'Bookings', Panel: StaysPanel, needs: 'stays' },
 ];
+
+/** Draws a panel a moment after the tap that asked for it has been answered. */
+function Deferred({ panel, apartment }) {
+  const drawn = useDeferredValue(panel, null);
+  return drawn && <drawn.Panel apartment={apartment} />;
+}
 
 function ArchivedNotice({ apartment }) {
   const { restore } = useArchive(apartment);
@@ -67,7 +74,7 @@ export default function ApartmentScreen({ navigation, route }) {
           />
         ))}
       </ChipRow>
-      <shown.Panel apartment={apartment} />
+      <Deferred panel={shown} apartment={apartment} />
     </CoverScreen>
   );
 }

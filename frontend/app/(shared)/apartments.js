@@ -69,7 +69,11 @@ export default function ApartmentsScreen() {
   const now = useNow();
   const [roomy, besideDetail] = [useWide(TWO_COLUMNS_FROM), useWide()];
   const apartments = useSelector(selectApartmentsByName);
-  const occupancies = useSelector((state) => (rights.stays ? selectOccupancies(state, now) : undefined));
+  // The header answers the tap on the tab, and the cards follow.
+  const ready = useDeferredValue(true, false);
+  const occupancies = useSelector((state) =>
+    ready && rights.stays ? selectOccupancies(state, now) : undefined,
+  );
   const list = useRef(null);
   const [typed, setTyped] = useState('');
   const [wantsArchive, setWantsArchive] = useState(false);
@@ -83,7 +87,7 @@ export default function ApartmentsScreen() {
 
   function searchFor(text) {
     setTyped(text);
-    list.current.scrollToTop();
+    list.current?.scrollToTop();
   }
 
   const add = rights.host
@@ -119,18 +123,20 @@ export default function ApartmentsScreen() {
 
   return (
     <Screen scroll={false} header={header}>
-      <List
-        key={wantsArchive}
-        ref={list}
-        inCard={wantsArchive}
-        numColumns={roomy && !besideDetail && !wantsArchive ? 2 : 1}
-        data={wantsArchive ? archived : active}
-        empty={<NoApartments searching={Boolean(search)} hasArchive={hasArchive} add={add} />}
-        renderItem={({ item }) => (
-          <Item apartment={item} occupancy={occupancies?.[item.id]} selected={item.id === selectedId} />
-        )}
-        {...refresh}
-      />
+      {ready && (
+        <List
+          key={wantsArchive}
+          ref={list}
+          inCard={wantsArchive}
+          numColumns={roomy && !besideDetail && !wantsArchive ? 2 : 1}
+          data={wantsArchive ? archived : active}
+          empty={<NoApartments searching={Boolean(search)} hasArchive={hasArchive} add={add} />}
+          renderItem={({ item }) => (
+            <Item apartment={item} occupancy={occupancies?.[item.id]} selected={item.id === selectedId} />
+          )}
+          {...refresh}
+        />
+      )}
     </Screen>
   );
 }

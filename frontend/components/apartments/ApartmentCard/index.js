@@ -9,6 +9,9 @@ import styles from './styles';
 /** Without an `occupancy`, for those who may not see stays, it shows the address instead. */
 export default function ApartmentCard({ apartment, occupancy, selected }) {
   const open = useOpen();
+  const detail = occupancy
+    ? dotted(sleepsText(apartment), nextArrivalText(apartment, occupancy))
+    : apartment.address || sleepsText(apartment);
   return (
     <Card
       flush
@@ -22,10 +25,7 @@ export default function ApartmentCard({ apartment, occupancy, selected }) {
             {apartment.name}
           </Text>
           <Text variant="detail" lines={1}>
-            {dotted(
-              sleepsText(apartment),
-              occupancy ? nextArrivalText(apartment, occupancy) : apartment.address,
-            )}
+            {detail}
           </Text>
         </Stack>
         <LowPill apartmentId={apartment.id} />
