@@ -14,6 +14,8 @@ export function createReplay(workspace) {
     if (reason) return writeHeld({ key: entry.key, reason });
     try {
       await sendWrite(workspace, entry);
+      // The answer holds one record. Until the others are here, the waiting write stands in for them.
+      if (entry.changesOthers) await pull();
       // Or a restart without a connection would show neither the write nor its result.
       await cache.save();
       return writeLeft(entry);

@@ -6,7 +6,8 @@ import { sendWrite } from './send-write';
 /**
  * How screens change records. A type that `queues` goes through the outbox, online or not: the change shows at
  * once and the call resolves to `{ id }`. Any other waits for the server, and resolves to the record or throws
- * an ApiError. Options: `shown` (more fields to draw while it waits) and `quiet` (not worth telling anyone about).
+ * an ApiError. Options: `shown` (more fields to draw while it waits), `quiet` (not worth telling anyone about)
+ * and `changesOthers` (it waits until the other records that it changed have been pulled).
  */
 export function createWrites(workspace, replay) {
   const { store, device } = workspace;

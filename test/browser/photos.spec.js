@@ -81,6 +81,9 @@ test('a listing is built from nothing, arranged by touch and by mouse, and is th
   await bothShow('View', 'Bed', 'Sofa');
   await choose(phone, 'Options for photo 3', 'Make it the cover');
   await bothShow('Sofa', 'View', 'Bed');
+  await choose(desk, 'Options for photo 1', 'Edit the caption');
+  await expect(field(desk, 'Caption')).toBeFocused();
+  await press(desk, 'Close');
   await choose(phone, 'Options for photo 2', 'Delete');
   await bothShow('Sofa', 'Bed');
   await press(phone, 'Undo');

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { createAccount } from '@/services/account';
+import { selectAlbum } from '@/store/selectors/photos';
 import { selectRecord, selectRecords } from '@/store/selectors/records';
 import { eventually } from '../support/eventually';
 import { createPhone } from './support/phone';
@@ -127,4 +129,24 @@ test('the next person on the phone sees and sends none of the unsent work, which
   await signIn(stay.email);
   await drained();
   expect(await notesOn(stay)).toEqual(['Unsent']);
+});
+
+test('a new photo order never shows half applied on its way to the server', async () => {
+  const { stay } = await start();
+  const picked = { name: 'room.heic', bytes: readFileSync('test/support/red.heic') };
+  const gallery = () => selectAlbum(state(), stay.apartment.id, 'gallery').map(({ id }) => id);
+  await workspace().uploads.add('photos', { kind: 'photo', apartmentId: stay.apartment.id }, [
+    picked,
+    picked,
+    picked,
+  ]);
+  await eventually(() => gallery().length === 3);
+
+  const ids = gallery().reverse();
+  await workspace().writes.act('photos', ids[0], 'arrange', { ids }, { changesOthers: true });
+  const shown = new Set();
+  const stopLooking = workspace().store.subscribe(() => shown.add(gallery().join()));
+  await drained();
+  stopLooking();
+  expect([...shown]).toEqual([ids.join()]);
 });

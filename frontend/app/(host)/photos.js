@@ -29,7 +29,7 @@ export default function PhotosScreen({ route: { params } }) {
   const insets = useSafeAreaInsets();
   const apartment = useRecord('apartments', params.id);
   const { photos, waiting, refused, room, add, title, choose, sheet } = useAddPhotos(params.id, 'gallery');
-  const { move } = usePhotoWrites();
+  const { move } = usePhotoWrites(photos);
   const [viewedId, setViewedId] = useState(null);
   const [menuId, setMenuId] = useState(null);
   const [captioned, setCaptioned] = useState(null);
@@ -88,10 +88,13 @@ export default function PhotosScreen({ route: { params } }) {
               onMenu={setMenuId}
             />
           )}
-          onReorder={({ from, to }) => move(photos, from, to)}
+          onReorder={({ from, to }) => move(from, to)}
           panGesture={dragGesture}
           cellAnimations={LIFTED}
           shouldUpdateActiveItem
+          // Each row that is drawn fetches its thumbnail.
+          initialNumToRender={5}
+          windowSize={2}
           ListHeaderComponent={notices}
           contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.xl }}
         />

@@ -3,19 +3,23 @@ import { useToast } from '@/contexts/FeedbackContext';
 import { useWrites } from '@/contexts/WorkspaceContext';
 import { t } from '@/locales';
 
-export function usePhotoWrites() {
+/** The changes that can be made to one album, whose `photos` are given in order. */
+export function usePhotoWrites(photos) {
   const writes = useWrites();
   const toast = useToast();
-  return {
-    move(gallery, from, to) {
-      const ids = gallery.map(({ id }) => id);
-      writes.act('photos', ids[from], 'arrange', { ids: moved(ids, from, to) });
-    },
+  const ids = photos.map(({ id }) => id);
+  const arrange = (id, order) => writes.act('photos', id, 'arrange', { ids: order }, { changesOthers: true });
 
-    /** Puts a photo in another album, says so, and offers Undo. */
-    putIn(photo, album, doneText) {
-      writes.edit('photos', photo.id, { album });
-      const undo = () => writes.edit('photos', photo.id, { album: photo.album });
+  return {
+    move: (from, to) => arrange(ids[from], moved(ids, from, to)),
+
+    /** Puts a photo at the end of another album, says so, and offers Undo. */
+    putIn({ id, album: before }, album, doneText) {
+      writes.edit('photos', id, { album }, { shown: { order: Number.MAX_SAFE_INTEGER } });
+      function undo() {
+        writes.edit('photos', id, { album: before });
+        if (before === 'gallery') arrange(id, ids);
+      }
       toast(doneText, { action: { label: t('Undo'), onPress: undo } });
     },
   };

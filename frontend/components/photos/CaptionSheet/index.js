@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { LONGEST_CAPTION } from '#domain/records/photos.js';
 import { Sheet } from '@/components/modals';
 import { Button, Chip, ChipRow, Field, Stack } from '@/components/ui';
@@ -16,6 +16,9 @@ export default function CaptionSheet({ photo, onClose }) {
   const [typed, setTyped] = useState(photo.caption);
   const caption = typed.trim();
   const changed = caption !== photo.caption;
+  // Not autoFocus: a menu that closes as this opens would take the focus back.
+  const field = useRef(null);
+  useEffect(() => field.current?.focus(), []);
 
   function save() {
     if (changed) writes.edit('photos', photo.id, { caption });
@@ -35,7 +38,7 @@ export default function CaptionSheet({ photo, onClose }) {
         <Field
           grow
           compact
-          autoFocus
+          ref={field}
           label={t('Caption')}
           placeholder={t('Caption')}
           value={typed}

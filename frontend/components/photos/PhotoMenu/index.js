@@ -11,13 +11,11 @@ import { photoLabel } from '../words';
 function Options({ photos, index, onCaption, onClose }) {
   const photo = photos[index];
   const { host } = useRights();
-  const { move, putIn } = usePhotoWrites();
+  const { move, putIn } = usePhotoWrites(photos);
   const isFull = useAlbum(photo.apartmentId, 'gallery').length >= GALLERY_LIMIT;
   const inGallery = photo.album === 'gallery';
   const moveTo = (place, label, icon, tone = 'blue') =>
-    inGallery &&
-    place !== index &&
-    photos[place] && { label, icon, tone, run: () => move(photos, index, place) };
+    inGallery && place !== index && photos[place] && { label, icon, tone, run: () => move(index, place) };
 
   const options = [
     {
