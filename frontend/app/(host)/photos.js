@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { GALLERY_LIMIT } from '#domain/rules/gallery.js';
 import Missing from '@/components/navigation/Missing';
 import ArrangeRow from '@/components/photos/ArrangeRow';
@@ -33,6 +34,11 @@ export default function PhotosScreen({ route: { params } }) {
   const [viewedId, setViewedId] = useState(null);
   const [menuId, setMenuId] = useState(null);
   const [captioned, setCaptioned] = useState(null);
+  const [hasDragged, setHasDragged] = useState(false);
+  const onDragStart = () => {
+    'worklet';
+    scheduleOnRN(setHasDragged, true);
+  };
   // Leaves sideways swipes to the navigator, for going back.
   const [dragGesture] = useState(() => Gesture.Pan().activeOffsetX([-20, 20]).activeOffsetY([0, 0]));
   if (!apartment) return <Missing title={t('Photos')} />;
@@ -92,9 +98,10 @@ export default function PhotosScreen({ route: { params } }) {
           panGesture={dragGesture}
           cellAnimations={LIFTED}
           shouldUpdateActiveItem
-          // Each row that is drawn fetches its thumbnail.
+          onDragStart={onDragStart}
+          // Each row that is drawn fetches its thumbnail, but a dragged one must stay drawn however far it goes.
           initialNumToRender={5}
-          windowSize={2}
+          windowSize={hasDragged ? GALLERY_LIMIT : 2}
           ListHeaderComponent={notices}
           contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.xl }}
         />
