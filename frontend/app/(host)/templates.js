@@ -65,9 +65,7 @@ export default function TemplatesScreen() {
       <EmptyState
         icon="flash-outline"
         title={t('Write it once')}
-        body={t(
-          'A template reaches each guest at the right time, in their own language. Six are ready to use.',
-        )}
+        body={t('A template reaches each guest at the right time, in their own language.')}
         action={{ label: t('Open the library'), icon: 'library-outline', onPress: browse }}
       />
       <Button variant="text" label={t('Write your own')} onPress={write} />
