@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { loadPhrasesIn, PHRASE_LANGUAGES } from '#domain/phrases/index.js';
 import { STARTERS, starterTemplate } from '#domain/phrases/starters.js';
-import { eventually } from '../support/eventually.js';
+import { waitUntil } from '../support/wait-until.js';
 import { startTestServer } from '../support/server.js';
 import { addBooking, loadAll, newMember, newStay, untilStatus } from '../support/workspace.js';
 
@@ -15,7 +15,7 @@ const submit = ({ owner }, body = BODY, language = 'es') =>
   owner.post('/approvals', { name: 'Llegada ¡ya!', language, body });
 
 const untilVerdict = ({ owner }, { id }, status) =>
-  eventually(async () => {
+  waitUntil(async () => {
     const approval = await owner.get(`/approvals/${id}`);
     return approval.status === status && approval;
   });
@@ -59,7 +59,7 @@ test('an automatic message uses its approval, with the guest’s real link', asy
   await untilVerdict(stay, await submit(stay, body), 'approved');
   await addTemplate(stay, { bodies: { es: body }, trigger: 'booking_confirmed' });
   await addBooking(server, stay.owner, { apartmentId: stay.apartment.id, inDays: 20 });
-  const sent = await eventually(() => stay.messenger.sent[0]);
+  const sent = await waitUntil(() => stay.messenger.sent[0]);
   assert.match(sent.template, /^llegada_ya_/);
   assert.match(sent.body, /^Tu estancia: http\S+ ¡Buen viaje!$/);
 });

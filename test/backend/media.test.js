@@ -11,7 +11,7 @@ import { systemOf } from '../../backend/core/db/transaction.js';
 import { keepFile } from '../../backend/features/media/index.js';
 import { askForCode } from '../../dev/accounts.js';
 import { formWith } from '../../dev/api-client.js';
-import { eventually } from '../support/eventually.js';
+import { waitUntil } from '../support/wait-until.js';
 import { addPhoto, jpeg, plain } from '../support/pictures.js';
 import { startTestServer } from '../support/server.js';
 import { addApartment, loadAll, newMember, newOwner } from '../support/workspace.js';
@@ -185,10 +185,10 @@ test('an upload that breaks off leaves nothing behind', async () => {
     duplex: 'half',
     signal: hangUp.signal,
   });
-  await eventually(async () => (await onDisk()).length === 1);
+  await waitUntil(async () => (await onDisk()).length === 1);
   hangUp.abort();
   await assert.rejects(sending);
-  await eventually(async () => (await onDisk()).length === 0);
+  await waitUntil(async () => (await onDisk()).length === 0);
 
   const unfinished = await fetch(`${server.url}/media`, { method: 'POST', headers, body: `${head}xxxx` });
   assert.deepEqual([unfinished.status, await onDisk()], [400, []]);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { eventually } from '../support/eventually.js';
+import { waitUntil } from '../support/wait-until.js';
 import { startTestServer } from '../support/server.js';
 import { listenAs } from '../support/socket.js';
 import { addBooking, loadAll, LUCIA, newStay, threadOf, untilStatus } from '../support/workspace.js';
@@ -29,7 +29,7 @@ test('replies on all three channels join one thread, each announced to other dev
   await guestWrites(sms, 'Llegamos a las 3 + 1 bebé');
   await email.guestWrites({ from: LUCIA.guestEmail, body: '¡Gracias!' });
 
-  await eventually(() => events.filter(({ type }) => type === 'message.received').length === 3);
+  await waitUntil(() => events.filter(({ type }) => type === 'message.received').length === 3);
   assert.deepEqual(await bodies(owner, booking), [
     'Hola',
     '¿Podemos dejar las maletas? 🧳',
@@ -154,7 +154,7 @@ test('the host’s other mail is never stored', async () => {
   const { owner, email } = await newStay(server, { channels: ['email'] });
   await email.guestWrites({ from: 'bank@example.net', body: 'Your statement' });
   await email.guestWrites({ from: LUCIA.guestEmail, body: 'Hola' });
-  const { messages } = await eventually(async () => {
+  const { messages } = await waitUntil(async () => {
     const all = await loadAll(owner);
     return all.messages.length > 0 && all;
   });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { RECORD_TYPES } from '#domain/records/index.js';
 import { signIn } from '../../dev/accounts.js';
-import { eventually } from '../support/eventually.js';
+import { waitUntil } from '../support/wait-until.js';
 import { startTestServer } from '../support/server.js';
 import { listenAs } from '../support/socket.js';
 import {
@@ -144,7 +144,7 @@ test('another workspace can neither read, change, link to nor hear of a record',
     assert.equal((await stranger.call(...attempt)).status, status, attempt.join(' '));
 
   const own = await addApartment(stranger);
-  await eventually(() => events.length > 0);
+  await waitUntil(() => events.length > 0);
   assert.deepEqual(
     events.map(({ id }) => id),
     [own.id],

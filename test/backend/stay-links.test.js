@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { startProductionStack } from '../../dev/production-stack.js';
-import { eventually } from '../support/eventually.js';
+import { waitUntil } from '../support/wait-until.js';
 import { linkTo, tap, visit } from '../support/guest-pages.js';
 import { addTemplate, automaticMessages, bodiesOf } from '../support/scheduling.js';
 import { startTestServer, uniqueName } from '../support/server.js';
@@ -74,7 +74,7 @@ test('a link that a host pastes or a guest quotes back is hidden too', async () 
     subject: url,
     body: `https://filter.example/?to=${encodeURIComponent(url)}\n\nOn Monday, Marta wrote:\n> ${url}`,
   });
-  await eventually(async () => (await threadOf(owner, booking)).length === 3);
+  await waitUntil(async () => (await threadOf(owner, booking)).length === 3);
 
   assert.deepEqual(bodiesOf(sms), [`Mira ${url}.`]);
   const [pasted, quoted] = await threadOf(owner, booking);

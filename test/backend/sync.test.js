@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { systemOf } from '../../backend/core/db/transaction.js';
 import { PAGE_SIZE } from '../../backend/core/sync/feed.js';
-import { eventually } from '../support/eventually.js';
+import { waitUntil } from '../support/wait-until.js';
 import { startTestServer } from '../support/server.js';
 import { listenAs } from '../support/socket.js';
 import { addApartment, addBooking, loadAll, newMember, newOwner, newStay } from '../support/workspace.js';
@@ -74,9 +74,9 @@ test('a socket catches up from its cursor, then hears each change under its even
   assert.deepEqual(events, [{ type: 'booking.upserted', id: booking.id, version: moved.version }]);
 
   await owner.delete(`/bookings/${booking.id}`);
-  await eventually(() => events.length === 2);
+  await waitUntil(() => events.length === 2);
   await owner.patch(`/apartments/${apartment.id}`, { doorCode: '1' });
-  await eventually(() => events.length === 3);
+  await waitUntil(() => events.length === 3);
   assert.deepEqual(
     events.slice(1).map(({ type }) => type),
     ['booking.cancelled', 'record.changed'],
@@ -91,7 +91,7 @@ test('sockets miss nothing while the server’s own line to the database is cut'
     `select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query = 'listen changes'`,
   );
   const apartment = await addApartment(owner);
-  await eventually(() => ids(events).includes(apartment.id));
+  await waitUntil(() => ids(events).includes(apartment.id));
 });
 
 test('a booking that moves takes its children out of one provider’s sight, and stays in the host’s', async () => {

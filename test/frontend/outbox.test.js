@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { createAccount } from '@/services/account';
 import { selectAlbum } from '@/store/selectors/photos';
 import { selectRecord, selectRecords } from '@/store/selectors/records';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { createPhone } from './support/phone';
 import { codeFor, newStay } from './support/server';
 
@@ -12,13 +12,13 @@ afterEach(() => account.stop());
 
 const workspace = () => account.getState().workspace;
 const state = () => workspace().store.getState();
-const drained = () => eventually(() => state().outbox.entries.every(({ refusal, held }) => refusal || held));
+const drained = () => waitUntil(() => state().outbox.entries.every(({ refusal, held }) => refusal || held));
 const notesOn = async (stay) => (await stay.asOwner('GET', '/sync')).changes.notes.map(({ text }) => text);
 
 async function signIn(email) {
   await account.askForCode(email);
   await account.signIn(email, await codeFor(email));
-  await eventually(() => state().connection.status === 'online');
+  await waitUntil(() => state().connection.status === 'online');
 }
 
 /** Signs an owner in on a phone whose calls pass through `line.carry(config, send)`. */
@@ -53,7 +53,7 @@ test('an edit made offline loses to a later one that reached the server first', 
   await drained();
   phone.setOnline(false);
   await workspace().writes.edit('notes', id, { text: 'Earlier', sharedWithProviders: true });
-  await eventually(() => Date.now() > state().outbox.lastChangedAt);
+  await waitUntil(() => Date.now() > state().outbox.lastChangedAt);
   await stay.asOwner('PATCH', `/notes/${id}`, { text: 'Later' });
   phone.setOnline(true);
   await drained();
@@ -105,7 +105,7 @@ test('a message that waited over an hour asks before it goes', async () => {
   expect((await stay.asOwner('GET', '/sync')).changes.messages).toEqual([]);
 
   workspace().writes.release(selectRecord(state(), 'messages', id).held.key);
-  await eventually(() => selectRecord(state(), 'messages', id).status === 'delivered');
+  await waitUntil(() => selectRecord(state(), 'messages', id).status === 'delivered');
 });
 
 test('the next person on the phone sees and sends none of the unsent work, which waits for its author', async () => {
@@ -122,7 +122,7 @@ test('the next person on the phone sees and sends none of the unsent work, which
   await signIn(manager.email);
   expect([selectRecords(state(), 'notes'), await notesOn(stay)]).toEqual([[], []]);
   await stay.asOwner('DELETE', `/members/${manager.id}`);
-  await eventually(
+  await waitUntil(
     async () => account.getState().phase === 'signedOut' && (await phone.cache.keys()).length === 0,
   );
 
@@ -140,7 +140,7 @@ test('a new photo order never shows half applied on its way to the server', asyn
     picked,
     picked,
   ]);
-  await eventually(() => gallery().length === 3);
+  await waitUntil(() => gallery().length === 3);
 
   const ids = gallery().reverse();
   await workspace().writes.act('photos', ids[0], 'arrange', { ids }, { changesOthers: true });

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { launch, press, see, signIn, type } from './support/app';
 import { createPhone } from './support/phone';
 import { newStay } from './support/server';
@@ -43,7 +43,7 @@ test('a host adds, captions, arranges and views photos, and moves a team photo i
   await press('Move earlier');
   await press('Photo 1 · Bedroom');
   await see('1 of 2');
-  await eventually(async () =>
+  await waitUntil(async () =>
     (await saved()).some(({ caption, order }) => caption === 'Bedroom' && order === 0),
   );
 });
@@ -67,7 +67,7 @@ test('an upload waits for a connection through a restart, and a lost answer make
   await launch(phone);
   await see('Waiting for connection');
   phone.setOnline(true);
-  await eventually(() => tries === 2);
+  await waitUntil(() => tries === 2);
   await see('Photos · 1 of 50');
   expect(await saved()).toMatchObject([{ fileName: 'sofa.jpg' }]);
 });
@@ -92,5 +92,5 @@ test('a denied camera is explained, with the way to Settings', async () => {
   await add(phone, 'Add photos', { files: [], denied: true });
   await see('Innlet may not use your camera');
   await press('Open Settings');
-  await eventually(() => phone.openSettings.mock.calls.length === 1);
+  await waitUntil(() => phone.openSettings.mock.calls.length === 1);
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { launch, press, see, signIn, type } from './support/app';
 import { newStay } from './support/server';
 
@@ -43,7 +43,7 @@ test('items are added, totalled, shared, bought in part and bought again', async
   await press('<b>Fuses</b>', 'checkbox');
   await press('Buy again');
   await press('Buy again: <b>Fuses</b>');
-  await eventually(async () => (await stored('shoppingItems')).length === 5);
+  await waitUntil(async () => (await stored('shoppingItems')).length === 5);
 });
 
 test('stock starts from the kit, is counted, runs low, and takes its purchase', async () => {
@@ -73,7 +73,7 @@ test('stock starts from the kit, is counted, runs low, and takes its purchase', 
   await press('Back');
   await press('Aprons', 'checkbox');
   await press('Put in stock: Aprons');
-  await eventually(async () => (await stored('shoppingItems'))[0]?.stocked);
+  await waitUntil(async () => (await stored('shoppingItems'))[0]?.stocked);
   const stock = await stored('stockItems');
   expect([stock.length, stock.find(({ name }) => name === 'Aprons').quantity]).toEqual([16, 2]);
 });

@@ -5,7 +5,7 @@ import { ascending } from '#domain/rules/order.js';
 import { isOnItsWay } from '#domain/rules/supplies/levels.js';
 import { createAccount } from '@/services/account';
 import { selectRecordsBy } from '@/store/selectors/records';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { createPhone } from './support/phone';
 import { codeFor, newStay } from './support/server';
 
@@ -35,7 +35,7 @@ async function openDevice(email) {
     ...{ account, phone, mishaps, writes, pull, entries },
     view: (type, id) => [...selectRecordsBy(store.getState(), type, 'apartmentId', id)].sort(ascending('id')),
     async catchUp() {
-      await eventually(() => {
+      await waitUntil(() => {
         phone.setOnline(true);
         // Nothing is refused here, so this only cuts short the wait after a lost answer.
         writes.release();
@@ -61,7 +61,7 @@ async function play(device, { move, name, n }, apartmentId, model) {
       writes.edit('stockItems', stock.id, { quantity: n, seenDelivered: stock.delivered });
       const { changedAt } = device.entries().at(-1);
       if (name === 'Sponges') model.counts.push({ changedAt, quantity: n, seen: total(stockedIn(items)) });
-      return eventually(() => Date.now() > Date.parse(changedAt));
+      return waitUntil(() => Date.now() > Date.parse(changedAt));
     },
     add: () => writes.create('shoppingItems', { apartmentId, name, quantity: n }),
     addFuses() {

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { apiClient } from '../../dev/api-client.js';
 import { createDatabase, dropDatabase } from '../../dev/local-database.js';
 import { startStack } from '../../dev/stack.js';
-import { eventually } from './eventually.js';
+import { waitUntil } from './wait-until.js';
 
 const BRING_JOBS_FORWARD = `
   select graphile_worker.reschedule_jobs(array[id], run_at => run_at - $1 * interval '1 millisecond'),
@@ -31,7 +31,7 @@ export async function startTestServer({ startsAt, settings, ...stackOptions } = 
 
   /** Waits until every job that is due has run. A job that threw fails the test. */
   const settle = () =>
-    eventually(async () => {
+    waitUntil(async () => {
       const { rows } = await stack.db.owner.query(JOBS_AT_HAND);
       const failed = rows.find((job) => job.last_error);
       if (failed) throw new Error(`${failed.task_identifier} failed: ${failed.last_error}`);

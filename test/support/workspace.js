@@ -1,6 +1,6 @@
 import { addDays } from '#domain/rules/stays.js';
 import { connectChannels, openWorkspace, signIn } from '../../dev/accounts.js';
-import { eventually } from './eventually.js';
+import { waitUntil } from './wait-until.js';
 import { uniqueName } from './server.js';
 
 export const LUCIA = {
@@ -67,7 +67,7 @@ export const threadOf = async (member, { id }) =>
 
 /** Waits until a message has a status, and gives it. */
 export const untilStatus = (member, { id }, status) =>
-  eventually(async () => {
+  waitUntil(async () => {
     const message = await member.get(`/messages/${id}`);
     return message.status === status && message;
   });

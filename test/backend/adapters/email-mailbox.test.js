@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { readInbox } from '../../../backend/adapters/email/inbox.js';
-import { eventually, startRig } from './rig.js';
+import { waitUntil, startRig } from './rig.js';
 
 const { standIns, email } = await startRig();
 const GUEST = 'ana@guest.example';
@@ -146,12 +146,12 @@ test('a watch wakes when it starts and on each mail, and says when it ends', asy
   email.watchMailbox(credentials, { onMail: neverCalled, onEnd: neverCalled }).close();
   email.watchMailbox(credentials, { onMail, onEnd });
   for (const wakes of [1, 2]) {
-    await eventually(() => onMail.mock.callCount() === wakes);
+    await waitUntil(() => onMail.mock.callCount() === wakes);
     await account.guestWrites({ from: GUEST, body: 'Hello' });
   }
-  await eventually(() => onMail.mock.callCount() === 3);
+  await waitUntil(() => onMail.mock.callCount() === 3);
   assert.equal(onEnd.mock.callCount(), 0);
   standIns.mail.dropImapConnections();
-  await eventually(() => onEnd.mock.callCount() === 1);
+  await waitUntil(() => onEnd.mock.callCount() === 1);
   assert.equal(neverCalled.mock.callCount(), 0);
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { createHmac, randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { eventually, listenTo, startRig, verdictOf } from './rig.js';
+import { waitUntil, listenTo, startRig, verdictOf } from './rig.js';
 
 const { standIns, messenger, adaptersWith } = await startRig();
 const GUEST = '+34600000001';
@@ -53,7 +53,7 @@ test('a guest writes, and the answer gets receipts that name its attempt', async
   const reference = randomUUID();
   const sent = await send({ reference });
   assert.deepEqual(sent, { outcome: 'accepted', externalId: account.sent[0].id, address: GUEST });
-  await eventually(() => events.length === 2);
+  await waitUntil(() => events.length === 2);
   assert.deepEqual(
     events.map((event) => `${event.status} ${event.reference}`),
     [`sent ${reference}`, `delivered ${reference}`],
@@ -65,14 +65,14 @@ test('a guest who hides their number is answered by user id', async (t) => {
   await account.guestWrites({ userId: 'ES.77', body: 'Hola' });
   assert.deepEqual([events[0].address, events[0].userId], [null, 'ES.77']);
   assert.equal((await send({ to: null, userId: 'ES.77' })).userId, 'ES.77');
-  await eventually(() => events.some(({ status }) => status === 'delivered'));
+  await waitUntil(() => events.some(({ status }) => status === 'delivered'));
 });
 
 test('a shut window fails late, or in the reply', async (t) => {
   const { account, send, events } = await open(t);
   account.openWindow(GUEST, Date.now() - 25 * 3600_000);
   assert.equal((await send()).outcome, 'accepted');
-  assert.equal((await eventually(() => events[0])).reason, 'window_shut');
+  assert.equal((await waitUntil(() => events[0])).reason, 'window_shut');
   account.refusesInReply = true;
   assert.equal(verdictOf(await send()), 'refused window_shut');
 });
@@ -107,14 +107,14 @@ test('an approved template goes outside the window, whatever its values hold', a
     outcome: 'accepted',
     status: 'pending',
   });
-  assert.deepEqual(await eventually(() => events[0]), { kind: 'verdict', ...template, status: 'approved' });
+  assert.deepEqual(await waitUntil(() => events[0]), { kind: 'verdict', ...template, status: 'approved' });
   assert.equal((await messenger.submitTemplate(credentials, submission)).status, 'approved');
 
   await send({
     template: { ...template, parameters: { name: '', address: 'Rua\tNova      4\r\n\r\nPorto' } },
   });
   assert.equal(account.sent[0].body, 'Olá -, a morada é Rua Nova 4 · Porto. Até já!');
-  await eventually(() => events.some(({ status }) => status === 'delivered'));
+  await waitUntil(() => events.some(({ status }) => status === 'delivered'));
 });
 
 test('a refused or rejected template is explained to the host', async (t) => {
@@ -124,7 +124,7 @@ test('a refused or rejected template is explained to the host', async (t) => {
   assert.match((await submit('Welcome, {{name}}')).detail, /start or end with a placeholder/);
   assert.match((await submit('Velkomin', 'is')).detail, /no templates in this language/);
   await submit('The door opens with {{door_code}} today.');
-  const { status, detail } = await eventually(() => events[0]);
+  const { status, detail } = await waitUntil(() => events[0]);
   assert.equal(status, 'rejected');
   assert.match(detail, /Door codes/);
 });

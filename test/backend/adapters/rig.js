@@ -6,7 +6,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { createAdapters } from '../../../backend/adapters/index.js';
 import { startStandIns } from '../../../dev/stand-ins/index.js';
 
-export async function eventually(check) {
+export async function waitUntil(check) {
   const deadline = Date.now() + 10_000;
   while (!check()) {
     if (Date.now() > deadline) throw new Error(`This never came true: ${check}`);

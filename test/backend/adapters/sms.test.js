@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { createHmac, randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { eventually, listenTo, serve, startRig, verdictOf } from './rig.js';
+import { waitUntil, listenTo, serve, startRig, verdictOf } from './rig.js';
 
 const { standIns, sms, adaptersWith } = await startRig();
 const GUEST = '+34600000001';
@@ -39,7 +39,7 @@ test('receipts name their attempt, and a late failure its reason', async (t) => 
   const { externalId } = await send({ reference });
   assert.equal(account.sent[0].body, 'Olá 1+1');
   assert.ok(account.sent[0].callbackUrl.endsWith(`?workspace=1&reference=${reference}#rc=3&rp=all`));
-  assert.deepEqual(await eventually(() => events[1]), {
+  assert.deepEqual(await waitUntil(() => events[1]), {
     kind: 'receipt',
     reference,
     externalId,
@@ -48,7 +48,7 @@ test('receipts name their attempt, and a late failure its reason', async (t) => 
 
   account.failNext('late');
   await send();
-  assert.equal((await eventually(() => events[3])).reason, 'unreachable');
+  assert.equal((await waitUntil(() => events[3])).reason, 'unreachable');
 });
 
 test('only a whole STOP word opts out, until START', async (t) => {
