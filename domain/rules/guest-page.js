@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import { isOver } from './schedule.js';
-import { checkInInstant, checkOutInstant, DATE_FORMAT, isCancelled } from './stays.js';
+import { checkInInstant, checkOutInstant, DATE_FORMAT, isActiveStay } from './stays.js';
 
 const HOUR_MS = 3_600_000;
 
@@ -16,7 +16,7 @@ const arrivalOrder = ({ checkIn, status, createdAt, id }) =>
  * 'early' (until the apartment's `date` and `time`), or 'occupied' while an earlier guest's stay has yet to end.
  */
 export function codeWindow({ booking, apartment, stays }, now) {
-  const hasEnded = (stay) => isCancelled(stay) || isOver({ booking: stay, apartment }, now);
+  const hasEnded = (stay) => !isActiveStay(stay) || isOver({ booking: stay, apartment }, now);
   if (hasEnded(booking)) return { state: 'over' };
 
   const checkIn = checkInInstant(booking, apartment);

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import { ascending } from './order.js';
-import { isCancelled } from './stays.js';
+import { isActiveStay } from './stays.js';
 
 function stateOf({ staying, leaving, arriving }) {
   if (arriving) return leaving ? 'turnover' : 'arrival';
@@ -20,7 +20,7 @@ export function occupancyOf(apartment, bookings, now) {
   const hasLeft = (stay) =>
     stay.status === 'checked_out' || `${stay.checkOut} ${apartment.checkOutTime}` <= clock;
 
-  const standing = bookings.filter((stay) => !isCancelled(stay) && stay.checkOut >= today);
+  const standing = bookings.filter((stay) => isActiveStay(stay) && stay.checkOut >= today);
   const stays = standing.filter((stay) => !hasLeft(stay)).sort(ascending('checkIn'));
   const staying = stays.find(hasCome);
   const next = stays.find((stay) => !hasCome(stay));

@@ -1,4 +1,4 @@
-import { checkInInstant, checkOutInstant, isCancelled } from './stays.js';
+import { checkInInstant, checkOutInstant, isActiveStay } from './stays.js';
 
 const HOUR_MS = 3_600_000;
 
@@ -43,7 +43,7 @@ function isNewTo(template, { booking, apartment, connectedAt }) {
 /** Whether a template is meant for a stay, leaving aside whether its time has passed. */
 export const appliesTo = (template, stay) =>
   isAutomatic(template) &&
-  !isCancelled(stay.booking) &&
+  isActiveStay(stay.booking) &&
   (template.apartmentIds.length === 0 || template.apartmentIds.includes(stay.booking.apartmentId)) &&
   (template.trigger !== 'booking_confirmed' || isNewTo(template, stay));
 

@@ -24,6 +24,9 @@ export const checkOutInstant = (booking, apartment) =>
 
 export const isCancelled = (booking) => booking.status === 'cancelled';
 
+/** Whether a guest is expected: the booking is neither cancelled nor blocked dates. */
+export const isActiveStay = (booking) => !isCancelled(booking) && !booking.blocked;
+
 /** 'upcoming', 'current' (from the day of arrival through the day of departure) or 'past'. */
 export function stayPhase({ checkIn, checkOut }, today) {
   if (today < checkIn) return 'upcoming';
@@ -34,8 +37,8 @@ export function stayPhase({ checkIn, checkOut }, today) {
 export const staysClash = (a, b) =>
   a.id !== b.id &&
   a.apartmentId === b.apartmentId &&
-  !isCancelled(a) &&
-  !isCancelled(b) &&
+  isActiveStay(a) &&
+  isActiveStay(b) &&
   a.checkIn < b.checkOut &&
   b.checkIn < a.checkOut;
 

@@ -1,5 +1,6 @@
 import { withId } from '../../core/http/record-routes.js';
 import { writeOnce } from '../../core/http/write-once.js';
+import { conflict } from '../../core/refusals.js';
 import {
   addressOf,
   ensureToken,
@@ -16,7 +17,9 @@ export function linkRoutes(app, { config, store }) {
     const { type } = kind;
     const recordFor = async (tx, id) => {
       await tx.require('host');
-      return tx.get(type, id);
+      const record = await tx.get(type, id);
+      if (record.blocked) throw conflict('These dates are blocked, so there is no guest.');
+      return record;
     };
 
     app[method](`/${type.path}/:id/${ending}`, { schema: { params: withId } }, async (request) => {

@@ -2,13 +2,15 @@ import { bookings } from '#domain/records/bookings.js';
 import { conversations } from '#domain/records/conversations.js';
 import { messages } from '#domain/records/messages.js';
 import { stayForMessage } from '#domain/rules/stays.js';
-import { conflict, invalid } from '../../core/refusals.js';
+import { conflict } from '../../core/refusals.js';
+import { editBooking } from '../bookings/index.js';
 import { handleOf, kindOfHandle, senderOf, staysOf } from './handles.js';
 import {
   conversationOfStay,
   findUnmatched,
   nextPostedAt,
   publishReach,
+  requireGuest,
   unmatchedConversation,
 } from './threads.js';
 
@@ -44,7 +46,7 @@ export async function linkConversation(tx, id, { bookingId }) {
   await tx.require('host');
   const [unmatched, booking] = await Promise.all([tx.get(conversations, id), tx.find(bookings, bookingId)]);
   if (unmatched.bookingId) throw conflict('This conversation already belongs to a booking.');
-  if (!booking) throw invalid({ bookingId: 'This booking no longer exists.' });
+  requireGuest(booking);
 
   return tx.asSystem(async () => {
     const { senderHandle, senderKind, senderName } = unmatched;
@@ -52,7 +54,7 @@ export async function linkConversation(tx, id, { bookingId }) {
     const field = CONTACT_FIELDS[senderKind];
     const givesContact = Boolean(field) && !booking[field];
     tx.query(ADD_LINK, [bookingId, senderHandle, senderName, givesContact]);
-    if (givesContact) await tx.update(bookings, bookingId, { [field]: senderHandle }, { changedAt: +tx.now });
+    if (givesContact) await editBooking(tx, bookingId, { [field]: senderHandle });
     await publishReach(tx, bookingId);
     return conversationOfStay(tx, bookingId);
   });
@@ -86,7 +88,7 @@ export async function unlinkSender(tx, id, { senderHandle: handle }) {
     const moved = isTheGuest ? linked : thread.filter((message) => wasExchangedWith(handle, message));
     const unmatched = await unmatchedConversation(tx, handle, linked[0].linkedFrom.senderName);
     await moveMessages(tx, moved, unmatched, { linkedFrom: null, apartmentId: null, templateId: null });
-    if (link?.gave_contact) await tx.update(bookings, id, { [field]: null }, { changedAt: +tx.now });
+    if (link?.gave_contact) await editBooking(tx, id, { [field]: null });
     await publishReach(tx, id);
     await publishReach(tx, unmatched.id);
     return tx.get(conversations, unmatched.id);

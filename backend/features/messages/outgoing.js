@@ -15,6 +15,7 @@ import {
   loadThread,
   nextPostedAt,
   publishReach,
+  requireGuest,
   unmatchedConversation,
 } from './threads.js';
 import { freshWording } from './wording.js';
@@ -37,7 +38,7 @@ export async function dispatch(tx, message, thread) {
 async function conversationFor(tx, { bookingId, conversationId }) {
   if (!bookingId && !conversationId) throw invalid({ bookingId: 'Choose the guest to write to.' });
   if (!bookingId) return tx.get(conversations, conversationId);
-  if (!(await tx.find(bookings, bookingId))) throw invalid({ bookingId: 'This booking no longer exists.' });
+  requireGuest(await tx.find(bookings, bookingId));
   return tx.asSystem(() => conversationOfStay(tx, bookingId));
 }
 

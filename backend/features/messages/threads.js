@@ -4,8 +4,15 @@ import { conversations } from '#domain/records/conversations.js';
 import { members } from '#domain/records/members.js';
 import { workspaces } from '#domain/records/workspaces.js';
 import { reachOf } from '#domain/rules/fallback.js';
+import { invalid } from '../../core/refusals.js';
 import { approvedTexts } from '../approvals/index.js';
 import { kindOfHandle, recipientOf } from './handles.js';
+
+/** Refuses a `bookingId` that can have no conversation. */
+export function requireGuest(booking) {
+  if (!booking) throw invalid({ bookingId: 'This booking no longer exists.' });
+  if (booking.blocked) throw invalid({ bookingId: 'These dates are blocked, so there is no guest.' });
+}
 
 // These read what a provider may not, so they are called as the system.
 

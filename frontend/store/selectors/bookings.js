@@ -8,9 +8,15 @@ export const selectApartmentNames = createSelector(
   (apartments) => Object.fromEntries(apartments.map(({ id, name }) => [id, name])),
 );
 
+/** Every booking except blocked dates, which only the calendar shows. */
+export const selectGuestBookings = createSelector(
+  (state) => selectRecords(state, 'bookings'),
+  (bookings) => bookings.filter((booking) => !booking.blocked),
+);
+
 /** `{ current, upcoming, past }`, each with the stay nearest to today first. */
 export const selectBookingsByPhase = createSelector(
-  (state) => selectRecords(state, 'bookings'),
+  selectGuestBookings,
   (_, today) => today,
   (bookings, today) => {
     const phases = { current: [], upcoming: [], past: [] };

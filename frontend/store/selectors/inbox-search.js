@@ -1,6 +1,7 @@
 import { searchableGuest, searchableText } from '#domain/rules/search.js';
 import { foldText } from '#domain/rules/text.js';
-import { selectRecord, selectRecords, selectRecordsBy } from './records';
+import { selectGuestBookings } from './bookings';
+import { selectRecord, selectRecordsBy } from './records';
 
 // A record is replaced when it changes, so each version of it is folded once.
 function foldedOnce(textOf) {
@@ -44,7 +45,7 @@ export function searchInbox(state, conversations, words, fromServer) {
   });
 
   const listed = new Set(matches.map(({ id }) => id));
-  const silentGuests = selectRecords(state, 'bookings')
+  const silentGuests = selectGuestBookings(state)
     .filter(
       (booking) => !listed.has(booking.id) && words.every((word) => nameOfGuest(booking).includes(word)),
     )

@@ -38,7 +38,7 @@ export default function StaysPanel({ apartment }) {
   const open = useOpen();
   const { host } = useRights();
   const { today } = useOccupancy(apartment);
-  const bookings = useRecordsBy('bookings', 'apartmentId', apartment.id);
+  const bookings = useRecordsBy('bookings', 'apartmentId', apartment.id).filter((stay) => !stay.blocked);
   const coming = bookings.filter((stay) => stayPhase(stay, today) !== 'past').sort(ascending('checkIn'));
   const past = bookings.filter((stay) => stayPhase(stay, today) === 'past').sort(descending('checkOut'));
   const add =

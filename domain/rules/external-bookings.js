@@ -1,0 +1,56 @@
+import { isCancelled } from './stays.js';
+
+/** Each contact field that a host may override, and the field that keeps the channel manager's value. */
+export const EXTERNAL_CONTACT_FIELDS = {
+  guestPhone: 'externalPhone',
+  guestEmail: 'externalEmail',
+  guestLanguage: 'externalLanguage',
+};
+
+const HOST_FIELDS = [...Object.keys(EXTERNAL_CONTACT_FIELDS), 'status'];
+
+export const isExternal = (booking) => Boolean(booking.externalBookingId);
+
+/** Whether a host may write `field`. On an external booking, `status` covers only check-in and check-out. */
+export const canEditField = (booking, field) =>
+  !isExternal(booking) || (!booking.blocked && HOST_FIELDS.includes(field));
+
+function findFieldError(booking, field, value) {
+  if (value === booking[field]) return undefined;
+  if (booking.blocked) return 'These dates are blocked in your channel manager. Change them there.';
+  if (field === 'status' && (value === 'cancelled' || isCancelled(booking))) {
+    return 'Cancel or restore this booking on its platform or in your channel manager. It then changes here too.';
+  }
+  if (canEditField(booking, field)) return undefined;
+  return 'This comes from your channel manager. Change it there, and it changes here too.';
+}
+
+/** `{ field: message }` for the parts of `edit` that belong to the channel manager, or undefined. */
+export function findExternalEditErrors(booking, edit) {
+  if (!isExternal(booking)) return undefined;
+  const errors = Object.entries(edit)
+    .map(([field, value]) => [field, findFieldError(booking, field, value)])
+    .filter(([, message]) => message);
+  return errors.length > 0 ? Object.fromEntries(errors) : undefined;
+}
+
+/**
+ * The fields to write with a host's `edit` of an external booking. A changed contact field becomes an override.
+ * Clearing it, or entering the channel manager's value, returns the field to the channel manager.
+ */
+export function deriveOverrides(edit, booking) {
+  if (!isExternal(booking)) return undefined;
+  const overriddenFields = new Set(booking.overriddenFields);
+  const restored = {};
+  for (const [field, externalField] of Object.entries(EXTERNAL_CONTACT_FIELDS)) {
+    const value = edit[field];
+    if (value === undefined || value === booking[field]) continue;
+    if (value === null || value === booking[externalField]) {
+      overriddenFields.delete(field);
+      restored[field] = booking[externalField];
+    } else {
+      overriddenFields.add(field);
+    }
+  }
+  return { ...restored, overriddenFields: [...overriddenFields] };
+}
