@@ -24,6 +24,7 @@ import { searchFeature } from './features/search/index.js';
 import { apartmentPhotos, photosFeature } from './features/photos/index.js';
 import { shoppingFeature } from './features/shopping/index.js';
 import { stockFeature } from './features/stock/index.js';
+import { tasksFeature } from './features/tasks/index.js';
 import { templatesFeature } from './features/templates/index.js';
 import { workspacesFeature } from './features/workspaces/index.js';
 import { REACTIONS } from './reactions.js';
@@ -50,6 +51,7 @@ const createFeatures = (context) => [
   searchFeature(context),
   shoppingFeature(context),
   stockFeature(context),
+  tasksFeature(context),
   templatesFeature(context),
   workspacesFeature(context),
 ];

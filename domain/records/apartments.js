@@ -2,6 +2,7 @@ import { AMENITIES } from '../rules/amenities.js';
 import { defineRecord } from './define.js';
 import {
   flag,
+  id,
   language,
   languageMap,
   oneOf,
@@ -13,6 +14,7 @@ import {
   timeZone,
   wholeNumber,
 } from './fields.js';
+import { checklistItems } from './tasks.js';
 
 export const apartments = defineRecord({
   name: 'apartments',
@@ -42,6 +44,8 @@ export const apartments = defineRecord({
     teamNotes: text(5000),
     color: text(7).regex(/^#[0-9a-f]{6}$/i, 'Enter a colour, like #10B981.'),
     archived: flag,
+    defaultCleanerId: orBlank(id),
+    cleaningChecklist: checklistItems,
   },
   required: ['name'],
   maps: ['title', 'description', 'houseRules', 'accessTranslations'],

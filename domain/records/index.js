@@ -9,6 +9,7 @@ import { notes } from './notes.js';
 import { photos } from './photos.js';
 import { shoppingItems } from './shopping-items.js';
 import { stockItems } from './stock-items.js';
+import { tasks } from './tasks.js';
 import { templates } from './templates.js';
 import { workspaces } from './workspaces.js';
 
@@ -25,6 +26,7 @@ export const RECORD_TYPES = {
   photos,
   shoppingItems,
   stockItems,
+  tasks,
   templates,
   workspaces,
 };

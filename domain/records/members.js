@@ -1,5 +1,6 @@
 import { defineRecord } from './define.js';
 import { email, flag, id, oneOf, orBlank, phone, requiredText, setOf } from './fields.js';
+import { TASK_NOTICE_CHANNELS } from './tasks.js';
 
 export const members = defineRecord({
   name: 'members',
@@ -12,6 +13,7 @@ export const members = defineRecord({
     canSeeGuestContact: flag,
     canSeeDocuments: flag,
     canSeeMessages: flag,
+    taskNoticeChannels: setOf(oneOf(TASK_NOTICE_CHANNELS), TASK_NOTICE_CHANNELS.length),
   },
   required: ['email'],
   fixed: ['email'],

@@ -1,0 +1,72 @@
+import moment from 'moment-timezone';
+import { isHost } from '../records/members.js';
+
+const MINUTE_MS = 60_000;
+
+/** An apartment that is not clean this long before an arrival is flagged. */
+export const READY_LEAD_MS = 120 * MINUTE_MS;
+
+export const isTaskOpen = ({ status }) => status !== 'done' && status !== 'cancelled';
+
+/** Equivalent to `dateIn`, without building a moment: lists call it for thousands of tasks. */
+function getLocalDate(epochMs, timeZone) {
+  const offsetMs = moment.tz.zone(timeZone).utcOffset(epochMs) * MINUTE_MS;
+  return new Date(epochMs - offsetMs).toISOString().slice(0, 10);
+}
+
+/** The plain date on which `task` is due in its apartment's time zone. */
+export const getDueDate = (task, apartment) => getLocalDate(Date.parse(task.dueAt), apartment.timeZone);
+
+/**
+ * `dueAt` is when the work can start, so an open task is overdue once its day is over or the next guests
+ * are due. A check-in is an appointment, and is overdue as soon as it has not started on time.
+ */
+export function isTaskOverdue(task, apartment, now) {
+  if (!isTaskOpen(task) || Date.parse(task.dueAt) > now) return false;
+  if (getDueDate(task, apartment) < getLocalDate(+now, apartment.timeZone)) return true;
+  if (task.type === 'check_in') return task.status === 'todo';
+  return Boolean(task.nextArrivalAt) && Date.parse(task.nextArrivalAt) <= now;
+}
+
+/** Whether the next guests arrive on the day on which `task` is due. */
+export const hasSameDayArrival = (task, apartment) =>
+  Boolean(task.nextArrivalAt) &&
+  getLocalDate(Date.parse(task.nextArrivalAt), apartment.timeZone) === getDueDate(task, apartment);
+
+export const getChecklistProgress = ({ checklistItems, checklist }) => ({
+  tickedCount: checklistItems.filter((item) => checklist[item.id]).length,
+  itemCount: checklistItems.length,
+});
+
+/** Invited members count, so that a host can plan before the invite is accepted. */
+export const canBeAssigned = (member, apartmentId) =>
+  member.status !== 'revoked' && (isHost(member) || Boolean(member.apartmentIds?.includes(apartmentId)));
+
+/** The fields that follow when `memberId` sets `task` to `status` at the ISO instant `changedAt`. */
+export function getStatusStamps(task, status, memberId, changedAt) {
+  if (status === task.status) return {};
+  const isDone = status === 'done';
+  return {
+    finishedAt: isDone ? changedAt : null,
+    finishedBy: isDone ? memberId : null,
+    ...(status === 'todo' && { startedAt: null }),
+    ...(status === 'in_progress' && { startedAt: task.startedAt ?? changedAt }),
+    ...(status === 'issue' && { issueOpen: true, issueReportedAt: changedAt, issueReportedBy: memberId }),
+  };
+}
+
+/**
+ * An apartment's readiness at `instant` (a Date or epoch milliseconds), from all of its tasks: 'dirty',
+ * 'cleaning' or 'ready'. With an arrival's instant, cleans that fall due before that arrival count too.
+ * A clean that was never closed is superseded by a later one that is done.
+ */
+export function getReadiness(apartmentTasks, instant) {
+  const getDirtySince = (task) => Date.parse(task.checkOutAt ?? task.dueAt);
+  const cleans = apartmentTasks.filter(
+    (task) => task.type === 'cleaning' && (task.status === 'in_progress' || getDirtySince(task) <= instant),
+  );
+  const cleanedUpTo = Math.max(...cleans.filter((task) => task.status === 'done').map(getDirtySince));
+  const pending = cleans.filter((task) => isTaskOpen(task) && getDirtySince(task) >= cleanedUpTo);
+  if (pending.length === 0) return 'ready';
+  return pending.some((task) => task.status === 'in_progress') ? 'cleaning' : 'dirty';
+}
