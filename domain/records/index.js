@@ -1,5 +1,6 @@
 import { apartments } from './apartments.js';
 import { approvals } from './approvals.js';
+import { attachments } from './attachments.js';
 import { bookings } from './bookings.js';
 import { connections } from './connections.js';
 import { conversations } from './conversations.js';
@@ -17,6 +18,7 @@ import { workspaces } from './workspaces.js';
 export const RECORD_TYPES = {
   apartments,
   approvals,
+  attachments,
   bookings,
   connections,
   conversations,
