@@ -1,11 +1,13 @@
 import { defineRecord } from './define.js';
 import { flag, id, requiredText } from './fields.js';
 
+export const MAX_NOTE_LENGTH = 2000;
+
 export const notes = defineRecord({
   name: 'notes',
   fields: {
     bookingId: id,
-    text: requiredText(2000, 'Write the note first.'),
+    text: requiredText(MAX_NOTE_LENGTH, 'Write the note first.'),
     sharedWithProviders: flag,
   },
   required: ['bookingId', 'text'],

@@ -4,6 +4,7 @@ import StayCard from '@/components/bookings/StayCard';
 import GuestPageRow from '@/components/guest-pages/GuestPageRow';
 import LatestMessage from '@/components/messages/LatestMessage';
 import Missing from '@/components/navigation/Missing';
+import NotesSection from '@/components/notes/NotesSection';
 import { Button, Header, IconButton, Screen } from '@/components/ui';
 import { useConfirm } from '@/contexts/FeedbackContext';
 import { useWrites } from '@/contexts/WorkspaceContext';
@@ -69,6 +70,7 @@ export default function BookingScreen({ route }) {
         <Button icon="chatbubble" label={t('Message')} onPress={() => open('thread', { id })} />
       )}
       <LatestMessage conversationId={id} />
+      <NotesSection booking={booking} />
       <GuestContact booking={booking} />
       {rights.host && <GuestPageRow booking={booking} apartment={apartment} />}
       {rights.host && <CancelOrReinstate booking={booking} />}

@@ -1,9 +1,8 @@
-import { descending } from '#domain/rules/order.js';
 import CopyRow from '@/components/forms/CopyRow';
+import NotesSection from '@/components/notes/NotesSection';
 import CoverPhoto from '@/components/photos/CoverPhoto';
 import { Card, RowGroup, Screen, Section, Stack, Text } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
-import { useRecordsBy } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { dotted } from '@/locales/format';
 import EarlierStays from '../EarlierStays';
@@ -14,7 +13,6 @@ import styles from './styles';
 /** What a host looks up while answering a guest, beside the thread on a wide screen. */
 export default function StayAside({ booking, apartment, earlierStays }) {
   const { id, name, address, doorCode, wifiName, wifiPassword } = apartment;
-  const notes = useRecordsBy('notes', 'bookingId', booking.id);
   const open = useOpen();
   return (
     <Screen>
@@ -42,20 +40,10 @@ export default function StayAside({ booking, apartment, earlierStays }) {
           </RowGroup>
         </Section>
       )}
+      <NotesSection booking={booking} />
       {earlierStays.length > 0 && (
         <Section title={t('Earlier stays')}>
           <EarlierStays stays={earlierStays} />
-        </Section>
-      )}
-      {notes.length > 0 && (
-        <Section title={t('Notes')}>
-          {[...notes].sort(descending('createdAt')).map((note) => (
-            <Card key={note.id}>
-              <Text userText selectable>
-                {note.text}
-              </Text>
-            </Card>
-          ))}
         </Section>
       )}
       <GuestContact booking={booking} />
