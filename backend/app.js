@@ -13,7 +13,9 @@ import { alertsFeature } from './features/alerts/index.js';
 import { apartmentsFeature } from './features/apartments/index.js';
 import { approvalsFeature } from './features/approvals/index.js';
 import { bookingsFeature } from './features/bookings/index.js';
+import { callsFeature } from './features/calls/index.js';
 import { connectionsFeature } from './features/connections/index.js';
+import { bookingDocuments, documentsFeature } from './features/documents/index.js';
 import { guestPagesFeature, withStayLinks } from './features/guest-pages/index.js';
 import { mediaFeature } from './features/media/index.js';
 import { membersFeature } from './features/members/index.js';
@@ -39,10 +41,12 @@ const createFeatures = (context) => [
   apartmentsFeature(context),
   approvalsFeature(context),
   bookingsFeature(context),
+  callsFeature(context),
   connectionsFeature(context),
+  documentsFeature(context),
   guestPagesFeature(context),
   housekeeping(context),
-  mediaFeature(context, [apartmentPhotos]),
+  mediaFeature(context, [apartmentPhotos, bookingDocuments]),
   membersFeature(context),
   messagesFeature(context, withStayLinks(context, createSenders(context))),
   notesFeature(context),

@@ -2,8 +2,10 @@ import { apartments } from './apartments.js';
 import { approvals } from './approvals.js';
 import { attachments } from './attachments.js';
 import { bookings } from './bookings.js';
+import { callLogs } from './call-logs.js';
 import { connections } from './connections.js';
 import { conversations } from './conversations.js';
+import { documents } from './documents.js';
 import { members } from './members.js';
 import { messages } from './messages.js';
 import { notes } from './notes.js';
@@ -20,8 +22,10 @@ export const RECORD_TYPES = {
   approvals,
   attachments,
   bookings,
+  callLogs,
   connections,
   conversations,
+  documents,
   members,
   messages,
   notes,

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { ALERT_CHANNELS, LONGEST_ALERT_WAIT_MINUTES } from '../rules/alerts.js';
+import { MAX_RETENTION_MONTHS } from '../rules/retention.js';
 import { defineRecord } from './define.js';
 import {
   currency,
@@ -21,6 +22,7 @@ export const workspaces = defineRecord({
     checkInTime: timeOfDay,
     checkOutTime: timeOfDay,
     currency,
+    documentRetentionMonths: wholeNumber(1, MAX_RETENTION_MONTHS),
     automaticPaused: flag,
     alertsOn: flag,
     alertAfterMinutes: wholeNumber(1, LONGEST_ALERT_WAIT_MINUTES),

@@ -1,6 +1,7 @@
 import { IMAGE_SIZES } from '#domain/rules/files.js';
 import { selectStored } from '@/store/selectors/records';
 import { oneAtATime } from './one-at-a-time';
+import { downloadWithToken } from './private-files';
 
 /** The record types whose images may stay on the device. */
 const KEPT_TYPES = ['photos'];
@@ -19,13 +20,7 @@ export function createPhotoCache({ device, session, store, signal }) {
 
   async function download(id, size) {
     const url = `${device.apiUrl}/media/${id}?size=${size}`;
-    const fetchWith = (token) => folder.download(keyOf(id, size), url, { Authorization: `Bearer ${token}` });
-    const used = await session.token();
-    await fetchWith(used).catch(async (error) => {
-      // A phone's downloader gives the status in its message only.
-      if (!/\b401\b/.test(error.message)) throw error;
-      return fetchWith(await session.token(used));
-    });
+    await downloadWithToken(session, (headers) => folder.download(keyOf(id, size), url, headers));
     if (erased) await keepOnly(() => false);
   }
 

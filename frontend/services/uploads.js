@@ -105,6 +105,7 @@ export function createUploads({ device, session, store, persistor, cache, signal
       for (const picked of files) {
         const id = device.newId();
         const message = await keep(id, picked);
+        if (message) device.deletePickedFile(picked);
         const refusal = message && { message, final: true };
         store.dispatch(
           uploadQueued({ id, type, fields, name: picked.name, mimeType: picked.mimeType, refusal }),

@@ -2,6 +2,7 @@ import { openStore } from '@/store';
 import { recordsReceived } from '@/store/records';
 import { openCache } from './cache';
 import { createPhotoCache } from './photo-cache';
+import { createPrivateFiles } from './private-files';
 import { createPull } from './pull';
 import { createReplay } from './replay';
 import { keepInStep } from './socket';
@@ -20,6 +21,7 @@ export async function openWorkspace({ device, session, account }) {
   const uploads = createUploads(workspace);
   const photoCache = createPhotoCache(workspace);
 
+  device.deleteTemporaryFiles();
   keepInStep({ ...workspace, onOnline: () => replay().then(uploads.send) });
   replay();
 
@@ -29,6 +31,7 @@ export async function openWorkspace({ device, session, account }) {
     writes: createWrites(workspace, replay),
     uploads,
     photoCache,
+    privateFiles: createPrivateFiles(workspace),
     request: session.request,
 
     /** Gets records that the device lacks from a route that answers `{ changes }`, and keeps them. */

@@ -15,11 +15,21 @@ const DECODERS = {
   idleTimeout: 5000,
 };
 
+const PDF_PAGES_MODULE = new URL('./pdf-pages.js', import.meta.url).href;
+const PDF_TIMEOUT_MS = 15_000;
+
 /** Files on disk. Each `storagePath` is a folder under `mediaDir`, with a file for each size. */
 export function createFiles({ mediaDir }) {
   const folderOf = (storagePath) => resolve(mediaDir, storagePath);
   const uploadIn = (storagePath) => join(folderOf(storagePath), 'upload');
   const decoders = new Tinypool(DECODERS);
+
+  // The timeout ends the decoder process, so one slow PDF cannot block uploads.
+  const runPdfTask = (name, storagePath, pageIndex) =>
+    decoders.run(
+      { path: join(folderOf(storagePath), 'full'), pageIndex },
+      { filename: PDF_PAGES_MODULE, name, signal: AbortSignal.timeout(PDF_TIMEOUT_MS) },
+    );
 
   return {
     async receive(storagePath, stream) {
@@ -34,6 +44,14 @@ export function createFiles({ mediaDir }) {
     async read(storagePath, size) {
       const file = await open(join(folderOf(storagePath), size));
       return { length: (await file.stat()).size, stream: file.createReadStream() };
+    },
+
+    countPdfPages: (storagePath) => runPdfTask('countPages', storagePath),
+
+    /** Returns a JPEG buffer, or null when the PDF has no page at the zero-based `pageIndex`. */
+    async renderPdfPage(storagePath, pageIndex) {
+      const base64 = await runPdfTask('renderPage', storagePath, pageIndex);
+      return base64 && Buffer.from(base64, 'base64');
     },
 
     remove: (storagePath) => rm(folderOf(storagePath), { recursive: true, force: true }),

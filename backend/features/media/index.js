@@ -1,3 +1,4 @@
+import { registerPdfPageRoutes } from './pdf-pages.js';
 import { downloadRoute } from './serving.js';
 import { uploadRoute } from './uploading.js';
 
@@ -10,7 +11,10 @@ export { sendFile, withSize } from './serving.js';
  * form's fields, and `create(tx, values)` makes the record from them and the file's.
  */
 export const mediaFeature = (context, kinds) => ({
-  routes: (app) => uploadRoute(app, context, kinds),
+  async routes(app) {
+    registerPdfPageRoutes(app, context, kinds);
+    await uploadRoute(app, context, kinds);
+  },
   publicRoutes: (app) => downloadRoute(app, context, kinds),
   jobs: { remove_file: ({ storagePath }) => context.adapters.files.remove(storagePath) },
 });

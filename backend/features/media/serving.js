@@ -20,6 +20,14 @@ export async function sendFile(reply, files, { storagePath, mimeType }, size = '
   return reply.type(mimeType).header('content-length', length).send(stream);
 }
 
+/** The record of any of `kinds` that has this `id`. Throws a 404 refusal when `actor` may not read it. */
+export async function getFileRecord(store, actor, kinds, id) {
+  const candidates = await store.read(actor, (tx) => Promise.all(kinds.map(({ type }) => tx.find(type, id))));
+  const record = candidates.find((candidate) => candidate?.storagePath);
+  if (!record) throw notFound();
+  return record;
+}
+
 /** `GET /media/:id`, for whoever may read the file's record. */
 export function downloadRoute(app, { store, tokens, mediaTokens, adapters }, kinds) {
   const actorOf = (request) =>
@@ -30,11 +38,7 @@ export function downloadRoute(app, { store, tokens, mediaTokens, adapters }, kin
   app.get('/media/:id', { schema: { params: withId, querystring: withSize } }, async (request, reply) => {
     // The app keeps photos itself, where it can erase them. A browser's cache would outlast signing out.
     reply.header('cache-control', 'no-store');
-    const found = await store.read(actorOf(request), (tx) =>
-      Promise.all(kinds.map(({ type }) => tx.find(type, request.params.id))),
-    );
-    const record = found.find(Boolean);
-    if (!record) throw notFound();
+    const record = await getFileRecord(store, actorOf(request), kinds, request.params.id);
     reply.header('content-disposition', contentDisposition(record.fileName, { type: 'inline' }));
     return sendFile(reply, adapters.files, record, request.query.size);
   });

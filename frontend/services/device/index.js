@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
+import { openDialer } from './dialer';
 import { openPage, shareText } from './links';
 import { openMaps } from './maps';
 import { openFolder } from './files';
@@ -11,6 +12,7 @@ import { watchNetwork } from './network';
 import { rememberOpeningPath, warnOnClose } from './page';
 import { sharePdf } from './pdf';
 import { openSettings, pickFiles, watchDrops } from './pickers';
+import { deletePickedFile, deleteTemporaryFiles, exportFile } from './private-files';
 import { claimStorage, keychain, openCacheStorage } from './storage';
 
 const NAMES = { web: 'Browser', ios: Platform.isPad ? 'iPad' : 'iPhone', android: Platform.constants?.Model };
@@ -30,6 +32,7 @@ export const createDevice = ({ apiUrl }) => ({
   watchNetwork,
   openSocket: (url) => new WebSocket(url),
   copy: setStringAsync,
+  openDialer,
   openMaps,
   openPage,
   shareText,
@@ -37,6 +40,9 @@ export const createDevice = ({ apiUrl }) => ({
   hapticTick,
   openFolder,
   pickFiles,
+  deletePickedFile,
+  deleteTemporaryFiles,
+  exportFile,
   watchDrops,
   openSettings,
   warnOnClose,

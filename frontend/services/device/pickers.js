@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { Linking, Platform } from 'react-native';
+import { movePickedAssets } from './private-files';
 
 const inBrowser = Platform.OS === 'web';
 
@@ -30,8 +31,8 @@ function fromPhone({ uri, name, fileName, mimeType }) {
 export async function pickFiles(source, types) {
   try {
     const { assets, denied } = await PICKERS[source](types);
-    const files = (assets ?? []).map((asset) => (inBrowser ? fromBrowser(asset.file) : fromPhone(asset)));
-    return { files, denied };
+    if (inBrowser) return { files: (assets ?? []).map(({ file }) => fromBrowser(file)), denied };
+    return { files: (await movePickedAssets(assets ?? [])).map(fromPhone), denied };
   } catch (error) {
     if (/PERMISSION/.test(error.code)) return { files: [], denied: true };
     throw error;

@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+
+export default StyleSheet.create({
+  // The margins keep a page clear of the viewer's top bar and footer.
+  page: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    marginTop: 68,
+    marginBottom: 80,
+    justifyContent: 'center',
+  },
+});
