@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { isTaskOpen } from '#domain/rules/tasks.js';
+import { Avatar, Icon, Tappable, Text } from '@/components/ui';
+import { useRecord } from '@/hooks/useRecords';
+import { t } from '@/locales';
+import AssigneeSheet from '../AssigneeSheet';
+import styles, { AVATAR_SIZE } from './styles';
+
+function MemberBadge({ member }) {
+  return (
+    <>
+      <Avatar name={member.displayName} size={AVATAR_SIZE} />
+      <Text variant="caption" lines={1}>
+        {member.displayName.split(/\s+/)[0]}
+      </Text>
+    </>
+  );
+}
+
+function UnassignedBadge() {
+  return (
+    <>
+      <View style={styles.emptyAvatar}>
+        <Icon name="person-add-outline" tone="amber" size={15} />
+      </View>
+      <Text variant="tag" tone="amber" lines={1}>
+        {t('Assign')}
+      </Text>
+    </>
+  );
+}
+
+/** Who has a task, or who finished it. While the task is open, a press opens the AssigneeSheet. */
+export default function AssigneeButton({ task }) {
+  const member = useRecord('members', task.finishedBy ?? task.assigneeId);
+  // A virtualised list may recycle this row for another task while the sheet is open.
+  const [sheetTask, setSheetTask] = useState(null);
+  const label = member ? t('Assigned to {{name}}', { name: member.displayName }) : t('Assign');
+
+  return (
+    <>
+      {isTaskOpen(task) ? (
+        <Tappable label={label} style={styles.assignee} onPress={() => setSheetTask(task)}>
+          {member ? <MemberBadge member={member} /> : <UnassignedBadge />}
+        </Tappable>
+      ) : (
+        <View style={styles.assignee}>{member && <MemberBadge member={member} />}</View>
+      )}
+      {sheetTask && <AssigneeSheet open tasks={[sheetTask]} onClose={() => setSheetTask(null)} />}
+    </>
+  );
+}

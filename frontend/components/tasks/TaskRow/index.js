@@ -1,0 +1,70 @@
+import {
+  getChecklistProgress,
+  getDueDate,
+  hasSameDayArrival,
+  isTaskOpen,
+  isTaskOverdue,
+} from '#domain/rules/tasks.js';
+import PendingPill from '@/components/sync/PendingPill';
+import { Pill, Row, Stack } from '@/components/ui';
+import { useNow } from '@/contexts/WorkspaceContext';
+import { useOpen, useSelectedId } from '@/hooks/useOpen';
+import { useRecord, useRights } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
+import { t } from '@/locales';
+import { dotted } from '@/locales/format';
+import { formatApartmentTime, formatRelativeDate, getTaskTitle } from '../labels';
+import TaskStatusPill from '../TaskStatusPill';
+import TaskTypeIcon from '../TaskTypeIcon';
+import AssigneeButton from './AssigneeButton';
+import styles from './styles';
+
+/** Only what sets a task apart: a plain to-do has no pills. */
+function TaskPills({ task, apartment }) {
+  const now = useNow();
+  const { tickedCount, itemCount } = getChecklistProgress(task);
+  const showsStatus = task.status !== 'todo' || isTaskOverdue(task, apartment, now);
+  const showsProgress = task.status === 'in_progress' && itemCount > 0;
+  const showsArrival = isTaskOpen(task) && task.type !== 'check_in' && hasSameDayArrival(task, apartment);
+  if (!showsStatus && !showsArrival && !task.waiting && !task.refusal) return null;
+  return (
+    <Stack row wrap gap="xs" style={styles.pills}>
+      {showsStatus && <TaskStatusPill task={task} apartment={apartment} />}
+      {showsProgress && <Pill icon="list" label={`${tickedCount}/${itemCount}`} />}
+      {showsArrival && (
+        <Pill
+          tone="amber"
+          label={t('Guests {{time}}', { time: formatApartmentTime(task.nextArrivalAt, apartment) })}
+        />
+      )}
+      <PendingPill record={task} />
+    </Stack>
+  );
+}
+
+/** A task that opens its detail screen. `showsDate` is for lists not grouped by day; other props go to Row. */
+export default function TaskRow({ task, showsDate, ...rest }) {
+  const apartment = useRecord('apartments', task.apartmentId);
+  const open = useOpen();
+  const today = useToday();
+  const selectedId = useSelectedId();
+  const { host } = useRights();
+  if (!apartment) return null;
+
+  const date = showsDate && formatRelativeDate(getDueDate(task, apartment), today);
+  return (
+    <Row
+      chevron={false}
+      leading={<TaskTypeIcon type={task.type} />}
+      title={apartment.name}
+      detail={dotted(date, formatApartmentTime(task.dueAt, apartment), getTaskTitle(task))}
+      struck={task.status === 'cancelled'}
+      selected={task.id === selectedId}
+      action={host && <AssigneeButton task={task} />}
+      onPress={() => open('task', { id: task.id })}
+      {...rest}
+    >
+      <TaskPills task={task} apartment={apartment} />
+    </Row>
+  );
+}

@@ -1,0 +1,33 @@
+import moment from 'moment-timezone';
+import { daysBetween } from '#domain/rules/stays.js';
+import { t } from '@/locales';
+import { formatDate } from '@/locales/format';
+
+export const TASK_TYPE_STYLES = {
+  cleaning: { label: 'Cleaning', icon: 'sparkles-outline', tone: 'blue' },
+  maintenance: { label: 'Maintenance', icon: 'construct-outline', tone: 'violet' },
+  check_in: { label: 'Check-in', icon: 'key-outline', tone: 'pink' },
+};
+
+export const TASK_STATUS_STYLES = {
+  todo: { label: 'To do', tone: 'grey' },
+  in_progress: { label: 'In progress', tone: 'cyan' },
+  done: { label: 'Done', tone: 'emerald', icon: 'checkmark' },
+  issue: { label: 'Issue', tone: 'red', icon: 'warning-outline' },
+  cancelled: { label: 'Cancelled', tone: 'grey' },
+};
+
+export const getTaskTypeLabel = (type) => t(TASK_TYPE_STYLES[type].label);
+
+export const getTaskTitle = (task) => task.title || getTaskTypeLabel(task.type);
+
+/** "11:00" in the apartment's time zone, whatever the device's is. */
+export const formatApartmentTime = (instant, apartment) =>
+  moment.tz(instant, apartment.timeZone).format('HH:mm');
+
+/** "Yesterday", "Today" or "Tomorrow" for a plain `date` next to `today`, otherwise undefined. */
+export const getRelativeDayName = (date, today) =>
+  ({ [-1]: t('Yesterday'), 0: t('Today'), 1: t('Tomorrow') })[daysBetween(today, date)];
+
+/** "Today" or "Thu 15 Jul". */
+export const formatRelativeDate = (date, today) => getRelativeDayName(date, today) ?? formatDate(date);
