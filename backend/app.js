@@ -23,7 +23,7 @@ import { createSenders, messagesFeature } from './features/messages/index.js';
 import { notesFeature } from './features/notes/index.js';
 import { schedulingFeature } from './features/scheduling/index.js';
 import { searchFeature } from './features/search/index.js';
-import { apartmentPhotos, photosFeature } from './features/photos/index.js';
+import { apartmentPhotos, photosFeature, taskPhotos } from './features/photos/index.js';
 import { shoppingFeature } from './features/shopping/index.js';
 import { stockFeature } from './features/stock/index.js';
 import { tasksFeature } from './features/tasks/index.js';
@@ -46,7 +46,7 @@ const createFeatures = (context) => [
   documentsFeature(context),
   guestPagesFeature(context),
   housekeeping(context),
-  mediaFeature(context, [apartmentPhotos, bookingDocuments]),
+  mediaFeature(context, [apartmentPhotos, taskPhotos, bookingDocuments]),
   membersFeature(context),
   messagesFeature(context, withStayLinks(context, createSenders(context))),
   notesFeature(context),

@@ -3,6 +3,7 @@ import { recheckOnReconnect } from './features/approvals/index.js';
 import { publishChannels } from './features/connections/index.js';
 import { hideStayLinks } from './features/guest-pages/index.js';
 import { followGuestContact, recountOnMark, summariseOnMessage } from './features/messages/index.js';
+import { updateTaskPhotoPaths } from './features/photos/index.js';
 import {
   noteDetailsTold,
   planOnApartment,
@@ -33,6 +34,7 @@ export const REACTIONS = {
     watchAutomaticSend,
     hideStayLinks,
   ],
+  photos: [updateTaskPhotoPaths],
   templates: [planOnTemplate],
   workspaces: [planOnWorkspace, followAlertSettings],
 };

@@ -4,13 +4,19 @@ import { id, oneOf, text } from './fields.js';
 export const LONGEST_CAPTION = 200;
 
 /**
- * A photo is in its apartment's `gallery`, which guests see, or among the `team` photos. One in the `bin` is
- * deleted a few minutes later, unless it is taken out again.
+ * A photo is in its apartment's `gallery`, which guests see, among the `team` photos, or proof of the `task`
+ * that `taskId` names. One in the `bin` is deleted a few minutes later, unless it is taken out again.
  */
 export const photos = defineRecord({
   name: 'photos',
-  fields: { apartmentId: id, album: oneOf(['gallery', 'team', 'bin']), caption: text(LONGEST_CAPTION) },
+  fields: {
+    apartmentId: id,
+    album: oneOf(['gallery', 'team', 'task', 'bin']),
+    caption: text(LONGEST_CAPTION),
+  },
   required: ['apartmentId'],
   fixed: ['apartmentId'],
+  check: ({ album, taskId }) =>
+    album === 'task' && !taskId ? { album: 'This photo does not belong to a task.' } : undefined,
   queues: true,
 });

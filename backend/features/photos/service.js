@@ -1,5 +1,11 @@
 import { photos } from '#domain/records/photos.js';
-import { arranged, GALLERY_FULL, GALLERY_LIMIT } from '#domain/rules/gallery.js';
+import {
+  arranged,
+  GALLERY_FULL,
+  GALLERY_LIMIT,
+  TASK_PHOTO_LIMIT,
+  TASK_PHOTOS_FULL,
+} from '#domain/rules/gallery.js';
 import { Refusal } from '../../core/refusals.js';
 
 // Time for an Undo to arrive over a poor connection.
@@ -13,19 +19,22 @@ const RENUMBER = `
 export const galleryOf = (tx, apartmentId) =>
   tx.select(photos, `apartment_id = $1 and album = 'gallery' order by "order", id`, [apartmentId]);
 
-/** The place at an album's end. Writes take turns, so the count holds however many uploads race. */
-async function nextPlace(tx, apartmentId, album) {
+/** The `order` at the end of `album`. Writes are serialised, so the limits hold for concurrent uploads. */
+async function getNextOrder(tx, { apartmentId, taskId }, album) {
+  const [parentColumn, parentId] = album === 'task' ? ['task_id', taskId] : ['apartment_id', apartmentId];
   const [{ count, next }] = await tx.query(
-    `select count(*)::int, coalesce(max("order") + 1, 0) as next from photos where apartment_id = $1 and album = $2`,
-    [apartmentId, album],
+    `select count(*)::int, coalesce(max("order") + 1, 0) as next from photos where ${parentColumn} = $1 and album = $2`,
+    [parentId, album],
   );
   if (album === 'gallery' && count >= GALLERY_LIMIT) throw new Refusal(409, 'gallery_full', GALLERY_FULL);
+  if (album === 'task' && count >= TASK_PHOTO_LIMIT)
+    throw new Refusal(409, 'task_photos_full', TASK_PHOTOS_FULL);
   return next;
 }
 
 export async function addPhoto(tx, values) {
   const album = values.album ?? ((await tx.standing()).rights.includes('host') ? 'gallery' : 'team');
-  return tx.create(photos, { ...values, album, order: await nextPlace(tx, values.apartmentId, album) });
+  return tx.create(photos, { ...values, album, order: await getNextOrder(tx, values, album) });
 }
 
 export const editPhoto = (tx, id, edit, { changedAt }) =>
@@ -37,7 +46,7 @@ export const editPhoto = (tx, id, edit, { changedAt }) =>
         tx.enqueue('empty_bin', { id }, { at: new Date(tx.now.getTime() + BIN_MS), key: `bin ${id}` });
         return null;
       }
-      const order = await nextPlace(tx, before.apartmentId, album);
+      const order = await getNextOrder(tx, before, album);
       // Out of the bin, a photo goes back to where it was.
       return before.album === 'bin' ? null : { order };
     },
