@@ -14,17 +14,24 @@ import {
   replaceTwin,
 } from './features/scheduling/index.js';
 import { indexGuestName, indexMessage, indexSenderName } from './features/search/index.js';
+import {
+  planTasksOnApartment,
+  planTasksOnBooking,
+  queueTaskNotices,
+  refreshOnTask,
+  releaseTasksOnMember,
+} from './features/tasks/index.js';
 
 /**
  * What follows a change to each record type. A reaction gets `(tx, { before, after })`, runs as the system in
  * the same transaction, and makes no network call. `before` is null for a new record, `after` for a deleted one.
  */
 export const REACTIONS = {
-  apartments: [planOnApartment],
-  bookings: [followGuestContact, indexGuestName, planOnBooking],
+  apartments: [planOnApartment, planTasksOnApartment],
+  bookings: [followGuestContact, indexGuestName, planOnBooking, planTasksOnBooking],
   connections: [publishChannels, recheckOnReconnect],
   conversations: [recountOnMark, indexSenderName, watchWaitingGuest],
-  members: [planOnHostName],
+  members: [planOnHostName, releaseTasksOnMember],
   // `hideStayLinks` rewrites the message, which runs the others again, so it stays last.
   messages: [
     summariseOnMessage,
@@ -35,6 +42,7 @@ export const REACTIONS = {
     hideStayLinks,
   ],
   photos: [updateTaskPhotoPaths],
+  tasks: [queueTaskNotices, refreshOnTask],
   templates: [planOnTemplate],
   workspaces: [planOnWorkspace, followAlertSettings],
 };

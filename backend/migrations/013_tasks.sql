@@ -33,7 +33,10 @@ create table tasks (
   automatic boolean not null default false,
   check_out_at timestamptz,
   extra_clean_reason text check (extra_clean_reason in ('cancelled', 'extended')),
+  -- Restored when the booking is reinstated, unlike a task that a host cancelled.
+  cancelled_with_booking boolean not null default false,
   -- Copied from the next booking, for providers who receive no bookings.
+  next_booking_id uuid,
   next_arrival_at timestamptz,
   next_guest_count integer,
   constraint tasks_in_workspace unique (id, workspace_id),

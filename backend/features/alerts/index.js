@@ -1,6 +1,7 @@
 import { systemOf } from '../../core/db/transaction.js';
 import { raiseAlert, textAlert } from './service.js';
 
+export { notifyMember } from './service.js';
 export { followAlertSettings, watchAutomaticSend, watchWaitingGuest } from './watching.js';
 
 export const alertsFeature = (context) => ({

@@ -41,14 +41,17 @@ export async function raiseAlert({ config }, tx, { cause, conversationId }) {
   const { text, letter } = wordAlert(cause, { booking, apartment, workspace, url });
 
   for (const member of team.filter((each) => mayHearOf(each, conversation))) {
-    const channels = alertChannelsOf(workspace, member);
-    const mail = { ...letter, to: member.email };
-    const byEmail = channels.includes('email');
-    if (byEmail) sendLetter(tx, mail);
-    if (channels.includes('sms')) {
-      tx.enqueue('text_alert', { to: member.phone, body: text, fallback: byEmail ? null : mail });
-    }
+    notifyMember(tx, member, alertChannelsOf(workspace, member), { text, letter });
   }
+}
+
+/** Sends `letter` by email and `text` by SMS, as `channels` say, once the transaction has committed. */
+export function notifyMember(tx, member, channels, { text, letter }) {
+  const mail = { ...letter, to: member.email };
+  const bySms = channels.includes('sms') && Boolean(member.phone);
+  const byEmail = channels.includes('email') || (channels.includes('sms') && !member.phone);
+  if (byEmail) sendLetter(tx, mail);
+  if (bySms) tx.enqueue('text_alert', { to: member.phone, body: text, fallback: byEmail ? null : mail });
 }
 
 /** SMS may be the very thing that is broken, so a text that does not go is mailed instead. */

@@ -3,6 +3,7 @@ import { apartments } from '#domain/records/apartments.js';
 import { conversations } from '#domain/records/conversations.js';
 import { workspaces } from '#domain/records/workspaces.js';
 import { usesUpTemplate } from '#domain/rules/schedule.js';
+import { changesFields } from '../../core/db/changed-fields.js';
 import { planInBatches } from './batches.js';
 import { planBookings, planStays, setAlarm } from './plan.js';
 
@@ -12,9 +13,6 @@ const APARTMENT_FIELDS = [
   ...['accessInstructions', 'accessLanguage', 'accessTranslations'],
 ];
 
-const edits = ({ before, after }, ...fields) =>
-  Boolean(before && after) && fields.some((field) => !isDeepStrictEqual(before[field], after[field]));
-
 export async function planOnBooking(tx, { before, after }) {
   if (!after) return;
   if (!before) return planStays(tx, [after], after.imported ? {} : { was: null });
@@ -23,7 +21,7 @@ export async function planOnBooking(tx, { before, after }) {
 }
 
 export async function planOnApartment(tx, change) {
-  if (edits(change, ...APARTMENT_FIELDS)) await planInBatches(tx, { apartmentId: change.after.id });
+  if (changesFields(change, ...APARTMENT_FIELDS)) await planInBatches(tx, { apartmentId: change.after.id });
 }
 
 export async function planOnTemplate(tx, { before, after }) {
@@ -31,12 +29,12 @@ export async function planOnTemplate(tx, { before, after }) {
 }
 
 export async function planOnHostName(tx, change) {
-  if (change.after?.role === 'owner' && edits(change, 'displayName', 'role')) await planInBatches(tx);
+  if (change.after?.role === 'owner' && changesFields(change, 'displayName', 'role')) await planInBatches(tx);
 }
 
 export async function planOnWorkspace(tx, change) {
-  if (edits(change, 'connectedChannels')) await planInBatches(tx);
-  if (edits(change, 'automaticPaused') && !change.after.automaticPaused) {
+  if (changesFields(change, 'connectedChannels')) await planInBatches(tx);
+  if (changesFields(change, 'automaticPaused') && !change.after.automaticPaused) {
     await tx.update(workspaces, tx.workspaceId, { automaticResumedAt: tx.now.toISOString() });
     await setAlarm(tx);
   }

@@ -1,11 +1,17 @@
 import { tasks } from '#domain/records/tasks.js';
+import { systemOf } from '../../core/db/transaction.js';
 import { actionRoute, recordRoutes } from '../../core/http/record-routes.js';
 import { takeTask } from './assignment.js';
+import { addExtraClean } from './check-out-cleans.js';
+import { sendTaskNotice } from './notices.js';
 import { createTask, editTask } from './service.js';
 
 export { reassignOpenTasks } from './assignment.js';
+export { planTasksOnBooking } from './booking-changes.js';
+export { NOTICE_DELAY_MS, queueTaskNotices } from './notices.js';
+export { planTasksOnApartment, refreshOnTask, releaseTasksOnMember } from './reactions.js';
 
-export const tasksFeature = ({ store }) => ({
+export const tasksFeature = ({ store, config }) => ({
   routes(app) {
     recordRoutes(app, store, tasks, {
       create: createTask,
@@ -14,5 +20,10 @@ export const tasksFeature = ({ store }) => ({
       remove: (tx, id) => editTask(tx, id, { status: 'cancelled' }, { changedAt: +tx.now }),
     });
     actionRoute(app, store, tasks, 'take', takeTask);
+    actionRoute(app, store, tasks, 'add-clean', addExtraClean);
+  },
+  jobs: {
+    send_task_notice: ({ workspaceId, memberId }) =>
+      store.write(systemOf(workspaceId), (tx) => sendTaskNotice(tx, memberId, config.publicUrl)),
   },
 });

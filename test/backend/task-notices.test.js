@@ -1,0 +1,110 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { NOTICE_DELAY_MS } from '../../backend/features/tasks/index.js';
+import { connectChannels } from '../../dev/accounts.js';
+import { startTestServer } from '../support/server.js';
+import { createTaskFixture } from '../support/tasks.js';
+
+const server = await startTestServer({ startsAt: '2027-07-15T08:00:00Z' });
+after(server.close);
+
+// 11:00 in Lisbon.
+const TODAY = '2027-07-15T10:00:00Z';
+const TOMORROW = '2027-07-16T10:00:00Z';
+const NEXT_WEEK = '2027-07-22T10:00:00Z';
+
+async function createNoticeFixture(providerFields) {
+  const fixture = await createTaskFixture(server);
+  const provider = await fixture.addProvider(providerFields);
+  await server.settle();
+  const listMail = () => server.standIns.mail.serverMail.filter(({ to }) => to === provider.email);
+  let readCount = listMail().length;
+  return {
+    ...fixture,
+    provider,
+    listMail,
+    assignTask: (dueAt, fields) => fixture.addTask({ dueAt, assigneeId: provider.memberId, ...fields }),
+    editTask: ({ id }, fields) => fixture.owner.patch(`/tasks/${id}`, fields),
+    /** Lets the debounce delay elapse, and returns the subjects of the provider's new mail. */
+    async readNewSubjects() {
+      await server.pass(NOTICE_DELAY_MS);
+      const unread = listMail().slice(readCount);
+      readCount += unread.length;
+      return unread.map(({ subject }) => subject);
+    },
+  };
+}
+
+test('a provider is emailed about a job assigned for tomorrow', async () => {
+  const { assignTask, readNewSubjects } = await createNoticeFixture();
+  await assignTask(TOMORROW);
+  assert.deepEqual(await readNewSubjects(), ['New: Cleaning at Harbour Loft, Fri 16 Jul 11:00']);
+});
+
+test('a job after tomorrow in the apartment’s time zone makes no notice', async () => {
+  const { assignTask, readNewSubjects } = await createNoticeFixture();
+  await assignTask('2027-07-16T23:30:00Z');
+  assert.deepEqual(await readNewSubjects(), []);
+});
+
+for (const [edit, expectedSubject] of [
+  [{ dueAt: NEXT_WEEK }, 'Moved: Cleaning at Harbour Loft, Thu 22 Jul 11:00 (was Thu 15 Jul 11:00)'],
+  [{ status: 'cancelled' }, 'Cancelled: Cleaning at Harbour Loft, Thu 15 Jul 11:00'],
+  [{ assigneeId: null }, 'No longer yours: Cleaning at Harbour Loft, Thu 15 Jul 11:00'],
+]) {
+  test(`the edit ${JSON.stringify(edit)} of today’s job is announced`, async () => {
+    const { assignTask, editTask, readNewSubjects } = await createNoticeFixture();
+    const task = await assignTask(TODAY);
+    await readNewSubjects();
+    await editTask(task, edit);
+    assert.deepEqual(await readNewSubjects(), [expectedSubject]);
+  });
+}
+
+test('a new default cleaner is told of the cleans that they inherit', async () => {
+  const { owner, apartment, provider, readNewSubjects } = await createNoticeFixture();
+  const dates = { checkIn: '2027-07-12', checkOut: '2027-07-16' };
+  await owner.post('/bookings', { apartmentId: apartment.id, guestName: 'Anna', ...dates });
+  await owner.patch(`/apartments/${apartment.id}`, { defaultCleanerId: provider.memberId });
+  assert.deepEqual(await readNewSubjects(), ['New: Cleaning at Harbour Loft, Fri 16 Jul 11:00']);
+});
+
+test('a series of changes makes one notice', async () => {
+  const { assignTask, readNewSubjects } = await createNoticeFixture();
+  for (const dueAt of [TODAY, TODAY, TOMORROW]) await assignTask(dueAt);
+  assert.deepEqual(await readNewSubjects(), ['3 changes to your jobs at Lisbon Stays']);
+});
+
+test('a change that is undone within the delay makes no notice', async () => {
+  const { assignTask, editTask, readNewSubjects } = await createNoticeFixture();
+  await editTask(await assignTask(TODAY), { assigneeId: null });
+  assert.deepEqual(await readNewSubjects(), []);
+});
+
+test('taking a job makes no notice', async () => {
+  const { provider, addTask, readNewSubjects } = await createNoticeFixture();
+  await provider.post(`/tasks/${(await addTask({ dueAt: TODAY })).id}/take`, {});
+  assert.deepEqual(await readNewSubjects(), []);
+});
+
+test('a provider who turned notices off gets none', async () => {
+  const { assignTask, readNewSubjects } = await createNoticeFixture({ taskNoticeChannels: [] });
+  await assignTask(TODAY);
+  assert.deepEqual(await readNewSubjects(), []);
+});
+
+test('a provider who chose SMS gets a text instead of an email', async () => {
+  const preferences = { taskNoticeChannels: ['sms'], phone: '+447700900902' };
+  const { owner, assignTask, readNewSubjects } = await createNoticeFixture(preferences);
+  const { sms } = await connectChannels(server, owner, ['sms']);
+  await assignTask(TODAY);
+  assert.deepEqual(await readNewSubjects(), []);
+  assert.match(sms.sent[0].body, /New: Cleaning at Harbour Loft, Thu 15 Jul 11:00/);
+});
+
+test('a notice contains no door code, even when the task quotes it', async () => {
+  const { assignTask, listMail, readNewSubjects } = await createNoticeFixture();
+  await assignTask(TODAY, { title: 'Code K-4821', instructions: 'Code K-4821', comment: 'Code K-4821' });
+  assert.equal((await readNewSubjects()).length, 1);
+  assert.doesNotMatch(JSON.stringify(listMail().at(-1)), /K-4821/);
+});
