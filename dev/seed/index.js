@@ -3,6 +3,7 @@ import { apiClient } from '../api-client.js';
 import { LOGINS } from '../logins.js';
 import { seedAlerts } from './alerts.js';
 import { seedApartments } from './apartments.js';
+import { seedBookingDetails } from './booking-details.js';
 import { seedBookings } from './bookings.js';
 import { seedConversations } from './conversations.js';
 import { seedPhotos } from './photos.js';
@@ -19,6 +20,7 @@ const PARTS = [
   seedTeam,
   seedSupplies,
   seedBookings,
+  seedBookingDetails,
   seedTemplates,
   seedConversations,
   seedScheduling,

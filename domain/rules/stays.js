@@ -33,6 +33,13 @@ export function stayPhase({ checkIn, checkOut }, today) {
   return today > checkOut ? 'past' : 'current';
 }
 
+/** The status that a host is expected to set `today`: 'checked_in', 'checked_out', or null for neither. */
+export function getDueStatus({ status, checkIn, checkOut }, today) {
+  if (status === 'checked_in') return today >= checkOut ? 'checked_out' : null;
+  if (status !== 'confirmed' || today < checkIn || today > checkOut) return null;
+  return today === checkOut ? 'checked_out' : 'checked_in';
+}
+
 /** Two stays clash when they share a night. A same-day turnover is no clash. */
 export const staysClash = (a, b) =>
   a.id !== b.id &&

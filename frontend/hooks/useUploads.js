@@ -7,7 +7,8 @@ import { useServer } from '@/contexts/WorkspaceContext';
  */
 export function useUploads(type, fields) {
   const { uploads } = useServer();
-  const goesHere = (entry) => Object.entries(fields).every(([name, value]) => entry.fields[name] === value);
+  const goesHere = (entry) =>
+    entry.type === type && Object.entries(fields).every(([name, value]) => entry.fields[name] === value);
   const entries = useSelector((state) => state.uploads.entries.filter(goesHere), shallowEqual);
   return {
     waiting: entries.filter(({ refusal }) => !refusal),
@@ -15,3 +16,7 @@ export function useUploads(type, fields) {
     add: (files) => uploads.add(type, fields, files),
   };
 }
+
+/** The progress of the upload `id` from 0 to 1, or null while it is not being sent. */
+export const useUploadProgress = (id) =>
+  useSelector(({ uploads: { sending } }) => (sending?.id === id ? sending.progress : null));

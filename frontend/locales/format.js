@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { daysBetween } from '#domain/rules/stays.js';
-import { t } from '.';
+import { currentLanguage, t } from '.';
 
 // Plain dates ('2027-07-15') are the same day on every device. Instants are shown in the device's zone.
 
@@ -11,6 +11,9 @@ export function formatDate(plainDate) {
   const date = moment.utc(plainDate);
   return date.format(`ddd D MMM${yearIfOther(date)}`);
 }
+
+/** "19 Jul 2028". */
+export const formatFullDate = (plainDate) => moment.utc(plainDate).format('D MMM YYYY');
 
 /** "15–19 Jul", or "30 Jul – 2 Aug". */
 export function formatStayDates({ checkIn, checkOut }) {
@@ -47,6 +50,14 @@ export function formatSpan(ms) {
 
 export const formatMoney = (amount, currency) =>
   new Intl.NumberFormat('en', { style: 'currency', currency }).format(amount);
+
+/** "640 KB" or "1.2 MB". */
+export function formatFileSize(bytes) {
+  const kilobytes = Math.max(1, Math.round(bytes / 1024));
+  if (kilobytes < 1000) return t('{{size}} KB', { size: kilobytes });
+  const formatter = new Intl.NumberFormat(currentLanguage(), { maximumFractionDigits: 1 });
+  return t('{{size}} MB', { size: formatter.format(kilobytes / 1024) });
+}
 
 /** The parts of a line that are there, set off by dots. */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');

@@ -23,6 +23,7 @@ test('acceptance check 3: a Spanish message is queued 24 hours before 15:00 on c
   });
   await test.step('cancelling the booking removes it', async () => {
     await press(page, 'Booking');
+    await press(page, 'Booking options');
     await press(page, 'Cancel booking');
     await page
       .getByRole('alertdialog')

@@ -12,6 +12,7 @@ test('a host adds a direct booking with a national number, and cancels it', asyn
   await see('Double booking');
   await press('Save');
 
+  await press('Booking options');
   await press('Cancel booking');
   await see('Cancel this booking?');
   await press('Cancel booking');

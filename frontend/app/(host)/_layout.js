@@ -14,6 +14,7 @@ import AlertsScreen from './alerts';
 import ApartmentFormScreen from './apartment-form';
 import BookingFormScreen from './booking-form';
 import BookingsScreen from './bookings';
+import RetentionScreen from './retention';
 import ScheduledScreen from './scheduled';
 import ScheduledMessageScreen from './scheduled-message';
 import SenderScreen from './sender';
@@ -46,6 +47,7 @@ const PAGES = [
 
 const SCREENS = [
   { name: 'alerts', path: 'settings/alerts', section: 'settings', component: AlertsScreen },
+  { name: 'retention', path: 'settings/retention', section: 'settings', component: RetentionScreen },
   { name: 'sender', path: 'settings/senders/:id', section: 'settings', component: SenderScreen },
   ...INBOX_SCREENS,
   { name: 'scheduled', path: 'scheduled', section: 'inbox', component: ScheduledScreen },

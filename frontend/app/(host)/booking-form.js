@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { bookings } from '#domain/records/bookings.js';
+import { isExternal } from '#domain/rules/external-bookings.js';
 import { addDays } from '#domain/rules/stays.js';
+import ExternalBookingForm from '@/components/bookings/ExternalBookingForm';
 import GuestFields from '@/components/bookings/GuestFields';
 import StayFields from '@/components/bookings/StayFields';
 import FormScreen from '@/components/forms/FormScreen';
@@ -63,6 +65,8 @@ export default function BookingFormScreen({ navigation, route }) {
   );
 
   if (id && !booking) return <Missing title={t('Edit booking')} loading={loading} />;
+  if (booking?.blocked) return <Missing title={t('Edit booking')} />;
+  if (booking && isExternal(booking)) return <ExternalBookingForm booking={booking} />;
   if (apartments.length > 0)
     return (
       <BookingForm

@@ -15,6 +15,12 @@ export const STAY_STATUSES = {
   cancelled: { label: 'Cancelled', tone: 'red' },
 };
 
+/** The action that sets each of these statuses. */
+export const STATUS_ACTIONS = {
+  checked_in: { label: 'Mark as checked in', icon: 'log-in-outline', tone: 'emerald' },
+  checked_out: { label: 'Mark as checked out', icon: 'log-out-outline', tone: 'cyan' },
+};
+
 /** Where a stay stands on the apartment's today: "arrives today", "staying", "left 3 days ago". */
 export function stayTiming(booking, apartment, now) {
   if (isCancelled(booking)) return t('cancelled');

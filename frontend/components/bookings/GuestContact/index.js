@@ -6,7 +6,7 @@ import { useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
 
 /** The guest's number and address, for those who may see them. A host is led to add what is missing. */
-export default function GuestContact({ booking: { id, guestPhone, guestEmail } }) {
+export default function GuestContact({ booking: { id, guestPhone, guestEmail, externalReference } }) {
   const { host } = useRights();
   const open = useOpen();
   if (!host && !guestPhone && !guestEmail) return null;
@@ -25,6 +25,14 @@ export default function GuestContact({ booking: { id, guestPhone, guestEmail } }
           <CopyRow icon="mail-outline" tone="violet" label={t('Email')} value={guestEmail} />
         ) : (
           toAdd('mail-outline', t('Add an email address'))
+        )}
+        {host && Boolean(externalReference) && (
+          <CopyRow
+            icon="receipt-outline"
+            tone="blue"
+            label={t('Booking reference')}
+            value={externalReference}
+          />
         )}
       </RowGroup>
     </Section>

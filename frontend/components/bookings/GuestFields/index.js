@@ -5,17 +5,19 @@ import PhoneField from '@/components/forms/PhoneField';
 import { Card, Section, SelectField } from '@/components/ui';
 import { t } from '@/locales';
 
-export default function GuestFields({ form }) {
+export default function GuestFields({ form, canEditName = true }) {
   return (
     <Section title={t('Guest')}>
       <Card gap="lg">
-        <FormField
-          form={form}
-          name="guestName"
-          label={t('Name')}
-          icon="person-outline"
-          autoCapitalize="words"
-        />
+        {canEditName && (
+          <FormField
+            form={form}
+            name="guestName"
+            label={t('Name')}
+            icon="person-outline"
+            autoCapitalize="words"
+          />
+        )}
         <FormField
           form={form}
           name="guestLanguage"

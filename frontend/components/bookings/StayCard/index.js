@@ -2,26 +2,14 @@ import { nativeLanguageName } from '#domain/rules/language.js';
 import { isCancelled, nightsOf } from '#domain/rules/stays.js';
 import { Card, Divider, Icon, Pill, Stack, Text } from '@/components/ui';
 import { t } from '@/locales';
-import { formatDate, formatMoney } from '@/locales/format';
+import { formatMoney } from '@/locales/format';
+import StayDates from '../StayDates';
 import { nightsText, partyText, SOURCES, STAY_STATUSES } from '../words';
 
-function End({ label, date, time, struck, align }) {
-  return (
-    <Stack gap="xxs" align={align}>
-      <Text variant="caption">{label}</Text>
-      <Text variant="subheading" struck={struck}>
-        {formatDate(date)}
-      </Text>
-      <Text variant="detail">{time}</Text>
-    </Stack>
-  );
-}
-
 /** A stay at a glance. `narrow` suits a side pane. */
-export default function StayCard({ booking, apartment, narrow }) {
+export default function StayCard({ booking, apartment, narrow, children }) {
   const source = SOURCES[booking.source];
   const status = STAY_STATUSES[booking.status];
-  const struck = isCancelled(booking);
   const nights = <Pill icon="moon" tone="grey" label={nightsText(nightsOf(booking))} />;
   return (
     <Card>
@@ -31,17 +19,13 @@ export default function StayCard({ booking, apartment, narrow }) {
         <Pill tone="blue" icon="language" label={nativeLanguageName(booking.guestLanguage)} />
         {narrow && nights}
       </Stack>
-      <Stack row wrap justify="between" gap="xs">
-        <End label={t('Check-in')} date={booking.checkIn} time={apartment.checkInTime} struck={struck} />
+      <StayDates
+        start={{ label: t('Check-in'), date: booking.checkIn, time: apartment.checkInTime }}
+        end={{ label: t('Check-out'), date: booking.checkOut, time: apartment.checkOutTime }}
+        struck={isCancelled(booking)}
+      >
         {!narrow && nights}
-        <End
-          label={t('Check-out')}
-          date={booking.checkOut}
-          time={apartment.checkOutTime}
-          struck={struck}
-          align="end"
-        />
-      </Stack>
+      </StayDates>
       <Divider />
       <Stack row gap="sm">
         <Icon name="people-outline" tone="muted" />
@@ -50,6 +34,7 @@ export default function StayCard({ booking, apartment, narrow }) {
           <Text variant="subheading">{formatMoney(booking.price, booking.currency)}</Text>
         )}
       </Stack>
+      {children}
     </Card>
   );
 }

@@ -1,11 +1,10 @@
 import { useWatch } from 'react-hook-form';
 import { ascending } from '#domain/rules/order.js';
-import { addDays, staysClash } from '#domain/rules/stays.js';
+import { addDays } from '#domain/rules/stays.js';
 import FormField from '@/components/forms/FormField';
 import { Card, DateField, Notice, Section, SelectField, Stack, Stepper } from '@/components/ui';
-import { useRecordsBy } from '@/hooks/useRecords';
 import { t } from '@/locales';
-import { formatStayDates } from '@/locales/format';
+import DoubleBookingNotice from '../DoubleBookingNotice';
 
 export default function StayFields({ form, bookingId, apartments }) {
   const [apartmentId, checkIn, checkOut] = useWatch({
@@ -13,7 +12,6 @@ export default function StayFields({ form, bookingId, apartments }) {
     name: ['apartmentId', 'checkIn', 'checkOut'],
   });
   const stay = { id: bookingId, apartmentId, checkIn, checkOut };
-  const clash = useRecordsBy('bookings', 'apartmentId', apartmentId).find((other) => staysClash(stay, other));
   const options = [...apartments].sort(ascending('name')).map(({ id, name }) => ({ value: id, label: name }));
 
   function keepCheckOutAfter(date) {
@@ -45,14 +43,7 @@ export default function StayFields({ form, bookingId, apartments }) {
           label={t('Check-out')}
           min={checkIn && addDays(checkIn, 1)}
         />
-        {clash && (
-          <Notice tone="red" title={t('Double booking')}>
-            {t('{{guest}} has this apartment {{dates}}.', {
-              guest: clash.guestName,
-              dates: formatStayDates(clash),
-            })}
-          </Notice>
-        )}
+        <DoubleBookingNotice stay={stay} />
         <FormField form={form} name="adults" as={Stepper} label={t('Adults')} min={1} max={100} />
         <FormField form={form} name="children" as={Stepper} label={t('Children')} min={0} max={100} />
         <Stack row align="start">

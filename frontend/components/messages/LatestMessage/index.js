@@ -1,3 +1,4 @@
+import { isScheduled } from '#domain/rules/schedule.js';
 import { Count, Row, RowGroup, Section } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { useOpen } from '@/hooks/useOpen';
@@ -6,31 +7,41 @@ import { t } from '@/locales';
 import { dotted, formatWhen } from '@/locales/format';
 import { CHANNEL_LOOKS, channelName, previewOf } from '../words';
 
-/** A booking's newest message and any that failed, leading to its thread. */
+/** A booking's newest message, its scheduled count and any that failed, leading to its thread. */
 export default function LatestMessage({ conversationId: id }) {
   const conversation = useRecord('conversations', id);
-  const failed = useRecordsBy('messages', 'conversationId', id).find(
-    ({ error, dismissed }) => error && !dismissed,
-  );
+  const messages = useRecordsBy('messages', 'conversationId', id);
+  const failed = messages.find(({ error, dismissed }) => error && !dismissed);
+  const scheduledCount = messages.filter(isScheduled).length;
   const now = useNow();
   const open = useOpen();
-  if (!conversation?.lastMessage) return null;
+  if (!conversation?.lastMessage && scheduledCount === 0) return null;
 
-  const { lastMessage, lastMessageAt, unreadCount } = conversation;
-  const { icon, tone } = CHANNEL_LOOKS[lastMessage.channel];
+  const { lastMessage, lastMessageAt, unreadCount } = conversation ?? {};
+  const scheduledText = scheduledCount > 0 && t('{{count}} scheduled', { count: scheduledCount });
   const openThread = () => open('thread', { id });
   return (
-    <Section title={t('Messages')}>
+    <Section title={t('Messages')} action={{ label: t('Open thread'), onPress: openThread }}>
       <RowGroup>
-        <Row
-          lines={1}
-          icon={icon}
-          tone={tone}
-          title={previewOf(lastMessage)}
-          detail={dotted(channelName(lastMessage.channel), formatWhen(lastMessageAt, now))}
-          trailing={<Count value={unreadCount} />}
-          onPress={openThread}
-        />
+        {lastMessage ? (
+          <Row
+            lines={1}
+            icon={CHANNEL_LOOKS[lastMessage.channel].icon}
+            tone={CHANNEL_LOOKS[lastMessage.channel].tone}
+            title={previewOf(lastMessage)}
+            detail={dotted(channelName(lastMessage.channel), formatWhen(lastMessageAt, now), scheduledText)}
+            trailing={<Count value={unreadCount} />}
+            onPress={openThread}
+          />
+        ) : (
+          <Row
+            icon="time-outline"
+            tone="amber"
+            title={t('Nothing sent yet')}
+            detail={scheduledText}
+            onPress={openThread}
+          />
+        )}
         {failed && (
           <Row
             icon="alert-circle-outline"

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import CallButton from '@/components/calls/CallButton';
 import ConversationMenu from '@/components/inbox/ConversationMenu';
 import { Avatar, Header, IconButton } from '@/components/ui';
 import { useBack, useOpen } from '@/hooks/useOpen';
@@ -24,6 +25,7 @@ export default function ThreadHeader({ thread: { id, conversation, booking, apar
 
   const actions = (
     <>
+      {booking && <CallButton iconOnly booking={booking} />}
       {booking && (
         <IconButton icon="information" label={t('Booking')} onPress={() => open('booking', { id })} />
       )}

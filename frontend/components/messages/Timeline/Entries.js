@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
+import CallMarkers from '@/components/calls/CallMarkers';
 import { Appear, Stack, Text, WhileInView } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { formatDay, localDate } from '@/locales/format';
@@ -18,6 +19,7 @@ function Entry({ message, previous, thread, isNew, found }) {
   const bubble = <Bubble message={message} thread={thread} found={found} />;
   return (
     <Stack gap="sm" style={styles.entry}>
+      <CallMarkers bookingId={thread.id} after={previous && placeOf(previous)} until={placeOf(message)} />
       {startsDay && (
         <Text variant="tag" tone="muted" align="center" style={styles.day}>
           {formatDay(placeOf(message), now)}
@@ -42,7 +44,10 @@ export default function Entries({ messages, thread, foundAt, foot, ...rest }) {
         getItemType={(item) => item.direction ?? item.id}
         renderItem={({ item, index }) =>
           item === FOOT ? (
-            foot
+            <>
+              <CallMarkers bookingId={thread.id} after={lastId && placeOf(messages.at(-1))} />
+              {foot}
+            </>
           ) : (
             <Entry
               message={item}

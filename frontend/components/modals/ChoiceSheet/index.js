@@ -12,9 +12,19 @@ const LONGEST_PLAIN_LIST = 10;
 
 /**
  * A Sheet of `options`: { value, label, detail, icon, tone, disabled, keywords }. One choice closes it;
- * with `multiple` the value is an array. Given no `value`, it is a menu of actions.
+ * with `multiple` the value is an array. Given no `value`, it is a menu of actions. `onDismiss` runs before
+ * `onClose` when the sheet is closed without a choice.
  */
-export default function ChoiceSheet({ options, value, onChange, multiple, onClose, empty, ...rest }) {
+export default function ChoiceSheet({
+  options,
+  value,
+  onChange,
+  multiple,
+  onClose,
+  onDismiss,
+  empty,
+  ...rest
+}) {
   const long = options.length > LONGEST_PLAIN_LIST;
   const chosen = multiple ? (value ?? []) : [value];
   const singleRole = value === undefined ? 'button' : 'radio';
@@ -28,6 +38,10 @@ export default function ChoiceSheet({ options, value, onChange, multiple, onClos
     onClose();
     onChange(picked);
   };
+  const dismissSheet = () => {
+    onDismiss?.();
+    return onClose();
+  };
   const renderChoice = (option) => (
     <Choice
       option={option}
@@ -39,7 +53,7 @@ export default function ChoiceSheet({ options, value, onChange, multiple, onClos
 
   return (
     <Sheet
-      onClose={onClose}
+      onClose={dismissSheet}
       scroll={!long}
       footer={multiple && <Button label={t('Done')} onPress={() => onClose()} />}
       {...rest}

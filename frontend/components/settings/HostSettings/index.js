@@ -1,5 +1,6 @@
 import { SENDER_KINDS } from '#domain/records/connections.js';
 import AlertsRow from '@/components/alerts/AlertsRow';
+import RetentionRow from '@/components/documents/RetentionRow';
 import SenderRow from '@/components/senders/SenderRow';
 import { RowGroup, Section } from '@/components/ui';
 import { t } from '@/locales';
@@ -18,6 +19,7 @@ export default function HostSettings() {
       <Section title={t('Workspace')}>
         <RowGroup>
           <AlertsRow />
+          <RetentionRow />
         </RowGroup>
       </Section>
     </>

@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { Icon, IconButton, ProgressBar, Stack, Text } from '@/components/ui';
 import { useServer } from '@/contexts/WorkspaceContext';
 import { useIsOffline } from '@/hooks/useRecords';
+import { useUploadProgress } from '@/hooks/useUploads';
 import { t } from '@/locales';
 import styles from './styles';
 
@@ -12,7 +12,7 @@ import styles from './styles';
 export default function UploadPreview({ upload: { id, name } }) {
   const { uploads } = useServer();
   const offline = useIsOffline();
-  const progress = useSelector(({ uploads: { sending } }) => (sending?.id === id ? sending.progress : null));
+  const progress = useUploadProgress(id);
   const [uri, setUri] = useState(null);
   useEffect(() => void uploads.uriOf(id).then(setUri), [uploads, id]);
 
