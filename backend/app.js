@@ -33,7 +33,8 @@ import { REACTIONS } from './reactions.js';
 
 /**
  * A feature may have `routes` (signed in), `publicRoutes`, `jobs`, `outsideJobs` (those that wait on another
- * service), a `schedule` for them, and `start`, which gives the function that stops what it started.
+ * service), `deliveryJobs` (sends to guests), a `schedule` for them, and `start`, which gives the function that
+ * stops what it started.
  */
 const createFeatures = (context) => [
   accessFeature(context),

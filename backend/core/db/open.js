@@ -1,8 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { Logger, runMigrations as migrateJobQueue } from 'graphile-worker';
 import { runner as migrateTables } from 'node-pg-migrate';
-import pg from 'pg';
 import { readCatalogue } from './catalogue.js';
+import { createPool } from './connections.js';
 
 const MIGRATIONS = fileURLToPath(new URL('../../migrations', import.meta.url));
 const quiet = () => {};
@@ -24,20 +24,16 @@ begin
   end loop;
 end $$`;
 
-function createPool(options) {
-  const pool = new pg.Pool({ connectionTimeoutMillis: 10_000, keepAlive: true, ...options });
-  // A cut connection fails its queries and is replaced. Left without a listener, it would end the process.
-  pool.on('error', quiet);
-  pool.on('connect', (client) => client.on('error', quiet));
-  return pool;
-}
-
-async function migrate(owner) {
-  const client = await owner.connect();
+async function migrate(connectionString) {
+  // A migration, or the wait for another server's, may take any time.
+  const pool = createPool({ connectionString, query_timeout: 0 });
+  const client = await pool.connect().catch((error) => {
+    throw new Error(`DATABASE_URL can't be connected to: ${error.message || error.code}`);
+  });
   try {
     // Servers that start together take turns. Dropping the connection lifts the lock.
     await client.query(`select pg_advisory_lock(hashtext('innlet migrations'))`);
-    await migrateJobQueue({ pgPool: owner, logger: new Logger(() => quiet) });
+    await migrateJobQueue({ pgPool: pool, logger: new Logger(() => quiet) });
     await migrateTables({
       dbClient: client,
       dir: MIGRATIONS,
@@ -50,6 +46,7 @@ async function migrate(owner) {
     await client.query(GRANT_GUARDED_ROLE);
   } finally {
     client.release(true);
+    await pool.end();
   }
 }
 
@@ -58,7 +55,7 @@ async function migrate(owner) {
  * signing in and finding a token's workspace. `guarded` sees nothing until a transaction says who is acting.
  */
 export async function openDatabase(connectionString) {
-  const owner = createPool({ connectionString, max: 8 });
+  const owner = createPool({ connectionString, max: 6 });
   const guarded = createPool({
     connectionString,
     max: 10,
@@ -70,7 +67,7 @@ export async function openDatabase(connectionString) {
   });
   const close = () => Promise.all([owner.end(), guarded.end()]);
   try {
-    await migrate(owner);
+    await migrate(connectionString);
     return { connectionString, owner, guarded, catalogue: await readCatalogue(owner), close };
   } catch (error) {
     await close();

@@ -80,10 +80,10 @@ export class Transaction {
     }
   }
 
-  /** A job with the same `key` is replaced. Jobs in one `queue` run one at a time. */
-  enqueue(task, payload, { at = this.now, key, queue } = {}) {
+  /** A job with the same `key` is replaced. Jobs in one `queue` run one at a time. A lower `priority` runs first. */
+  enqueue(task, payload, { at = this.now, key, queue, priority = 0 } = {}) {
     const fullPayload = JSON.stringify({ workspaceId: this.workspaceId, ...payload });
-    this.query('select enqueue($1, $2, $3, $4, $5)', [task, fullPayload, at, key, queue]);
+    this.query('select enqueue($1, $2, $3, $4, $5, $6)', [task, fullPayload, at, key, queue, priority]);
   }
 
   dequeue(key) {

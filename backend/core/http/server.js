@@ -4,25 +4,24 @@ import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
-import Fastify, { LogController } from 'fastify';
+import Fastify from 'fastify';
+import { createLoggerOptions, RouteLogController } from '../logging.js';
 import { notFound, tooMany } from '../refusals.js';
 import { answerError } from './errors.js';
 import { zodValidator } from './validation.js';
 
-// Addresses can hold tokens and database errors can hold rows, so neither is logged whole.
-const serializers = {
-  req: ({ method, routeOptions }) => ({ method, route: routeOptions?.url }),
-  err: ({ name, code, stack }) => ({ name, code, stack }),
-};
-
 export function createHttpServer({ logLevel, trustedProxies }) {
   const app = Fastify({
-    logger: { level: logLevel, serializers },
-    logController: new LogController({ disableRequestLogging: true }),
+    logger: createLoggerOptions(logLevel),
+    logController: new RouteLogController({ disableRequestLogging: true }),
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     requestTimeout: 5 * 60_000,
   });
   app.register(websocket, { options: { maxPayload: 4096 } });
+  // A keep-alive connection whose request is still running would otherwise delay the shutdown by its idle timeout.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
   app.setValidatorCompiler(zodValidator);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {

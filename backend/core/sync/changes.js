@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
+import { NETWORK_OPTIONS, QUERY_TIMEOUTS } from '../db/connections.js';
 
 const RECONNECT_MS = 500;
 
@@ -14,7 +15,7 @@ export async function listenForChanges({ connectionString }, log) {
   let stopped = false;
 
   async function listen() {
-    client = new pg.Client({ connectionString, keepAlive: true, connectionTimeoutMillis: 10_000 });
+    client = new pg.Client({ connectionString, ...NETWORK_OPTIONS, ...QUERY_TIMEOUTS });
     client.on('notification', ({ payload }) => changes.emit('change', ...payload.split(' ')));
     client.on('error', (err) => log.warn({ err }, 'Lost the connection that listens for changes'));
     client.on('end', () => {

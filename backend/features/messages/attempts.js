@@ -3,20 +3,8 @@ import { messages } from '#domain/records/messages.js';
 import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
 import { movesForward, outcomeOf } from '#domain/rules/message-status.js';
 import { noteHealth } from '../connections/index.js';
+import { enqueueDelivery } from './delivery-queue.js';
 import { handleOf, rememberGuest } from './handles.js';
-
-// A lane sends one message at a time. That keeps a conversation in order, and caps a workspace's calls.
-const LANES_PER_WORKSPACE = 4;
-
-/** Has the message's job run at `at`. */
-export function wakeDelivery(tx, { id, conversationId }, at = tx.now) {
-  const lane = parseInt(conversationId.slice(-2), 16) % LANES_PER_WORKSPACE;
-  tx.enqueue(
-    'deliver_message',
-    { id },
-    { at, key: `deliver ${id}`, queue: `deliver ${tx.workspaceId} ${lane}` },
-  );
-}
 
 export const newAttempt = (tx, { round }, fields) => ({
   id: randomUUID(),
@@ -68,5 +56,7 @@ export async function advanceAttempt(tx, attemptId, news) {
     ...(isLatest && { externalId: delivery.external_id, errorDetail: detail }),
   });
   await noteHealth(tx, delivery.channel, 'sending', reason);
-  if (isLatest && saved.status === 'queued') wakeDelivery(tx, saved, retryAt);
+  if (isLatest && saved.status === 'queued') enqueueDelivery(tx, saved.channel);
+  // A receipt can end the wait for a look-up, and with it the wait of the messages behind this one.
+  if (message.retryAt) enqueueDelivery(tx, message.channel);
 }

@@ -1,8 +1,9 @@
+import pRetry from 'p-retry';
 import { messages } from '#domain/records/messages.js';
 import { attemptsThisRound, channelsLeft } from '#domain/rules/message-status.js';
 import { isCancelled } from '#domain/rules/stays.js';
-import { systemOf } from '../../core/db/transaction.js';
-import { advanceAttempt, newAttempt, saveProgress, wakeDelivery } from './attempts.js';
+import { advanceAttempt, newAttempt, saveProgress } from './attempts.js';
+import { enqueueDelivery } from './delivery-queue.js';
 import { nextChannel } from './outgoing.js';
 import { loadThread } from './threads.js';
 
@@ -10,12 +11,28 @@ const RETRY_DELAYS_MS = [1000, 4000, 16_000, 60_000];
 // A send that got no answer may still be working its way into the service's list.
 const LOOK_UP_AFTER_MS = 5000;
 const GIVE_UP_LOOKING_MS = 2 * 60_000;
+// Retries of the write that stores a service's answer: about 15 seconds in all.
+const SAVE_RETRY_OPTIONS = { retries: 6, minTimeout: 250 };
 
 const after = (tx, ms) => new Date(+tx.now + ms);
 
-const EARLIER_RETRY = `
-  select max(retry_at) as at from messages
-  where conversation_id = $1 and channel = $2 and posted_at < $3 and status = 'queued'`;
+const findUnsettledAttempt = ({ attempts }) => attempts.find(({ status }) => status === 'sending');
+
+/** The message `id`, unless it has left the queue of `channel` since its batch was read. */
+async function findQueuedMessage(tx, { id, channel }) {
+  const message = await tx.find(messages, id);
+  return message?.status === 'queued' && message.channel === channel ? message : null;
+}
+
+async function startAttempt(tx, message, { address, byServerMail = false }) {
+  const attempt = newAttempt(tx, message, { channel: message.channel, status: 'sending' });
+  tx.query(
+    'insert into deliveries (id, message_id, channel, address, by_server_mail) values ($1, $2, $3, $4, $5)',
+    [attempt.id, message.id, message.channel, address, byServerMail],
+  );
+  await saveProgress(tx, message, { attempts: [...message.attempts, attempt], address });
+  return attempt;
+}
 
 /** Ends an automatic message whose stay was cancelled between two tries. Nobody needs to act on that. */
 function callOff(tx, message) {
@@ -26,12 +43,12 @@ function callOff(tx, message) {
 }
 
 /** Commits the next attempt as `sending` before anything is sent. Gives null when there is nothing to do now. */
-async function claim(tx, senders, id) {
-  const message = await tx.find(messages, id);
-  if (message?.status !== 'queued' || !message.postedAt) return null;
+async function claim(tx, senders, target) {
+  const message = await findQueuedMessage(tx, target);
+  if (!message) return null;
   const thread = await loadThread(tx, message.conversationId);
 
-  const unsettled = message.attempts.find(({ status }) => status === 'sending');
+  const unsettled = findUnsettledAttempt(message);
   if (unsettled) {
     const canAsk = thread.reach.connected.includes(unsettled.channel);
     const route = canAsk ? await senders[unsettled.channel](tx, message, thread) : {};
@@ -44,30 +61,15 @@ async function claim(tx, senders, id) {
     return null;
   }
 
-  // A message waits behind an earlier one that is being retried, so that the guest reads them in order.
-  const [earlier] = await tx.query(EARLIER_RETRY, [
-    message.conversationId,
-    message.channel,
-    message.postedAt,
-  ]);
-  if (earlier.at) {
-    wakeDelivery(tx, message, new Date(Math.max(earlier.at, tx.now) + 1));
-    return null;
-  }
-
   const { channel, attempts } = nextChannel(tx, message, thread);
-  if (!channel) {
+  if (channel !== message.channel) {
+    // Only a channel's own job sends on it, so no two jobs ever work on one attempt.
     await saveProgress(tx, message, { attempts });
+    if (channel) enqueueDelivery(tx, channel);
     return null;
   }
   const route = await senders[channel](tx, message, thread);
-  const attempt = newAttempt(tx, message, { channel, status: 'sending' });
-  tx.query(
-    'insert into deliveries (id, message_id, channel, address, by_server_mail) values ($1, $2, $3, $4, $5)',
-    [attempt.id, id, channel, route.address, Boolean(route.byServerMail)],
-  );
-  await saveProgress(tx, message, { attempts: [...attempts, attempt], address: route.address });
-  return { attempt, route };
+  return { attempt: await startAttempt(tx, message, route), route };
 }
 
 /** Fails an attempt that certainly did not go. Its channel is tried again a few times before the next one is. */
@@ -84,15 +86,19 @@ function failForNow(tx, message, attempt, { reason, detail }) {
   });
 }
 
-/** An attempt that may or may not have gone is never repeated blindly. */
-async function settleUnknown(tx, message, { attempt, route }, { detail }) {
-  if (!route.findSent || tx.now - Date.parse(attempt.at) > GIVE_UP_LOOKING_MS) {
-    return advanceAttempt(tx, attempt.id, { status: 'unconfirmed', reason: 'no_answer', detail });
-  }
-  const at = after(tx, LOOK_UP_AFTER_MS);
-  if (message.status === 'queued') await tx.update(messages, message.id, { retryAt: at });
-  wakeDelivery(tx, message, at);
+const markUnconfirmed = (tx, attempt, detail) =>
+  advanceAttempt(tx, attempt.id, { status: 'unconfirmed', reason: 'no_answer', detail });
+
+async function scheduleLookUp(tx, message, attempt, detail) {
+  if (tx.now - Date.parse(attempt.at) > GIVE_UP_LOOKING_MS) return markUnconfirmed(tx, attempt, detail);
+  // A receipt may have settled the attempt in the meantime.
+  if (findUnsettledAttempt(message)?.id !== attempt.id) return;
+  await tx.update(messages, message.id, { retryAt: after(tx, LOOK_UP_AFTER_MS) });
 }
+
+/** An attempt that may or may not have gone is never repeated blindly. */
+const settleUnknown = (tx, message, { attempt, route }, { detail }) =>
+  route.findSent ? scheduleLookUp(tx, message, attempt, detail) : markUnconfirmed(tx, attempt, detail);
 
 async function settleLookUp(tx, message, claimed, { found }) {
   if (!found) return settleUnknown(tx, message, claimed, {});
@@ -117,12 +123,22 @@ const SETTLE = {
   lookedUp: settleLookUp,
 };
 
-/** The job that takes a queued message one attempt further. The service is called outside any transaction. */
-export const createDelivery =
-  ({ store }, senders) =>
-  async ({ workspaceId, id }) => {
-    const system = systemOf(workspaceId);
-    const claimed = await store.write(system, (tx) => claim(tx, senders, id));
+/** Treats an exception like a service failure, so that a message which always throws leaves the queue in the end. */
+async function settleException(tx, target) {
+  const message = await findQueuedMessage(tx, target);
+  if (!message) return;
+  const unsettled = findUnsettledAttempt(message);
+  if (unsettled) return scheduleLookUp(tx, message, unsettled);
+  return failForNow(tx, message, await startAttempt(tx, message, {}), { reason: 'service_down' });
+}
+
+/**
+ * Returns `deliverMessage(system, { id, channel })`, which takes a queued message one attempt further.
+ * The service is called outside any transaction.
+ */
+export function createDelivery({ store, log }, senders) {
+  async function runAttempt(system, target) {
+    const claimed = await store.write(system, (tx) => claim(tx, senders, target));
     if (!claimed) return;
 
     const { attempt, route, unsettled } = claimed;
@@ -130,8 +146,20 @@ export const createDelivery =
       ? { outcome: 'lookedUp', found: await route.findSent?.(new Date(attempt.at)) }
       : await route.send(attempt.id);
 
-    await store.write(system, async (tx) => {
-      const message = await tx.find(messages, id);
+    async function saveResult(tx) {
+      const message = await tx.find(messages, target.id);
       if (message) await SETTLE[result.outcome](tx, message, claimed, result);
-    });
+    }
+    // Only this process knows `result`, so the write outlasts a short database outage.
+    await pRetry(() => store.write(system, saveResult), SAVE_RETRY_OPTIONS);
+  }
+
+  return async function deliverMessage(system, target) {
+    try {
+      await runAttempt(system, target);
+    } catch (err) {
+      log.error({ err, messageId: target.id }, 'A delivery attempt threw');
+      await store.write(system, (tx) => settleException(tx, target));
+    }
   };
+}

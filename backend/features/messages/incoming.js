@@ -140,6 +140,8 @@ const storable = (_, value) =>
 /** Stores what a channel reported, a job for each event: in order, and so that a bad one holds up no other. */
 export function queueEvents(tx, channel, events) {
   for (const event of JSON.parse(JSON.stringify(events, storable))) {
-    tx.enqueue('receive_event', { channel, event }, { queue: `receive ${tx.workspaceId}` });
+    // In a burst of sends, receipts of success yield to guests' messages and to the sends that are still due.
+    const priority = event.kind === 'receipt' && event.status !== 'failed' ? 1 : 0;
+    tx.enqueue('receive_event', { channel, event }, { queue: `receive ${tx.workspaceId}`, priority });
   }
 }

@@ -1,5 +1,6 @@
 import { systemOf } from '../../core/db/transaction.js';
 import { collectingJobs, queueForConnections } from './collecting.js';
+import { createDeliveryJob } from './delivery-queue.js';
 import { createDelivery } from './delivery.js';
 import { receiveEvent } from './incoming.js';
 import { watchMailboxes } from './mailbox-watch.js';
@@ -26,6 +27,7 @@ export function messagesFeature(context, senders) {
       poll_mailboxes: () => queueForConnections(db, 'read_mailbox', 'email'),
       poll_sms_lists: () => queueForConnections(db, 'read_sms_list', 'sms'),
     },
-    outsideJobs: { deliver_message: createDelivery(context, senders), ...collectingJobs(context) },
+    outsideJobs: collectingJobs(context),
+    deliveryJobs: { deliver_messages: createDeliveryJob(context, createDelivery(context, senders)) },
   };
 }

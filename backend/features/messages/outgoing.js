@@ -8,7 +8,8 @@ import { canRetry, channelsLeft } from '#domain/rules/message-status.js';
 import { renderTemplate } from '#domain/rules/placeholders.js';
 import { detailsIn } from '#domain/rules/stay-details.js';
 import { conflict, invalid } from '../../core/refusals.js';
-import { newAttempt, saveProgress, wakeDelivery } from './attempts.js';
+import { newAttempt, saveProgress } from './attempts.js';
+import { enqueueDelivery } from './delivery-queue.js';
 import { handleOf } from './handles.js';
 import {
   conversationOfStay,
@@ -31,7 +32,7 @@ export function nextChannel(tx, message, thread) {
 /** Hands a queued message to its job, or fails it at once when no channel can carry it. */
 export async function dispatch(tx, message, thread) {
   const { channel, attempts } = nextChannel(tx, message, thread);
-  if (channel) wakeDelivery(tx, message);
+  if (channel) enqueueDelivery(tx, channel);
   return saveProgress(tx, message, { attempts });
 }
 

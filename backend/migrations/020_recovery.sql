@@ -1,0 +1,17 @@
+-- One row per running graphile-worker pool. `id` is the `locked_by` of the jobs and queues that it holds.
+create table worker_pools (
+  id text primary key,
+  heartbeat_at timestamptz not null
+);
+
+-- Jobs commit or roll back with the write that enqueued them. clock_timestamp() gives the jobs of one
+-- transaction distinct `run_at` values, so that a named queue runs them in order.
+drop function enqueue;
+create function enqueue(task text, payload json, at timestamptz, key text, queue text, priority integer default 0)
+  returns void language plpgsql security definer set search_path from current as $$
+begin
+  perform graphile_worker.add_job(task, payload, queue_name => queue, job_key => key, priority => priority,
+    run_at => clock_timestamp() + greatest(at - app_now(), interval '0'));
+end $$;
+
+create index on messages (workspace_id, channel, posted_at) where status = 'queued' and posted_at is not null;
