@@ -12,6 +12,7 @@ import { accessFeature } from './features/access/index.js';
 import { alertsFeature } from './features/alerts/index.js';
 import { apartmentsFeature } from './features/apartments/index.js';
 import { approvalsFeature } from './features/approvals/index.js';
+import { attachmentsFeature } from './features/attachments/index.js';
 import { bookingsFeature } from './features/bookings/index.js';
 import { callsFeature } from './features/calls/index.js';
 import { connectionsFeature } from './features/connections/index.js';
@@ -19,7 +20,7 @@ import { bookingDocuments, documentsFeature } from './features/documents/index.j
 import { guestPagesFeature, withStayLinks } from './features/guest-pages/index.js';
 import { mediaFeature } from './features/media/index.js';
 import { membersFeature } from './features/members/index.js';
-import { createSenders, messagesFeature } from './features/messages/index.js';
+import { createSenders, messageAttachments, messagesFeature, withFiles } from './features/messages/index.js';
 import { notesFeature } from './features/notes/index.js';
 import { schedulingFeature } from './features/scheduling/index.js';
 import { searchFeature } from './features/search/index.js';
@@ -41,15 +42,16 @@ const createFeatures = (context) => [
   alertsFeature(context),
   apartmentsFeature(context),
   approvalsFeature(context),
+  attachmentsFeature(context),
   bookingsFeature(context),
   callsFeature(context),
   connectionsFeature(context),
   documentsFeature(context),
   guestPagesFeature(context),
   housekeeping(context),
-  mediaFeature(context, [apartmentPhotos, taskPhotos, bookingDocuments]),
+  mediaFeature(context, [apartmentPhotos, taskPhotos, bookingDocuments, messageAttachments]),
   membersFeature(context),
-  messagesFeature(context, withStayLinks(context, createSenders(context))),
+  messagesFeature(context, withStayLinks(context, withFiles(context, createSenders(context)))),
   notesFeature(context),
   schedulingFeature(context),
   photosFeature(context),

@@ -1,9 +1,11 @@
-import { Agent, buildConnector, request } from 'undici';
+import { Agent, buildConnector, errors, interceptors, request } from 'undici';
 import { AddressRefused } from './address-guard.js';
 import { refused, retry, unknown } from './outcomes.js';
 
 // A kept connection that the other side has dropped looks like a lost answer, so none is kept for long.
 const KEEP_ALIVE_MS = 4000;
+
+const MAX_DOWNLOAD_REDIRECTS = 3;
 
 class NeverConnected extends Error {}
 
@@ -67,5 +69,32 @@ export function createHttpClient({ guard, timeoutMs, maxAnswerBytes = 5_000_000 
       }
     },
     close: () => dispatcher.destroy(),
+  };
+}
+
+/**
+ * `download(url, headers)` never throws. It returns `{ bytes }`, or `{ fault }`: 'too_large' past `maxBytes`, else
+ * 'unavailable'. Every hop passes `guard`, and a redirect to another origin drops the authorization header.
+ */
+export function createDownloader({ guard, timeoutMs, maxBytes }) {
+  const agent = new Agent({ connect: createConnector(guard, timeoutMs / 2), maxResponseSize: maxBytes });
+  const dispatcher = agent.compose(interceptors.redirect({ maxRedirections: MAX_DOWNLOAD_REDIRECTS }));
+
+  return {
+    async download(url, headers) {
+      try {
+        const { statusCode, body } = await request(url, {
+          dispatcher,
+          // undici sends no user agent, and media hosts commonly require one.
+          headers: { 'user-agent': 'Innlet', ...headers },
+          signal: AbortSignal.timeout(timeoutMs),
+        });
+        const bytes = Buffer.from(await body.arrayBuffer());
+        return statusCode === 200 ? { bytes } : { fault: 'unavailable' };
+      } catch (error) {
+        return { fault: error instanceof errors.ResponseExceededMaxSizeError ? 'too_large' : 'unavailable' };
+      }
+    },
+    close: () => agent.destroy(),
   };
 }

@@ -1,8 +1,9 @@
+import { MAX_FILE_BYTES } from '#domain/rules/files.js';
 import { createAddressGuard } from './address-guard.js';
 import { createEmail } from './email/index.js';
 import { createServerMail } from './email/server-mail.js';
 import { createFiles } from './files/index.js';
-import { createHttpClient } from './http-client.js';
+import { createDownloader, createHttpClient } from './http-client.js';
 import { createMessenger } from './messenger/index.js';
 import { createSms } from './sms/index.js';
 
@@ -18,20 +19,23 @@ export function createAdapters({
   const guard = createAddressGuard(allowedPrivateHosts);
   const operatorHttp = createHttpClient({ timeoutMs });
   const workspaceHttp = createHttpClient({ timeoutMs, guard });
+  const downloader = createDownloader({ guard, timeoutMs: timeoutMs * 3, maxBytes: MAX_FILE_BYTES });
   const email = createEmail({ guard, timeoutMs });
   const serverMail = createServerMail({ smtpUrl, mailFrom, timeoutMs });
   const files = createFiles({ mediaDir });
 
   return {
-    messenger: messengerApiUrl ? createMessenger({ apiUrl: messengerApiUrl, http: operatorHttp }) : null,
-    sms: createSms({ http: workspaceHttp }),
+    messenger: messengerApiUrl
+      ? createMessenger({ apiUrl: messengerApiUrl, http: operatorHttp, downloader })
+      : null,
+    sms: createSms({ http: workspaceHttp, downloader }),
     email,
     serverMail,
     files,
     async close() {
       email.close();
       serverMail.close();
-      await Promise.all([operatorHttp.close(), workspaceHttp.close(), files.close()]);
+      await Promise.all([operatorHttp.close(), workspaceHttp.close(), downloader.close(), files.close()]);
     },
   };
 }

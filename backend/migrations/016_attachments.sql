@@ -49,3 +49,12 @@ begin
 end $$;
 create trigger move_attachments after update of conversation_id on messages
   for each row execute function move_attachments();
+
+-- Where an adapter can download a file that is not stored yet. It may name the account, so no member reads it.
+create table attachment_sources (
+  id uuid primary key references attachments on delete cascade,
+  workspace_id uuid not null,
+  channel text not null,
+  source jsonb not null
+);
+call guard('attachment_sources');

@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { bookings } from '#domain/records/bookings.js';
+import { ATTACHMENT_TYPES } from '#domain/rules/attachments.js';
 import { systemOf } from '../../backend/core/db/transaction.js';
-import { forbidden } from '../../backend/core/refusals.js';
+import { forbidden, notFound } from '../../backend/core/refusals.js';
 import { lastCodeFor } from '../accounts.js';
 import { LOGINS } from '../logins.js';
 
@@ -12,12 +13,21 @@ const FILES = {
   '/icon.png': ['../../frontend/assets/icon.png', 'image/png'],
 };
 
+// Room for a base64 file over the app's own limit.
+const MAX_BODY_BYTES = 50_000_000;
+
 const LOOPBACK = ['localhost', '127.0.0.1'];
 
 /** The page at /dev. It shows sign-in codes, so it answers only this machine. */
 export function createConsole() {
   const activity = [];
+  const activityFiles = [];
   let seeded;
+
+  function publishFile(file) {
+    const index = activityFiles.push(file) - 1;
+    return { fileName: file.fileName, mimeType: file.mimeType, url: `/dev/files/${index}` };
+  }
 
   function routes(app, stack) {
     app.addHook('onRequest', async ({ ip, hostname }) => {
@@ -47,14 +57,30 @@ export function createConsole() {
 
     app.get('/code', ({ query }) => ({ code: lastCodeFor(stack, query.email) }));
 
-    app.post('/guest-writes', async ({ body: { channel, from, name, body } }) => ({
-      status: await seeded.accounts[channel].guestWrites({ from, name, body }),
-    }));
+    app.post(
+      '/guest-writes',
+      { bodyLimit: MAX_BODY_BYTES },
+      async ({ body: { channel, file, ...message } }) => {
+        const files = file ? [{ ...file, bytes: Buffer.from(file.bytes, 'base64') }] : [];
+        return { status: await seeded.accounts[channel].guestWrites({ ...message, files }) };
+      },
+    );
+
+    app.get('/files/:index', ({ params }, reply) => {
+      const file = activityFiles[params.index];
+      if (!file) throw notFound();
+      // Any other type could run as a page on the app's origin.
+      return reply
+        .type(ATTACHMENT_TYPES.includes(file.mimeType) ? file.mimeType : 'application/octet-stream')
+        .send(file.bytes);
+    });
   }
 
   return {
     mountOn(app, stack) {
-      stack.standIns.onActivity((entry) => activity.unshift(entry));
+      stack.standIns.onActivity((entry) =>
+        activity.unshift({ ...entry, files: entry.files?.map(publishFile) }),
+      );
       app.register(async (scope) => routes(scope, stack), { prefix: '/dev' });
     },
 

@@ -81,6 +81,16 @@ button.row strong::after {
   float: right;
   color: #34d399;
 }
+.file {
+  display: block;
+  margin-top: 6px;
+  color: #34d399;
+}
+.file img {
+  max-width: 220px;
+  max-height: 160px;
+  border-radius: 12px;
+}
 #activity {
   max-height: 80vh;
 }

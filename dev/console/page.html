@@ -37,7 +37,8 @@
               </select>
             </label>
           </div>
-          <label>Message <textarea name="body" rows="2" dir="auto" required></textarea></label>
+          <label>Message <textarea name="body" rows="2" dir="auto"></textarea></label>
+          <label>Photo or file <input type="file" name="file" /></label>
           <button>Send as the guest</button>
         </form>
         <details>

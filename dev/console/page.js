@@ -57,7 +57,29 @@ const loginRow = ({ name, role, email }) =>
     element('small', {}, `${role} · ${email}`),
   );
 
-function activityRow({ channel, direction, to, from, subject, body, at }) {
+const createFileLink = ({ fileName, mimeType, url }) =>
+  element(
+    'a',
+    { href: url, target: '_blank', className: 'file' },
+    /^image\/(jpeg|png)$/.test(mimeType) ? element('img', { src: url, alt: fileName }) : fileName,
+  );
+
+/** Returns a picked `file` as JSON, with its bytes in base64. */
+const encodeFile = (file) =>
+  new Promise((resolve, reject) => {
+    const reader = Object.assign(new FileReader(), {
+      onload: () =>
+        resolve({
+          fileName: file.name,
+          mimeType: file.type || 'application/octet-stream',
+          bytes: reader.result.split(',')[1],
+        }),
+      onerror: () => reject(reader.error),
+    });
+    reader.readAsDataURL(file);
+  });
+
+function activityRow({ channel, direction, to, from, subject, body, files = [], at }) {
   const party = direction === 'in' ? `from ${from}` : `to ${to}`;
   return element(
     'div',
@@ -65,6 +87,7 @@ function activityRow({ channel, direction, to, from, subject, body, at }) {
     element('small', {}, `${new Date(at).toLocaleTimeString()} · ${CHANNEL_NAMES[channel]} ${party}`),
     subject && element('strong', { dir: 'auto' }, subject),
     element('span', { dir: 'auto' }, body?.trim()),
+    ...files.map(createFileLink),
   );
 }
 
@@ -94,8 +117,11 @@ form.onsubmit = showingProblems(async () => {
   const channel = form.channel.value;
   const from = channel === 'email' ? guestEmail : guestPhone;
   if (!from) throw new Error(`${name} has no ${channel === 'email' ? 'email address' : 'phone number'}.`);
-  await call('/dev/guest-writes', { channel, from, name, body: form.body.value });
+  const file = form.file.files[0] && (await encodeFile(form.file.files[0]));
+  if (!file && !form.body.value.trim()) throw new Error('Write a message or choose a file.');
+  await call('/dev/guest-writes', { channel, from, name, body: form.body.value, file });
   form.body.value = '';
+  form.file.value = '';
   await refresh();
 });
 

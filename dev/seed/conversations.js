@@ -9,6 +9,7 @@ import { systemOf } from '../../backend/core/db/transaction.js';
 import { receiveEvent } from '../../backend/features/messages/incoming.js';
 import { conversationOfStay, loadThread } from '../../backend/features/messages/threads.js';
 import { REACTIONS } from '../../backend/reactions.js';
+import { attachSampleFile } from './attachments.js';
 
 const HOURS = 60;
 const DAYS = 24 * HOURS;
@@ -37,7 +38,12 @@ const THREADS = {
   ],
   'Nour Haddad': [
     [3 * DAYS + 35, 'guest', 'messenger', { body: '', content: STATION }],
-    [3 * DAYS, 'guest', 'messenger', 'وصلنا، الشقة رائعة. شكرًا!'],
+    [
+      3 * DAYS,
+      'guest',
+      'messenger',
+      { body: 'وصلنا، الشقة رائعة. شكرًا!', content: { type: 'image' }, sampleFile: 'view.jpg' },
+    ],
     [3 * DAYS - 12, 'owner', 'messenger', 'أهلًا وسهلًا! نتمنى لكم إقامة سعيدة.'],
     [91, 'guest', 'messenger', 'هل يمكن تأخير المغادرة ساعة؟'],
   ],
@@ -51,7 +57,8 @@ const THREADS = {
         subject: 'Re: Votre arrivée à Alfama Nest',
         body: 'Nous sommes bien arrivés, tout est parfait, comme l’an dernier. Voici la fiche signée.',
         quoted: 'Lisbon Stays a écrit :\nBonjour Camille, nous avons hâte de vous accueillir à Alfama Nest.',
-        attachments: [{ fileName: 'fiche-voyageur.pdf', mimeType: 'application/pdf' }],
+        content: { type: 'document' },
+        sampleFile: 'fiche-voyageur.pdf',
       },
     ],
     [22 * HOURS, 'owner', 'email', 'Bon séjour à Lisbonne !'],
@@ -99,7 +106,8 @@ async function recordSent(tx, booking, { channel, text, template, reason, author
   });
 }
 
-export async function seedConversations({ db, clock }, world) {
+export async function seedConversations(stack, world) {
+  const { db, clock } = stack;
   const { owner, bookings, templates } = world;
 
   function backThen(minutesAgo, work) {
@@ -125,6 +133,7 @@ export async function seedConversations({ db, clock }, world) {
       await backThen(minutesAgo, (tx) =>
         who === 'guest' ? receive(tx, channel, { address, ...said }) : recordSent(tx, booking, sent),
       );
+      if (text.sampleFile) await attachSampleFile(stack, booking, text.sampleFile);
       if (who !== 'guest') await owner.patch(`/conversations/${booking.id}`, { readUpTo: clock.now() });
     }
   }

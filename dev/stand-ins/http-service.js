@@ -1,12 +1,13 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { text } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
 import { Agent, request as send } from 'undici';
 
 export const withoutFragment = (url) => url.split('#')[0];
 
-function respond(response, { status = 200, json, fault }) {
-  if (fault === 'lose-answer') response.destroy();
+function respond(response, { status = 200, json, headers, bytes, fault }) {
+  if (bytes) response.writeHead(status, headers).end(bytes);
+  else if (fault === 'lose-answer') response.destroy();
   else if (fault === 'nonsense')
     response.writeHead(200, { 'content-type': 'text/html' }).end('<h1>Back soon</h1>');
   else if (fault !== 'hang') {
@@ -16,7 +17,8 @@ function respond(response, { status = 200, json, fault }) {
 
 /**
  * A vendor's API and its calls back. `answer({ method, url, headers, body })` gives `{ status, json }`, with a
- * `fault` to break the answer, and `afterwards` for the webhooks that follow it.
+ * `fault` to break the answer, and `afterwards` for the webhooks that follow it. Binary content is `bytes`, in
+ * both directions.
  */
 export async function startHttpService(port, answer) {
   const dispatcher = new Agent({ pipelining: 0 });
@@ -24,7 +26,8 @@ export async function startHttpService(port, answer) {
     try {
       const { method, headers } = request;
       const url = new URL(request.url, 'http://127.0.0.1');
-      const reply = answer({ method, url, headers, body: await text(request) });
+      const bytes = await buffer(request);
+      const reply = await answer({ method, url, headers, bytes, body: bytes.toString() });
       respond(response, reply);
       reply.afterwards?.();
     } catch (error) {

@@ -14,6 +14,8 @@ import { startSms } from './sms.js';
  *   The same `id` repeats a message. Mail lands in the inbox as a quoted reply, or as `raw`. The messenger also
  *   takes `userId` (with no `from`, a guest who hides their number) and `content` (`{ type, [type]: {…} }`), and
  *   SMS takes `missed`, which lists the message but sends no webhook.
+ * - Files are `[{ fileName, mimeType, bytes }]`: `files` in `guestWrites` (the messenger takes one, and mail embeds
+ *   one that has a `cid`), in `sent` and in activity. `failsDownloads = true` withholds them (not for mail).
  * - `failNext(kind)`, once per send. The message is not taken: 'refuse', 'rate-limit', 'server-error', 'nonsense',
  *   'hang'. It is taken: 'lose-answer' (the connection is cut), 'late' (a failed receipt or a bounce follows).
  * - `holdReceipts = true` keeps receipts back, and `report(id, 'delivered' | 'failed')` sends one.

@@ -2,11 +2,18 @@ import { createHmac, randomUUID } from 'node:crypto';
 import { isPossiblePhoneNumber } from 'libphonenumber-js';
 import { createAccounts, hexFor, isoTime, phoneFor } from './accounts.js';
 import { startHttpService, withoutFragment } from './http-service.js';
+import { getMediaFields, serveMedia } from './sms-media.js';
 
 const STOP = /^(stop|stopall|unsubscribe|cancel|end|quit|revoke|optout)$/i;
 const START = /^(start|unstop|yes)$/i;
 
 const error = (status, code, message) => ({ status, json: { code, message, status } });
+
+// An account's messages, one message's media list, or one of its files.
+const RESOURCE_PATH =
+  /^\/2010-04-01\/Accounts\/([\w-]+)\/Messages(?:\.json|\/([\w-]+)\/Media(?:\.json|\/(\w+)))$/;
+
+const NOT_FOUND = error(404, 20404, 'The requested resource was not found');
 
 const FAULT_ANSWERS = {
   refuse: error(400, 21211, "Invalid 'To' Phone Number"),
@@ -18,11 +25,12 @@ const FAULT_ANSWERS = {
 
 const wireStatus = (status) => (status === 'failed' ? 'undelivered' : status);
 
-const resourceOf = ({ id, to, from, body, at, status }) => ({
+const resourceOf = ({ id, to, from, body, files = [], at, status }) => ({
   sid: id,
   to,
   from,
   body,
+  num_media: String(files.length),
   status: wireStatus(status),
   direction: status === 'received' ? 'inbound' : 'outbound-api',
   error_code: status === 'failed' ? 30003 : null,
@@ -65,14 +73,15 @@ export async function startSms({ port, announce }) {
       from: phoneFor('sms', account.name),
     },
     received: [],
+    failsDownloads: false,
     optedOut: new Set(),
     guestWrites: (message) => guestWrites(account, message),
     report: (id, status) => report(account, id, status),
   }));
   const service = await startHttpService(port, answer);
 
-  const tell = (account, direction, { to, from, body, at }) =>
-    announce({ channel: 'sms', account: account.name, direction, to, from, body, at });
+  const tell = (account, direction, { to, from, body, files, at }) =>
+    announce({ channel: 'sms', account: account.name, direction, to, from, body, files, at });
 
   async function postSigned({ credentials }, url, { id, to, from }, extraFields) {
     if (!url) return null;
@@ -102,15 +111,23 @@ export async function startSms({ port, announce }) {
     });
   }
 
-  function guestWrites(account, { from, body, id = `SM${hexFor(randomUUID())}`, at, missed }) {
-    const message = { id, from, to: account.credentials.from, body, at: isoTime(at), status: 'received' };
+  function guestWrites(account, { from, body, files = [], id = `SM${hexFor(randomUUID())}`, at, missed }) {
+    const message = {
+      id,
+      from,
+      to: account.credentials.from,
+      body,
+      files,
+      at: isoTime(at),
+      status: 'received',
+    };
     if (!account.received.some((earlier) => earlier.id === id)) {
       account.received.push(message);
       if (STOP.test(body.trim())) account.optedOut.add(from);
       if (START.test(body.trim())) account.optedOut.delete(from);
       tell(account, 'in', message);
     }
-    const fields = { Body: body, SmsStatus: 'received', NumMedia: 0, FromCity: '' };
+    const fields = { Body: body, SmsStatus: 'received', FromCity: '', ...getMediaFields(account, message) };
     return postSigned(account, missed ? null : account.webhookUrl, message, fields);
   }
 
@@ -141,13 +158,14 @@ export async function startSms({ port, announce }) {
   }
 
   function answer({ method, url, headers, body }) {
-    const [, id] = /^\/2010-04-01\/Accounts\/([\w-]+)\/Messages\.json$/.exec(url.pathname) ?? [];
-    if (!id) return error(404, 20404, 'The requested resource was not found');
+    const [, id, messageSid, mediaSid] = RESOURCE_PATH.exec(url.pathname) ?? [];
+    if (!id) return NOT_FOUND;
     const account = accounts.signIn(
       ({ accountId, authToken }) =>
         accountId === id && headers.authorization === `Basic ${btoa(`${id}:${authToken}`)}`,
     );
     if (!account) return error(401, 20003, 'Authenticate');
+    if (messageSid) return serveMedia(account, messageSid, mediaSid) ?? NOT_FOUND;
     if (method === 'GET') return listMessages(account, url);
     return takeMessage(account, Object.fromEntries(new URLSearchParams(body)));
   }

@@ -13,6 +13,10 @@ export const FAILURE_REASONS = {
   unreachable: 'The guest could not be reached on this channel.',
   bounced: 'The guest’s mail server sent the email back.',
   too_long: 'The message is too long for this channel.',
+  no_files: 'This channel can’t send photos or PDFs.',
+  file_too_large:
+    'The file is too large for this channel. Email takes 15 MB, and WhatsApp takes photos of 5 MB.',
+  file_deleted: 'The file is no longer stored. Attach it again.',
   content_refused: 'The service refused what this message contains.',
   bad_credentials: 'The service no longer accepts your sign-in details.',
   account_problem: 'The service reports a problem with your account or sender.',

@@ -1,3 +1,5 @@
+import { getFileObstacle } from './attachments.js';
+
 export const CHANNELS = ['platform', 'messenger', 'sms', 'email'];
 
 export const MESSENGER_WINDOW_MS = 24 * 60 * 60 * 1000;
@@ -30,9 +32,11 @@ const CONTACT_OBSTACLES = {
  * Why a channel can't carry a message now (a key of FAILURE_REASONS), or null when it can.
  * `approved` says that the messenger has approved this text for use outside its window.
  */
-export function obstacleOn(channel, reach, now, { body = '', approved = false } = {}) {
+export function obstacleOn(channel, reach, now, { body = '', approved = false, content } = {}) {
   const missingContact = CONTACT_OBSTACLES[channel](reach, now);
   if (missingContact) return missingContact;
+  const fileObstacle = getFileObstacle(channel, { content });
+  if (fileObstacle) return fileObstacle;
   if (!reach.connected.includes(channel)) return 'not_connected';
   if (channel === 'sms' && reach.smsOptedOut) return 'opted_out';
   if (channel === 'messenger' && !approved && !isWindowOpen(reach, now)) return 'window_shut';

@@ -18,13 +18,18 @@ export function shrunkSize({ width, height }) {
 
 const LONGEST_NAME = 120;
 
-/** The name that a file is kept under: its own, without folders or unprintable marks, ending as its type does. */
-export function storedName(name, mimeType) {
-  const stem = name
+/** `name` without directories or unprintable characters, cut to a bounded length. */
+export function sanitizeFileName(name) {
+  const baseName = name
     .normalize()
     .replace(/^.*[/\\]/s, '')
     .replace(/[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu, '')
-    .trim()
-    .replace(/\.(jpe?g|png|hei[cf]|pdf)$/i, '');
-  return `${[...stem].slice(0, LONGEST_NAME).join('') || 'file'}.${mimeType === PDF ? 'pdf' : 'jpg'}`;
+    .trim();
+  return [...baseName].slice(0, LONGEST_NAME).join('');
+}
+
+/** The name that a file is stored under: its sanitized name, with the extension of its stored type. */
+export function storedName(name, mimeType) {
+  const stem = sanitizeFileName(name).replace(/\.(jpe?g|png|hei[cf]|pdf)$/i, '');
+  return `${stem || 'file'}.${mimeType === PDF ? 'pdf' : 'jpg'}`;
 }

@@ -1,3 +1,4 @@
+import { listMailAttachments } from './attachments.js';
 import { imapFault, MAX_MAIL_BYTES } from './imap.js';
 import { readHeading, readMail, unreadableMail } from './reading/index.js';
 
@@ -43,7 +44,16 @@ async function readOne(client, uid, wants) {
 
   const whole = await fetchPart({ source: { start: 0, maxLength: MAX_MAIL_BYTES } });
   if (!whole?.source) return { failed: true, events: unreadableMail(heading) };
-  return { events: await readMail(heading, whole.source) };
+  const outline = await fetchPart({ bodyStructure: true, envelope: true });
+  if (!outline?.bodyStructure) return { failed: true, events: await readMail(heading, whole.source) };
+  const mailId = {
+    uidValidity: String(client.mailbox.uidValidity),
+    uid,
+    messageId: outline.envelope?.messageId,
+  };
+  return {
+    events: await readMail(heading, whole.source, listMailAttachments(outline.bodyStructure, mailId)),
+  };
 }
 
 /**

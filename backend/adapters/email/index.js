@@ -1,6 +1,7 @@
 import { readMailbox as readSender } from '#domain/records/connections.js';
 import { AddressRefused } from '../address-guard.js';
 import { failedCheck, plain, refused } from '../outcomes.js';
+import { downloadMailPart } from './attachments.js';
 import { createImap, imapFault } from './imap.js';
 import { readInbox } from './inbox.js';
 import { openSmtp, sendDeadline, smtpFailure } from './smtp.js';
@@ -27,6 +28,17 @@ function explainCheck(server, error, { reason }) {
     );
   }
   return failedCheck(`${server}.host`, 'The server is not answering. Check its name and port.');
+}
+
+/** Runs `read`, and closes the IMAP `client` when it ends or times out. */
+async function readAndClose(client, read) {
+  const deadline = setTimeout(() => client.close(), MAX_READING_MS);
+  try {
+    return await read();
+  } finally {
+    clearTimeout(deadline);
+    client.close();
+  }
 }
 
 /** A workspace's own mail account: out by SMTP, in by IMAP. */
@@ -81,12 +93,15 @@ export function createEmail({ guard, timeoutMs }) {
       } catch (error) {
         return { fault: imapFault(error) };
       }
-      const deadline = setTimeout(() => client.close(), MAX_READING_MS);
+      return plain(await readAndClose(client, () => readInbox(client, cursor, wants)));
+    },
+
+    async downloadFile(credentials, source) {
       try {
-        return plain(await readInbox(client, cursor, wants));
-      } finally {
-        clearTimeout(deadline);
-        client.close();
+        const client = await imap.openInbox(credentials.imap);
+        return await readAndClose(client, () => downloadMailPart(client, source));
+      } catch {
+        return { fault: 'unavailable' };
       }
     },
 

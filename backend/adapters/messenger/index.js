@@ -1,6 +1,8 @@
 import { createHmac } from 'node:crypto';
+import { FormData } from 'undici';
 import { accepted, failedCheck, refused } from '../outcomes.js';
 import { failureOf } from './errors.js';
+import { createMedia } from './media.js';
 import { createTemplates, templateContent } from './templates.js';
 import { phoneOf, readWebhook } from './webhook.js';
 
@@ -27,16 +29,27 @@ function explainCheck(answer, idField) {
 }
 
 /** The WhatsApp Cloud protocol. */
-export function createMessenger({ apiUrl, http }) {
-  const call = ({ accessToken }, path, body) =>
-    http.call(`${apiUrl.replace(/\/$/, '')}/${path}`, {
+export function createMessenger({ apiUrl, http, downloader }) {
+  function call({ accessToken }, path, body) {
+    const isJson = body && !(body instanceof FormData);
+    return http.call(`${apiUrl.replace(/\/$/, '')}/${path}`, {
       method: body ? 'POST' : 'GET',
       headers: {
         authorization: `Bearer ${accessToken}`,
-        ...(body && { 'content-type': 'application/json' }),
+        ...(isJson && { 'content-type': 'application/json' }),
       },
-      body: JSON.stringify(body),
+      body: isJson ? JSON.stringify(body) : body,
     });
+  }
+
+  const { uploadFile, downloadFile } = createMedia({ call, downloader });
+
+  /** Returns the message's `{ content }`, or the `{ failure }` of its file's upload. */
+  function prepareContent(credentials, { body, template, file }) {
+    if (file) return uploadFile(credentials, file, body);
+    if (template) return { content: { type: 'template', template: templateContent(template) } };
+    return { content: { type: 'text', text: { body, preview_url: false } } };
+  }
 
   async function check(credentials) {
     // The proof finds a wrong app secret now. Later it would only show as guests' replies never arriving.
@@ -54,18 +67,18 @@ export function createMessenger({ apiUrl, http }) {
     return { ok: true, sender: number.json.display_phone_number ?? number.json.verified_name };
   }
 
-  async function send(credentials, { to, userId, body, template, reference }) {
+  async function send(credentials, { to, userId, body, template, file, reference }) {
     if (!to && !userId) return refused('no_phone', 'There is no number or user id to write to.');
     if (!template && [...body].length > MAX_TEXT_LENGTH) {
       return refused('too_long', `The limit is ${MAX_TEXT_LENGTH} characters.`);
     }
+    const { content, failure } = await prepareContent(credentials, { body, template, file });
+    if (failure) return failure;
     const answer = await call(credentials, `${credentials.phoneNumberId}/messages`, {
       messaging_product: 'whatsapp',
       recipient_type: 'individual',
       ...(to ? { to } : { recipient: userId }),
-      ...(template
-        ? { type: 'template', template: templateContent(template) }
-        : { type: 'text', text: { body, preview_url: false } }),
+      ...content,
       biz_opaque_callback_data: reference,
     });
     const externalId = answer.json?.messages?.[0]?.id;
@@ -77,6 +90,7 @@ export function createMessenger({ apiUrl, http }) {
   return {
     check,
     send,
+    downloadFile,
     readWebhook,
     webhookAnswer: { type: 'text/plain', body: 'OK' },
     ...createTemplates(call),

@@ -31,13 +31,17 @@ function readContent(message) {
     case 'interactive':
       return part[part.type]?.title ? { body: part[part.type].title } : { content: { type: 'unsupported' } };
     case 'image':
-    case 'document':
+    case 'document': {
+      const mimeType = part.mime_type?.split(';')[0];
+      return {
+        body: part.caption,
+        attachments: [{ source: { mediaId: part.id }, mimeType, fileName: part.filename }],
+      };
+    }
     case 'audio':
     case 'video':
-    case 'sticker': {
-      const mimeType = part.mime_type?.split(';')[0];
-      return { body: part.caption, content: { type, mediaId: part.id, mimeType, fileName: part.filename } };
-    }
+    case 'sticker':
+      return { body: part.caption, content: { type } };
     case 'location': {
       const { latitude, longitude, name, address } = part;
       return { content: { type, latitude, longitude, name, address } };
@@ -62,7 +66,7 @@ const isFromGuest = ({ id, type, reaction, system }) =>
 function messageEvent(message, contacts) {
   const ids = [message.from, message.from_user_id].filter(Boolean);
   const contact = contacts.find(({ wa_id, user_id }) => ids.includes(wa_id) || ids.includes(user_id));
-  const { body, content, newAddress } = readContent(message);
+  const { body, content, attachments, newAddress } = readContent(message);
   return {
     kind: 'message',
     externalId: message.id,
@@ -72,6 +76,7 @@ function messageEvent(message, contacts) {
     body: body ?? '',
     at: timeOf(message.timestamp),
     content,
+    attachments,
     newAddress,
   };
 }

@@ -18,7 +18,7 @@ function optOutOf(text) {
   return START_WORDS.includes(word) ? false : undefined;
 }
 
-export function messageEvent({ sid, from, body, at, optOutType, content }) {
+export function messageEvent({ sid, from, body, at, optOutType, attachments }) {
   const address = readPhone(from ?? '');
   return {
     kind: 'message',
@@ -28,7 +28,7 @@ export function messageEvent({ sid, from, body, at, optOutType, content }) {
     senderName: address ? undefined : from,
     body: body ?? '',
     at,
-    content,
+    attachments: attachments.length > 0 ? attachments : undefined,
     optOut: optOutOf(optOutType || body || ''),
   };
 }

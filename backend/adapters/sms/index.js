@@ -2,6 +2,7 @@ import { listOf } from '../http-client.js';
 import { accepted, failedCheck, plain, refused } from '../outcomes.js';
 import { failureOf } from './errors.js';
 import { messageEvent, RECEIPT_STATUSES } from './events.js';
+import { downloadMedia, getAuthHeaders, listRowMedia } from './media.js';
 import { readWebhook, receiptUrl } from './webhook.js';
 
 const MAX_TEXT_LENGTH = 1600;
@@ -28,12 +29,12 @@ function explainCheck({ failure, status }) {
 }
 
 /** The Twilio-compatible Messages protocol. */
-export function createSms({ http }) {
+export function createSms({ http, downloader }) {
   const call = ({ url, accountId, authToken }, { search = '', form }) =>
     http.call(`${url}/Accounts/${accountId}/Messages.json${search}`, {
       method: form ? 'POST' : 'GET',
       headers: {
-        authorization: `Basic ${Buffer.from(`${accountId}:${authToken}`).toString('base64')}`,
+        ...getAuthHeaders({ accountId, authToken }),
         ...(form && { 'content-type': 'application/x-www-form-urlencoded' }),
       },
       body: form?.toString(),
@@ -88,11 +89,19 @@ export function createSms({ http }) {
       if (!rows) return null;
       const received = rows.filter((row) => row.direction === 'inbound').reverse();
       return plain(
-        received.map(({ sid, from, body, date_created }) =>
-          messageEvent({ sid, from, body, at: new Date(Date.parse(date_created) || Date.now()) }),
+        received.map((row) =>
+          messageEvent({
+            sid: row.sid,
+            from: row.from,
+            body: row.body,
+            at: new Date(Date.parse(row.date_created) || Date.now()),
+            attachments: listRowMedia(row),
+          }),
         ),
       );
     },
+
+    downloadFile: (credentials, source) => downloadMedia({ http, downloader }, credentials, source),
 
     readWebhook,
     // A plain-text answer would be texted to the guest.

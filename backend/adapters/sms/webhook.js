@@ -3,6 +3,7 @@ import { ourReference, plain, shortDetail } from '../outcomes.js';
 import { sameSignature } from '../signatures.js';
 import { reasonOf } from './errors.js';
 import { messageEvent, RECEIPT_STATUSES } from './events.js';
+import { listWebhookMedia } from './media.js';
 
 // Without this the gateway gives up on a webhook after one failed try.
 const RETRY_FRAGMENT = 'rc=3&rp=ct,rt,5xx';
@@ -40,28 +41,15 @@ function isSigned({ authToken, signingKey }, url, headers, form) {
   );
 }
 
-function attachedMedia(fields) {
-  return Object.keys(fields)
-    .filter((name) => /^MediaUrl\d$/.test(name))
-    .sort()
-    .map((name) => {
-      const mimeType = fields[name.replace('Url', 'ContentType')];
-      const [type = 'document'] = /^(image|audio|video)/.exec(mimeType) ?? [];
-      return { type, mediaId: fields[name], mimeType };
-    });
-}
-
-/** A message holds one attachment, so each further one becomes a message of its own. */
-function messageEvents(sid, fields) {
-  const [content, ...furtherMedia] = attachedMedia(fields);
-  const shared = { from: fields.From, at: new Date() };
-  return [
-    messageEvent({ ...shared, sid, body: fields.Body, optOutType: fields.OptOutType, content }),
-    ...furtherMedia.map((media, index) =>
-      messageEvent({ ...shared, sid: `${sid}/${index + 1}`, content: media }),
-    ),
-  ];
-}
+const readMessage = (sid, fields) =>
+  messageEvent({
+    sid,
+    from: fields.From,
+    at: new Date(),
+    body: fields.Body,
+    optOutType: fields.OptOutType,
+    attachments: listWebhookMedia(fields),
+  });
 
 function receiptEvents(sid, theirStatus, { ErrorCode, ErrorMessage }, url) {
   const status = RECEIPT_STATUSES[theirStatus];
@@ -83,5 +71,5 @@ export function readWebhook(credentials, { url: address, headers, rawBody }) {
   const sid = fields.MessageSid || fields.SmsSid;
   const status = fields.MessageStatus || fields.SmsStatus || 'received';
   if (!sid) return [];
-  return plain(status === 'received' ? messageEvents(sid, fields) : receiptEvents(sid, status, fields, url));
+  return plain(status === 'received' ? [readMessage(sid, fields)] : receiptEvents(sid, status, fields, url));
 }

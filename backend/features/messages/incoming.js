@@ -2,9 +2,11 @@ import { createHash } from 'node:crypto';
 import { bookings } from '#domain/records/bookings.js';
 import { conversations } from '#domain/records/conversations.js';
 import { messages } from '#domain/records/messages.js';
+import { getContentType } from '#domain/rules/attachments.js';
 import { MESSENGER_WINDOW_MS } from '#domain/rules/fallback.js';
 import { stayForMessage } from '#domain/rules/stays.js';
 import { receiveVerdict } from '../approvals/index.js';
+import { addIncomingAttachments } from '../attachments/index.js';
 import { advanceAttempt } from './attempts.js';
 import { detectLanguage } from './detect-language.js';
 import { handleOfSender, hasOptedOut, linkedSender, rememberGuest, staysOf } from './handles.js';
@@ -65,7 +67,7 @@ async function noteReach(tx, channel, event, { handle, stays, sentAt }) {
 /** What came with or instead of the text. "Yes" lifts a STOP, and from anyone else is just an answer. */
 async function contentOf(tx, { content, attachments, optOut }, handle) {
   if (content) return content;
-  if (attachments?.length > 0) return { type: 'attachments', files: attachments };
+  if (attachments?.length > 0) return { type: getContentType(attachments) };
   if (optOut) return { type: 'opt_out' };
   return optOut === false && (await hasOptedOut(tx, handle)) ? { type: 'opt_in' } : undefined;
 }
@@ -93,7 +95,7 @@ async function receiveMessage(tx, channel, event) {
   const { body, subject, automatic, externalId, quoted } = event;
   const address = event.newAddress ?? event.address;
   const detectedLanguage = automatic ? null : detectLanguage(body, booking?.guestLanguage);
-  await tx.create(messages, {
+  const message = await tx.create(messages, {
     ...{ id, channel, body, subject, content, automatic, externalId, address, quoted, sentAt, linkedFrom },
     conversationId: conversation.id,
     bookingId: conversation.bookingId,
@@ -103,6 +105,7 @@ async function receiveMessage(tx, channel, event) {
     language: detectedLanguage ?? booking?.guestLanguage ?? 'en',
     postedAt: nextPostedAt(tx, conversation),
   });
+  await addIncomingAttachments(tx, message, event.attachments);
   // A notice of a new number comes from the old one, and opens no window there.
   if (!event.newAddress) await noteReach(tx, channel, event, { handle, stays, sentAt });
 }

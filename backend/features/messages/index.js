@@ -7,6 +7,7 @@ import { watchMailboxes } from './mailbox-watch.js';
 import { messageRoutes } from './routes.js';
 import { webhookRoutes } from './webhooks.js';
 
+export { messageAttachments, withFiles } from './file-messages.js';
 export { followGuestContact } from './linking.js';
 export { dispatch } from './outgoing.js';
 export { createSenders } from './senders.js';

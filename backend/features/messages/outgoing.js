@@ -43,14 +43,15 @@ async function conversationFor(tx, { bookingId, conversationId }) {
   return tx.asSystem(() => conversationOfStay(tx, bookingId));
 }
 
-function freeText({ channel, body, subject, hostBody, language }, { booking }) {
-  if (!body) throw invalid({ body: 'Write the message first.' });
+function freeText({ channel, body, subject, hostBody, language, content }, { booking }) {
+  if (!body && !content) throw invalid({ body: 'Write the message first.' });
   if (!channel) throw invalid({ channel: 'Choose a channel.' });
   return {
     channels: [channel],
     body,
     subject,
     hostBody,
+    content,
     language: language ?? booking?.guestLanguage ?? 'en',
   };
 }

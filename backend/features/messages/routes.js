@@ -7,6 +7,7 @@ import { messages } from '#domain/records/messages.js';
 import { CHANNELS } from '#domain/rules/fallback.js';
 import { actionRoute, recordRoutes, withId } from '../../core/http/record-routes.js';
 import { writeOnce } from '../../core/http/write-once.js';
+import { listAttachments } from '../attachments/index.js';
 import { linkConversation, unlinkSender } from './linking.js';
 import { dismissMessage, queueMessage, queueTest, retryMessage } from './outgoing.js';
 
@@ -36,8 +37,12 @@ export function messageRoutes(app, { store }) {
         'conversation_id = $1 and posted_at < $2 order by posted_at desc limit $3',
         [params.id, query.before ?? 'infinity', size],
       );
+      const attachments = await listAttachments(
+        tx,
+        page.map((message) => message.id),
+      );
       return {
-        changes: { conversations: [conversation], messages: page },
+        changes: { conversations: [conversation], messages: page, attachments },
         more: page.length === size,
       };
     }),

@@ -35,7 +35,7 @@ async function composeMail(tx, message, { booking, apartment, workspace, convers
 
 /**
  * A sender per channel. Each reads what it needs inside the transaction that claims the attempt, and gives
- * `{ address, send(reference), findSent?(since) }`, which are called outside it.
+ * `{ address, send(reference, file?), findSent?(since) }`, which are called outside it.
  */
 export function createSenders(context) {
   const { adapters } = context;
@@ -49,7 +49,8 @@ export function createSenders(context) {
       const content = approval ? { template: asMessengerTemplate(approval, thread) } : { body: message.body };
       return {
         address: to,
-        send: (reference) => adapters.messenger.send(credentials, { ...content, to, userId, reference }),
+        send: (reference, file) =>
+          adapters.messenger.send(credentials, { ...content, to, userId, file, reference }),
       };
     },
 
@@ -68,7 +69,8 @@ export function createSenders(context) {
       if (connection) {
         return {
           address: mail.to,
-          send: (reference) => adapters.email.send(connection.credentials, { ...mail, reference }),
+          send: (reference, file) =>
+            adapters.email.send(connection.credentials, { ...mail, file, reference }),
         };
       }
 
@@ -79,7 +81,8 @@ export function createSenders(context) {
       return {
         address: mail.to,
         byServerMail: true,
-        send: (reference) => adapters.serverMail.send({ ...mail, reference, replyTo: thread.owner.email }),
+        send: (reference, file) =>
+          adapters.serverMail.send({ ...mail, file, reference, replyTo: thread.owner.email }),
       };
     },
   };

@@ -19,9 +19,9 @@ export async function startMail({ ports, announce }) {
     startImap({ port: ports.imap, signIn }),
   ]);
 
-  function tell({ name }, direction, { to, from, subject, body, at }) {
+  function tell({ name }, direction, { to, from, subject, body, files, at }) {
     const channel = name === SERVER_ACCOUNT ? 'server-mail' : 'email';
-    announce({ channel, account: name, direction, to, from, subject, body, at });
+    announce({ channel, account: name, direction, to, from, subject, body, files, at });
   }
 
   function furnish(account) {
@@ -65,6 +65,11 @@ export async function startMail({ ports, announce }) {
       subject: mail.subject ?? '',
       body: (mail.text ?? '').trimEnd(),
       html: mail.html,
+      files: mail.attachments.map(({ filename, contentType, content }) => ({
+        fileName: filename,
+        mimeType: contentType,
+        bytes: content,
+      })),
       raw: raw.toString(),
       at: isoTime(),
       status: 'sent',

@@ -16,7 +16,7 @@ function answering(original, body) {
 }
 
 /** What a guest's mail program sends: a reply above the quoted `original`, or with none a fresh mail. */
-export async function guestLetter({ from, name = '', to, body, subject, id, at }, original) {
+export async function guestLetter({ from, name = '', to, body, subject, files = [], id, at }, original) {
   const { message } = await writer.sendMail({
     from: { name, address: from },
     to,
@@ -24,6 +24,12 @@ export async function guestLetter({ from, name = '', to, body, subject, id, at }
     messageId: id && (id.includes('@') ? id : `<${id}@guest.example>`),
     ...(original ? answering(original, body) : { subject: 'Our stay', text: body }),
     ...(subject && { subject }),
+    attachments: files.map(({ fileName, mimeType, bytes, cid }) => ({
+      filename: fileName,
+      contentType: mimeType,
+      content: bytes,
+      cid,
+    })),
   });
   return message;
 }

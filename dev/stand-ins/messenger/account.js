@@ -2,6 +2,7 @@ import { createHmac, randomUUID } from 'node:crypto';
 import { phoneKey } from '#domain/rules/phone.js';
 import { digitsFor, hexFor, isoTime, phoneFor } from '../accounts.js';
 import { ERROR_TITLES } from './errors.js';
+import { describeInboundFile } from './media.js';
 import { findTemplate } from './templates.js';
 
 const WINDOW_MS = 24 * 3600_000;
@@ -53,6 +54,8 @@ export function furnishAccount(account, { service, announce }) {
     credentials,
     phone,
     templates: [],
+    media: new Map(),
+    failsDownloads: false,
     subscribed: false,
     refusesInReply: false,
     holdVerdicts: false,
@@ -75,15 +78,26 @@ export function furnishAccount(account, { service, announce }) {
 
     isWindowOpen: (guest) => Date.now() - lastHeard.get(userIdOf(guest)) < WINDOW_MS,
 
-    guestWrites({ from, userId = userIdOf(from), body, name = 'Guest', id = newMessageId(), at, content }) {
+    guestWrites({
+      from,
+      userId = userIdOf(from),
+      body,
+      name = 'Guest',
+      id = newMessageId(),
+      at,
+      content,
+      files = [],
+    }) {
       const time = isoTime(at);
       if (from) userIds.set(phoneKey(from), userId);
       lastHeard.set(userId, Math.max(Date.parse(time), lastHeard.get(userId) ?? 0));
-      const activity = { direction: 'in', to: phone, from: from ?? userId, body, at: time };
+      const activity = { direction: 'in', to: phone, from: from ?? userId, body, files, at: time };
       announce({ channel: 'messenger', account: account.name, ...activity });
 
       const waId = from?.slice(1);
-      const said = content ?? { type: 'text', text: { body } };
+      const said = files[0]
+        ? describeInboundFile(account, files[0], body)
+        : (content ?? { type: 'text', text: { body } });
       return postUpdate({
         contacts: [{ profile: { name }, wa_id: waId, user_id: userId }],
         messages: [{ from: waId, from_user_id: userId, id, timestamp: secondsOf(time), ...said }],

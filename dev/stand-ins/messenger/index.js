@@ -3,6 +3,7 @@ import { createAccounts, isoTime } from '../accounts.js';
 import { startHttpService } from '../http-service.js';
 import { furnishAccount, newMessageId } from './account.js';
 import { graphError } from './errors.js';
+import { receiveUpload, serveMedia } from './media.js';
 import { textForGuest, listTemplates, takeTemplate } from './templates.js';
 
 const VERSION = 'v26.0';
@@ -27,9 +28,17 @@ function describeNumber({ credentials, phone, name }, url) {
   return { json: { id: credentials.phoneNumberId, display_phone_number: phone, verified_name: name } };
 }
 
-function readContent(account, { to, recipient, text, template }) {
+function readMedia(account, { id, caption = '', filename }) {
+  const file = account.media.get(id);
+  if (!file) return { code: 131053 };
+  if ([...caption].length > 1024) return { code: 100 };
+  return { body: caption, files: [{ ...file, fileName: filename ?? file.fileName }] };
+}
+
+function readContent(account, { to, recipient, text, template, image, document }) {
   if (to ? !/^\+\d{7,15}$/.test(to) : !recipient) return { code: 131009 };
   if (template) return textForGuest(account, template);
+  if (image || document) return readMedia(account, image ?? document);
   return text?.body && [...text.body].length <= 4096 ? { body: text.body } : { code: 100 };
 }
 
@@ -41,7 +50,7 @@ export async function startMessenger({ port, announce }) {
   function takeMessage(account, request) {
     const fault = account.faults.shift();
     if (FAULT_ANSWERS[fault]) return FAULT_ANSWERS[fault];
-    const { body, code } = readContent(account, request);
+    const { body, files, code } = readContent(account, request);
     if (code) return graphError(code);
     const to = request.to ?? request.recipient;
     const isShutOut = !request.template && !account.isWindowOpen(to);
@@ -49,7 +58,16 @@ export async function startMessenger({ port, announce }) {
 
     const [id, at] = [newMessageId(), isoTime()];
     const reference = request.biz_opaque_callback_data;
-    account.sent.push({ id, to, body, at, status: 'accepted', template: request.template?.name, reference });
+    account.sent.push({
+      id,
+      to,
+      body,
+      files,
+      at,
+      status: 'accepted',
+      template: request.template?.name,
+      reference,
+    });
     announce({
       channel: 'messenger',
       account: account.name,
@@ -57,6 +75,7 @@ export async function startMessenger({ port, announce }) {
       to,
       from: account.phone,
       body,
+      files,
       at,
     });
 
@@ -70,17 +89,22 @@ export async function startMessenger({ port, announce }) {
     return { json: { messaging_product: 'whatsapp', contacts, messages: [{ id }] }, fault, afterwards };
   }
 
-  function answer({ method, url, headers, body }) {
+  function answer({ method, url, headers, body, bytes }) {
     const account = accounts.signIn(({ accessToken }) => headers.authorization === `Bearer ${accessToken}`);
     if (!account) return graphError(190);
     const number = `/${VERSION}/${account.credentials.phoneNumberId}`;
     const business = `/${VERSION}/${account.credentials.businessAccountId}`;
+    const mediaId = url.pathname.split('/').at(-1);
+    if (account.media.has(mediaId))
+      return serveMedia(account, mediaId, new URL(url.pathname, service.origin));
 
     switch (`${method} ${url.pathname}`) {
       case `GET ${number}`:
         return describeNumber(account, url);
       case `POST ${number}/messages`:
         return takeMessage(account, JSON.parse(body));
+      case `POST ${number}/media`:
+        return receiveUpload(account, { headers, bytes });
       case `POST ${business}/subscribed_apps`:
         account.subscribed = true;
         return { json: { success: true } };

@@ -115,7 +115,11 @@ test('a mail that the server will not hand over is tried again, then stepped pas
     async fetchOne(uid, { source }) {
       if (source && uid === '1') throw new Error('Command failed');
       const headers = `From: ${GUEST}\r\nMessage-ID: <${uid}@guest.example>\r\n\r\n`;
-      return { headers: Buffer.from(headers), source: Buffer.from(`${headers}Hello`) };
+      return {
+        headers: Buffer.from(headers),
+        source: Buffer.from(`${headers}Hello`),
+        bodyStructure: { type: 'text/plain' },
+      };
     },
   };
   const seen = [];

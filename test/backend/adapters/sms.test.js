@@ -144,11 +144,9 @@ test('a signature covers the address and every field, with or without the port',
     });
 
   const url = 'https://app.example/hook?w=1';
-  assert.deepEqual(read(url)[0].content, {
-    type: 'image',
-    mediaId: 'https://m.example/1',
-    mimeType: 'image/png',
-  });
+  assert.deepEqual(read(url)[0].attachments, [
+    { source: { url: 'https://m.example/1' }, mimeType: 'image/png' },
+  ]);
   assert.equal(read('https://app.example:443/hook?w=1').length, 1);
   const credentials = { authToken: 'other', signingKey: 'key' };
   assert.equal(read(url, { header: 'x-signalwire-signature', credentials }).length, 1);

@@ -65,16 +65,13 @@ function readText({ html, text }) {
   );
 }
 
-export async function readMail(heading, source) {
+/** `attachments` come from the mail's IMAP structure, which is complete even when `source` is truncated. */
+export async function readMail(heading, source, attachments = []) {
   const mail = await simpleParser(source, PARSING).catch(() => null);
   if (!mail) return unreadableMail(heading);
   if (heading.isReport) return reportEvents(mail, source);
 
   const text = readText(mail);
-  const attachments = mail.attachments.map(({ filename, contentType }) => ({
-    fileName: filename ?? null,
-    mimeType: contentType,
-  }));
   if (!text && mail.html && !attachments.length) return unreadableMail(heading);
   // Some people write all that they have to say in the subject.
   const { body, quoted = '' } = text ?? { body: attachments.length ? '' : heading.subject };

@@ -12,7 +12,7 @@ function plainText({ body, highlight, action }) {
 
 /** The mail as nodemailer takes it. `from` is `{ name, address }`. */
 export function composeMail(from, message) {
-  const { to, toName, subject, replyTo, automatic, branded, language, thread } = message;
+  const { to, toName, subject, replyTo, automatic, branded, language, thread, file } = message;
   const reference = message.reference ?? randomUUID();
   const messageId = messageIdOf(reference, from.address);
   const [first, ...later] = messageIdsIn(thread?.join(' '));
@@ -25,6 +25,7 @@ export function composeMail(from, message) {
     subject,
     text: plainText(message),
     html: branded ? brandedHtml(message) : guestHtml(message),
+    attachments: file ? [{ filename: file.fileName, contentType: file.mimeType, content: file.bytes }] : [],
     messageId,
     inReplyTo: earlier.at(-1),
     // Some providers replace the Message-ID but leave References alone, so our id goes there too.

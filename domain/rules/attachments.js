@@ -1,0 +1,31 @@
+import { IMAGE_TYPES, MAX_FILE_BYTES, PDF } from './files.js';
+
+export const ATTACHMENT_TYPES = [...IMAGE_TYPES, PDF];
+
+/** The messenger's limit. It applies on every channel, so that a failed message can go by another. */
+export const MAX_CAPTION_LENGTH = 1024;
+
+/** The largest stored file that each channel sends, by content type. Booking.com's mail relay takes 15 MB. */
+const MAX_BYTES_BY_CHANNEL = {
+  messenger: { image: 5_000_000, document: MAX_FILE_BYTES },
+  email: { image: 15_000_000, document: 15_000_000 },
+};
+
+/** The `content.type` of a message that carries `files`. */
+export function getContentType(files) {
+  if (files.length > 1) return 'attachments';
+  return files[0].mimeType?.startsWith('image/') ? 'image' : 'document';
+}
+
+export const hasAttachments = ({ content }) => ['image', 'document', 'attachments'].includes(content?.type);
+
+/** The `content` of an outgoing message that carries one file. */
+export const describeFile = (file) => ({ type: getContentType([file]), sizeBytes: file.sizeBytes });
+
+/** Why `channel` can't send the file of `message` (a key of FAILURE_REASONS), or null. */
+export function getFileObstacle(channel, message) {
+  if (!hasAttachments(message)) return null;
+  const maxBytes = MAX_BYTES_BY_CHANNEL[channel]?.[message.content.type];
+  if (!maxBytes) return 'no_files';
+  return message.content.sizeBytes > maxBytes ? 'file_too_large' : null;
+}
