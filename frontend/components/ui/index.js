@@ -41,4 +41,4 @@ export { default as Text } from './Text';
 export { default as TextBox } from './TextBox';
 export { default as TimeField } from './TimeField';
 export { ClearanceContext } from './Screen/clearance';
-export { default as WhileInView } from './WhileInView';
+export { default as FreezeOnBlur } from './FreezeOnBlur';

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import CallMarkers from '@/components/calls/CallMarkers';
-import { Appear, Stack, Text, WhileInView } from '@/components/ui';
+import { Appear, Stack, Text, FreezeOnBlur } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { formatDay, localDate } from '@/locales/format';
 import Bubble from '../Bubble';
@@ -37,7 +37,7 @@ export default function Entries({ messages, thread, foundAt, foot, ...rest }) {
   const scrolling = useScrolling(messages, opened.foundIndex);
 
   return (
-    <WhileInView>
+    <FreezeOnBlur>
       <FlashList
         role="log"
         data={[...messages, FOOT]}
@@ -64,6 +64,6 @@ export default function Entries({ messages, thread, foundAt, foot, ...rest }) {
         {...scrolling}
         {...rest}
       />
-    </WhileInView>
+    </FreezeOnBlur>
   );
 }

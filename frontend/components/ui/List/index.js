@@ -5,7 +5,7 @@ import { LAYOUT, SPACE } from '@/styles/theme';
 import Divider from '../Divider';
 import { ClearanceContext } from '../Screen/clearance';
 import { pullToRefresh } from '../Screen/pullToRefresh';
-import WhileInView from '../WhileInView';
+import FreezeOnBlur from '../FreezeOnBlur';
 import styles from './styles';
 
 const byId = (item) => item.id;
@@ -45,7 +45,7 @@ export default function List({
   const slot = (content) => (content ? <View style={styles.apart}>{content}</View> : null);
 
   return (
-    <WhileInView>
+    <FreezeOnBlur>
       <FlashList
         data={data}
         renderItem={renderCell}
@@ -64,6 +64,6 @@ export default function List({
         }}
         {...rest}
       />
-    </WhileInView>
+    </FreezeOnBlur>
   );
 }
