@@ -3,35 +3,47 @@ import { realClock } from './core/clock.js';
 import { readConfig } from './core/config.js';
 import { openDatabase } from './core/db/open.js';
 import { createStore } from './core/db/store.js';
+import { systemOf } from './core/db/transaction.js';
 import { createOperator } from './features/access/index.js';
+import { holdOverdueMessages } from './features/messages/index.js';
+import { REACTIONS } from './reactions.js';
+
+const USAGE = 'Usage: npm run admin -- requests | approve EMAIL | reject EMAIL | suspend EMAIL | restored';
 
 const COMMANDS = {
-  async requests(operator) {
+  async requests({ operator }) {
     const waiting = await operator.listRequests();
     if (waiting.length > 0) console.table(waiting);
     else console.log('No request is waiting.');
   },
-  approve: async (operator, email) => report('Approved', await operator.approve(email)),
-  reject: async (operator, email) => report('Rejected', await operator.reject(email)),
-  suspend: async (operator, email) => report('Suspended', await operator.suspend(email)),
+  approve: async ({ operator }, email) => printVerdict('Approved', await operator.approve(email)),
+  reject: async ({ operator }, email) => printVerdict('Rejected', await operator.reject(email)),
+  suspend: async ({ operator }, email) => printVerdict('Suspended', await operator.suspend(email)),
+
+  async restored({ db, store }) {
+    await db.owner.query('update database_generation set generation = default');
+    const { rows: workspaces } = await db.owner.query('select id from workspaces');
+    let heldCount = 0;
+    for (const { id } of workspaces) heldCount += await store.write(systemOf(id), holdOverdueMessages);
+    console.log(`Every device will load its data again. Overdue messages held as unconfirmed: ${heldCount}.`);
+  },
 };
 
-function report(verdict, { email, told }) {
+function printVerdict(verdict, { email, told }) {
   console.log(
     `${verdict} ${email}. ${told ? 'They were told by email.' : 'The email to them could not be sent.'}`,
   );
 }
 
 async function runCommand(command, argument) {
-  if (!Object.hasOwn(COMMANDS, command)) {
-    throw new Error('Usage: npm run admin -- requests | approve EMAIL | reject EMAIL | suspend EMAIL');
-  }
+  if (!Object.hasOwn(COMMANDS, command)) throw new Error(USAGE);
   const config = readConfig(process.env);
   const db = await openDatabase(config.databaseUrl);
   const adapters = createAdapters(config);
   try {
-    const store = createStore({ db, clock: realClock });
-    await COMMANDS[command](createOperator({ config, db, store, adapters }), argument);
+    const store = createStore({ db, clock: realClock, reactions: REACTIONS });
+    const operator = createOperator({ config, db, store, adapters });
+    await COMMANDS[command]({ db, store, operator }, argument);
   } finally {
     await Promise.all([adapters.close(), db.close()]);
   }

@@ -64,8 +64,8 @@ const createFeatures = (context) => [
 ];
 
 /** Builds the server. Its jobs start when it is ready, and closing it finishes the work in hand. */
-export async function buildServer({ config, db, clock, adapters, webRoot }) {
-  const app = createHttpServer(config);
+export async function buildServer({ config, db, clock, adapters, webRoot, logStream }) {
+  const app = createHttpServer(config, logStream);
   const secrets = createSecrets(config.appSecret);
   const context = {
     config,

@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
+import { access, constants, mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { createAdapters } from './adapters/index.js';
 import { buildServer } from './app.js';
@@ -8,21 +10,32 @@ import { openDatabase } from './core/db/open.js';
 
 const BUILT_APP = fileURLToPath(new URL('../dist', import.meta.url));
 
-try {
+async function checkMediaDirectory(mediaDir) {
+  try {
+    await mkdir(mediaDir, { recursive: true, mode: 0o700 });
+    await access(mediaDir, constants.W_OK);
+  } catch (error) {
+    throw new Error(`MEDIA_DIR must be a writable directory (${error.message})`);
+  }
+}
+
+async function startServer() {
   const config = readConfig(process.env);
+  await checkMediaDirectory(config.mediaDir);
   const db = await openDatabase(config.databaseUrl);
   const adapters = createAdapters(config);
   const webRoot = existsSync(BUILT_APP) ? BUILT_APP : undefined;
   const app = await buildServer({ config, db, clock: realClock, adapters, webRoot });
-
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, async () => {
-      await app.close();
-      await Promise.all([adapters.close(), db.close()]);
-    });
-  }
   await app.listen({ port: config.port, host: config.host });
-} catch (error) {
+  return { app, adapters, db };
+}
+
+const { app, adapters, db } = await startServer().catch((error) => {
   console.error(`Innlet can't start: ${error.message || error.code}`);
   process.exit(1);
-}
+});
+
+await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+app.log.info('Shutting down after the running requests and jobs');
+await app.close();
+await Promise.all([adapters.close(), db.close()]);

@@ -8,6 +8,12 @@ import { startServerProcess } from './server-process.js';
 import { LOCAL_SETTINGS } from './stack.js';
 import { startStandIns } from './stand-ins/index.js';
 
+/** Runs `npm run admin -- ...args` with `settings` in its environment, and returns its output. */
+export async function runAdmin(settings, ...args) {
+  const options = { env: { ...process.env, ...settings } };
+  return (await promisify(execFile)(process.execPath, ['backend/admin.js', ...args], options)).stdout;
+}
+
 /** Runs the production entry points as an operator would. Only settings lead them to the stand-ins. */
 export async function startProductionStack(ownSettings, output) {
   const standIns = await startStandIns();
@@ -15,10 +21,7 @@ export async function startProductionStack(ownSettings, output) {
   const settings = { ...LOCAL_SETTINGS, ...standIns.env, MEDIA_DIR, ...ownSettings };
   const server = await startServerProcess('backend/main.js', settings, output);
 
-  async function admin(...words) {
-    const options = { env: { ...process.env, ...settings, PUBLIC_URL: server.url } };
-    return (await promisify(execFile)(process.execPath, ['backend/admin.js', ...words], options)).stdout;
-  }
+  const admin = (...args) => runAdmin({ ...settings, PUBLIC_URL: server.url }, ...args);
 
   return {
     ...server,

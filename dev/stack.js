@@ -16,7 +16,7 @@ export const LOCAL_SETTINGS = {
 };
 
 /** Starts the production server with its real adapters led to the stand-ins. `extend(app, stack)` may add routes. */
-export async function startStack({ settings, clock = realClock, standInPorts, webRoot, extend }) {
+export async function startStack({ settings, clock = realClock, standInPorts, webRoot, logStream, extend }) {
   const standIns = await startStandIns({ ports: standInPorts });
   const config = readConfig({
     ...LOCAL_SETTINGS,
@@ -27,7 +27,7 @@ export async function startStack({ settings, clock = realClock, standInPorts, we
   });
   const db = await openDatabase(config.databaseUrl);
   const adapters = createAdapters(config);
-  const app = await buildServer({ config, db, clock, adapters, webRoot });
+  const app = await buildServer({ config, db, clock, adapters, webRoot, logStream });
   const store = createStore({ db, clock, reactions: REACTIONS });
 
   const stack = {

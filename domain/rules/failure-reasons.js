@@ -24,6 +24,7 @@ export const FAILURE_REASONS = {
   service_down: 'The service could not be reached.',
   stay_cancelled: 'The booking was cancelled before this could go.',
   no_answer: 'The service never confirmed it. The guest may or may not have it.',
+  restored: 'The server was restored from a backup. The guest may or may not have it.',
 };
 
 /** Reasons that lie with the connection and not with one guest, so hosts are told in Settings too. */

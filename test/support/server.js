@@ -18,10 +18,14 @@ const JOBS_AT_HAND =
 export const uniqueName = (prefix) => `${prefix}_${randomUUID().slice(0, 8)}`;
 
 /** The real server on a database of its own. Its clock runs, from `startsAt` if given, and can be moved on. */
-export async function startTestServer({ startsAt, settings, ...stackOptions } = {}) {
+export async function startTestServer({
+  startsAt,
+  database = uniqueName('innlet_test'),
+  settings,
+  ...stackOptions
+} = {}) {
   let ahead = startsAt ? Date.parse(startsAt) - Date.now() : 0;
   const clock = { now: () => new Date(Date.now() + ahead) };
-  const database = uniqueName('innlet_test');
   const mediaDir = join(tmpdir(), database);
   const stack = await startStack({
     clock,

@@ -1,5 +1,5 @@
 import { readMailbox } from '#domain/records/connections.js';
-import { openSmtp } from './smtp.js';
+import { openSmtp, sendDeadline } from './smtp.js';
 import { composeMail } from './writing/compose.js';
 
 /** The operator's own mail account. */
@@ -12,7 +12,7 @@ export function createServerMail({ smtpUrl, mailFrom, timeoutMs }) {
   return {
     send(message) {
       const mail = composeMail({ name: message.fromName || name || 'Innlet', address }, message);
-      return (message.branded ? ownLane : guestLane).send(mail);
+      return (message.branded ? ownLane : guestLane).send({ ...mail, signal: sendDeadline(timeoutMs) });
     },
     close() {
       ownLane.close();

@@ -10,9 +10,9 @@ import { notFound, tooMany } from '../refusals.js';
 import { answerError } from './errors.js';
 import { zodValidator } from './validation.js';
 
-export function createHttpServer({ logLevel, trustedProxies }) {
+export function createHttpServer({ logLevel, trustedProxies }, logStream) {
   const app = Fastify({
-    logger: createLoggerOptions(logLevel),
+    logger: { ...createLoggerOptions(logLevel), stream: logStream },
     logController: new RouteLogController({ disableRequestLogging: true }),
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     requestTimeout: 5 * 60_000,

@@ -13,6 +13,8 @@ export const newAttempt = (tx, { round }, fields) => ({
   ...fields,
 });
 
+export const findUnsettledAttempt = ({ attempts }) => attempts.find(({ status }) => status === 'sending');
+
 /** Writes a message's attempts, or its round and channels, with the status that they add up to. */
 export function saveProgress(tx, message, fields) {
   const { status, channel, reason } = outcomeOf({ ...message, ...fields });

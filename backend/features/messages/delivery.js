@@ -2,7 +2,7 @@ import pRetry from 'p-retry';
 import { messages } from '#domain/records/messages.js';
 import { attemptsThisRound, channelsLeft } from '#domain/rules/message-status.js';
 import { isCancelled } from '#domain/rules/stays.js';
-import { advanceAttempt, newAttempt, saveProgress } from './attempts.js';
+import { advanceAttempt, findUnsettledAttempt, newAttempt, saveProgress } from './attempts.js';
 import { enqueueDelivery } from './delivery-queue.js';
 import { nextChannel } from './outgoing.js';
 import { loadThread } from './threads.js';
@@ -15,8 +15,6 @@ const GIVE_UP_LOOKING_MS = 2 * 60_000;
 const SAVE_RETRY_OPTIONS = { retries: 6, minTimeout: 250 };
 
 const after = (tx, ms) => new Date(+tx.now + ms);
-
-const findUnsettledAttempt = ({ attempts }) => attempts.find(({ status }) => status === 'sending');
 
 /** The message `id`, unless it has left the queue of `channel` since its batch was read. */
 async function findQueuedMessage(tx, { id, channel }) {

@@ -10,6 +10,7 @@ import { webhookRoutes } from './webhooks.js';
 export { messageAttachments, withFiles } from './file-messages.js';
 export { followGuestContact } from './linking.js';
 export { dispatch } from './outgoing.js';
+export { holdOverdueMessages } from './restore.js';
 export { createSenders } from './senders.js';
 export { recountOnMark, summariseOnMessage } from './summary.js';
 export { loadThread, nextPostedAt } from './threads.js';
