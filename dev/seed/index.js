@@ -5,6 +5,7 @@ import { seedAlerts } from './alerts.js';
 import { seedApartments } from './apartments.js';
 import { seedBookingDetails } from './booking-details.js';
 import { seedBookings } from './bookings.js';
+import { seedCalendar } from './calendar.js';
 import { seedConversations } from './conversations.js';
 import { seedPhotos } from './photos.js';
 import { seedScheduling } from './scheduling.js';
@@ -21,6 +22,7 @@ const PARTS = [
   seedSupplies,
   seedBookings,
   seedBookingDetails,
+  seedCalendar,
   seedTemplates,
   seedConversations,
   seedScheduling,

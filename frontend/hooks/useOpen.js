@@ -1,7 +1,6 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { use } from 'react';
-import { ListPaneContext, PagesContext } from '@/contexts/PaneContext';
-import { useWide } from './useWide';
+import { HasListPaneContext, ListPaneContext, PagesContext } from '@/contexts/PaneContext';
 
 /** Gives `open(screen, params)`. From a wide layout's list it replaces the detail beside it. */
 export function useOpen() {
@@ -21,5 +20,5 @@ export function useBack() {
   const beneath = useNavigationState(
     ({ routes }) => routes[routes.findIndex((route) => route.key === key) - 1]?.name,
   );
-  return useWide() && sectionRoutes.includes(beneath) ? undefined : navigation.goBack;
+  return use(HasListPaneContext) && sectionRoutes.includes(beneath) ? undefined : navigation.goBack;
 }

@@ -45,12 +45,12 @@ async function writeTemplate(page) {
 }
 
 async function addApartmentAndGuest(page) {
-  await press(page, 'Add booking');
   await press(page, 'Add apartment');
   await field(page, 'Name').fill('Harbour Loft');
   await field(page, 'Door code').fill('4821');
   await press(page, 'Save');
 
+  await press(page, 'Add booking');
   await field(page, 'Phone').fill('+44 (0)7700 900101');
   await field(page, 'Name').fill(LUCIA.guestName);
   await field(page, 'Email').fill(LUCIA.guestEmail);

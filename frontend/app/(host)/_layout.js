@@ -15,6 +15,7 @@ import ApartmentFormScreen from './apartment-form';
 import BookingFormScreen from './booking-form';
 import BookingsScreen from './bookings';
 import RetentionScreen from './retention';
+import CalendarScreen from './calendar';
 import ScheduledScreen from './scheduled';
 import ScheduledMessageScreen from './scheduled-message';
 import SenderScreen from './sender';
@@ -25,13 +26,14 @@ import TemplatesScreen from './templates';
 
 const TABS = [
   // In the bar's order.
-  { name: 'bookings', label: 'Bookings', icon: 'calendar', List: BookingsScreen, prompt: 'Choose a booking' },
+  { name: 'calendar', label: 'Calendar', icon: 'calendar', List: CalendarScreen },
   INBOX,
   APARTMENTS,
   SHOPPING,
 ];
 
 const PAGES = [
+  { name: 'bookings', label: 'Bookings', icon: 'list', List: BookingsScreen, prompt: 'Choose a booking', hasOwnButton: true },
   ATTENTION,
   // In the menu's order.
   {
@@ -53,7 +55,7 @@ const SCREENS = [
   { name: 'scheduled', path: 'scheduled', section: 'inbox', component: ScheduledScreen },
   { name: 'scheduled-message', path: 'scheduled/:id', section: 'inbox', component: ScheduledMessageScreen },
   ...STAY_SCREENS,
-  { name: 'booking-form', path: 'bookings/edit/:id?', section: 'bookings', component: BookingFormScreen },
+  { name: 'booking-form', path: 'bookings/edit/:id?', section: 'calendar', component: BookingFormScreen },
   ...STOCK_SCREENS,
   ...APARTMENT_SCREENS,
   { name: 'photos', path: 'apartments/:id/photos', section: 'apartments', component: PhotosScreen },

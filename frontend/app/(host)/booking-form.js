@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { bookings } from '#domain/records/bookings.js';
 import { isExternal } from '#domain/rules/external-bookings.js';
+import { plainDate } from '#domain/records/fields.js';
 import { addDays } from '#domain/rules/stays.js';
 import ExternalBookingForm from '@/components/bookings/ExternalBookingForm';
 import GuestFields from '@/components/bookings/GuestFields';
@@ -28,17 +29,20 @@ const BLANK = {
   price: '',
 };
 
-function BookingForm({ navigation, booking, apartments, offeredId }) {
+function BookingForm({ navigation, booking, apartments, offeredId, offeredCheckIn }) {
   const writes = useWrites();
   const today = useToday();
   const { currency } = useWorkspace();
   // One id for every try, so that saving again after a lost answer makes no second booking.
   const [id] = useState(useDevice().newId);
   const apartmentId = apartments.length === 1 ? apartments[0].id : (offeredId ?? null);
+  const checkIn = plainDate.safeParse(offeredCheckIn).data ?? today;
+  // Only the night of `offeredCheckIn` is known to be free.
+  const checkOut = addDays(checkIn, offeredCheckIn ? 1 : 3);
 
   const form = useServerForm({
     schema,
-    initial: booking ?? { ...BLANK, apartmentId, currency, checkIn: today, checkOut: addDays(today, 3) },
+    initial: booking ?? { ...BLANK, apartmentId, currency, checkIn, checkOut },
     onSubmit: (values, changed) =>
       booking ? writes.edit('bookings', booking.id, changed) : writes.create('bookings', { ...values, id }),
   });
@@ -74,6 +78,7 @@ export default function BookingFormScreen({ navigation, route }) {
         booking={booking}
         apartments={apartments}
         offeredId={route.params?.apartmentId}
+        offeredCheckIn={route.params?.checkIn}
       />
     );
   return (

@@ -32,7 +32,7 @@ export default function BookingsScreen() {
   const add = { label: t('Add booking'), icon: 'add', onPress: () => open('booking-form') };
 
   const header = (
-    <SectionHeader title={t('Bookings')} subtitle={formatDate(today)} actions={<IconButton {...add} />}>
+    <SectionHeader page title={t('Bookings')} subtitle={formatDate(today)} actions={<IconButton {...add} />}>
       <SearchField label={t('Search guests and apartments')} value={search} onChange={setSearch} />
     </SectionHeader>
   );

@@ -27,7 +27,7 @@ export const INBOX_SCREENS = [
 ];
 
 export const STAY_SCREENS = [
-  { name: 'booking', path: 'bookings/:id', section: 'bookings', component: BookingScreen },
+  { name: 'booking', path: 'bookings/:id', section: 'calendar', component: BookingScreen },
 ];
 
 export const APARTMENTS = {

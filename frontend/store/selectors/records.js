@@ -89,5 +89,8 @@ export function selectRecord(state, name, id) {
 /** In no particular order. */
 export const selectRecords = (state, name) => SELECTORS[name].all(state);
 
+/** A Map from each value of `field` to the records that have it. */
+export const selectRecordGroups = (state, name, field) => SELECTORS[name].groups(state, field);
+
 export const selectRecordsBy = (state, name, field, value) =>
-  SELECTORS[name].groups(state, field).get(value) ?? NONE;
+  selectRecordGroups(state, name, field).get(value) ?? NONE;

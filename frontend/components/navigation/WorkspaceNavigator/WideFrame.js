@@ -1,7 +1,7 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Sidebar } from '@/components/ui';
-import { ListPaneContext } from '@/contexts/PaneContext';
+import { HasListPaneContext, ListPaneContext } from '@/contexts/PaneContext';
 import { useWide } from '@/hooks/useWide';
 import SignedInAs from '../SignedInAs';
 import styles from './styles';
@@ -26,6 +26,7 @@ export default function WideFrame({ state: { routes }, navigation, tabs, pages, 
     navigation.reset({ index: above.length, routes: [tabsRoute, ...above] });
   const select = (name) =>
     tabs.includes(sectionNamed(name)) ? navigation.popTo('tabs', { screen: name }) : showAboveTabs({ name });
+  const hasListPane = wide && Boolean(section.prompt);
   const detail = opened?.name === section.name ? next : opened;
   const pane = {
     selectedId: detail?.params?.id ?? detail?.name,
@@ -36,7 +37,7 @@ export default function WideFrame({ state: { routes }, navigation, tabs, pages, 
   return (
     <View style={styles.frame}>
       {wide && <Sidebar items={items} active={section.name} onSelect={select} footer={<SignedInAs />} />}
-      {wide && section.prompt && (
+      {hasListPane && (
         <View key={section.name} style={styles.list}>
           <ListPaneContext value={pane}>
             <section.List />
@@ -44,7 +45,7 @@ export default function WideFrame({ state: { routes }, navigation, tabs, pages, 
         </View>
       )}
       <View role="main" style={styles.main}>
-        {children}
+        <HasListPaneContext value={hasListPane}>{children}</HasListPaneContext>
       </View>
     </View>
   );

@@ -1,0 +1,56 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { isCancelled } from '#domain/rules/stays.js';
+import { initialsOf } from '#domain/rules/text.js';
+import { SOURCES } from '@/components/bookings/words';
+import { Icon, Tappable } from '@/components/ui';
+import { useOpen } from '@/hooks/useOpen';
+import { t } from '@/locales';
+import { dotted, formatStayDates } from '@/locales/format';
+import { inkOf } from '@/styles/theme';
+import { COMPACT_LANE_HEIGHT, LANE_HEIGHT, measureStay } from '../geometry';
+import GridText from '../GridText';
+import { PinnedLabel } from '../TimelineScroller';
+import styles from './styles';
+
+// A narrower bar shows the guest's initials, or its icon alone.
+const MIN_WIDTH_FOR_NAME = 60;
+
+function getAppearance(booking, isClashing) {
+  if (isCancelled(booking)) return { style: styles.cancelled, tone: 'muted', status: t('Cancelled') };
+  if (booking.blocked) return { style: styles.blocked, tone: 'soft', icon: 'lock-closed' };
+  const fill = { backgroundColor: inkOf(SOURCES[booking.source].tone) };
+  if (isClashing) return { style: [fill, styles.clashing], tone: 'onAccent', icon: 'warning', status: t('Double booking') };
+  return { style: fill, tone: 'onAccent' };
+}
+
+/** A bar of `layOutBookings`. `compactTop` is the offset of the row's first compact lane. */
+export default memo(function StayBar({ booking, lane, isCompact, isClashing, apartmentName, compactTop, axis }) {
+  const open = useOpen();
+  const { style, tone, icon, status } = getAppearance(booking, isClashing);
+  const span = measureStay(booking, axis);
+  const laneFrame = isCompact
+    ? { top: compactTop + lane * COMPACT_LANE_HEIGHT, height: COMPACT_LANE_HEIGHT }
+    : { top: lane * LANE_HEIGHT, height: LANE_HEIGHT };
+  const name = booking.blocked ? t('Blocked') : booking.guestName;
+  const fitsName = span.width >= MIN_WIDTH_FOR_NAME;
+
+  return (
+    <Tappable
+      label={dotted(name, apartmentName, formatStayDates(booking), t(SOURCES[booking.source].label), status)}
+      onPress={() => open('booking', { id: booking.id })}
+      style={[styles.target, span, laneFrame]}
+    >
+      <View testID="stay-bar" style={[styles.bar, isCompact && styles.compact, style]}>
+        <PinnedLabel {...span} nameWidth={axis.nameWidth}>
+          {icon && <Icon name={icon} tone={tone} size={14} />}
+          {(fitsName || !icon) && (
+            <GridText variant={isCompact ? 'tag' : 'label'} tone={tone} struck={isCancelled(booking)} style={styles.name}>
+              {fitsName ? name : initialsOf(name)}
+            </GridText>
+          )}
+        </PinnedLabel>
+      </View>
+    </Tappable>
+  );
+});

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { COLORS, RADII, SPACE, TONES } from '@/styles/theme';
+
+export default StyleSheet.create({
+  target: { position: 'absolute', borderRadius: RADII.row },
+  bar: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: 10,
+    marginBottom: SPACE.xxs,
+    marginHorizontal: SPACE.xxs,
+    paddingRight: 6,
+    borderRadius: RADII.row,
+  },
+  name: { flexShrink: 1 },
+  compact: { marginTop: 1, marginBottom: 3 },
+  cancelled: { borderWidth: 1, borderStyle: 'dashed', borderColor: COLORS.faint },
+  blocked: { backgroundColor: COLORS.raised },
+  // The gap keeps the red outline distinct from a pink bar.
+  clashing: { outlineWidth: 2, outlineStyle: 'solid', outlineColor: TONES.red.ink, outlineOffset: 1.5, marginHorizontal: 5 },
+});

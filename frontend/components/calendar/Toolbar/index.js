@@ -1,0 +1,17 @@
+import { Chip, IconButton, Stack } from '@/components/ui';
+import { useOpen } from '@/hooks/useOpen';
+import { t } from '@/locales';
+import LastSync from './LastSync';
+
+export default function Toolbar({ onPressToday, refresh, children }) {
+  const open = useOpen();
+  return (
+    <Stack row gap="sm">
+      <Chip label={t('Today')} onPress={onPressToday} />
+      <Chip icon="list" label={t('Bookings')} onPress={() => open('bookings')} />
+      {children}
+      <LastSync {...refresh} />
+      <IconButton variant="primary" icon="add" label={t('Add booking')} onPress={() => open('booking-form')} />
+    </Stack>
+  );
+}
