@@ -11,11 +11,26 @@ const SPECIAL_STAYS = [
 ];
 
 const NAMES_BY_LANGUAGE = {
-  de: [['Jonas', 'Lena', 'Felix', 'Mia'], ['Becker', 'Hoffmann', 'Schulz', 'Krüger', 'Vogel']],
-  en: [['Grace', 'Noah', 'Amelia', 'Ethan'], ['Walker', 'Bennett', 'Clarke', 'Murphy', 'Reid']],
-  fr: [['Chloé', 'Hugo', 'Manon', 'Louis'], ['Girard', 'Lefèvre', 'Roux', 'Fontaine', 'Blanc']],
-  es: [['Mateo', 'Carmen', 'Diego', 'Elena'], ['Navarro', 'Molina', 'Serrano', 'Vidal', 'Ibáñez']],
-  it: [['Chiara', 'Marco', 'Alessia', 'Davide'], ['Conti', 'Gallo', 'Ferri', 'Bruno', 'Greco']],
+  de: [
+    ['Jonas', 'Lena', 'Felix', 'Mia'],
+    ['Becker', 'Hoffmann', 'Schulz', 'Krüger', 'Vogel'],
+  ],
+  en: [
+    ['Grace', 'Noah', 'Amelia', 'Ethan'],
+    ['Walker', 'Bennett', 'Clarke', 'Murphy', 'Reid'],
+  ],
+  fr: [
+    ['Chloé', 'Hugo', 'Manon', 'Louis'],
+    ['Girard', 'Lefèvre', 'Roux', 'Fontaine', 'Blanc'],
+  ],
+  es: [
+    ['Mateo', 'Carmen', 'Diego', 'Elena'],
+    ['Navarro', 'Molina', 'Serrano', 'Vidal', 'Ibáñez'],
+  ],
+  it: [
+    ['Chiara', 'Marco', 'Alessia', 'Davide'],
+    ['Conti', 'Gallo', 'Ferri', 'Bruno', 'Greco'],
+  ],
 };
 const SOURCES = ['platformA', 'platformB', 'platformA', 'direct', 'platformB', 'platformA', 'other'];
 const NIGHT_COUNTS = [4, 3, 7, 2, 5, 3, 6, 4];
@@ -53,12 +68,17 @@ function createSurroundingStays(existingStays, firstGuestIndex) {
 /** Fills the weeks around the named guests, and adds cancellations and one double booking. */
 export async function seedCalendar({ clock }, { owner, apartments, bookings }) {
   const today = dateIn('Europe/Lisbon', clock.now());
-  const specialStays = SPECIAL_STAYS.map(([apartment, guestName, guestLanguage, source, inDays, nights, status]) => ({
-    apartmentId: apartments[apartment].id,
-    guestName, guestLanguage, source, status,
-    checkIn: addDays(today, inDays),
-    checkOut: addDays(today, inDays + nights),
-  }));
+  const specialStays = SPECIAL_STAYS.map(
+    ([apartment, guestName, guestLanguage, source, inDays, nights, status]) => ({
+      apartmentId: apartments[apartment].id,
+      guestName,
+      guestLanguage,
+      source,
+      status,
+      checkIn: addDays(today, inDays),
+      checkOut: addDays(today, inDays + nights),
+    }),
+  );
   const namedStays = [...Object.values(bookings), ...specialStays];
   const apartmentIds = [...new Set(namedStays.map((stay) => stay.apartmentId))];
   const surroundingStays = apartmentIds.flatMap((apartmentId, index) =>

@@ -14,7 +14,8 @@ export const getCalendarRow = (page, apartmentName) =>
   getTimeline(page).getByRole('group', { name: apartmentName, exact: true });
 
 /** Its accessible name is "guest · apartment · dates · source", then "Cancelled" or "Double booking". */
-export const getStayButton = (page, guestName) => getTimeline(page).getByRole('button', { name: `${guestName} · ` });
+export const getStayButton = (page, guestName) =>
+  getTimeline(page).getByRole('button', { name: `${guestName} · ` });
 
 /** The element that has the source's `background-color`. */
 export const getStayBar = (page, guestName) => getStayButton(page, guestName).getByTestId('stay-bar');

@@ -33,7 +33,14 @@ const TABS = [
 ];
 
 const PAGES = [
-  { name: 'bookings', label: 'Bookings', icon: 'list', List: BookingsScreen, prompt: 'Choose a booking', hasOwnButton: true },
+  {
+    name: 'bookings',
+    label: 'Bookings',
+    icon: 'list',
+    List: BookingsScreen,
+    prompt: 'Choose a booking',
+    hasOwnButton: true,
+  },
   ATTENTION,
   // In the menu's order.
   {

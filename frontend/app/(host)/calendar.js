@@ -51,7 +51,9 @@ export default function CalendarScreen() {
 
   const header = (
     <SectionHeader {...titles}>
-      <Toolbar onPressToday={() => jumpToDate(today)} refresh={refresh}>{fitsLegendInToolbar && <Legend />}</Toolbar>
+      <Toolbar onPressToday={() => jumpToDate(today)} refresh={refresh}>
+        {fitsLegendInToolbar && <Legend />}
+      </Toolbar>
     </SectionHeader>
   );
   return (
@@ -69,7 +71,12 @@ export default function CalendarScreen() {
           refresh={refresh}
         />
       </WhileInView>
-      <JumpSheet open={isJumpSheetOpen} onClose={() => setJumpSheetOpen(false)} today={today} onJump={jumpToDate} />
+      <JumpSheet
+        open={isJumpSheetOpen}
+        onClose={() => setJumpSheetOpen(false)}
+        today={today}
+        onJump={jumpToDate}
+      />
     </Screen>
   );
 }

@@ -12,7 +12,10 @@ function JumpForm({ today, onJump }) {
   const [date, setDate] = useState(today);
   const [error, setError] = useState();
   const months = Array.from({ length: MONTH_SHORTCUT_COUNT }, (_, index) =>
-    moment.utc(today).startOf('month').add(index + 1, 'months'),
+    moment
+      .utc(today)
+      .startOf('month')
+      .add(index + 1, 'months'),
   );
 
   function submitDate() {
@@ -25,7 +28,11 @@ function JumpForm({ today, onJump }) {
     <>
       <ChipRow wrap>
         {months.map((month) => (
-          <Chip key={month.valueOf()} label={month.format('MMM YYYY')} onPress={() => onJump(month.format(DATE_FORMAT))} />
+          <Chip
+            key={month.valueOf()}
+            label={month.format('MMM YYYY')}
+            onPress={() => onJump(month.format(DATE_FORMAT))}
+          />
         ))}
       </ChipRow>
       <DateField label={t('Date')} value={date} onChange={setDate} error={error} />

@@ -20,12 +20,21 @@ function getAppearance(booking, isClashing) {
   if (isCancelled(booking)) return { style: styles.cancelled, tone: 'muted', status: t('Cancelled') };
   if (booking.blocked) return { style: styles.blocked, tone: 'soft', icon: 'lock-closed' };
   const fill = { backgroundColor: inkOf(SOURCES[booking.source].tone) };
-  if (isClashing) return { style: [fill, styles.clashing], tone: 'onAccent', icon: 'warning', status: t('Double booking') };
+  if (isClashing)
+    return { style: [fill, styles.clashing], tone: 'onAccent', icon: 'warning', status: t('Double booking') };
   return { style: fill, tone: 'onAccent' };
 }
 
 /** A bar of `layOutBookings`. `compactTop` is the offset of the row's first compact lane. */
-export default memo(function StayBar({ booking, lane, isCompact, isClashing, apartmentName, compactTop, axis }) {
+export default memo(function StayBar({
+  booking,
+  lane,
+  isCompact,
+  isClashing,
+  apartmentName,
+  compactTop,
+  axis,
+}) {
   const open = useOpen();
   const { style, tone, icon, status } = getAppearance(booking, isClashing);
   const span = measureStay(booking, axis);
@@ -45,7 +54,12 @@ export default memo(function StayBar({ booking, lane, isCompact, isClashing, apa
         <PinnedLabel {...span} nameWidth={axis.nameWidth}>
           {icon && <Icon name={icon} tone={tone} size={14} />}
           {(fitsName || !icon) && (
-            <GridText variant={isCompact ? 'tag' : 'label'} tone={tone} struck={isCancelled(booking)} style={styles.name}>
+            <GridText
+              variant={isCompact ? 'tag' : 'label'}
+              tone={tone}
+              struck={isCancelled(booking)}
+              style={styles.name}
+            >
               {fitsName ? name : initialsOf(name)}
             </GridText>
           )}

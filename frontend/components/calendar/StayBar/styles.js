@@ -18,5 +18,11 @@ export default StyleSheet.create({
   cancelled: { borderWidth: 1, borderStyle: 'dashed', borderColor: COLORS.faint },
   blocked: { backgroundColor: COLORS.raised },
   // The gap keeps the red outline distinct from a pink bar.
-  clashing: { outlineWidth: 2, outlineStyle: 'solid', outlineColor: TONES.red.ink, outlineOffset: 1.5, marginHorizontal: 5 },
+  clashing: {
+    outlineWidth: 2,
+    outlineStyle: 'solid',
+    outlineColor: TONES.red.ink,
+    outlineOffset: 1.5,
+    marginHorizontal: 5,
+  },
 });

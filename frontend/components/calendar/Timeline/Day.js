@@ -26,6 +26,8 @@ export const DayHeading = memo(function DayHeading({ date, isToday, axis }) {
 export const DayColumn = memo(function DayColumn({ date, isToday, axis }) {
   const isWeekend = moment.utc(date).isoWeekday() >= SATURDAY;
   return (
-    <View style={[styles.dayColumn, isWeekend && styles.weekend, isToday && styles.today, measureDay(date, axis)]} />
+    <View
+      style={[styles.dayColumn, isWeekend && styles.weekend, isToday && styles.today, measureDay(date, axis)]}
+    />
   );
 });

@@ -18,7 +18,13 @@ export default memo(function TimelineRow({ row, top, height, firstDate, lastDate
       {bars
         .filter((bar) => isRendered(bar.booking))
         .map((bar) => (
-          <StayBar key={bar.booking.id} {...bar} apartmentName={apartment.name} compactTop={lanesHeight} axis={axis} />
+          <StayBar
+            key={bar.booking.id}
+            {...bar}
+            apartmentName={apartment.name}
+            compactTop={lanesHeight}
+            axis={axis}
+          />
         ))}
     </View>
   );

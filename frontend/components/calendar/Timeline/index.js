@@ -66,7 +66,13 @@ export default function Timeline({ ref, rows, anchorDate, today, widths, footer,
         <FreeDays key={frame.row.apartment.id} {...frame} dates={deferredDates} axis={axis} />
       ))}
       {visibleFrames.map((frame) => (
-        <TimelineRow key={frame.row.apartment.id} {...frame} firstDate={firstDate} lastDate={lastDate} axis={axis} />
+        <TimelineRow
+          key={frame.row.apartment.id}
+          {...frame}
+          firstDate={firstDate}
+          lastDate={lastDate}
+          axis={axis}
+        />
       ))}
     </TimelineScroller>
   );

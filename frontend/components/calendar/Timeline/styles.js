@@ -18,7 +18,12 @@ export default StyleSheet.create({
   row: { position: 'absolute', left: 0, right: 0, borderBottomWidth: 1, borderBottomColor: COLORS.line },
   // Presses between the bars reach the free days underneath.
   barsRow: { pointerEvents: 'box-none' },
-  apartmentName: { justifyContent: 'center', gap: SPACE.xxs, paddingLeft: LAYOUT.gutter, paddingRight: SPACE.xs },
+  apartmentName: {
+    justifyContent: 'center',
+    gap: SPACE.xxs,
+    paddingLeft: LAYOUT.gutter,
+    paddingRight: SPACE.xs,
+  },
   freeDay: { position: 'absolute', ...CENTRED },
   clash: { ...FULL_HEIGHT, backgroundColor: TONES.red.rim },
 });

@@ -61,5 +61,9 @@ export function BrowserScroller({
 }
 
 export function BrowserPinnedLabel({ nameWidth, children }) {
-  return (<View style={[styles.labelClip, styles.stickyClip]}><View style={[styles.label, styles.stickyLabel, { left: nameWidth }]}>{children}</View></View>);
+  return (
+    <View style={[styles.labelClip, styles.stickyClip]}>
+      <View style={[styles.label, styles.stickyLabel, { left: nameWidth }]}>{children}</View>
+    </View>
+  );
 }

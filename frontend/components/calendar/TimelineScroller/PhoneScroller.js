@@ -27,7 +27,9 @@ export function PhoneScroller({
 }) {
   const horizontalScroller = useRef(null);
   const [scrollX] = useState(() => new Animated.Value(initialX));
-  useImperativeHandle(ref, () => ({ scrollToX: (x) => horizontalScroller.current.scrollTo({ x, animated: false }) }));
+  useImperativeHandle(ref, () => ({
+    scrollToX: (x) => horizontalScroller.current.scrollTo({ x, animated: false }),
+  }));
 
   const handleHorizontalScroll = Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
     useNativeDriver: true,

@@ -16,7 +16,14 @@ export default function LastSync({ onRefresh, refreshing }) {
         {refreshing ? t('Syncing…') : syncedText}
       </Text>
       {Platform.OS === 'web' && (
-        <IconButton variant="plain" tone="soft" icon="refresh" label={t('Refresh')} disabled={refreshing} onPress={onRefresh} />
+        <IconButton
+          variant="plain"
+          tone="soft"
+          icon="refresh"
+          label={t('Refresh')}
+          disabled={refreshing}
+          onPress={onRefresh}
+        />
       )}
     </Stack>
   );

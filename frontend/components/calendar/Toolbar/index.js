@@ -11,7 +11,12 @@ export default function Toolbar({ onPressToday, refresh, children }) {
       <Chip icon="list" label={t('Bookings')} onPress={() => open('bookings')} />
       {children}
       <LastSync {...refresh} />
-      <IconButton variant="primary" icon="add" label={t('Add booking')} onPress={() => open('booking-form')} />
+      <IconButton
+        variant="primary"
+        icon="add"
+        label={t('Add booking')}
+        onPress={() => open('booking-form')}
+      />
     </Stack>
   );
 }
