@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useSyncExternalStore } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
@@ -15,6 +16,7 @@ import { FONT_FILES } from '@/styles/theme';
 import AuthLayout from './(auth)/_layout';
 import HostLayout from './(host)/_layout';
 import ProviderLayout from './(provider)/_layout';
+import CrashScreen from './crash';
 import FirstLoadScreen from './first-load';
 import OtherTabScreen from './other-tab';
 
@@ -31,7 +33,9 @@ function Phase({ phase, standing, workspace }) {
   if (phase !== 'signedIn') return null;
   return (
     <WorkspaceProvider workspace={workspace}>
-      <MemberLayout />
+      <ErrorBoundary FallbackComponent={CrashScreen}>
+        <MemberLayout />
+      </ErrorBoundary>
     </WorkspaceProvider>
   );
 }

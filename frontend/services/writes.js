@@ -15,8 +15,10 @@ export function createWrites(workspace, replay) {
   async function write(entry) {
     const keyed = { ...entry, key: device.newId() };
     if (!RECORD_TYPES[entry.type].queues) return sendWrite(workspace, keyed);
+    // As the server and a restarted app will see it: an `undefined` value must not override a default.
+    const serialized = JSON.parse(JSON.stringify(keyed));
     store.dispatch(
-      writeQueued({ ...keyed, ...circumstancesOf(store.getState(), entry), madeAt: Date.now() }),
+      writeQueued({ ...serialized, ...circumstancesOf(store.getState(), entry), madeAt: Date.now() }),
     );
     replay();
     return { id: entry.id };

@@ -3,6 +3,7 @@ import { createStore, delMany, getMany, keys, setMany } from 'idb-keyval';
 import { Platform } from 'react-native';
 
 const REFRESH_TOKEN = 'innlet.refreshToken';
+const LOCK_RETRY_DELAY_MS = 700;
 
 /** A browser has none: its refresh token is an HttpOnly cookie. */
 export const keychain =
@@ -38,17 +39,25 @@ const inSqlite = (store) => ({
 export const openCacheStorage = () =>
   Platform.OS === 'web' ? inIndexedDb() : inSqlite(require('expo-sqlite/kv-store').default);
 
+/** Resolves to whether the Web Lock was acquired. It is held until another tab steals it, which calls `onLost`. */
+const acquireLock = (options, onLost) =>
+  new Promise((resolve) => {
+    const holdLock = (lock) => {
+      resolve(Boolean(lock));
+      return lock && new Promise(() => {});
+    };
+    navigator.locks.request('innlet', options, holdLock).catch(onLost);
+  });
+
 /**
  * Whether this copy of the app may use the device's storage. Two tabs would overwrite each other's outbox, so
  * one holds a lock until another takes it over.
  */
-export function claimStorage({ takeOver, onLost }) {
+export async function claimStorage({ takeOver, onLost }) {
   if (Platform.OS !== 'web') return true;
-  return new Promise((resolve) => {
-    // A reloading page may still hold the lock for a moment.
-    const options = takeOver ? { steal: true } : { signal: AbortSignal.timeout(700) };
-    let held = false;
-    const holdForGood = () => new Promise(() => resolve((held = true)));
-    navigator.locks.request('innlet', options, holdForGood).catch(() => (held ? onLost() : resolve(false)));
-  });
+  if (takeOver) return acquireLock({ steal: true }, onLost);
+  if (await acquireLock({ ifAvailable: true }, onLost)) return true;
+  // During a reload, the previous page can still hold the lock.
+  await new Promise((resolve) => setTimeout(resolve, LOCK_RETRY_DELAY_MS));
+  return acquireLock({ ifAvailable: true }, onLost);
 }
