@@ -6,8 +6,9 @@ import { sendWrite } from './send-write';
 /**
  * How screens change records. A type that `queues` goes through the outbox, online or not: the change shows at
  * once and the call resolves to `{ id }`. Any other waits for the server, and resolves to the record or throws
- * an ApiError. Options: `shown` (more fields to draw while it waits), `quiet` (not worth telling anyone about)
- * and `changesOthers` (it waits until the other records that it changed have been pulled).
+ * an ApiError. Options: `shown` (more fields to draw while it waits), `quiet` (not worth telling anyone about),
+ * `changesOthers` (it waits until the other records that it changed have been pulled), `subject` (names the record
+ * beside a refusal) and `noRetry` (a refusal is final, so it is shown as a notice to dismiss).
  */
 export function createWrites(workspace, replay) {
   const { store, device } = workspace;

@@ -10,6 +10,7 @@ import {
   STAY_SCREENS,
   STOCK_SCREENS,
 } from '../(shared)/_layout';
+import TaskScreen from '../(shared)/task';
 import AlertsScreen from './alerts';
 import ApartmentFormScreen from './apartment-form';
 import BookingFormScreen from './booking-form';
@@ -65,6 +66,7 @@ const SCREENS = [
   { name: 'booking-form', path: 'bookings/edit/:id?', section: 'calendar', component: BookingFormScreen },
   ...STOCK_SCREENS,
   ...APARTMENT_SCREENS,
+  { name: 'task', path: 'tasks/:id', section: 'tasks', component: TaskScreen },
   { name: 'photos', path: 'apartments/:id/photos', section: 'apartments', component: PhotosScreen },
   {
     name: 'apartment-form',

@@ -11,13 +11,24 @@ import {
   STAY_SCREENS,
   STOCK_SCREENS,
 } from '../(shared)/_layout';
+import TaskScreen from '../(shared)/task';
+import ScheduleScreen from './schedule';
+
+const SCHEDULE = {
+  name: 'schedule',
+  label: 'Schedule',
+  icon: 'today',
+  List: ScheduleScreen,
+  prompt: 'Choose a job',
+};
 
 const PAGES = [ATTENTION, SETTINGS];
 
 export default function ProviderLayout() {
   const { messages, stays } = useRights();
-  const tabs = [APARTMENTS, SHOPPING, ...(messages ? [INBOX] : [])];
+  const tabs = [SCHEDULE, APARTMENTS, SHOPPING, ...(messages ? [INBOX] : [])];
   const screens = [
+    { name: 'task', path: 'tasks/:id', section: 'schedule', component: TaskScreen },
     ...APARTMENT_SCREENS,
     ...STOCK_SCREENS,
     ...(messages ? INBOX_SCREENS : []),

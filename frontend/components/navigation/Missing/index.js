@@ -3,8 +3,8 @@ import { useBack } from '@/hooks/useOpen';
 import { useIsOffline } from '@/hooks/useRecords';
 import { t } from '@/locales';
 
-/** Stands in for a screen whose record is still `loading`, or is not to be had. */
-export default function Missing({ title, loading }) {
+/** Replaces a screen whose record is `loading` or unavailable. `notFound` overrides the EmptyState's props. */
+export default function Missing({ title, loading, notFound }) {
   const back = useBack();
   const why = useIsOffline()
     ? {
@@ -16,6 +16,7 @@ export default function Missing({ title, loading }) {
         icon: 'help-outline',
         title: t('Not found'),
         body: t('It may have been removed, or is not shared with you.'),
+        ...notFound,
       };
   return (
     <Screen header={<Header title={title} onBack={back} />}>

@@ -7,12 +7,12 @@ import { t } from '@/locales';
 import { dotted, formatClock, formatDay } from '@/locales/format';
 import StuckWrite from '../StuckWrite';
 
-function Entry({ entry: { key, type, id, values, shown, changedAt, refusal, held } }) {
+function Entry({ entry: { key, type, id, values, shown, subject, changedAt, refusal, held } }) {
   const now = useNow();
   const { body, text, name, comment, caption } = { ...useRecord(type, id), ...values, ...shown };
   return (
     <Card gap="sm">
-      <Text variant="caption">{dotted(formatDay(changedAt, now), formatClock(changedAt))}</Text>
+      <Text variant="caption">{dotted(subject, formatDay(changedAt, now), formatClock(changedAt))}</Text>
       <Text userText selectable>
         {body || text || name || comment || caption || t('A change that you made')}
       </Text>

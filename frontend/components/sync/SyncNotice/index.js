@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Notice } from '@/components/ui';
+import { useWrites } from '@/contexts/WorkspaceContext';
 import { useIsOffline } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { selectUnsent } from '@/store/selectors/account';
@@ -12,8 +13,10 @@ export default function SyncNotice() {
   const storageFull = useSelector((state) => state.connection.storageFull);
   const unsent = useSelector(selectUnsent);
   const [reviewing, setReviewing] = useState(false);
-  const stuck = unsent.filter(({ refusal, held }) => refusal || held);
-  const count = unsent.length - stuck.length;
+  const { discard } = useWrites();
+  const finalRefusals = unsent.filter(({ refusal, noRetry }) => refusal && noRetry);
+  const stuck = unsent.filter(({ refusal, held, noRetry }) => (refusal && !noRetry) || held);
+  const count = unsent.length - finalRefusals.length - stuck.length;
 
   return (
     <>
@@ -32,6 +35,16 @@ export default function SyncNotice() {
           {t('This device’s storage is full. Free some space, or changes made offline may be lost.')}
         </Notice>
       )}
+      {finalRefusals.map(({ key, subject, refusal }) => (
+        <Notice
+          key={key}
+          tone="amber"
+          title={subject}
+          action={{ label: t('OK'), onPress: () => discard(key) }}
+        >
+          {t(refusal.message)}
+        </Notice>
+      ))}
       {stuck.length > 0 && (
         <Notice tone="red" action={{ label: t('Review'), onPress: () => setReviewing(true) }}>
           {t('{{count}} changes have not gone through', {

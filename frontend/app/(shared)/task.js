@@ -1,0 +1,103 @@
+import { useDeferredValue } from 'react';
+import { getDueDate } from '#domain/rules/tasks.js';
+import Missing from '@/components/navigation/Missing';
+import SharedNotes from '@/components/notes/SharedNotes';
+import SyncNotice from '@/components/sync/SyncNotice';
+import AssigneeRow from '@/components/task-detail/AssigneeRow';
+import TaskAccess from '@/components/task-detail/TaskAccess';
+import TaskActions from '@/components/task-detail/TaskActions';
+import TaskChecklist from '@/components/task-detail/TaskChecklist';
+import TaskComment from '@/components/task-detail/TaskComment';
+import TaskPhotos from '@/components/task-detail/TaskPhotos';
+import TaskStays from '@/components/task-detail/TaskStays';
+import TaskSummary from '@/components/task-detail/TaskSummary';
+import TaskSupplies from '@/components/task-detail/TaskSupplies';
+import { useCanWorkOn, useTaskWrites } from '@/components/task-detail/useTaskWrites';
+import { getTaskTypeLabel } from '@/components/tasks/labels';
+import { Button, Card, Header, IconButton, Notice, Screen, Section, Text } from '@/components/ui';
+import { useBack, useOpen } from '@/hooks/useOpen';
+import { useRights } from '@/hooks/useRecords';
+import { useTask } from '@/hooks/useTask';
+import { t } from '@/locales';
+import { dotted, formatDate } from '@/locales/format';
+
+/** A provider needs the access details first. A host reviews the work first. */
+function TaskSections({ task, apartment }) {
+  const rights = useRights();
+  const canWork = useCanWorkOn(task);
+  const { finishTask } = useTaskWrites(task);
+  return (
+    <>
+      {Boolean(task.instructions) && (
+        <Section title={t('Instructions')}>
+          <Card>
+            <Text userText selectable>
+              {task.instructions}
+            </Text>
+          </Card>
+        </Section>
+      )}
+      <SharedNotes bookingIds={[task.bookingId, task.nextBookingId]} />
+      {!rights.host && <TaskAccess apartment={apartment} />}
+      {task.checklistItems.length > 0 && (
+        <Section title={t('Checklist')}>
+          <Card>
+            <TaskChecklist task={task} />
+          </Card>
+        </Section>
+      )}
+      <TaskPhotos task={task} />
+      <TaskComment task={task} />
+      <TaskSupplies apartment={apartment} />
+      {rights.stays && <TaskStays task={task} />}
+      {rights.host && <TaskAccess apartment={apartment} />}
+      {canWork && task.status === 'todo' && task.type !== 'check_in' && (
+        <Button variant="secondary" icon="checkmark" label={t('Mark done')} onPress={finishTask} />
+      )}
+    </>
+  );
+}
+
+export default function TaskScreen({ route }) {
+  const { id } = route.params;
+  const { task, apartment, isLoading } = useTask(id);
+  const { host } = useRights();
+  const open = useOpen();
+  const back = useBack();
+  // The first render holds only the summary, so that the tap is answered at once.
+  const showsSections = useDeferredValue(true, false);
+  if (!task) {
+    const reassigned = {
+      icon: 'people-outline',
+      title: t('This job is not on your schedule'),
+      body: t('Someone else has taken it, or it was given to someone else.'),
+    };
+    return <Missing title={t('Task')} loading={isLoading} notFound={host ? undefined : reassigned} />;
+  }
+
+  const editButton = (
+    <IconButton icon="create-outline" label={t('Edit task')} onPress={() => open('task-form', { id })} />
+  );
+  const header = (
+    <Header
+      title={apartment.name}
+      subtitle={dotted(getTaskTypeLabel(task.type), formatDate(getDueDate(task, apartment)))}
+      onBack={back}
+      actions={host && editButton}
+    >
+      <SyncNotice />
+    </Header>
+  );
+  return (
+    <Screen header={header} footer={task.status !== 'cancelled' && <TaskActions task={task} />}>
+      <TaskSummary task={task} apartment={apartment} />
+      {!host && task.issueOpen && (
+        <Notice tone="amber" title={t('Open issue')}>
+          {task.comment}
+        </Notice>
+      )}
+      {host && <AssigneeRow task={task} />}
+      {showsSections && <TaskSections task={task} apartment={apartment} />}
+    </Screen>
+  );
+}

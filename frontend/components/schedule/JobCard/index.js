@@ -1,0 +1,74 @@
+import { isTaskStarted } from '#domain/rules/day-plan.js';
+import { dateIn } from '#domain/rules/stays.js';
+import { useSharedNotes } from '@/components/notes/SharedNotes';
+import StuckWrite from '@/components/sync/StuckWrite';
+import TaskActions from '@/components/task-detail/TaskActions';
+import TaskChecklist from '@/components/task-detail/TaskChecklist';
+import TaskCover from '@/components/task-detail/TaskCover';
+import { formatApartmentTime } from '@/components/tasks/labels';
+import TaskStatusPill from '@/components/tasks/TaskStatusPill';
+import { Card, Icon, Notice, Stack, Tappable, Text } from '@/components/ui';
+import { useOpen } from '@/hooks/useOpen';
+import { useRecord } from '@/hooks/useRecords';
+import { t } from '@/locales';
+import { dotted, formatDate } from '@/locales/format';
+import { formatJobSummary, formatPartySize } from '../labels';
+import AccessChips from './AccessChips';
+import styles from './styles';
+
+const PREVIEW_ITEM_COUNT = 3;
+
+/** "Ready by 15:00 · 3 guests". An arrival on another day than `date` also shows its date. */
+function ReadyBy({ task, apartment, date }) {
+  if (!task.nextArrivalAt) return null;
+  if (task.type === 'check_in') return <Text variant="detail">{formatPartySize(task)}</Text>;
+  const time = formatApartmentTime(task.nextArrivalAt, apartment);
+  const arrivalDate = dateIn(apartment.timeZone, task.nextArrivalAt);
+  const deadline =
+    arrivalDate === date
+      ? t('Ready by {{time}}', { time })
+      : t('Ready by {{date}}, {{time}}', { date: formatDate(arrivalDate), time });
+  return (
+    <Text variant="label" tone={arrivalDate === date ? 'amber' : 'soft'}>
+      {dotted(deadline, formatPartySize(task))}
+    </Text>
+  );
+}
+
+/** The most urgent job of `date`. Today's can be worked on from the card. */
+export default function JobCard({ task, date, today }) {
+  const apartment = useRecord('apartments', task.apartmentId);
+  const notes = useSharedNotes([task.bookingId, task.nextBookingId]);
+  const open = useOpen();
+  if (!apartment) return null;
+
+  const isToday = date === today;
+  const briefing = [task.instructions, ...notes.map((note) => note.text)].filter(Boolean).join('\n');
+  return (
+    <Card flush tone={isToday ? 'emerald' : undefined}>
+      <Tappable onPress={() => open('task', { id: task.id })}>
+        <TaskCover task={task} apartment={apartment} />
+        <Stack gap="xxs" style={styles.heading}>
+          <Stack row gap="xs">
+            <Text variant="subheading" lines={2} grow>
+              {apartment.name}
+            </Text>
+            <TaskStatusPill task={task} apartment={apartment} />
+            <Icon name="chevron-forward" tone="muted" size={18} />
+          </Stack>
+          <Text variant="detail">{formatJobSummary(task, apartment, { date, today })}</Text>
+          <ReadyBy task={task} apartment={apartment} date={date} />
+        </Stack>
+      </Tappable>
+      <Stack gap="sm" style={styles.body}>
+        <StuckWrite record={task} />
+        <AccessChips apartment={apartment} />
+        {Boolean(briefing) && <Notice icon="document-text-outline">{briefing}</Notice>}
+        {isToday && task.checklistItems.length > 0 && (
+          <TaskChecklist task={task} maxItems={isTaskStarted(task) ? undefined : PREVIEW_ITEM_COUNT} />
+        )}
+        {isToday && <TaskActions task={task} />}
+      </Stack>
+    </Card>
+  );
+}

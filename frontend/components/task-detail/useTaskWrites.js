@@ -1,0 +1,67 @@
+import { getChecklistProgress, getStatusStamps } from '#domain/rules/tasks.js';
+import { getTaskTitle } from '@/components/tasks/labels';
+import { useDevice } from '@/contexts/DeviceContext';
+import { useConfirm, useToast } from '@/contexts/FeedbackContext';
+import { useNow, useWrites } from '@/contexts/WorkspaceContext';
+import { useMe, useRecord, useRights } from '@/hooks/useRecords';
+import { t } from '@/locales';
+import { dotted } from '@/locales/format';
+
+/** Whether the member can record work on `task`. A provider has to take an unassigned task first. */
+export function useCanWorkOn(task) {
+  const { host } = useRights();
+  return task.status !== 'cancelled' && (host || Boolean(task.assigneeId));
+}
+
+/** The writes of whoever works on `task`. All go through the outbox, so all work offline. */
+export function useTaskWrites(task) {
+  const writes = useWrites();
+  const me = useMe();
+  const now = useNow();
+  const toast = useToast();
+  const confirm = useConfirm();
+  const { hapticTick } = useDevice();
+  const apartment = useRecord('apartments', task.apartmentId);
+  // Identifies a refused write after its task has left the device.
+  const subject = dotted(apartment?.name, getTaskTitle(task));
+
+  function editTask(values) {
+    const shown = values.status && getStatusStamps(task, values.status, me.id, new Date(now).toISOString());
+    return writes.edit('tasks', task.id, values, { shown, subject });
+  }
+
+  function takeTask() {
+    hapticTick();
+    writes.act('tasks', task.id, 'take', {}, { shown: { assigneeId: me.id }, subject, noRetry: true });
+  }
+
+  function tickItem(itemId, isTicked) {
+    hapticTick();
+    const startsTask = isTicked && task.status === 'todo';
+    editTask({ checklist: { [itemId]: isTicked || null }, ...(startsTask && { status: 'in_progress' }) });
+  }
+
+  const confirmUntickedItems = (count) =>
+    confirm({
+      title: t('{{count}} steps are not ticked', { count, defaultValue_one: '1 step is not ticked' }),
+      body: t('The checklist is saved as it is now.'),
+      confirmLabel: t('Mark done anyway'),
+      cancelLabel: t('Not yet'),
+      tone: 'amber',
+      icon: 'list',
+    });
+
+  async function finishTask() {
+    const { tickedCount, itemCount } = getChecklistProgress(task);
+    if (tickedCount < itemCount && !(await confirmUntickedItems(itemCount - tickedCount))) return;
+    hapticTick();
+    editTask({ status: 'done' });
+    toast(t('Marked done'), { action: { label: t('Undo'), onPress: reopenTask } });
+  }
+
+  function reopenTask() {
+    editTask({ status: task.startedAt ? 'in_progress' : 'todo' });
+  }
+
+  return { editTask, takeTask, tickItem, finishTask, reopenTask };
+}
