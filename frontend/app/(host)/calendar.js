@@ -7,7 +7,7 @@ import Legend from '@/components/calendar/Legend';
 import Timeline from '@/components/calendar/Timeline';
 import Toolbar from '@/components/calendar/Toolbar';
 import SectionHeader from '@/components/navigation/SectionHeader';
-import { EmptyState, Screen, WhileInView } from '@/components/ui';
+import { EmptyState, FreezeOnBlur, Screen } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useToday } from '@/hooks/useToday';
@@ -58,7 +58,7 @@ export default function CalendarScreen() {
   );
   return (
     <Screen fill scroll={false} header={header}>
-      <WhileInView>
+      <FreezeOnBlur>
         <Timeline
           key={`${anchorDate} ${wide}`}
           ref={timeline}
@@ -70,7 +70,7 @@ export default function CalendarScreen() {
           onPressMonth={() => setJumpSheetOpen(true)}
           refresh={refresh}
         />
-      </WhileInView>
+      </FreezeOnBlur>
       <JumpSheet
         open={isJumpSheetOpen}
         onClose={() => setJumpSheetOpen(false)}

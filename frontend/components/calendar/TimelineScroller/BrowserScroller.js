@@ -23,7 +23,7 @@ export function BrowserScroller({
   useImperativeHandle(ref, () => ({
     scrollToX: (x) => scroller.current.scrollTo({ x, y: offset.current.y, animated: false }),
   }));
-  // Also runs each time WhileInView shows the screen again.
+  // Also runs each time FreezeOnBlur shows the screen again.
   useLayoutEffect(() => {
     scroller.current.scrollTo({ ...offset.current, animated: false });
   }, []);
