@@ -15,6 +15,7 @@ import { approvalsFeature } from './features/approvals/index.js';
 import { attachmentsFeature } from './features/attachments/index.js';
 import { bookingsFeature } from './features/bookings/index.js';
 import { callsFeature } from './features/calls/index.js';
+import { channelManagerFeature, createPlatformSender } from './features/channel-manager/index.js';
 import { connectionsFeature } from './features/connections/index.js';
 import { bookingDocuments, documentsFeature } from './features/documents/index.js';
 import { guestPagesFeature, withStayLinks } from './features/guest-pages/index.js';
@@ -45,13 +46,14 @@ const createFeatures = (context) => [
   attachmentsFeature(context),
   bookingsFeature(context),
   callsFeature(context),
+  channelManagerFeature(context),
   connectionsFeature(context),
   documentsFeature(context),
   guestPagesFeature(context),
   housekeeping(context),
   mediaFeature(context, [apartmentPhotos, taskPhotos, bookingDocuments, messageAttachments]),
   membersFeature(context),
-  messagesFeature(context, withStayLinks(context, withFiles(context, createSenders(context)))),
+  messagesFeature(context, withStayLinks(context, withFiles(context, { ...createSenders(context), platform: createPlatformSender(context) }))),
   notesFeature(context),
   schedulingFeature(context),
   photosFeature(context),

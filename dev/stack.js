@@ -17,7 +17,7 @@ export const LOCAL_SETTINGS = {
 
 /** Starts the production server with its real adapters led to the stand-ins. `extend(app, stack)` may add routes. */
 export async function startStack({ settings, clock = realClock, standInPorts, webRoot, logStream, extend }) {
-  const standIns = await startStandIns({ ports: standInPorts });
+  const standIns = await startStandIns({ ports: standInPorts, clock });
   const config = readConfig({
     ...LOCAL_SETTINGS,
     ...standIns.env,

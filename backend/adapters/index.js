@@ -1,5 +1,6 @@
 import { MAX_FILE_BYTES } from '#domain/rules/files.js';
 import { createAddressGuard } from './address-guard.js';
+import { createChannelManager } from './channel-manager/index.js';
 import { createEmail } from './email/index.js';
 import { createServerMail } from './email/server-mail.js';
 import { createFiles } from './files/index.js';
@@ -13,6 +14,7 @@ export function createAdapters({
   mailFrom,
   mediaDir,
   messengerApiUrl,
+  channelManagerApiUrl,
   allowedPrivateHosts = [],
   timeoutMs = 20_000,
 }) {
@@ -30,6 +32,9 @@ export function createAdapters({
       : null,
     sms: createSms({ http: workspaceHttp, downloader }),
     email,
+    channelManager: channelManagerApiUrl
+      ? createChannelManager({ apiUrl: channelManagerApiUrl, http: operatorHttp })
+      : null,
     serverMail,
     files,
     async close() {

@@ -43,6 +43,7 @@ const SETTINGS = z.object({
   MEDIA_DIR: z.string().default('media'),
   OPERATOR_EMAIL: z.email('must be an email address').optional(),
   MESSENGER_API_URL: webAddress('https://graph.facebook.com/v26.0').optional(),
+  CHANNEL_MANAGER_API_URL: webAddress('https://login.smoobu.com').optional(),
   ALLOWED_PRIVATE_HOSTS: list,
   TRUSTED_PROXIES: list.pipe(z.array(proxyAddress)),
   RATE_LIMIT_PER_MINUTE: wholeNumber.min(1).default(6000),

@@ -11,7 +11,7 @@ function respond(response, { status = 200, json, headers, bytes, fault }) {
   else if (fault === 'nonsense')
     response.writeHead(200, { 'content-type': 'text/html' }).end('<h1>Back soon</h1>');
   else if (fault !== 'hang') {
-    response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(json));
+    response.writeHead(status, { 'content-type': 'application/json', ...headers }).end(JSON.stringify(json));
   }
 }
 

@@ -1,3 +1,5 @@
+import { realClock } from '../../backend/core/clock.js';
+import { startChannelManager } from './channel-manager/index.js';
 import { startMail } from './mail/index.js';
 import { startMessenger } from './messenger/index.js';
 import { startSms } from './sms.js';
@@ -23,27 +25,32 @@ import { startSms } from './sms.js';
  *   not by webhook; `templates` (`[{ name, language, text, status }]`); `holdVerdicts = true` and
  *   `judge(name, language, 'APPROVED' | 'REJECTED' | 'PAUSED')`.
  *
+ * `channelManager` has accounts too; its own module describes them.
+ *
  * `mail.serverMail` lists what went through SMTP_URL, and `mail.failNextServerMail(kind)` breaks it.
  * `onActivity` hears `{ channel, account, direction: 'out' | 'in', to, from, subject, body, at }`.
  */
-export async function startStandIns({ ports = {} } = {}) {
+export async function startStandIns({ ports = {}, clock = realClock } = {}) {
   const listeners = new Set();
   const announce = (activity) => listeners.forEach((listener) => listener(activity));
 
-  const [messenger, sms, mail] = await Promise.all([
+  const [messenger, sms, mail, channelManager] = await Promise.all([
     startMessenger({ port: ports.messenger, announce }),
     startSms({ port: ports.sms, announce }),
     startMail({ ports, announce }),
+    startChannelManager({ port: ports.channelManager, clock, announce }),
   ]);
 
   return {
     messenger,
     sms,
     mail,
+    channelManager,
     env: {
       SMTP_URL: mail.smtpUrl,
       MAIL_FROM: mail.serverSender,
       MESSENGER_API_URL: messenger.apiUrl,
+      CHANNEL_MANAGER_API_URL: channelManager.apiUrl,
       ALLOWED_PRIVATE_HOSTS: '127.0.0.1',
     },
     onActivity(listener) {
@@ -51,7 +58,7 @@ export async function startStandIns({ ports = {} } = {}) {
       return () => listeners.delete(listener);
     },
     async close() {
-      await Promise.all([messenger.close(), sms.close(), mail.close()]);
+      await Promise.all([messenger.close(), sms.close(), mail.close(), channelManager.close()]);
     },
   };
 }

@@ -43,7 +43,9 @@ export const bookings = defineRecord({
   }),
   check(booking) {
     if (nightsOf(booking) < 1) return { checkOut: 'Check-out must be after check-in.' };
-    if (nightsOf(booking) > MAX_NIGHTS) return { checkOut: 'A stay can last two years at most.' };
+    // The limit catches typing errors. A longer booking from the channel manager is real.
+    if (nightsOf(booking) > MAX_NIGHTS && !booking.externalBookingId)
+      return { checkOut: 'A stay can last two years at most.' };
   },
   event: 'booking.upserted',
   eventBy: { field: 'status', events: { cancelled: 'booking.cancelled' } },

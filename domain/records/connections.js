@@ -75,6 +75,8 @@ export const CREDENTIAL_SCHEMAS = {
     .transform(withSignIns),
 };
 
+export const CHANNEL_MANAGER_SCHEMA = z.object({ apiKey: key, apiSecret: key });
+
 export const TEST_SCHEMAS = {
   messenger: z.object({ to: phone }),
   sms: z.object({ to: phone }),

@@ -6,6 +6,7 @@ import { callLogs } from './call-logs.js';
 import { connections } from './connections.js';
 import { conversations } from './conversations.js';
 import { documents } from './documents.js';
+import { externalProperties } from './external-properties.js';
 import { members } from './members.js';
 import { messages } from './messages.js';
 import { notes } from './notes.js';
@@ -26,6 +27,7 @@ export const RECORD_TYPES = {
   connections,
   conversations,
   documents,
+  externalProperties,
   members,
   messages,
   notes,

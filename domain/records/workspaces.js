@@ -24,6 +24,8 @@ export const workspaces = defineRecord({
     currency,
     documentRetentionMonths: wholeNumber(1, MAX_RETENTION_MONTHS),
     automaticPaused: flag,
+    onboardingCompleted: flag,
+    checklistDismissed: flag,
     alertsOn: flag,
     alertAfterMinutes: wholeNumber(1, LONGEST_ALERT_WAIT_MINUTES),
     alertRecipients: z.record(

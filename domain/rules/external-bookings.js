@@ -7,6 +7,8 @@ export const EXTERNAL_CONTACT_FIELDS = {
   guestLanguage: 'externalLanguage',
 };
 
+const DEFAULT_LANGUAGE = 'en';
+
 const HOST_FIELDS = [...Object.keys(EXTERNAL_CONTACT_FIELDS), 'status'];
 
 export const isExternal = (booking) => Boolean(booking.externalBookingId);
@@ -53,4 +55,37 @@ export function deriveOverrides(edit, booking) {
     }
   }
   return { ...restored, overriddenFields: [...overriddenFields] };
+}
+
+function mergeStatus(stored, { cancelled }) {
+  if (cancelled) return 'cancelled';
+  return !stored || isCancelled(stored) ? 'confirmed' : stored.status;
+}
+
+/** The contact fields that the host has set. A booking entered by hand keeps each value that differs. */
+function getOverriddenFields(stored, external) {
+  if (!stored) return [];
+  if (isExternal(stored)) return stored.overriddenFields;
+  return Object.keys(EXTERNAL_CONTACT_FIELDS).filter(
+    (field) => ![null, DEFAULT_LANGUAGE, external.fields[field]].includes(stored[field]),
+  );
+}
+
+/**
+ * The fields to write so that `stored` (undefined for a new booking) follows the channel manager's `external`.
+ * Fields that `external` omits, the host's overrides, and check-in and check-out are left unchanged.
+ */
+export function mergeExternalBooking(stored, external) {
+  const overriddenFields = getOverriddenFields(stored, external);
+  const values = {
+    ...external.fields,
+    externalBookingId: external.externalId,
+    status: mergeStatus(stored, external),
+    overriddenFields,
+  };
+  for (const [field, externalField] of Object.entries(EXTERNAL_CONTACT_FIELDS)) {
+    if (field in values) values[externalField] = values[field];
+    if (overriddenFields.includes(field)) delete values[field];
+  }
+  return values;
 }

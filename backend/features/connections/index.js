@@ -2,7 +2,10 @@ import { connectionRoutes } from './routes.js';
 
 export {
   confirmWebhook,
+  connect,
   connectionAt,
+  disconnect,
+  findConnection,
   noteHealth,
   openConnection,
   publishChannels,

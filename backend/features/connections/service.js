@@ -1,5 +1,6 @@
 import { connections } from '#domain/records/connections.js';
 import { workspaces } from '#domain/records/workspaces.js';
+import { CHANNEL_MANAGER } from '#domain/rules/channel-manager.js';
 import { CONNECTION_FAULTS } from '#domain/rules/failure-reasons.js';
 import { systemOf } from '../../core/db/transaction.js';
 
@@ -89,7 +90,8 @@ export async function noteHealth(tx, kind, use, reason) {
 export async function publishChannels(tx) {
   const live = await tx.select(connections, `status <> 'disconnected' order by kind`);
   await tx.update(workspaces, tx.workspaceId, {
-    connectedChannels: live.map(({ kind }) => kind),
+    connectedChannels: live.map(({ kind }) => (kind === CHANNEL_MANAGER ? 'platform' : kind)),
+    cmConnected: live.some(({ kind }) => kind === CHANNEL_MANAGER),
     readsEmailReplies: live.some(({ kind, readsReplies }) => kind === 'email' && readsReplies),
   });
 }

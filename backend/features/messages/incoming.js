@@ -19,7 +19,7 @@ import {
 } from './threads.js';
 
 /** The same message from a service always gets the same id, so the primary key absorbs repeats. */
-const idFor = (tx, channel, externalId) =>
+export const deriveMessageId = (tx, channel, externalId) =>
   createHash('sha256')
     .update(`${tx.workspaceId} ${channel} ${externalId}`)
     .digest('hex')
@@ -78,10 +78,14 @@ const SEEN_BEFORE = `
   union all select from departures where id = $1 and table_name = 'messages' and deleted
   union all select from deliveries where external_id = $2 and channel = $3`;
 
+export async function isKnownMessage(tx, channel, externalId) {
+  const rows = await tx.query(SEEN_BEFORE, [deriveMessageId(tx, channel, externalId), externalId, channel]);
+  return rows.length > 0;
+}
+
 async function receiveMessage(tx, channel, event) {
-  const id = idFor(tx, channel, event.externalId);
-  const [seen] = await tx.query(SEEN_BEFORE, [id, event.externalId, channel]);
-  if (seen) return;
+  if (await isKnownMessage(tx, channel, event.externalId)) return;
+  const id = deriveMessageId(tx, channel, event.externalId);
 
   const handle = await handleOfSender(tx, channel, event);
   const stays = await staysOf(tx, handle);

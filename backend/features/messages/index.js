@@ -8,8 +8,10 @@ import { messageRoutes } from './routes.js';
 import { webhookRoutes } from './webhooks.js';
 
 export { messageAttachments, withFiles } from './file-messages.js';
+export { isKnownMessage } from './incoming.js';
 export { followGuestContact } from './linking.js';
 export { dispatch } from './outgoing.js';
+export { storePlatformMessage } from './platform.js';
 export { holdOverdueMessages } from './restore.js';
 export { createSenders } from './senders.js';
 export { recountOnMark, summariseOnMessage } from './summary.js';

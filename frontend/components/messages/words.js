@@ -49,6 +49,12 @@ const CONTENT_LOOKS = {
     hint: 'No SMS can reach them until they text START.',
   },
   opt_in: { label: 'Turned SMS back on', icon: 'checkmark-circle-outline', tone: 'emerald' },
+  platform_file: {
+    label: 'Photo or file',
+    icon: 'image-outline',
+    tone: 'blue',
+    hint: 'Open it in the platform’s own app.',
+  },
   unsupported: {
     label: 'Something that Innlet can’t show',
     icon: 'help-circle-outline',

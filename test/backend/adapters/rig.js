@@ -48,6 +48,7 @@ export async function startRig() {
       smtpUrl: standIns.env.SMTP_URL,
       mailFrom: standIns.env.MAIL_FROM,
       messengerApiUrl: standIns.env.MESSENGER_API_URL,
+      channelManagerApiUrl: standIns.env.CHANNEL_MANAGER_API_URL,
       allowedPrivateHosts: standIns.env.ALLOWED_PRIVATE_HOSTS.split(','),
       ...settings,
     });

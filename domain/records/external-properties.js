@@ -1,0 +1,16 @@
+import * as z from 'zod';
+import { EXCLUDED_TARGETS } from '../rules/channel-manager.js';
+import { defineRecord } from './define.js';
+import { id } from './fields.js';
+
+/** A property in the channel manager's account, with the state of its import. Only the server writes it. */
+export const externalProperties = defineRecord({ name: 'externalProperties' });
+
+const target = z.union(
+  [z.enum(['new', ...EXCLUDED_TARGETS]), id],
+  'Choose an apartment, or one of: new, skip, ignore.',
+);
+
+export const IMPORT_SCHEMA = z.strictObject({
+  mapping: z.record(z.string(), target, 'Give each property’s apartment under its id.').optional(),
+});

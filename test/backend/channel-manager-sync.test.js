@@ -1,0 +1,269 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { addDays } from '#domain/rules/stays.js';
+import { RETRY_DELAYS_MS } from '../../backend/features/channel-manager/queue.js';
+import { CONNECTION_PATH, createConnectedAccount, createPlatformStay } from '../support/channel-manager.js';
+import { jpeg } from '../support/pictures.js';
+import { addTemplate } from '../support/scheduling.js';
+import { startTestServer } from '../support/server.js';
+import { loadAll, LUCIA } from '../support/workspace.js';
+
+const server = await startTestServer({ startsAt: '2027-05-10T09:00:00Z' });
+after(server.close);
+
+const PLATFORM_PHONE = '+447700900999';
+const CONFIRMATION = { trigger: 'booking_confirmed', offsetHours: 0, channels: ['platform'] };
+
+test('a pushed booking is stored with its source and details', async () => {
+  const { booking } = await createPlatformStay(server, { source: 'platformB', adults: 2, reference: '4417' });
+  const expected = {
+    source: 'platformB',
+    status: 'confirmed',
+    checkIn: '2027-05-15',
+    adults: 2,
+    externalReference: '4417',
+  };
+  assert.deepEqual(booking, { ...booking, ...expected });
+});
+
+test('a repeated push makes one booking and one confirmation', async () => {
+  const { owner, account, buildStay, listRecords } = await createConnectedAccount(server);
+  await addTemplate(owner, CONFIRMATION);
+  account.pushMode = 'repeat';
+  await account.createBooking(buildStay());
+  assert.equal((await listRecords('bookings')).length, 1);
+  assert.equal(account.sent.length, 1);
+});
+
+test('a push with a wrong token is refused', async () => {
+  const { owner } = await createConnectedAccount(server);
+  const path = new URL((await owner.get(CONNECTION_PATH)).webhookUrl).pathname.replace(/.{4}$/, '0000');
+  assert.equal((await server.anonymous.call('POST', path, { action: 'updateRates' })).status, 404);
+});
+
+test('a stale push revives no cancelled stay', async () => {
+  const { account, external, getBooking } = await createPlatformStay(server);
+  account.pushMode = 'hold';
+  await account.updateBooking(external.id, { adults: 3 });
+  await account.cancelBooking(external.id);
+  await account.releasePushes({ reverse: true });
+  assert.equal((await getBooking(external)).status, 'cancelled');
+});
+
+test('a dropped push is caught by the periodic pull', async () => {
+  const { account, external, buildStay, getBooking } = await createPlatformStay(server);
+  account.pushMode = 'drop';
+  await account.cancelBooking(external.id);
+  const added = await account.createBooking(buildStay({ inDays: 20 }));
+  await server.db.owner.query(`select graphile_worker.add_job('enqueue_pulls')`);
+  assert.equal((await getBooking(external)).status, 'cancelled');
+  assert.equal((await getBooking(added)).status, 'confirmed');
+});
+
+test('three identical pulls change no record, except the workspace’s time of last sync', async () => {
+  const { owner, account, external, buildStay, runPull } = await createPlatformStay(server, {
+    ...LUCIA,
+    price: 612.5,
+  });
+  await addTemplate(owner);
+  await account.writeAsGuest(external.id, 'Hola');
+  await account.createBooking(buildStay({ inDays: 20, blocked: true }));
+  await account.createBooking(buildStay({ propertyId: account.addProperty({ name: 'Tile House' }).id }));
+  await server.settle();
+  const before = await loadAll(owner);
+
+  for (let count = 0; count < 3; count += 1) await runPull();
+  const { changes, removed } = await owner.get(`/sync?since=${before.cursor}`);
+  const { cmLastSync, version, updatedAt } = changes.workspaces[0];
+  assert.deepEqual(Object.values(changes).flat(), [
+    { ...before.workspaces[0], cmLastSync, version, updatedAt },
+  ]);
+  assert.deepEqual(Object.values(removed).flat(), []);
+});
+
+test('notes and documents outlive every change', async () => {
+  const { owner, account, external, booking, runImport, listRecords } = await createPlatformStay(server);
+  const note = await owner.post('/notes', { bookingId: booking.id, text: 'Needs the cot' });
+  const document = await owner.upload({ bookingId: booking.id, kind: 'passport' }, await jpeg('teal'));
+  const tileHouse = account.addProperty({ name: 'Tile House' });
+  const changes = [
+    runImport,
+    () => account.updateBooking(external.id, { propertyId: tileHouse.id, checkOut: '2027-05-25' }),
+    () => account.cancelBooking(external.id),
+    () => account.updateBooking(external.id, { guestName: 'Lucía Ortega Ruiz' }),
+    () => account.deleteBooking(external.id),
+  ];
+  for (const applyChange of changes) {
+    await applyChange();
+    const children = [...(await listRecords('notes')), ...(await listRecords('documents'))];
+    assert.deepEqual(
+      children.map(({ id }) => id),
+      [note.id, document.id],
+    );
+  }
+});
+
+test('a reinstated stay gets its task and its messages back', async () => {
+  const { owner, account, external, listRecords } = await createPlatformStay(server);
+  await addTemplate(owner, { channels: ['platform'] });
+  const getStatuses = async () =>
+    [...(await listRecords('tasks')), ...(await listRecords('messages'))].map(({ status }) => status);
+  await account.cancelBooking(external.id);
+  assert.deepEqual(await getStatuses(), ['cancelled']);
+  await account.updateBooking(external.id, {});
+  assert.deepEqual(await getStatuses(), ['todo', 'queued']);
+});
+
+test('a deletion whose push was dropped is found by the daily reconciliation, not by the pull', async () => {
+  const { account, external, buildStay, runPull, runReconciliation, getBooking } =
+    await createPlatformStay(server);
+  await account.createBooking(buildStay({ inDays: 20 }));
+  account.pushMode = 'drop';
+  await account.deleteBooking(external.id);
+  await runPull();
+  assert.equal((await getBooking(external)).status, 'confirmed');
+  await runReconciliation();
+  assert.equal((await getBooking(external)).status, 'cancelled');
+});
+
+test('a key for another account cancels nothing', async () => {
+  const { owner, external, booking, getBooking } = await createPlatformStay(server);
+  const other = server.standIns.channelManager.openAccount(`other ${owner.email}`);
+  other.addProperty({ name: 'Elsewhere' });
+  const { webhookUrl } = await owner.put(CONNECTION_PATH, other.credentials);
+  await server.anonymous.post(new URL(webhookUrl).pathname, { action: 'updateReservation', data: external });
+  assert.deepEqual(await getBooking(external), booking);
+});
+
+for (const outage of ['server-error', 'nonsense', 'empty']) {
+  test(`the outage "${outage}" changes no booking or property`, async () => {
+    const { owner, account, runPull, runReconciliation } = await createPlatformStay(server);
+    const before = await loadAll(owner);
+    account.outage = outage;
+    await runPull();
+    await runReconciliation();
+    const { bookings, externalProperties } = await loadAll(owner);
+    account.outage = null;
+    assert.deepEqual([bookings, externalProperties], [before.bookings, before.externalProperties]);
+  });
+}
+
+test('a long outage marks the connection as failing until a pull succeeds', async () => {
+  const { owner, account, runPull } = await createConnectedAccount(server);
+  account.outage = 'server-error';
+  await runPull();
+  // Twice the delays, because the periodic pull follows the real clock and restarts the backoff when it fires.
+  for (const delayMs of [...RETRY_DELAYS_MS, ...RETRY_DELAYS_MS]) await server.pass(delayMs);
+  assert.equal((await owner.get(CONNECTION_PATH)).status, 'failing');
+  account.outage = null;
+  await runPull();
+  assert.equal((await owner.get(CONNECTION_PATH)).status, 'connected');
+});
+
+test('after a 429, no read is made until the rate limit ends', async () => {
+  const { account, buildStay, listRecords } = await createConnectedAccount(server);
+  account.limitRate(40_000);
+  account.requests = [];
+  await account.createBooking(buildStay());
+  await account.createBooking(buildStay({ inDays: 20 }));
+  await server.pass(20_000);
+  assert.equal(account.requests.length, 1);
+  await server.pass(22_000);
+  assert.equal((await listRecords('bookings')).length, 2);
+});
+
+test('a refused key disconnects the workspace', async () => {
+  const { account, runPull, listRecords } = await createConnectedAccount(server);
+  account.revoke();
+  await runPull();
+  const [{ status, fault }] = await listRecords('connections');
+  const [{ cmConnected }] = await listRecords('workspaces');
+  assert.deepEqual([status, fault.reason, cmConnected], ['disconnected', 'bad_credentials', false]);
+});
+
+test('reconnecting catches up on the days that were missed', async () => {
+  const { owner, account, buildStay, connect, getBooking } = await createConnectedAccount(server);
+  await owner.delete(CONNECTION_PATH);
+  const external = await account.createBooking(buildStay({ inDays: 20 }));
+  await server.pass(5 * 86_400_000);
+  await connect();
+  assert.equal((await getBooking(external)).status, 'confirmed');
+});
+
+test('an empty field never blanks a stored one', async () => {
+  const { account, external, booking, getBooking } = await createPlatformStay(server, {
+    ...LUCIA,
+    price: 612,
+  });
+  account.hasGuestDataPermission = false;
+  await account.updateBooking(external.id, { guestLanguage: '', price: null });
+  assert.deepEqual(await getBooking(external), booking);
+});
+
+test('"confirmed" never undoes a check-in', async () => {
+  const { owner, account, external, booking, getBooking } = await createPlatformStay(server, { inDays: 0 });
+  await owner.patch(`/bookings/${booking.id}`, { status: 'checked_in' });
+  await account.updateBooking(external.id, { adults: 3 });
+  const { status, adults } = await getBooking(external);
+  assert.deepEqual([status, adults], ['checked_in', 3]);
+});
+
+test('a host’s phone, email and language survive a sync, beside the channel manager’s', async () => {
+  const { owner, account, external, booking, getBooking } = await createPlatformStay(server);
+  const hostValues = { guestPhone: LUCIA.guestPhone, guestEmail: LUCIA.guestEmail, guestLanguage: 'ca' };
+  await owner.patch(`/bookings/${booking.id}`, hostValues);
+  await account.updateBooking(external.id, { guestPhone: PLATFORM_PHONE, guestEmail: 'relay@example.org' });
+  const synced = await getBooking(external);
+  assert.deepEqual(synced, {
+    ...synced,
+    ...hostValues,
+    externalPhone: PLATFORM_PHONE,
+    externalLanguage: 'es',
+  });
+});
+
+test('clearing a host’s phone returns to the channel manager’s', async () => {
+  const { owner, booking } = await createPlatformStay(server, { guestPhone: PLATFORM_PHONE });
+  await owner.patch(`/bookings/${booking.id}`, { guestPhone: LUCIA.guestPhone });
+  const { guestPhone, hasPhone, overriddenFields } = await owner.patch(`/bookings/${booking.id}`, {
+    guestPhone: '',
+  });
+  assert.deepEqual([guestPhone, hasPhone, overriddenFields], [PLATFORM_PHONE, true, []]);
+});
+
+test('a host cannot change the dates, the guest or the cancellation of an external booking', async () => {
+  const { owner, booking } = await createPlatformStay(server);
+  const path = `/bookings/${booking.id}`;
+  const edit = {
+    checkIn: booking.checkIn,
+    checkOut: addDays(booking.checkOut, 1),
+    guestName: 'Ana',
+    status: 'cancelled',
+  };
+  const { body } = await owner.call('PATCH', path, edit);
+  assert.deepEqual(Object.keys(body.fields).sort(), ['checkOut', 'guestName', 'status']);
+  assert.match((await owner.call('DELETE', path)).body.message, /in your channel manager/);
+});
+
+test('blocked dates are stored, but make no task, message or conversation', async () => {
+  const { owner, account, buildStay, getBooking } = await createConnectedAccount(server);
+  await addTemplate(owner, CONFIRMATION);
+  await addTemplate(owner);
+  const { blocked, guestName } = await getBooking(
+    await account.createBooking(buildStay({ blocked: true, notice: 'Painting' })),
+  );
+  const { tasks, messages, conversations } = await loadAll(owner);
+  assert.deepEqual([blocked, guestName], [true, 'Painting']);
+  assert.deepEqual([tasks, messages, conversations], [[], [], []]);
+});
+
+test('blocked dates cannot be messaged, and have no guest page', async () => {
+  const { owner, booking } = await createPlatformStay(server, { blocked: true });
+  const message = await owner.call('POST', '/messages', {
+    bookingId: booking.id,
+    channel: 'platform',
+    body: 'Hi',
+  });
+  const link = await owner.call('PUT', `/bookings/${booking.id}/link`, {});
+  assert.deepEqual([message.status, link.status], [400, 409]);
+});
