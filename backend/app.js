@@ -53,7 +53,13 @@ const createFeatures = (context) => [
   housekeeping(context),
   mediaFeature(context, [apartmentPhotos, taskPhotos, bookingDocuments, messageAttachments]),
   membersFeature(context),
-  messagesFeature(context, withStayLinks(context, withFiles(context, { ...createSenders(context), platform: createPlatformSender(context) }))),
+  messagesFeature(
+    context,
+    withStayLinks(
+      context,
+      withFiles(context, { ...createSenders(context), platform: createPlatformSender(context) }),
+    ),
+  ),
   notesFeature(context),
   schedulingFeature(context),
   photosFeature(context),
