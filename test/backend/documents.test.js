@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
@@ -8,6 +9,7 @@ import { getDeletionDate, MAX_RETENTION_MONTHS } from '#domain/rules/retention.j
 import { addDays } from '#domain/rules/stays.js';
 import { formWith } from '../../dev/api-client.js';
 import { createTextPdf } from '../../dev/seed/specimens.js';
+import { createPdf, fetchMedia, sendFilesAsGuest } from '../support/attachments.js';
 import { jpeg } from '../support/pictures.js';
 import { startTestServer } from '../support/server.js';
 import { addApartment, loadAll, newMember, newOwner, newStay } from '../support/workspace.js';
@@ -15,6 +17,7 @@ import { addApartment, loadAll, newMember, newOwner, newStay } from '../support/
 const server = await startTestServer({ startsAt: '2027-07-15T09:00:00Z' });
 after(server.close);
 
+const UNKNOWN_NUMBER = '+447700900555';
 const IMAGE = await jpeg('teal');
 const TWO_PAGE_PDF = createTextPdf([['Contract'], ['House rules']]);
 
@@ -35,6 +38,21 @@ async function createStayWithDocument({ bytes, ...bookingFields } = {}) {
 
 const createProvider = ({ owner, apartment }, permissions) =>
   newMember(server, owner, { apartmentIds: [apartment.id], ...permissions });
+
+async function createStayWithAttachment({ from, ...bookingFields } = {}) {
+  const stay = await newStay(server, { channels: ['messenger'], ...bookingFields });
+  await sendFilesAsGuest(server, stay.messenger, [createPdf()], from && { from });
+  return { ...stay, attachment: (await loadAll(stay.owner)).attachments[0] };
+}
+
+const fileAttachment = (member, attachment, fields) =>
+  member.post('/documents', { attachmentId: attachment.id, kind: 'contract', ...fields });
+
+const setArrivalDate = (attachment, date) =>
+  server.db.owner.query('update attachments set created_at = $2 where id = $1', [
+    attachment.id,
+    `${date}T12:00Z`,
+  ]);
 
 async function runRetentionJob() {
   await server.db.owner.query(`select graphile_worker.add_job('delete_expired_files')`);
@@ -123,6 +141,62 @@ test('a provider loses the documents of a booking that moves to another apartmen
   const otherApartment = await addApartment(stay.owner, { name: 'Tile House' });
   await stay.owner.patch(`/bookings/${stay.booking.id}`, { apartmentId: otherApartment.id });
   assert.deepEqual((await provider.get(`/sync?since=${cursor}`)).removed.documents, [stay.document.id]);
+});
+
+test('a filed attachment becomes a document with its own copy of the file', async () => {
+  const { owner, booking, attachment } = await createStayWithAttachment();
+  const document = await fileAttachment(owner, attachment);
+  assert.deepEqual([document.bookingId, document.fileName], [booking.id, attachment.fileName]);
+  assert.notEqual(document.storagePath, attachment.storagePath);
+  const response = await fetchMedia(server, owner, document);
+  assert.deepEqual(Buffer.from(await response.arrayBuffer()), createPdf().bytes);
+});
+
+test('repeating a filing with the same id makes one document', async () => {
+  const { owner, attachment } = await createStayWithAttachment();
+  const id = randomUUID();
+  await fileAttachment(owner, attachment, { id });
+  await fileAttachment(owner, attachment, { id });
+  assert.equal((await loadAll(owner)).documents.length, 1);
+});
+
+test('filing needs both the messages and the documents permission', async () => {
+  const stay = await createStayWithAttachment();
+  const fileWith = async (permissions) =>
+    fileAttachment(await createProvider(stay, permissions), stay.attachment);
+  await assert.rejects(fileWith({ canSeeMessages: true }), /403/);
+  await assert.rejects(fileWith({ canSeeDocuments: true }), /404/);
+  await assert.doesNotReject(fileWith({ canSeeMessages: true, canSeeDocuments: true }));
+});
+
+test('an attachment with no booking cannot be filed', async () => {
+  const { owner, attachment } = await createStayWithAttachment({ from: UNKNOWN_NUMBER });
+  await assert.rejects(fileAttachment(owner, attachment), /Link this conversation to a booking first/);
+});
+
+test('retention deletes the attachments of an expired stay', async () => {
+  const { attachment } = await createStayWithAttachment({ checkIn: '2026-07-10', checkOut: '2026-07-15' });
+  await setArrivalDate(attachment, '2026-07-09');
+  await runRetentionJob();
+  assert.equal(isOnDisk(attachment), false);
+});
+
+test('retention keeps a recent attachment of an expired stay', async () => {
+  const { attachment } = await createStayWithAttachment({ checkIn: '2026-07-10', checkOut: '2026-07-15' });
+  await runRetentionJob();
+  assert.equal(isOnDisk(attachment), true);
+});
+
+test('retention counts from arrival for an attachment with no booking', async () => {
+  const { attachment } = await createStayWithAttachment({ from: UNKNOWN_NUMBER });
+  for (const [arrivalDate, expected] of [
+    ['2026-07-16', true],
+    ['2026-07-15', false],
+  ]) {
+    await setArrivalDate(attachment, arrivalDate);
+    await runRetentionJob();
+    assert.equal(isOnDisk(attachment), expected, arrivalDate);
+  }
 });
 
 test('retention deletes a document and its file 12 months after check-out', async () => {

@@ -1,5 +1,51 @@
+import { readFileSync } from 'node:fs';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Linking, Platform } from 'react-native';
+import { openDialer } from '@/services/device/dialer';
+import { deleteTemporaryFiles, exportFile, movePickedAssets } from '@/services/device/private-files';
+import { waitUntil } from '../support/wait-until';
 import { launch, press, see, signIn, type } from './support/app';
+import { createPhone } from './support/phone';
 import { newStay } from './support/server';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+const bytes = readFileSync('test/support/red.heic');
+const PICKED_FILE = { name: 'scan.heic', bytes, size: bytes.length, mimeType: 'image/heic' };
+
+async function openBooking(stay, email = stay.email) {
+  const phone = createPhone();
+  phone.takeOpeningPath = () => `/app/bookings/${stay.booking.id}`;
+  await launch(phone);
+  await signIn(email);
+  await see('4 nights');
+  return phone;
+}
+
+const getRecords = async (stay, typeName) => (await stay.asOwner('GET', '/sync')).changes[typeName];
+
+const waitForRecord = (stay, typeName, matches = () => true) =>
+  waitUntil(async () => (await getRecords(stay, typeName)).find(matches));
+
+const inviteProvider = (stay, fields) =>
+  stay.asOwner('POST', '/members', {
+    email: `provider.${stay.email}`,
+    apartmentIds: [stay.apartment.id],
+    ...fields,
+  });
+
+const createNote = (stay, fields) =>
+  stay.asOwner('POST', '/notes', { bookingId: stay.booking.id, ...fields });
+
+async function photographDocument(phone) {
+  phone.pickFiles.mockResolvedValueOnce({ files: [PICKED_FILE] });
+  await press(/Add a document/);
+  await press('Take a photo');
+  await see('What kind of document?');
+}
 
 test('a host adds a direct booking with a national number, and cancels it', async () => {
   const stay = await newStay();
@@ -21,4 +67,173 @@ test('a host adds a direct booking with a national number, and cancels it', asyn
   expect(changes.bookings).toContainEqual(
     expect.objectContaining({ guestPhone: '+351912345678', status: 'cancelled' }),
   );
+});
+
+test('a host checks a guest in on the day of arrival', async () => {
+  const stay = await newStay({ channels: [], inDays: -1 });
+  await openBooking(stay);
+  await press('Mark as checked in');
+  await see('Checked in');
+  expect(await getRecords(stay, 'bookings')).toMatchObject([{ status: 'checked_in' }]);
+});
+
+test('on a platform booking a host edits only the contact details and language', async () => {
+  const stay = await newStay({ channels: [], guestPhone: null });
+  await stay.asOwner('POST', `/test/stays/${stay.booking.id}/make-external`, {});
+  await openBooking(stay);
+  await press('Add a phone number');
+  await type('Phone', '912 345 678');
+  expect(screen.queryByLabelText(/^(Name|Total price)$/)).toBeNull();
+  await press('Save');
+  await waitForRecord(stay, 'bookings', ({ guestPhone }) => guestPhone === '+351912345678');
+});
+
+test('blocked dates offer no guest actions', async () => {
+  const stay = await newStay();
+  await stay.asOwner('POST', `/test/stays/${stay.booking.id}/make-external`, { blocked: true });
+  await openBooking(stay);
+  await see('Blocked dates');
+  expect(screen.queryByRole('button', { name: /^(Call|Message|Booking options)$/ })).toBeNull();
+});
+
+test('a provider with the documents permission sees only documents and shared notes', async () => {
+  const stay = await newStay({ channels: [], price: 612 });
+  await createNote(stay, { text: 'Set up the cot.', sharedWithProviders: true });
+  await createNote(stay, { text: 'Paid in cash.' });
+  await openBooking(stay, (await inviteProvider(stay, { canSeeDocuments: true })).email);
+  await see('Set up the cot.');
+  await see('Add a document');
+  expect(screen.queryByText(/Paid in cash|612|7700/)).toBeNull();
+  expect(screen.queryByRole('button', { name: /^(Call|Message|Add note|Booking options)$/ })).toBeNull();
+});
+
+describe('notes', () => {
+  test('a note written offline is pending, then syncs unshared', async () => {
+    const stay = await newStay();
+    const phone = await openBooking(stay);
+    phone.setOnline(false);
+    await press('Add note');
+    await type('Note', ' Arrives late. ');
+    await press('Save');
+    await see('Pending');
+
+    phone.setOnline(true);
+    expect(await waitForRecord(stay, 'notes')).toMatchObject({
+      text: 'Arrives late.',
+      sharedWithProviders: false,
+    });
+    await waitFor(() => expect(screen.queryAllByText('Pending').length).toBe(0));
+  });
+
+  test('an edit of over 2,000 characters is refused until it is shortened', async () => {
+    const stay = await newStay();
+    await createNote(stay, { text: 'Arrives late.' });
+    await openBooking(stay);
+    await press(/Arrives late/);
+    await type('Note', 'a'.repeat(2001));
+    await press('Save');
+    await see('Use at most 2000 characters.');
+    await type('Note', 'a'.repeat(2000));
+    await press('Save');
+    await waitForRecord(stay, 'notes', ({ text }) => text.length === 2000);
+  });
+
+  test('a host deletes a note', async () => {
+    const stay = await newStay();
+    await createNote(stay, { text: 'Arrives late.' });
+    await openBooking(stay);
+    await press(/Arrives late/);
+    await press('Delete note');
+    await press('Delete');
+    await waitUntil(async () => (await getRecords(stay, 'notes')).length === 0);
+  });
+});
+
+describe('documents', () => {
+  test('a document photographed offline uploads later and leaves no copy on the phone', async () => {
+    const stay = await newStay();
+    const phone = await openBooking(stay);
+    phone.setOnline(false);
+    await photographDocument(phone);
+    await press('Passport');
+    await see('Waiting for connection');
+    const [owner] = await getRecords(stay, 'members');
+    const uploadDirectory = phone.openFolder(`uploads.${owner.id}`);
+    expect(await uploadDirectory.keys()).toHaveLength(1);
+
+    phone.setOnline(true);
+    expect(await waitForRecord(stay, 'documents')).toMatchObject({ kind: 'passport', fileName: 'scan.jpg' });
+    await waitUntil(async () => (await uploadDirectory.keys()).length === 0);
+  });
+
+  test('closing the kind sheet deletes the picked file', async () => {
+    const phone = await openBooking(await newStay());
+    await photographDocument(phone);
+    await press('Close');
+    expect(phone.deletePickedFile).toHaveBeenCalledWith(PICKED_FILE);
+  });
+
+  test('only the picked file survives of what a picker wrote, until the next start', async () => {
+    const directory = new Directory(Paths.cache, 'ImagePicker');
+    directory.create();
+    const [original, picked] = ['original.jpg', 'picked.jpg'].map((name) => new File(directory, name));
+    for (const file of [original, picked]) file.write('passport');
+
+    const [{ uri }] = await movePickedAssets([{ uri: picked.uri }]);
+    expect([directory.exists, new File(uri).exists]).toEqual([false, true]);
+    deleteTemporaryFiles();
+    expect(new File(uri).exists).toBe(false);
+  });
+
+  test('a shared file exists only while the share sheet is open', async () => {
+    shareAsync.mockImplementationOnce(async (uri) => expect(new File(uri).exists).toBe(true));
+    await exportFile({ url: 'https://innlet.example/media/1', fileName: 'contract.pdf' });
+    const [uri] = shareAsync.mock.lastCall;
+    expect(new File(uri).exists).toBe(false);
+  });
+});
+
+describe('calls', () => {
+  test('Call offers only the apartment’s providers, and logs the one who is called', async () => {
+    const stay = await newStay();
+    const provider = await inviteProvider(stay, { displayName: 'Inês Costa', phone: '+447700900902' });
+    await inviteProvider(stay, {
+      email: `other.${stay.email}`,
+      displayName: 'Tomás',
+      phone: '+447700900903',
+      apartmentIds: [],
+    });
+    const phone = await openBooking(stay);
+    await press('Call');
+    expect(screen.queryByText('Tomás')).toBeNull();
+    await press(/Inês Costa/);
+    await see('You called Inês Costa');
+    expect(phone.openDialer).toHaveBeenCalledWith(provider.phone);
+    expect(await waitForRecord(stay, 'callLogs')).toMatchObject({
+      bookingId: stay.booking.id,
+      calleeId: provider.id,
+    });
+  });
+
+  test('a device that cannot call offers the number to copy, and logs nothing', async () => {
+    const phone = await openBooking(await newStay());
+    phone.openDialer.mockResolvedValueOnce('unavailable');
+    await press('Call');
+    await see('Calls not available on this device');
+    await press('Copy number');
+    expect(phone.copy).toHaveBeenCalledWith('+44 7700 900101');
+    expect(screen.queryByText('You called the guest')).toBeNull();
+  });
+
+  test('openDialer trusts openURL over canOpenURL', async () => {
+    Linking.openURL.mockResolvedValueOnce(true);
+    Linking.canOpenURL.mockResolvedValue(false);
+    expect(await openDialer('+447700900101')).toBe('opened');
+  });
+
+  test('openDialer tells a cancelled iOS prompt from a missing dialer', async () => {
+    Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+    Linking.canOpenURL.mockResolvedValue(true);
+    expect(await openDialer('+447700900101')).toBe(Platform.OS === 'ios' ? 'cancelled' : 'unavailable');
+  });
 });

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { createAccount } from '@/services/account';
 import { selectAlbum } from '@/store/selectors/photos';
 import { selectRecord, selectRecords } from '@/store/selectors/records';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil } from '../support/wait-until';
 import { createPhone } from './support/phone';
 import { codeFor, newStay } from './support/server';
 

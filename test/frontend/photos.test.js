@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil } from '../support/wait-until';
 import { launch, press, see, signIn, type } from './support/app';
 import { createPhone } from './support/phone';
 import { newStay } from './support/server';

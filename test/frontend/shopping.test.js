@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil } from '../support/wait-until';
 import { launch, press, see, signIn, type } from './support/app';
 import { newStay } from './support/server';
 

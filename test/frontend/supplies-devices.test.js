@@ -5,7 +5,7 @@ import { ascending } from '#domain/rules/order.js';
 import { isOnItsWay } from '#domain/rules/supplies/levels.js';
 import { createAccount } from '@/services/account';
 import { selectRecordsBy } from '@/store/selectors/records';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil } from '../support/wait-until';
 import { createPhone } from './support/phone';
 import { codeFor, newStay } from './support/server';
 

@@ -22,6 +22,11 @@ function addTestRoutes(app) {
   app.post('/test/stays/:id/guest-writes', async ({ params, body: { channel, ...message } }) => ({
     status: await stays.get(params.id)[channel].guestWrites(message),
   }));
+  app.post('/test/stays/:id/make-external', async ({ params, body }) => {
+    const statement = `update bookings set external_booking_id = id, source = 'platformA', blocked = $2 where id = $1`;
+    await server.db.owner.query(statement, [params.id, Boolean(body.blocked)]);
+    return {};
+  });
   app.post('/test/code', ({ body }) => ({ code: lastCodeFor(server, body.email) }));
 }
 

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { isExternal } from '#domain/rules/external-bookings.js';
+import { dateIn } from '#domain/rules/stays.js';
 import { ChoiceSheet } from '@/components/modals';
 import { IconButton } from '@/components/ui';
 import { useConfirm } from '@/contexts/FeedbackContext';
+import { useNow } from '@/contexts/WorkspaceContext';
 import { useOpen } from '@/hooks/useOpen';
 import { t } from '@/locales';
 import { dotted, formatStayDates } from '@/locales/format';
@@ -28,14 +30,17 @@ const TRANSITIONS = {
   cancelled: [{ ...UNDO, value: 'confirmed', label: 'Reinstate booking', isLocalOnly: true }],
 };
 
-function getOptions(booking) {
+function getOptions(booking, today) {
+  const isAvailable = (transition) => today >= booking.checkIn || ![CHECK_IN, CHECK_OUT].includes(transition);
   const external = isExternal(booking);
-  const statusOptions = TRANSITIONS[booking.status].map(({ label, isLocalOnly, ...option }) => ({
-    ...option,
-    label: t(label),
-    ...(external &&
-      isLocalOnly && { disabled: true, detail: t('Do this on the platform or in your channel manager') }),
-  }));
+  const statusOptions = TRANSITIONS[booking.status]
+    .filter(isAvailable)
+    .map(({ label, isLocalOnly, ...option }) => ({
+      ...option,
+      label: t(label),
+      ...(external &&
+        isLocalOnly && { disabled: true, detail: t('Do this on the platform or in your channel manager') }),
+    }));
   return [
     {
       value: 'edit',
@@ -54,6 +59,7 @@ export default function BookingMenu({ booking, apartment }) {
   const setStatus = useSetStatus(booking);
   const confirm = useConfirm();
   const open = useOpen();
+  const today = dateIn(apartment.timeZone, useNow());
 
   const confirmCancellation = () =>
     confirm({
@@ -79,7 +85,7 @@ export default function BookingMenu({ booking, apartment }) {
         onClose={() => setIsOpen(false)}
         title={booking.guestName}
         subtitle={dotted(apartment.name, formatStayDates(booking))}
-        options={getOptions(booking)}
+        options={getOptions(booking, today)}
         onChange={handleChoice}
       />
     </>

@@ -21,7 +21,7 @@ export default function BookingTasks({ booking: { id, apartmentId, checkOut } })
     <Section title={t('Tasks')} action={host ? addAction : undefined}>
       <RowGroup>
         {[...tasks].sort(ascending('dueAt')).map((task) => (
-          <TaskRow key={task.id} task={task} showsDate />
+          <TaskRow key={task.id} task={task} showsDate omitsApartment />
         ))}
       </RowGroup>
     </Section>

@@ -6,7 +6,7 @@ import { t } from '@/locales';
 import { useSetStatus } from '../useSetStatus';
 import { STATUS_ACTIONS } from '../words';
 
-/** Offers check-in or check-out when one is due. BookingMenu offers both at any time. */
+/** Offers check-in or check-out when one is due. BookingMenu offers both from the day of arrival. */
 export default function CheckInButton({ booking, apartment }) {
   const setStatus = useSetStatus(booking);
   const [isSaving, startSaving] = useTransition();

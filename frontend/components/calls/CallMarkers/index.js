@@ -2,18 +2,18 @@ import { ascending } from '#domain/rules/order.js';
 import { Icon, Stack, Text } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { useRecordsBy } from '@/hooks/useRecords';
-import { dotted, formatClock, formatDay } from '@/locales/format';
+import { dotted, formatClock, formatDay, localDate } from '@/locales/format';
 import { useCallSummary } from '../useCallSummary';
 import styles from './styles';
 
-function CallMarker({ callLog }) {
+function CallMarker({ callLog, showsDay }) {
   const summary = useCallSummary(callLog);
   const now = useNow();
   return (
     <Stack row justify="center" gap="xs" pad="xs">
       <Icon name="call-outline" tone="muted" size={13} />
       <Text variant="tag" tone="muted" style={styles.summary}>
-        {dotted(summary, formatDay(callLog.startedAt, now), formatClock(callLog.startedAt))}
+        {dotted(summary, showsDay && formatDay(callLog.startedAt, now), formatClock(callLog.startedAt))}
       </Text>
     </Stack>
   );
@@ -26,5 +26,11 @@ export default function CallMarkers({ bookingId, after, until }) {
   return useRecordsBy('callLogs', 'bookingId', bookingId)
     .filter((callLog) => !callLog.calleeId && isInRange(callLog))
     .sort(ascending('startedAt'))
-    .map((callLog) => <CallMarker key={callLog.id} callLog={callLog} />);
+    .map((callLog) => (
+      <CallMarker
+        key={callLog.id}
+        callLog={callLog}
+        showsDay={!after || localDate(after) !== localDate(callLog.startedAt)}
+      />
+    ));
 }

@@ -61,7 +61,9 @@ export default function DocumentViewer({ document, detail, onClose }) {
   );
   return (
     <>
+      {/* A filed attachment has no file until the server has copied it; the key then reloads the viewer. */}
       <FileViewer
+        key={document.storagePath}
         file={document}
         title={title}
         detail={detail}

@@ -6,7 +6,7 @@ import { t } from '@/locales';
 import { dotted } from '@/locales/format';
 import { isUnread, linkedSendersIn } from '@/store/selectors/inbox';
 
-function OpenMenu({ conversation, onLeave, onClose }) {
+function OpenMenu({ conversation, onOpenBooking, onLeave, onClose }) {
   const booking = useRecord('bookings', conversation.bookingId);
   const messages = useRecordsBy('messages', 'conversationId', conversation.id);
   const actions = useConversationActions(conversation, onLeave);
@@ -20,6 +20,12 @@ function OpenMenu({ conversation, onLeave, onClose }) {
     run: () => actions.unlink(sender.senderHandle, partnerName(sender)),
   });
   const choices = [
+    onOpenBooking && {
+      label: t('Open booking'),
+      icon: 'calendar-outline',
+      tone: 'violet',
+      run: onOpenBooking,
+    },
     conversation.waitingSince && {
       label: t('Mark as handled'),
       detail: t('It needs no reply, or you answered another way.'),

@@ -23,13 +23,18 @@ export default function ThreadHeader({ thread: { id, conversation, booking, apar
     ? dotted(apartment.name, formatStayDates(booking))
     : conversation.senderName && senderAddress(conversation);
 
+  const openBooking = booking && (() => open('booking', { id }));
+  const hasMenu = conversation?.messageCount > 0;
+  // A phone has room for two buttons beside the title. There the title and the menu open the booking.
+  const hasBookingButton = useWide() || !hasMenu;
+
   const actions = (
     <>
       {booking && <CallButton iconOnly booking={booking} />}
-      {booking && (
-        <IconButton icon="information" label={t('Booking')} onPress={() => open('booking', { id })} />
+      {booking && hasBookingButton && (
+        <IconButton icon="information" label={t('Booking')} onPress={openBooking} />
       )}
-      {conversation?.messageCount > 0 && (
+      {hasMenu && (
         <IconButton icon="ellipsis-horizontal" label={t('More')} onPress={() => setMenuOpen(true)} />
       )}
     </>
@@ -41,6 +46,7 @@ export default function ThreadHeader({ thread: { id, conversation, booking, apar
         subtitle={subtitle}
         onBack={back}
         leading={!back && <Avatar name={name} />}
+        titleAction={booking && { accessibilityHint: t('Open booking'), onPress: openBooking }}
         actions={actions}
       >
         {!booking && <UnmatchedNotice conversation={conversation} />}
@@ -49,6 +55,7 @@ export default function ThreadHeader({ thread: { id, conversation, booking, apar
       <ConversationMenu
         conversationId={menuOpen ? id : null}
         onClose={() => setMenuOpen(false)}
+        onOpenBooking={hasBookingButton ? undefined : openBooking}
         onLeave={navigation.goBack}
       />
     </>

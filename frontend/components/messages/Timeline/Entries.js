@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import moment from 'moment';
 import { useState } from 'react';
 import CallMarkers from '@/components/calls/CallMarkers';
 import { Appear, Stack, Text, FreezeOnBlur } from '@/components/ui';
@@ -16,15 +17,18 @@ const placeOf = (message) => message.postedAt ?? message.createdAt;
 function Entry({ message, previous, thread, isNew, found }) {
   const now = useNow();
   const startsDay = !previous || localDate(placeOf(previous)) !== localDate(placeOf(message));
+  const previousAt = previous && placeOf(previous);
+  const dayStart = moment(placeOf(message)).startOf('day').toISOString();
   const bubble = <Bubble message={message} thread={thread} found={found} />;
   return (
     <Stack gap="sm" style={styles.entry}>
-      <CallMarkers bookingId={thread.id} after={previous && placeOf(previous)} until={placeOf(message)} />
+      {startsDay && <CallMarkers bookingId={thread.id} after={previousAt} until={dayStart} />}
       {startsDay && (
         <Text variant="tag" tone="muted" align="center" style={styles.day}>
           {formatDay(placeOf(message), now)}
         </Text>
       )}
+      <CallMarkers bookingId={thread.id} after={startsDay ? dayStart : previousAt} until={placeOf(message)} />
       {isNew ? <Appear key={message.id}>{bubble}</Appear> : bubble}
     </Stack>
   );

@@ -43,7 +43,7 @@ function TaskPills({ task, apartment }) {
 }
 
 /** A task that opens its detail screen. `showsDate` is for lists not grouped by day; other props go to Row. */
-export default function TaskRow({ task, showsDate, ...rest }) {
+export default function TaskRow({ task, showsDate, omitsApartment, ...rest }) {
   const apartment = useRecord('apartments', task.apartmentId);
   const open = useOpen();
   const today = useToday();
@@ -56,8 +56,8 @@ export default function TaskRow({ task, showsDate, ...rest }) {
     <Row
       chevron={false}
       leading={<TaskTypeIcon type={task.type} />}
-      title={apartment.name}
-      detail={dotted(date, formatApartmentTime(task.dueAt, apartment), getTaskTitle(task))}
+      title={omitsApartment ? getTaskTitle(task) : apartment.name}
+      detail={dotted(date, formatApartmentTime(task.dueAt, apartment), !omitsApartment && getTaskTitle(task))}
       struck={task.status === 'cancelled'}
       selected={task.id === selectedId}
       action={host && <AssigneeButton task={task} />}

@@ -3,5 +3,6 @@ import { LAYOUT, SPACE } from '@/styles/theme';
 
 export default StyleSheet.create({
   header: { paddingHorizontal: LAYOUT.gutter, paddingTop: SPACE.lg, paddingBottom: 10 },
+  titleButton: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: LAYOUT.touch },
   bar: { minHeight: LAYOUT.touch },
 });
