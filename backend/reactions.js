@@ -2,6 +2,7 @@ import { followAlertSettings, watchAutomaticSend, watchWaitingGuest } from './fe
 import { recheckOnReconnect } from './features/approvals/index.js';
 import { publishChannels } from './features/connections/index.js';
 import { hideStayLinks } from './features/guest-pages/index.js';
+import { clearKnownDoorCode, recordKnownDoorCodes } from './features/members/index.js';
 import { followGuestContact, recountOnMark, summariseOnMessage } from './features/messages/index.js';
 import { updateTaskPhotoPaths } from './features/photos/index.js';
 import {
@@ -27,11 +28,11 @@ import {
  * the same transaction, and makes no network call. `before` is null for a new record, `after` for a deleted one.
  */
 export const REACTIONS = {
-  apartments: [planOnApartment, planTasksOnApartment],
+  apartments: [planOnApartment, planTasksOnApartment, clearKnownDoorCode],
   bookings: [followGuestContact, indexGuestName, planOnBooking, planTasksOnBooking],
   connections: [publishChannels, recheckOnReconnect],
   conversations: [recountOnMark, indexSenderName, watchWaitingGuest],
-  members: [planOnHostName, releaseTasksOnMember],
+  members: [planOnHostName, releaseTasksOnMember, recordKnownDoorCodes],
   // `hideStayLinks` rewrites the message, which runs the others again, so it stays last.
   messages: [
     summariseOnMessage,

@@ -31,3 +31,23 @@ export function rightsOf(member) {
   const messages = host || member.canSeeMessages;
   return { host, contact, documents, messages, stays: contact || documents || messages };
 }
+
+/** The fields that only hosts write, with the values that a new invite starts from. */
+export const NO_ACCESS = {
+  role: 'provider',
+  apartmentIds: [],
+  canSeeGuestContact: false,
+  canSeeDocuments: false,
+  canSeeMessages: false,
+};
+
+export const canBecomeOwner = ({ role, status }) => role === 'manager' && status === 'active';
+
+/** A newly approved owner is `invited` too, but a workspace cannot be left without one. */
+export const canDecline = ({ role, status }) => status === 'invited' && role !== 'owner';
+
+const RESEND_INTERVAL_MS = 5 * 60_000;
+
+/** Milliseconds from `now` until an invite may be mailed again; 0 if it may be already. */
+export const getResendDelay = ({ invitedAt }, now) =>
+  Math.max(0, Date.parse(invitedAt) + RESEND_INTERVAL_MS - now);

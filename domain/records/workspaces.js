@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { ALERT_CHANNELS, LONGEST_ALERT_WAIT_MINUTES } from '../rules/alerts.js';
 import { MAX_RETENTION_MONTHS } from '../rules/retention.js';
+import { foldText } from '../rules/text.js';
 import { defineRecord } from './define.js';
 import {
   currency,
@@ -36,3 +37,11 @@ export const workspaces = defineRecord({
   },
   maps: ['alertRecipients'],
 });
+
+/** Validates the `name` that confirms the deletion of `workspace`, ignoring case, accents and spacing. */
+export const createDeletionSchema = (workspace) =>
+  z.object({
+    name: z
+      .string()
+      .refine((name) => foldText(name) === foldText(workspace.name), 'Type the workspace’s name to confirm.'),
+  });

@@ -1,8 +1,11 @@
+import { addDeviceRoutes } from './devices.js';
 import { accessRoutes } from './routes.js';
 import { SESSION_IDLE_MS } from './sessions.js';
 
-export { inviteLetter } from './letters.js';
+export { getAccount } from './devices.js';
+export { composeDeletionLetter, composeOwnershipLetter, inviteLetter } from './letters.js';
 export { createOperator } from './operator.js';
+export { createThrottle } from './throttle.js';
 
 /** Mails a member once the transaction has committed: `{ to, subject, body, action }`. */
 export const sendLetter = (tx, letter) => tx.enqueue('send_letter', letter);
@@ -11,6 +14,7 @@ export function accessFeature(context) {
   const { db, clock, adapters, log } = context;
   return {
     publicRoutes: (app) => accessRoutes(app, context),
+    routes: (app) => addDeviceRoutes(app, context),
 
     outsideJobs: {
       async send_letter(letter) {

@@ -40,3 +40,14 @@ export const inviteLetter = ({ inviter, workspaceName, publicUrl }) => ({
   body: `${inviter} has added you to the team at ${workspaceName}. Sign in with this email address and we’ll send you a code.`,
   action: signInAt(publicUrl),
 });
+
+export const composeOwnershipLetter = ({ ownerName, workspaceName, publicUrl }) => ({
+  subject: `You now own ${workspaceName} on Innlet`,
+  body: `${ownerName} has handed ${workspaceName} over to you, and stays on the team as a manager.`,
+  action: signInAt(publicUrl),
+});
+
+export const composeDeletionLetter = ({ ownerName, workspaceName }) => ({
+  subject: `${workspaceName} has been deleted from Innlet`,
+  body: `${ownerName} has deleted ${workspaceName}, with all its bookings, messages, tasks and files. Any other workspace of yours is unchanged: sign in again to open it.`,
+});

@@ -10,15 +10,17 @@ const WAITING = `
   select email, name, business_name as business, apartment_count as apartments, created_at as asked
   from access_requests where status = 'pending' order by created_at`;
 
-const OWNED_WORKSPACE = `
+const OWNED_WORKSPACES = `
   select m.workspace_id from member_access a join members m using (id) where a.email = $1 and m.role = 'owner'`;
 
 /** What the server's operator can do. Each verdict gives `{ email, told }`. */
 export function createOperator({ config, db, store, adapters }) {
   const firstRow = async (text, values) => (await db.owner.query(text, values)).rows[0];
 
-  const setStatus = (workspaceId, status) =>
-    store.write(systemOf(workspaceId), (tx) => tx.update(workspaces, workspaceId, { status }));
+  const setStatus = (workspaceIds, status) =>
+    Promise.all(
+      workspaceIds.map((id) => store.write(systemOf(id), (tx) => tx.update(workspaces, id, { status }))),
+    );
 
   const answerRequest = (email, status) =>
     db.owner.query('update access_requests set status = $2 where email = $1', [email, status]);
@@ -34,9 +36,12 @@ export function createOperator({ config, db, store, adapters }) {
   const verdict = (decide) => async (typedEmail) => {
     const { email } = parse(codeRequestSchema, { email: typedEmail ?? '' });
     const request = await firstRow('select * from access_requests where email = $1', [email]);
-    const workspaceId = (await firstRow(OWNED_WORKSPACE, [email]))?.workspace_id;
-    if (!request && !workspaceId) throw new Error(`${email} has not asked for access.`);
-    const letter = await decide({ email, request, workspaceId });
+    // After an ownership transfer, one address can own several.
+    const workspaceIds = (await db.owner.query(OWNED_WORKSPACES, [email])).rows.map(
+      (row) => row.workspace_id,
+    );
+    if (!request && workspaceIds.length === 0) throw new Error(`${email} has not asked for access.`);
+    const letter = await decide({ email, request, workspaceIds });
     const { outcome } = await adapters.serverMail.send({ to: email, branded: true, ...letter });
     return { email, told: outcome === 'accepted' };
   };
@@ -45,21 +50,21 @@ export function createOperator({ config, db, store, adapters }) {
     listRequests: async () => (await db.owner.query(WAITING)).rows,
 
     /** Also lifts a suspension. */
-    approve: verdict(async ({ email, request, workspaceId }) => {
-      await (workspaceId ? setStatus(workspaceId, 'active') : openWorkspace(request));
+    approve: verdict(async ({ email, request, workspaceIds }) => {
+      await (workspaceIds.length > 0 ? setStatus(workspaceIds, 'active') : openWorkspace(request));
       await answerRequest(email, 'approved');
       return approvedLetter(config.publicUrl);
     }),
 
-    reject: verdict(async ({ email, workspaceId }) => {
-      if (workspaceId) throw new Error(`${email} already has a workspace. Suspend it instead.`);
+    reject: verdict(async ({ email, workspaceIds }) => {
+      if (workspaceIds.length > 0) throw new Error(`${email} already has a workspace. Suspend it instead.`);
       await answerRequest(email, 'rejected');
       return rejectedLetter();
     }),
 
-    suspend: verdict(async ({ email, workspaceId }) => {
-      if (!workspaceId) throw new Error(`${email} owns no workspace.`);
-      await setStatus(workspaceId, 'suspended');
+    suspend: verdict(async ({ email, workspaceIds }) => {
+      if (workspaceIds.length === 0) throw new Error(`${email} owns no workspace.`);
+      await setStatus(workspaceIds, 'suspended');
       return suspendedLetter();
     }),
   };

@@ -10,6 +10,7 @@ const LIMITS = {
   codesPerClient: { max: 60, windowMs: 5 * MINUTE },
   loginsPerClient: { max: 120, windowMs: 5 * MINUTE },
   requestsPerClient: { max: 60, windowMs: 30 * MINUTE },
+  invitesPerMember: { max: 200, windowMs: 24 * 60 * MINUTE },
 };
 
 const COUNT = `
@@ -22,7 +23,7 @@ const COUNT = `
 /** Who a request counts against. One IPv6 customer holds a whole /64. */
 export const clientOf = (request) => normalizeIP(request.ip, 64);
 
-/** Limits for people who are not signed in. They are counted in the database, so they hold across processes. */
+/** Rate limits on sign-in and outgoing mail. They are counted in the database, so they hold across processes. */
 export const createThrottle = ({ db, clock }) => ({
   async count(limit, who) {
     const { max, windowMs } = LIMITS[limit];

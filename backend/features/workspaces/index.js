@@ -1,6 +1,20 @@
+import * as z from 'zod';
+import { id, text } from '#domain/records/fields.js';
 import { workspaces } from '#domain/records/workspaces.js';
-import { recordRoutes } from '../../core/http/record-routes.js';
+import { actionRoute, recordRoutes, withId } from '../../core/http/record-routes.js';
+import { deleteWorkspace, transferOwnership } from './ownership.js';
 
-export const workspacesFeature = ({ store }) => ({
-  routes: (app) => recordRoutes(app, store, workspaces, { edit: true }),
+const DELETE_SCHEMA = { params: withId, body: z.object({ name: text(200).default('') }) };
+
+export const workspacesFeature = ({ store, config }) => ({
+  routes(app) {
+    recordRoutes(app, store, workspaces, { edit: true });
+    const transfer = (tx, workspaceId, { memberId }) =>
+      transferOwnership(tx, workspaceId, memberId, config.publicUrl);
+    actionRoute(app, store, workspaces, 'transfer', transfer, { memberId: id });
+    // Not through writeOnce: the workspace's idempotency keys are deleted with it.
+    app.delete('/workspaces/:id', { schema: DELETE_SCHEMA }, ({ actor, params, body }) =>
+      store.write(actor, (tx) => deleteWorkspace(tx, params.id, body)),
+    );
+  },
 });

@@ -1,0 +1,46 @@
+import { canBecomeOwner, members } from '#domain/records/members.js';
+import { createDeletionSchema, workspaces } from '#domain/records/workspaces.js';
+import { parse } from '../../core/http/validation.js';
+import { forbidden, invalid } from '../../core/refusals.js';
+import { composeDeletionLetter, composeOwnershipLetter, sendLetter } from '../access/index.js';
+
+// Spread into the payload of a job that has to outlive its workspace.
+const WITHOUT_WORKSPACE = { workspaceId: null };
+
+async function getOwnedWorkspace(tx, id) {
+  const workspace = await tx.get(workspaces, id);
+  if (workspace.ownerId !== tx.memberId) throw forbidden('Only the owner can do this.');
+  return workspace;
+}
+
+export async function transferOwnership(tx, id, memberId, publicUrl) {
+  const workspace = await getOwnedWorkspace(tx, id);
+  const successor = await tx.find(members, memberId);
+  if (!successor || !canBecomeOwner(successor))
+    throw invalid({ memberId: 'Choose a manager who has joined the team.' });
+
+  return tx.asSystem(async () => {
+    // Demote first: the one_owner index allows a single owner at any time.
+    const previous = await tx.update(members, workspace.ownerId, { role: 'manager' });
+    await tx.update(members, memberId, { role: 'owner' });
+    const details = { ownerName: previous.displayName, workspaceName: workspace.name, publicUrl };
+    sendLetter(tx, { to: successor.email, ...composeOwnershipLetter(details) });
+    return tx.update(workspaces, id, { ownerId: memberId });
+  });
+}
+
+/** Deletes every row, job and file of the workspace. `confirmation.name` must match its name. */
+export async function deleteWorkspace(tx, id, confirmation) {
+  const workspace = await getOwnedWorkspace(tx, id);
+  parse(createDeletionSchema(workspace), confirmation);
+  const team = await tx.select(members, `status = 'active'`);
+  const owner = team.find(({ role }) => role === 'owner');
+
+  await tx.asSystem(() => tx.query('select delete_own_workspace()'));
+
+  // Every storage path starts with the workspace id.
+  tx.enqueue('remove_file', { storagePath: id, ...WITHOUT_WORKSPACE });
+  const letter = composeDeletionLetter({ ownerName: owner.displayName, workspaceName: workspace.name });
+  for (const { email } of team) sendLetter(tx, { to: email, ...letter, ...WITHOUT_WORKSPACE });
+  return { status: 'deleted' };
+}
