@@ -33,14 +33,32 @@ export function createAccount(device) {
     ]);
   }
 
-  async function enter(account, accessToken) {
+  async function enter(account, accessToken, closeOptions) {
     const onEnded = (code) => state.session === session && leave(code);
-    const session = createSession({ send, keychain, memberId: account.memberId, accessToken, onEnded });
-    await become({
-      phase: 'signedIn',
-      session,
-      workspace: await openWorkspace({ device, session, account }),
+    // The previous cache is erased, because this device would not learn of a revocation there.
+    const onSwitched = (grant) => state.session === session && enterWithGrant(grant, { erase: true });
+    const session = createSession({
+      send,
+      keychain,
+      memberId: account.memberId,
+      accessToken,
+      onEnded,
+      onSwitched,
     });
+    await become(
+      {
+        phase: 'signedIn',
+        session,
+        workspace: await openWorkspace({ device, session, account }),
+      },
+      closeOptions,
+    );
+  }
+
+  async function enterWithGrant({ memberId, workspaceId, accessToken }, closeOptions) {
+    const account = { memberId, workspaceId };
+    await settings.setItem(ACCOUNT_KEY, JSON.stringify(account));
+    await enter(account, accessToken, closeOptions);
   }
 
   /** Ends the session on the server too. With no connection, that is tried again at the next start. */
@@ -78,10 +96,18 @@ export function createAccount(device) {
       await settleSignOut();
       const { name: deviceName, timeZone } = device;
       const grant = await post('/auth/login', { email, code, deviceName, timeZone, cookie: !keychain });
-      const account = { memberId: grant.memberId, workspaceId: grant.workspaceId };
       await keychain?.write(grant.refreshToken);
-      await settings.setItem(ACCOUNT_KEY, JSON.stringify(account));
-      await enter(account, grant.accessToken);
+      await enterWithGrant(grant);
+    },
+
+    /** Moves this device's session to `memberId`. The previous member's outbox and uploads stay stored. */
+    async switchWorkspace(memberId) {
+      const { session } = state;
+      await session.request({ method: 'post', url: `/memberships/${memberId}/switch`, data: {} });
+      // The refresh opens the new workspace through onSwitched, and then rejects for the replaced session.
+      await session.renewToken().catch((error) => {
+        if (state.session === session) throw error;
+      });
     },
 
     async signOut() {

@@ -1,27 +1,37 @@
 import { STANDINGS } from '#domain/records/access.js';
 import { ApiError } from './http';
 
+// Not a refusal of the request in flight, so that request stays in the outbox.
+const createSignedOutError = () =>
+  new ApiError({ code: 'signed_out', message: 'Sign in again to continue.' });
+
 /**
  * Makes calls as a signed-in member. Only a refused refresh ends the session, through `onEnded(code)`.
+ * A refresh that names another member, after a workspace switch, is passed to `onSwitched(grant)`.
  * Without a `keychain` the refresh token is a cookie that the browser keeps.
  */
-export function createSession({ send, keychain, memberId, accessToken: firstToken, onEnded }) {
+export function createSession({ send, keychain, memberId, accessToken: firstToken, onEnded, onSwitched }) {
   let accessToken = firstToken;
   let refreshing = null;
+  let isSwitched = false;
 
   function end(code) {
     onEnded(code);
-    // Not a refusal of whatever call was under way, which stays in the outbox.
-    return new ApiError({ code: 'signed_out', message: 'Sign in again to continue.' });
+    return createSignedOutError();
   }
 
   async function refresh() {
+    if (isSwitched) throw createSignedOutError();
     const data = { refreshToken: (await keychain?.read()) ?? undefined };
     const grant = await send({ method: 'post', url: '/auth/refresh', data }).catch((error) => {
       throw error.isRefusal ? end(error.code) : error;
     });
-    if (grant.memberId !== memberId) throw end('signed_out');
     await keychain?.write(grant.refreshToken);
+    if (grant.memberId !== memberId) {
+      isSwitched = true;
+      await onSwitched(grant);
+      throw createSignedOutError();
+    }
     accessToken = grant.accessToken;
     return accessToken;
   }
@@ -46,5 +56,5 @@ export function createSession({ send, keychain, memberId, accessToken: firstToke
     }
   }
 
-  return { token, request };
+  return { token, request, renewToken: () => token(accessToken) };
 }

@@ -1,6 +1,7 @@
 import { openStore } from '@/store';
 import { recordsReceived } from '@/store/records';
 import { openCache } from './cache';
+import { watchMemberships } from './memberships';
 import { createPhotoCache } from './photo-cache';
 import { createPrivateFiles } from './private-files';
 import { createPull } from './pull';
@@ -22,7 +23,13 @@ export async function openWorkspace({ device, session, account }) {
   const photoCache = createPhotoCache(workspace);
 
   device.deleteTemporaryFiles();
-  keepInStep({ ...workspace, onOnline: () => replay().then(uploads.send) });
+  const refreshMemberships = watchMemberships(workspace);
+
+  function onOnline() {
+    replay().then(uploads.send);
+    refreshMemberships();
+  }
+  keepInStep({ ...workspace, onOnline });
   replay();
 
   return {
@@ -31,6 +38,7 @@ export async function openWorkspace({ device, session, account }) {
     writes: createWrites(workspace, replay),
     uploads,
     photoCache,
+    refreshMemberships,
     privateFiles: createPrivateFiles(workspace),
     request: session.request,
 

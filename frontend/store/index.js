@@ -2,6 +2,7 @@ import { configureStore, Tuple } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { connectionReducer, storageFailed } from './connection';
 import { draftsReducer } from './drafts';
+import { membershipsReducer } from './memberships';
 import { outboxReducer } from './outbox';
 import { recordsReducer } from './records';
 import { uploadsReducer } from './uploads';
@@ -27,6 +28,7 @@ export async function openStore(account, storage) {
     reducer: {
       account: () => account,
       records: recordsReducer,
+      memberships: membershipsReducer,
       outbox: kept('outbox', outboxReducer),
       uploads: kept('uploads', uploadsReducer, { whitelist: ['entries'] }),
       drafts: kept('drafts', draftsReducer),

@@ -1,8 +1,10 @@
 import WorkspaceNavigator from '@/components/navigation/WorkspaceNavigator';
 import {
+  ACCOUNT_SCREENS,
   APARTMENT_SCREENS,
   APARTMENTS,
   ATTENTION,
+  HELP,
   INBOX,
   INBOX_SCREENS,
   SETTINGS,
@@ -17,13 +19,18 @@ import BookingFormScreen from './booking-form';
 import BookingsScreen from './bookings';
 import RetentionScreen from './retention';
 import CalendarScreen from './calendar';
+import InviteScreen from './invite';
+import MemberScreen from './member';
+import MemberFormScreen from './member-form';
 import ScheduledScreen from './scheduled';
 import ScheduledMessageScreen from './scheduled-message';
 import SenderScreen from './sender';
 import PhotosScreen from './photos';
+import TeamScreen from './team';
 import TemplateScreen from './template';
 import TemplateLibraryScreen from './template-library';
 import TemplatesScreen from './templates';
+import WorkspaceFormScreen from './workspace-form';
 
 const TABS = [
   // In the bar's order.
@@ -52,13 +59,27 @@ const PAGES = [
     List: TemplatesScreen,
     prompt: 'Choose a template',
   },
-  { ...SETTINGS, prompt: 'Choose a setting' },
+  {
+    name: 'team',
+    label: 'Team',
+    icon: 'people',
+    tone: 'violet',
+    List: TeamScreen,
+    prompt: 'Choose a member',
+  },
+  SETTINGS,
+  HELP,
 ];
 
 const SCREENS = [
   { name: 'alerts', path: 'settings/alerts', section: 'settings', component: AlertsScreen },
   { name: 'retention', path: 'settings/retention', section: 'settings', component: RetentionScreen },
   { name: 'sender', path: 'settings/senders/:id', section: 'settings', component: SenderScreen },
+  { name: 'workspace-form', path: 'settings/defaults', section: 'settings', component: WorkspaceFormScreen },
+  ...ACCOUNT_SCREENS,
+  { name: 'invite', path: 'team/invite/:id?', section: 'team', component: InviteScreen },
+  { name: 'member', path: 'team/:id', section: 'team', component: MemberScreen },
+  { name: 'member-form', path: 'team/:id/edit', section: 'team', component: MemberFormScreen },
   ...INBOX_SCREENS,
   { name: 'scheduled', path: 'scheduled', section: 'inbox', component: ScheduledScreen },
   { name: 'scheduled-message', path: 'scheduled/:id', section: 'inbox', component: ScheduledMessageScreen },

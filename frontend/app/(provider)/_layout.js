@@ -1,9 +1,11 @@
 import WorkspaceNavigator from '@/components/navigation/WorkspaceNavigator';
 import { useRights } from '@/hooks/useRecords';
 import {
+  ACCOUNT_SCREENS,
   APARTMENT_SCREENS,
   APARTMENTS,
   ATTENTION,
+  HELP,
   INBOX,
   INBOX_SCREENS,
   SETTINGS,
@@ -22,13 +24,14 @@ const SCHEDULE = {
   prompt: 'Choose a job',
 };
 
-const PAGES = [ATTENTION, SETTINGS];
+const PAGES = [ATTENTION, SETTINGS, HELP];
 
 export default function ProviderLayout() {
   const { messages, stays } = useRights();
   const tabs = [SCHEDULE, APARTMENTS, SHOPPING, ...(messages ? [INBOX] : [])];
   const screens = [
     { name: 'task', path: 'tasks/:id', section: 'schedule', component: TaskScreen },
+    ...ACCOUNT_SCREENS,
     ...APARTMENT_SCREENS,
     ...STOCK_SCREENS,
     ...(messages ? INBOX_SCREENS : []),

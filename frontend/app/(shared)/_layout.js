@@ -4,12 +4,16 @@ import ApartmentScreen from './apartment';
 import ApartmentsScreen from './apartments';
 import AttentionScreen from './attention';
 import BookingScreen from './booking';
+import DevicesScreen from './devices';
+import HelpScreen from './help';
 import InboxScreen from './inbox';
 import LowStockScreen from './low-stock';
+import ProfileScreen from './profile';
 import SettingsScreen from './settings';
 import ShoppingScreen from './shopping';
 import StockScreen from './stock';
 import ThreadScreen from './thread';
+import WorkspacesScreen from './workspaces';
 
 // Sections and screens that the hosts' and the providers' layouts both draw on.
 
@@ -65,4 +69,13 @@ export const SETTINGS = {
   icon: 'settings',
   tone: 'grey',
   List: SettingsScreen,
+  prompt: 'Choose a setting',
 };
+
+export const ACCOUNT_SCREENS = [
+  { name: 'profile', path: 'settings/profile', section: 'settings', component: ProfileScreen },
+  { name: 'devices', path: 'settings/devices', section: 'settings', component: DevicesScreen },
+  { name: 'workspaces', path: 'settings/workspaces', section: 'settings', component: WorkspacesScreen },
+];
+
+export const HELP = { name: 'help', label: 'Help', icon: 'help-circle', tone: 'blue', List: HelpScreen };

@@ -1,41 +1,54 @@
+import { useSelector } from 'react-redux';
 import SectionHeader from '@/components/navigation/SectionHeader';
 import HostSettings from '@/components/settings/HostSettings';
-import { Avatar, Card, Pill, Row, RowGroup, Screen, Stack, Text } from '@/components/ui';
+import OwnerSettings from '@/components/settings/OwnerSettings';
+import SettingsRow from '@/components/settings/SettingsRow';
+import MemberCard from '@/components/team/MemberCard';
+import { Row, RowGroup, Screen, Section, Text } from '@/components/ui';
+import { useOpen } from '@/hooks/useOpen';
 import { useMe, useRights, useWorkspace } from '@/hooks/useRecords';
 import { useSignOut } from '@/hooks/useSignOut';
 import { t } from '@/locales';
+import { selectOtherMemberships } from '@/store/selectors/team';
 import { expo } from '../../../app.json';
-
-const ROLE_NAMES = { owner: 'Owner', manager: 'Manager', provider: 'Provider' };
 
 export default function SettingsScreen() {
   const me = useMe();
   const workspace = useWorkspace();
   const { host } = useRights();
+  const otherWorkspaceNames = useSelector(selectOtherMemberships).map(({ workspaceName }) => workspaceName);
+  const open = useOpen();
   const signOut = useSignOut();
 
   return (
     <Screen header={<SectionHeader page title={t('Settings')} subtitle={workspace.name} />}>
-      <Card>
-        <Stack row gap="lg">
-          <Avatar name={me.displayName} tone="emerald" size={56} />
-          <Stack grow gap="xxs">
-            <Text variant="subheading" lines={1}>
-              {me.displayName}
-            </Text>
-            <Text variant="detail" lines={1}>
-              {me.email}
-            </Text>
-          </Stack>
-          <Pill label={t(ROLE_NAMES[me.role])} tone="emerald" />
-        </Stack>
-      </Card>
-
+      <MemberCard
+        member={me}
+        avatarTone="emerald"
+        label={t('Edit profile')}
+        onPress={() => open('profile')}
+      />
       {host && <HostSettings />}
-
-      <RowGroup>
-        <Row icon="log-out-outline" tone="red" title={t('Sign out')} chevron={false} onPress={signOut} />
-      </RowGroup>
+      <Section title={t('Account')}>
+        <RowGroup>
+          <SettingsRow
+            screen="devices"
+            icon="phone-portrait"
+            tone="cyan"
+            title={t('Linked devices')}
+            detail={t('Where you are signed in')}
+          />
+          <SettingsRow
+            screen="workspaces"
+            icon="swap-horizontal"
+            tone="violet"
+            title={t('Switch workspace')}
+            detail={otherWorkspaceNames.join(', ')}
+          />
+          <Row icon="log-out" tone="grey" title={t('Sign out')} chevron={false} onPress={signOut} />
+        </RowGroup>
+      </Section>
+      {me.role === 'owner' && <OwnerSettings />}
       <Text variant="caption" align="center">
         {`Innlet ${expo.version}`}
       </Text>

@@ -8,6 +8,7 @@ import { supplyName } from '@/components/stock/words';
 import { t } from '@/locales';
 import { recordsWhere, whoseStay } from '@/store/selectors/where';
 import { selectLowStock } from '@/store/selectors/supplies';
+import { selectReceivedInvites } from '@/store/selectors/team';
 
 const DUE_SOON_MS = 48 * 60 * 60_000;
 
@@ -70,6 +71,12 @@ const describeLowStock = ({ id, apartment, items }) => ({
   title: apartment.name,
   detail: items.map(supplyName).sort().join(', '),
   to: ['stock', { id }],
+});
+
+const describeInvite = ({ workspaceName }) => ({
+  title: workspaceName,
+  detail: t('You are invited to join this team'),
+  to: ['workspaces'],
 });
 
 /**
@@ -152,5 +159,12 @@ export const SOURCES = [
     tone: 'amber',
     select: (state) => selectLowStock(state),
     describe: describeLowStock,
+  },
+  {
+    heading: 'Invites',
+    icon: 'mail-unread-outline',
+    tone: 'violet',
+    select: (state) => selectReceivedInvites(state),
+    describe: describeInvite,
   },
 ];

@@ -4,6 +4,7 @@ import RetentionRow from '@/components/documents/RetentionRow';
 import SenderRow from '@/components/senders/SenderRow';
 import { RowGroup, Section } from '@/components/ui';
 import { t } from '@/locales';
+import WorkspaceRow from '../WorkspaceRow';
 
 /** The parts of Settings that only owners and managers have. */
 export default function HostSettings() {
@@ -18,6 +19,7 @@ export default function HostSettings() {
       </Section>
       <Section title={t('Workspace')}>
         <RowGroup>
+          <WorkspaceRow />
           <AlertsRow />
           <RetentionRow />
         </RowGroup>

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { members, NO_ACCESS } from '#domain/records/members.js';
+import EmailField from '@/components/forms/EmailField';
+import FormField from '@/components/forms/FormField';
+import FormScreen from '@/components/forms/FormScreen';
+import AccessFields from '@/components/team/AccessFields';
+import ContactFields from '@/components/team/ContactFields';
+import { Card } from '@/components/ui';
+import { useDevice } from '@/contexts/DeviceContext';
+import { useToast } from '@/contexts/FeedbackContext';
+import { useWrites } from '@/contexts/WorkspaceContext';
+import { useRecord } from '@/hooks/useRecords';
+import { useServerForm } from '@/hooks/useServerForm';
+import { t } from '@/locales';
+
+/** Invites someone new, or with an `id` a former member, whose contact details are filled in. */
+export default function InviteScreen({ route }) {
+  const { email = '', displayName = '', phone = '' } = useRecord('members', route.params?.id) ?? {};
+  const writes = useWrites();
+  const toast = useToast();
+  // One id for every attempt, so that a retry after a lost response is not refused as a duplicate.
+  const [id] = useState(useDevice().newId);
+
+  const form = useServerForm({
+    schema: members.createSchema,
+    initial: { ...NO_ACCESS, email, displayName, phone },
+    async onSubmit(values) {
+      await writes.create('members', { ...values, id });
+      toast(t('Invite sent to {{email}}', { email: values.email }));
+    },
+  });
+
+  return (
+    <FormScreen form={form} title={t('New member')} saveLabel={t('Send invite')}>
+      <Card gap="lg">
+        <FormField
+          form={form}
+          name="email"
+          as={EmailField}
+          label={t('Email')}
+          hint={t('The invite works only for this address.')}
+        />
+        <ContactFields form={form} />
+      </Card>
+      <AccessFields form={form} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import { createAccount } from '@/services/account';
+import { selectRecords } from '@/store/selectors/records';
+import { waitUntil } from '../support/wait-until';
+import { launch, press, see, signIn, type } from './support/app';
+import { createPhone } from './support/phone';
+import { codeFor, newStay } from './support/server';
+
+async function openPage(stay, pageName) {
+  const phone = await launch();
+  await signIn(stay.email);
+  await press('Menu');
+  await press(pageName);
+  return phone;
+}
+
+const inviteCleaner = ({ asOwner, apartment }) =>
+  asOwner('POST', '/members', {
+    email: `${randomUUID()}@example.com`,
+    displayName: 'Inês Costa',
+    phone: '+447700900902',
+    apartmentIds: [apartment.id],
+  });
+
+const headlessAccounts = [];
+afterEach(() => Promise.all(headlessAccounts.splice(0).map((account) => account.stop())));
+
+/** Signs in through the account service alone, without screens. */
+async function signInHeadless(email, phone) {
+  const account = createAccount(phone);
+  headlessAccounts.push(account);
+  await account.start();
+  await account.askForCode(email);
+  await account.signIn(email, await codeFor(email));
+  await account.getState().workspace.pull();
+  return account;
+}
+
+test('a member is called from the team list', async () => {
+  const stay = await newStay();
+  await inviteCleaner(stay);
+  const phone = await openPage(stay, 'Team');
+  await press('Call Inês Costa');
+  expect(phone.openDialer).toHaveBeenCalledWith('+447700900902');
+});
+
+test('withdrawing an invite hands its open task to the chosen member', async () => {
+  const stay = await newStay();
+  const cleaner = await inviteCleaner(stay);
+  const { tasks, workspaces } = (await stay.asOwner('GET', '/sync')).changes;
+  const taskPath = `/tasks/${tasks[0].id}`;
+  await stay.asOwner('PATCH', taskPath, { assigneeId: cleaner.id });
+  await openPage(stay, 'Team');
+  await press(/^Inês Costa/);
+  await press('Withdraw invite');
+  await press(/^Hand 1 open task to/);
+  await press(/Marta Silva/, 'radio');
+  await press('Withdraw invite');
+  await see('Invite again');
+  expect((await stay.asOwner('GET', taskPath)).assigneeId).toBe(workspaces[0].ownerId);
+});
+
+test('a lost phone is signed out from Linked devices', async () => {
+  const stay = await newStay();
+  const lostPhone = { ...createPhone(), name: 'Lost phone' };
+  const lostAccount = await signInHeadless(stay.email, lostPhone);
+  await openPage(stay, 'Settings');
+  await press(/^Linked devices/);
+  await press('Sign out Lost phone');
+  await see('Sign out Lost phone?');
+  await press('Sign out');
+  await see('Lost phone is signed out');
+  await waitUntil(() => lostAccount.getState().phase === 'signedOut');
+});
+
+test('the workspace is deleted only after its name is typed', async () => {
+  await openPage(await newStay(), 'Settings');
+  await press(/^Delete workspace/);
+  await press('Delete for good');
+  await see('Type the workspace’s name to confirm.');
+  await type('Type “Lisbon Stays” to confirm', 'Lisbon Stays');
+  await press('Delete for good');
+  await see('Lisbon Stays has been deleted');
+  await see('Email me a code');
+});
+
+test('unsent work stays with its workspace across a switch', async () => {
+  const [first, second] = [await newStay(), await newStay()];
+  const phone = createPhone();
+  let areNotesBlocked = true;
+  const httpAdapter = (config) =>
+    areNotesBlocked && config.url === '/notes'
+      ? Promise.reject(new Error('Timeout'))
+      : phone.httpAdapter(config);
+  const account = await signInHeadless(first.email, { ...phone, httpAdapter });
+  const getState = () => account.getState().workspace.store.getState();
+  const firstMemberId = getState().account.memberId;
+  await account.getState().workspace.writes.create('notes', { bookingId: first.booking.id, text: 'Unsent' });
+  const invite = await second.asOwner('POST', '/members', { email: first.email, role: 'manager' });
+
+  await account.switchWorkspace(invite.id);
+  areNotesBlocked = false;
+  await account.getState().workspace.pull();
+  expect(selectRecords(getState(), 'bookings').map(({ id }) => id)).toEqual([second.booking.id]);
+  expect(getState().outbox.entries).toEqual([]);
+
+  await account.switchWorkspace(firstMemberId);
+  const note = await waitUntil(async () => (await first.asOwner('GET', '/sync')).changes.notes[0]);
+  expect(note.text).toBe('Unsent');
+});
