@@ -56,7 +56,8 @@ test('a provider finds the way in, with codes hidden until tapped and nothing to
   });
   const phone = await launch();
   await signIn(email);
-  await press(/Harbour Loft/);
+  await press('Apartments', 'tab');
+  await press(/Cais das Gaivotas 12/);
 
   await press('Copy: Wifi password');
   expect(phone.copy).toHaveBeenCalledWith('sardinha');

@@ -4,6 +4,7 @@ import { buildDayPlan } from '#domain/rules/day-plan.js';
 import { isTaskOpen } from '#domain/rules/tasks.js';
 import SectionHeader from '@/components/navigation/SectionHeader';
 import DayList from '@/components/schedule/DayList';
+import { usePrefetchCovers } from '@/components/schedule/usePrefetchCovers';
 import WeekStrip from '@/components/schedule/WeekStrip';
 import { EmptyState, Screen } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
@@ -59,6 +60,7 @@ export default function ScheduleScreen() {
   const [selectedDate, setSelectedDate] = useState(null);
   const date = selectedDate ?? today;
   const selectDate = (nextDate) => setSelectedDate(nextDate === today ? null : nextDate);
+  usePrefetchCovers([...tasksByDate].flatMap(([dueDate, tasks]) => (dueDate >= today ? tasks : [])));
 
   const todayPlan = buildDayPlan({ tasksByDate, apartmentsById, date: today, today, now });
   const plan = date === today ? todayPlan : buildDayPlan({ tasksByDate, apartmentsById, date, today, now });

@@ -1,9 +1,10 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { getDueDate } from '#domain/rules/tasks.js';
 import Missing from '@/components/navigation/Missing';
 import SharedNotes from '@/components/notes/SharedNotes';
 import SyncNotice from '@/components/sync/SyncNotice';
 import AssigneeRow from '@/components/task-detail/AssigneeRow';
+import { getNoteGroups } from '@/components/task-detail/getNoteGroups';
 import TaskAccess from '@/components/task-detail/TaskAccess';
 import TaskActions from '@/components/task-detail/TaskActions';
 import TaskChecklist from '@/components/task-detail/TaskChecklist';
@@ -21,11 +22,12 @@ import { useTask } from '@/hooks/useTask';
 import { t } from '@/locales';
 import { dotted, formatDate } from '@/locales/format';
 
-/** A provider needs the access details first. A host reviews the work first. */
 function TaskSections({ task, apartment }) {
   const rights = useRights();
   const canWork = useCanWorkOn(task);
   const { finishTask } = useTaskWrites(task);
+  // Fixed on mount, so that the first tick does not move the checklist.
+  const [showsAccessFirst] = useState(!rights.host && task.status === 'todo');
   return (
     <>
       {Boolean(task.instructions) && (
@@ -37,8 +39,10 @@ function TaskSections({ task, apartment }) {
           </Card>
         </Section>
       )}
-      <SharedNotes bookingIds={[task.bookingId, task.nextBookingId]} />
-      {!rights.host && <TaskAccess apartment={apartment} />}
+      {getNoteGroups(task).map(({ bookingId, title }) => (
+        <SharedNotes key={bookingId} bookingIds={[bookingId]} title={title} />
+      ))}
+      {showsAccessFirst && <TaskAccess apartment={apartment} />}
       {task.checklistItems.length > 0 && (
         <Section title={t('Checklist')}>
           <Card>
@@ -50,7 +54,7 @@ function TaskSections({ task, apartment }) {
       <TaskComment task={task} />
       <TaskSupplies apartment={apartment} />
       {rights.stays && <TaskStays task={task} />}
-      {rights.host && <TaskAccess apartment={apartment} />}
+      {!showsAccessFirst && <TaskAccess apartment={apartment} />}
       {canWork && task.status === 'todo' && task.type !== 'check_in' && (
         <Button variant="secondary" icon="checkmark" label={t('Mark done')} onPress={finishTask} />
       )}

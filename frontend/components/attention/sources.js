@@ -3,6 +3,7 @@ import { PLACEHOLDERS } from '#domain/rules/placeholders.js';
 import { isOver, isScheduled, SKIP_REASONS, wasMissed } from '#domain/rules/schedule.js';
 import { changedDetails } from '#domain/rules/stay-details.js';
 import { channelName, CHANNEL_LOOKS, previewOf } from '@/components/messages/words';
+import { SCHEDULE_ATTENTION_SOURCES } from '@/components/schedule/attention-sources';
 import { shownSender, troubleWith } from '@/components/senders/words';
 import { supplyName } from '@/components/stock/words';
 import { t } from '@/locales';
@@ -85,6 +86,7 @@ const describeInvite = ({ workspaceName }) => ({
  * `conversationId` in place of the title, the row names the guest. A record's apartment is named for it.
  */
 export const SOURCES = [
+  ...SCHEDULE_ATTENTION_SOURCES,
   {
     heading: 'Channels to mend',
     icon: 'unlink-outline',

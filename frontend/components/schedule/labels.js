@@ -3,8 +3,8 @@ import { formatApartmentTime, formatRelativeDate, getTaskTitle } from '@/compone
 import { t } from '@/locales';
 import { dotted } from '@/locales/format';
 
-export const formatPartySize = ({ nextGuestCount: count }) =>
-  count > 0 ? t('{{count}} guests', { count, defaultValue_one: '1 guest' }) : null;
+export const formatPartySize = ({ type, nextGuestCount: count }) =>
+  type !== 'maintenance' && count > 0 ? t('{{count}} guests', { count, defaultValue_one: '1 guest' }) : null;
 
 /** "Cleaning · 11:00". A job that is listed on another `date` than its own also shows its due date. */
 export function formatJobSummary(task, apartment, { date, today }) {

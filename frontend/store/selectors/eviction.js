@@ -1,6 +1,6 @@
 import { RECORD_TYPES } from '#domain/records/index.js';
 import { addDays, WORKING_SET_DAYS } from '#domain/rules/stays.js';
-import { selectRecords } from './records';
+import { selectRecords, selectRecordsBy } from './records';
 
 const stayOf = (name, record) => (name === 'bookings' ? record.id : record.bookingId);
 
@@ -23,5 +23,9 @@ export function selectEvictable(state, now) {
   }
   const idsIn = (name) =>
     selectRecords(state, name).flatMap((record) => (old.has(stayOf(name, record)) ? record.id : []));
-  return Object.fromEntries(names.map((name) => [name, idsIn(name)]));
+  const evictable = Object.fromEntries(names.map((name) => [name, idsIn(name)]));
+  const proofPhotoIds = evictable.tasks
+    .flatMap((taskId) => selectRecordsBy(state, 'photos', 'taskId', taskId))
+    .flatMap((photo) => (photo.album === 'task' ? photo.id : []));
+  return { ...evictable, photos: proofPhotoIds };
 }

@@ -1,19 +1,19 @@
 import { isTaskStarted } from '#domain/rules/day-plan.js';
 import { dateIn } from '#domain/rules/stays.js';
-import { useSharedNotes } from '@/components/notes/SharedNotes';
 import StuckWrite from '@/components/sync/StuckWrite';
 import TaskActions from '@/components/task-detail/TaskActions';
 import TaskChecklist from '@/components/task-detail/TaskChecklist';
 import TaskCover from '@/components/task-detail/TaskCover';
 import { formatApartmentTime } from '@/components/tasks/labels';
 import TaskStatusPill from '@/components/tasks/TaskStatusPill';
-import { Card, Icon, Notice, Stack, Tappable, Text } from '@/components/ui';
-import { useOpen } from '@/hooks/useOpen';
+import { Card, Icon, Stack, Tappable, Text } from '@/components/ui';
+import { useOpen, useSelectedId } from '@/hooks/useOpen';
 import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { dotted, formatDate } from '@/locales/format';
 import { formatJobSummary, formatPartySize } from '../labels';
 import AccessChips from './AccessChips';
+import Briefing from './Briefing';
 import styles from './styles';
 
 const PREVIEW_ITEM_COUNT = 3;
@@ -38,12 +38,13 @@ function ReadyBy({ task, apartment, date }) {
 /** The most urgent job of `date`. Today's can be worked on from the card. */
 export default function JobCard({ task, date, today }) {
   const apartment = useRecord('apartments', task.apartmentId);
-  const notes = useSharedNotes([task.bookingId, task.nextBookingId]);
+  const selectedId = useSelectedId();
   const open = useOpen();
   if (!apartment) return null;
 
   const isToday = date === today;
-  const briefing = [task.instructions, ...notes.map((note) => note.text)].filter(Boolean).join('\n');
+  // A wide layout shows the selected job's controls in the pane beside the list.
+  const showsControls = isToday && selectedId !== task.id;
   return (
     <Card flush tone={isToday ? 'emerald' : undefined}>
       <Tappable onPress={() => open('task', { id: task.id })}>
@@ -63,11 +64,11 @@ export default function JobCard({ task, date, today }) {
       <Stack gap="sm" style={styles.body}>
         <StuckWrite record={task} />
         <AccessChips apartment={apartment} />
-        {Boolean(briefing) && <Notice icon="document-text-outline">{briefing}</Notice>}
-        {isToday && task.checklistItems.length > 0 && (
+        <Briefing task={task} />
+        {showsControls && task.checklistItems.length > 0 && (
           <TaskChecklist task={task} maxItems={isTaskStarted(task) ? undefined : PREVIEW_ITEM_COUNT} />
         )}
-        {isToday && <TaskActions task={task} />}
+        {showsControls && <TaskActions task={task} />}
       </Stack>
     </Card>
   );

@@ -1,7 +1,8 @@
 import { Sheet } from '@/components/modals';
-import { Card, Text } from '@/components/ui';
+import { Button, Card, Text } from '@/components/ui';
 import RefusedUpload from '@/components/uploads/RefusedUpload';
-import { useNow } from '@/contexts/WorkspaceContext';
+import { useConfirm } from '@/contexts/FeedbackContext';
+import { useNow, useServer } from '@/contexts/WorkspaceContext';
 import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { dotted, formatClock, formatDay } from '@/locales/format';
@@ -21,10 +22,36 @@ function Entry({ entry: { key, type, id, values, shown, subject, changedAt, refu
   );
 }
 
+function DiscardAllButton({ entries }) {
+  const { writes, uploads } = useServer();
+  const confirm = useConfirm();
+
+  async function discardAll() {
+    const isConfirmed = await confirm({
+      title: t('Discard {{count}} changes?', { count: entries.length }),
+      body: t('They exist only on this device, and can’t be brought back.'),
+      confirmLabel: t('Discard'),
+      cancelLabel: t('Keep them'),
+      tone: 'red',
+      icon: 'trash-outline',
+    });
+    if (isConfirmed)
+      entries.forEach((entry) => (entry.verb ? writes.discard(entry.key) : uploads.discard(entry.id)));
+  }
+
+  return <Button variant="danger" label={t('Discard all')} onPress={discardAll} />;
+}
+
 /** Every refused or held write, so that none is lost with a record that has gone from the screen. */
 export default function StuckWrites({ entries, ...rest }) {
   return (
-    <Sheet title={t('Changes that need you')} icon="alert-circle-outline" tone="red" {...rest}>
+    <Sheet
+      title={t('Changes that need you')}
+      icon="alert-circle-outline"
+      tone="red"
+      footer={entries.length > 1 && <DiscardAllButton entries={entries} />}
+      {...rest}
+    >
       {entries.map((entry) =>
         entry.verb ? (
           <Entry key={entry.key} entry={entry} />

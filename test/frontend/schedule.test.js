@@ -1,0 +1,163 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { screen } from '@testing-library/react-native';
+import { waitUntil } from '../support/wait-until';
+import { launch, press, see, signIn, type } from './support/app';
+import { newStay } from './support/server';
+
+const DAY_MS = 24 * 60 * 60_000;
+
+const CHECKLIST_ITEMS = [
+  { id: 'beds', text: 'Change the beds' },
+  { id: 'bath', text: 'Clean the bathroom' },
+];
+
+/** Signs in a provider whose one job, due now, comes before the arrival of three guests. */
+async function openSchedule({ taskFields, permissions } = {}) {
+  const { apartment, booking, asOwner } = await newStay({ channels: [], inDays: 3, adults: 3 });
+  const email = `${randomUUID()}@example.com`;
+  const provider = await asOwner('POST', '/members', { email, apartmentIds: [apartment.id], ...permissions });
+  await asOwner('PATCH', `/apartments/${apartment.id}`, { address: 'Cais das Gaivotas 12' });
+  await asOwner('PATCH', `/workspaces/${apartment.workspaceId}`, { timeZone: apartment.timeZone });
+  await asOwner('POST', '/notes', {
+    bookingId: booking.id,
+    text: 'Set up the cot',
+    sharedWithProviders: true,
+  });
+  const task = await asOwner('POST', '/tasks', {
+    apartmentId: apartment.id,
+    assigneeId: provider.id,
+    dueAt: new Date().toISOString(),
+    checklistItems: CHECKLIST_ITEMS,
+    ...taskFields,
+  });
+  const phone = await launch();
+  await signIn(email);
+  await see('Harbour Loft');
+
+  const taskPath = `/tasks/${task.id}`;
+  const waitForTask = (predicate) =>
+    waitUntil(async () => {
+      const savedTask = await asOwner('GET', taskPath);
+      return predicate(savedTask) && savedTask;
+    });
+  return { phone, apartment, asOwner, taskPath, waitForTask };
+}
+
+test('the first job shows its deadline, party size, shared note, door code and directions', async () => {
+  const { phone } = await openSchedule();
+  await see(/^Ready by .*15:00 · 3 guests$/);
+  await see('Set up the cot');
+  await press('Door code');
+  await see('4821');
+  await press('Directions');
+  expect(phone.openMaps).toHaveBeenCalledWith({ address: 'Cais das Gaivotas 12' });
+});
+
+test('a job done offline survives a restart and reaches the server with its photo', async () => {
+  const { phone, waitForTask } = await openSchedule();
+  const bytes = readFileSync('test/support/red.heic');
+  phone.pickFiles.mockResolvedValueOnce({
+    files: [{ name: 'bed.heic', bytes, size: bytes.length, mimeType: 'image/heic' }],
+  });
+  phone.setOnline(false);
+  await press('Start');
+  await press('Change the beds', 'checkbox');
+  await press('Clean the bathroom', 'checkbox');
+  await press('Photograph');
+  await press('Take a photo');
+  await press('Mark done');
+  await see('Offline · 5 changes waiting for connection');
+
+  await screen.unmountAsync();
+  await launch(phone);
+  await see('All done today');
+  phone.setOnline(true);
+  const savedTask = await waitForTask(
+    ({ status, photoPaths }) => status === 'done' && photoPaths.length === 1,
+  );
+  expect(savedTask.checklist).toEqual({ beds: true, bath: true });
+});
+
+test('finishing with unticked steps asks first, and the job can be reopened', async () => {
+  const { waitForTask } = await openSchedule();
+  await press(/Harbour Loft/);
+  await press('Change the beds', 'checkbox');
+  await press('Mark done');
+  await see('1 step is not ticked');
+  await press('Mark done anyway');
+  await waitForTask(({ status }) => status === 'done');
+  await press('Reopen');
+  expect(await waitForTask(({ status }) => status !== 'done')).toMatchObject({
+    status: 'in_progress',
+    finishedAt: null,
+  });
+});
+
+test('an issue report keeps the existing comment', async () => {
+  const { waitForTask } = await openSchedule();
+  await press(/Harbour Loft/);
+  await press(/Add a comment/);
+  await type('What should the team know?', 'The lamp flickers.');
+  await press('Save');
+  await press('Report an issue');
+  await press('Something is broken');
+  await press('Report');
+  expect(await waitForTask(({ issueOpen }) => issueOpen)).toMatchObject({
+    status: 'issue',
+    comment: 'The lamp flickers.\nSomething is broken',
+  });
+});
+
+test('an item added from a job is listed for that apartment', async () => {
+  const { apartment, asOwner } = await openSchedule();
+  await press(/Harbour Loft/);
+  await press(/Add to the shopping list/);
+  await type('Add an item', '6 sponges');
+  await press('Add');
+  const savedItem = await waitUntil(async () => (await asOwner('GET', '/sync')).changes.shoppingItems[0]);
+  expect(savedItem).toMatchObject({ quantity: 6, apartmentId: apartment.id });
+});
+
+test('an edit of a job that was cancelled meanwhile shows its refusal on the job', async () => {
+  const { phone, asOwner, taskPath } = await openSchedule();
+  await press(/Harbour Loft/);
+  phone.setOnline(false);
+  await asOwner('PATCH', taskPath, { status: 'cancelled' });
+  await press('Start');
+  phone.setOnline(true);
+  await see('This job was cancelled.');
+  await press('Discard');
+  expect(screen.queryByText('Not saved')).toBeNull();
+});
+
+test('offline edits of a job that went to someone else are named, and can be discarded together', async () => {
+  const { phone, apartment, asOwner, taskPath } = await openSchedule();
+  const { ownerId } = await asOwner('GET', `/workspaces/${apartment.workspaceId}`);
+  phone.setOnline(false);
+  await asOwner('PATCH', taskPath, { assigneeId: ownerId });
+  await press('Change the beds', 'checkbox');
+  await press('Clean the bathroom', 'checkbox');
+  phone.setOnline(true);
+  await see('2 changes have not gone through');
+  await press('Review');
+  expect(await see(/^Harbour Loft · Cleaning/)).toHaveLength(2);
+  await press('Discard all');
+  await press('Discard');
+  expect(screen.queryByText(/not gone through/)).toBeNull();
+});
+
+test('a job left open last week is on today’s schedule and behind the bell', async () => {
+  await openSchedule({ taskFields: { dueAt: new Date(Date.now() - 7 * DAY_MS).toISOString() } });
+  await see('1 overdue');
+  await press(/^Attention/);
+  await see('Overdue jobs');
+});
+
+test('with the contact permission a job opens its stay, without documents or messages', async () => {
+  await openSchedule({ permissions: { canSeeGuestContact: true } });
+  await press(/Harbour Loft/);
+  await press(/Lucía Ortega/);
+  await see(/7700 ?900101/);
+  expect(screen.queryByText(/^(Documents|Message)$/)).toBeNull();
+});
