@@ -42,7 +42,7 @@ const THREADS = {
       3 * DAYS,
       'guest',
       'messenger',
-      { body: 'وصلنا، الشقة رائعة. شكرًا!', content: { type: 'image' }, sampleFile: 'view.jpg' },
+      { body: 'وصلنا، الشقة رائعة. شكرًا!', content: { type: 'image', fileNames: ['view.jpg'] } },
     ],
     [3 * DAYS - 12, 'owner', 'messenger', 'أهلًا وسهلًا! نتمنى لكم إقامة سعيدة.'],
     [91, 'guest', 'messenger', 'هل يمكن تأخير المغادرة ساعة؟'],
@@ -57,8 +57,7 @@ const THREADS = {
         subject: 'Re: Votre arrivée à Alfama Nest',
         body: 'Nous sommes bien arrivés, tout est parfait, comme l’an dernier. Voici la fiche signée.',
         quoted: 'Lisbon Stays a écrit :\nBonjour Camille, nous avons hâte de vous accueillir à Alfama Nest.',
-        content: { type: 'document' },
-        sampleFile: 'fiche-voyageur.pdf',
+        content: { type: 'document', fileNames: ['fiche-voyageur.pdf'] },
       },
     ],
     [22 * HOURS, 'owner', 'email', 'Bon séjour à Lisbonne !'],
@@ -133,7 +132,7 @@ export async function seedConversations(stack, world) {
       await backThen(minutesAgo, (tx) =>
         who === 'guest' ? receive(tx, channel, { address, ...said }) : recordSent(tx, booking, sent),
       );
-      if (text.sampleFile) await attachSampleFile(stack, booking, text.sampleFile);
+      for (const fileName of text.content?.fileNames ?? []) await attachSampleFile(stack, booking, fileName);
       if (who !== 'guest') await owner.patch(`/conversations/${booking.id}`, { readUpTo: clock.now() });
     }
   }

@@ -1,4 +1,4 @@
-import { IMAGE_TYPES, MAX_FILE_BYTES, PDF } from './files.js';
+import { IMAGE_TYPES, MAX_FILE_BYTES, PDF, sanitizeFileName } from './files.js';
 
 export const ATTACHMENT_TYPES = [...IMAGE_TYPES, PDF];
 
@@ -11,16 +11,19 @@ const MAX_BYTES_BY_CHANNEL = {
   email: { image: 15_000_000, document: 15_000_000 },
 };
 
-/** The `content.type` of a message that carries `files`. */
-export function getContentType(files) {
+function getContentType(files) {
   if (files.length > 1) return 'attachments';
   return files[0].mimeType?.startsWith('image/') ? 'image' : 'document';
 }
 
 export const hasAttachments = ({ content }) => ['image', 'document', 'attachments'].includes(content?.type);
 
-/** The `content` of an outgoing message that carries one file. */
-export const describeFile = (file) => ({ type: getContentType([file]), sizeBytes: file.sizeBytes });
+/** The `content` of a message that carries `files`: what its preview, search and channel limits need. */
+export const describeFiles = (files) => ({
+  type: getContentType(files),
+  fileNames: files.flatMap(({ fileName }) => (fileName ? sanitizeFileName(fileName) : [])),
+  sizeBytes: files.reduce((total, { sizeBytes = 0 }) => total + sizeBytes, 0),
+});
 
 /** Why `channel` can't send the file of `message` (a key of FAILURE_REASONS), or null. */
 export function getFileObstacle(channel, message) {

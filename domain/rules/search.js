@@ -11,7 +11,7 @@ export const searchWords = (search) => foldText(search).split(' ').filter(Boolea
 
 /** All of a message that a search looks through. A mail's quoted history is left out: it repeats other messages. */
 export function searchableText({ body, hostBody, subject, content }) {
-  const fileNames = (content?.files ?? [content]).map((file) => file?.fileName);
+  const fileNames = content?.fileNames ?? [];
   return [body, hostBody, subject, content?.name, content?.address, ...fileNames].filter(Boolean).join('\n');
 }
 

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useServer } from '@/contexts/WorkspaceContext';
 
@@ -20,3 +21,11 @@ export function useUploads(type, fields) {
 /** The progress of the upload `id` from 0 to 1, or null while it is not being sent. */
 export const useUploadProgress = (id) =>
   useSelector(({ uploads: { sending } }) => (sending?.id === id ? sending.progress : null));
+
+/** The local URI of the upload `id`'s file, or null until it is known. */
+export function useUploadUri(id) {
+  const { uploads } = useServer();
+  const [uri, setUri] = useState(null);
+  useEffect(() => void uploads.uriOf(id).then(setUri), [uploads, id]);
+  return uri;
+}

@@ -25,3 +25,10 @@ export function reasonToAsk(state, entry) {
   const age = Date.now() + state.outbox.clockOffset - Date.parse(changedAt);
   return age > STALE_AFTER_MS ? 'stale' : null;
 }
+
+/** Whether an upload `entry` is a guest message that has waited so long that its author should confirm it. */
+export const isStaleUpload = (state, { id, type, submittedAt, isConfirmed }) =>
+  type === 'attachments' &&
+  !isConfirmed &&
+  Date.now() - submittedAt > STALE_AFTER_MS &&
+  !selectStored(state, type, id);

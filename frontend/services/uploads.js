@@ -1,23 +1,25 @@
 import { IMAGE_TYPES, MAX_FILE_BYTES, TOO_LARGE } from '#domain/rules/files.js';
 import { recordsReceived } from '@/store/records';
-import { uploadJudged, uploadLeft, uploadProgressed, uploadQueued } from '@/store/uploads';
+import { uploadJudged, uploadLeft, uploadProgressed, uploadQueued, uploadSubmitted } from '@/store/uploads';
 import { createBackoff } from './backoff';
 import { ApiError } from './http';
 import { oneAtATime } from './one-at-a-time';
+import { isStaleUpload } from './second-thoughts';
 
 const TIMEOUT_MS = 5 * 60_000;
 const SERVER_TRIES = 5;
 const NOT_KEPT = 'This file could not be read or saved. Free some space on this device and choose it again.';
 const LOST = 'This file is no longer on this device. Choose it again.';
+const STALE = 'You wrote this over an hour ago. Should it still go?';
 // The file itself is at fault, so another try would end the same way.
 const FINAL_STATUSES = [410, 413, 415, 422];
 
 const keyOf = (id) => `${id}.upload`;
 
 /** The uploads' own lane beside the outbox, so that a photo never holds up an edit. Files go one at a time, in order. */
-export function createUploads({ device, session, store, persistor, cache, signal }) {
+export function createUploads({ device, session, store, persistor, cache, pull, signal }) {
   const folder = device.openFolder(`uploads.${store.getState().account.memberId}`, { lasting: true });
-  const nextEntry = () => store.getState().uploads.entries.find((entry) => !entry.refusal);
+  const nextEntry = () => store.getState().uploads.entries.find((entry) => !entry.refusal && !entry.isDraft);
   const isOnline = () => store.getState().connection.status === 'online';
   const failures = new Map();
   let current = null;
@@ -53,13 +55,18 @@ export function createUploads({ device, session, store, persistor, cache, signal
   }
 
   async function settle(entry) {
-    const { id, type } = entry;
+    const { id, type, changesOthers } = entry;
+    if (isStaleUpload(store.getState(), entry)) {
+      store.dispatch(uploadJudged({ id, refusal: { message: STALE, isStale: true } }));
+      return;
+    }
     const stopper = new AbortController();
     current = { id, stopper };
     store.dispatch(uploadProgressed({ id, progress: 0 }));
     try {
       const record = await post(entry, stopper);
       store.dispatch(recordsReceived({ changes: { [type]: [record] } }));
+      if (changesOthers) await pull();
       await cache.save();
       await forget(id);
     } catch (error) {
@@ -101,17 +108,24 @@ export function createUploads({ device, session, store, persistor, cache, signal
     send,
 
     /** Queues picked files, each to become a record of `type`. `fields` are those of `POST /media`. */
-    async add(type, fields, files) {
+    async add(type, fields, files, { isDraft, changesOthers } = {}) {
       for (const picked of files) {
         const id = device.newId();
         const message = await keep(id, picked);
         if (message) device.deletePickedFile(picked);
         const refusal = message && { message, final: true };
+        const { name, mimeType, size: sizeBytes } = picked;
         store.dispatch(
-          uploadQueued({ id, type, fields, name: picked.name, mimeType: picked.mimeType, refusal }),
+          uploadQueued({ id, type, fields, name, mimeType, sizeBytes, refusal, isDraft, changesOthers }),
         );
         send();
       }
+    },
+
+    /** Sends a draft, with `fields` added to its own. */
+    submit(id, fields) {
+      store.dispatch(uploadSubmitted({ id, fields, submittedAt: Date.now() }));
+      send();
     },
 
     retry(id) {

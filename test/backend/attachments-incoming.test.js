@@ -54,6 +54,15 @@ test('a messenger PDF is stored unchanged under its own name', async () => {
   assert.deepEqual(Buffer.from(await response.arrayBuffer()), pdf.bytes);
 });
 
+test('a search finds a message by its file name', async () => {
+  const { owner, attachment } = await receiveByMessenger(createPdf('Billete.pdf'));
+  const { changes } = await owner.get('/search/messages?q=billete');
+  assert.deepEqual(
+    changes.messages.map(({ id }) => id),
+    [attachment.messageId],
+  );
+});
+
 test('an attachment is served with no-store', async () => {
   const { owner, attachment } = await receiveByMessenger(photo);
   const { headers } = await fetchMedia(server, owner, attachment);

@@ -26,7 +26,7 @@ async function readUpToFile(parts, fields) {
 export async function uploadRoute(app, context, kinds) {
   const { store } = context;
   const envelope = z.object({
-    kind: oneOf(kinds.flatMap(({ names }) => names)),
+    kind: oneOf([...new Set(kinds.flatMap(({ names }) => names))]),
     id: id.optional(),
     fileName: z.string().optional(),
   });

@@ -4,7 +4,7 @@ import { bookings } from '#domain/records/bookings.js';
 import { id, language, oneOf, text } from '#domain/records/fields.js';
 import {
   ATTACHMENT_TYPES,
-  describeFile,
+  describeFiles,
   hasAttachments,
   MAX_CAPTION_LENGTH,
 } from '#domain/rules/attachments.js';
@@ -28,7 +28,7 @@ async function queueFileMessage(tx, { conversationId, channel, body, language: b
     channel,
     body,
     language: bodyLanguage,
-    content: describeFile(file),
+    content: describeFiles([file]),
   });
   return tx.asSystem(() =>
     tx.create(attachments, {

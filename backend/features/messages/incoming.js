@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { bookings } from '#domain/records/bookings.js';
 import { conversations } from '#domain/records/conversations.js';
 import { messages } from '#domain/records/messages.js';
-import { getContentType } from '#domain/rules/attachments.js';
+import { describeFiles } from '#domain/rules/attachments.js';
 import { MESSENGER_WINDOW_MS } from '#domain/rules/fallback.js';
 import { stayForMessage } from '#domain/rules/stays.js';
 import { receiveVerdict } from '../approvals/index.js';
@@ -67,7 +67,7 @@ async function noteReach(tx, channel, event, { handle, stays, sentAt }) {
 /** What came with or instead of the text. "Yes" lifts a STOP, and from anyone else is just an answer. */
 async function contentOf(tx, { content, attachments, optOut }, handle) {
   if (content) return content;
-  if (attachments?.length > 0) return { type: getContentType(attachments) };
+  if (attachments?.length > 0) return describeFiles(attachments);
   if (optOut) return { type: 'opt_out' };
   return optOut === false && (await hasOptedOut(tx, handle)) ? { type: 'opt_in' } : undefined;
 }

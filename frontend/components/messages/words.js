@@ -23,7 +23,7 @@ const CONTENT_LOOKS = {
   location: { label: 'Location', icon: 'location', tone: 'cyan' },
   image: { label: 'Photo', icon: 'image-outline', tone: 'blue' },
   document: { label: 'Document', icon: 'document-outline', tone: 'blue' },
-  attachments: { label: 'Attachment', icon: 'attach' },
+  attachments: { label: 'Attachments', icon: 'attach' },
   audio: {
     label: 'Voice message',
     icon: 'mic-outline',

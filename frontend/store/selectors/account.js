@@ -11,5 +11,8 @@ export const selectIsOffline = (state) => state.connection.status === 'offline';
 export const selectUnsent = createSelector(
   (state) => state.outbox.entries,
   (state) => state.uploads.entries,
-  (writes, uploads) => [...writes.filter((entry) => !entry.quiet), ...uploads],
+  (writes, uploads) => [
+    ...writes.filter((entry) => !entry.quiet),
+    ...uploads.filter((entry) => !entry.isDraft),
+  ],
 );

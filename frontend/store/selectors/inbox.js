@@ -3,6 +3,7 @@ import { shallowEqual } from 'react-redux';
 import { ascending, descending } from '#domain/rules/order.js';
 import { phoneSpellings } from '#domain/rules/phone.js';
 import { isCancelled } from '#domain/rules/stays.js';
+import { selectUploadingMessages } from './file-messages';
 import { selectRecord, selectRecords, selectRecordsBy } from './records';
 
 /** Whether a draft has words in it, and not only a choice of channel or language. */
@@ -25,7 +26,8 @@ const selectStaysWithOnlyADraft = createSelector(
 const selectBegun = createSelector(
   (state) => selectRecords(state, 'conversations'),
   (state) => state.outbox.entries,
-  (conversations, entries) => {
+  selectUploadingMessages,
+  (conversations, entries, uploadingMessages) => {
     const byId = new Map(conversations.map((conversation) => [conversation.id, conversation]));
     for (const { type, verb, values, shown, changedAt } of entries) {
       if (type !== 'messages' || verb !== 'create') continue;
@@ -33,6 +35,13 @@ const selectBegun = createSelector(
       const { conversationId: id, bookingId, apartmentId } = lastMessage;
       if (byId.get(id)?.lastMessageAt > changedAt) continue;
       byId.set(id, { id, bookingId, apartmentId, ...byId.get(id), lastMessage, lastMessageAt: changedAt });
+    }
+    for (const message of uploadingMessages) {
+      const { conversationId: id, createdAt, content } = message;
+      if (byId.get(id)?.lastMessageAt > createdAt) continue;
+      const lastMessage = { ...message, contentType: content.type };
+      // Only a stay can be written to before its conversation exists.
+      byId.set(id, { id, bookingId: id, ...byId.get(id), lastMessage, lastMessageAt: createdAt });
     }
     return [...byId.values()].filter(({ lastMessageAt }) => lastMessageAt).sort(descending('lastMessageAt'));
   },
@@ -66,10 +75,17 @@ export const selectUnreadThreads = createSelector(
 /** A conversation's messages in order, and after them those that the server does not have yet. */
 export const selectTimeline = createSelector(
   (state, id) => selectRecordsBy(state, 'messages', 'conversationId', id),
-  (messages) => [
-    ...messages.filter(({ postedAt }) => postedAt).sort(ascending('postedAt')),
-    ...messages.filter(({ version }) => !version).sort(ascending('createdAt')),
-  ],
+  selectUploadingMessages,
+  (_, id) => id,
+  (messages, uploadingMessages, id) => {
+    const uploading = uploadingMessages.filter(
+      (message) => message.conversationId === id && !messages.some((stored) => stored.id === message.id),
+    );
+    return [
+      ...messages.filter(({ postedAt }) => postedAt).sort(ascending('postedAt')),
+      ...[...messages.filter(({ version }) => !version), ...uploading].sort(ascending('createdAt')),
+    ];
+  },
 );
 
 /** The senders whom a host linked to a stay, from its messages. */

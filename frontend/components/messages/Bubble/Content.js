@@ -1,5 +1,5 @@
 import { formatPhone } from '#domain/rules/phone.js';
-import { Button, Icon, IconTile, Stack, Text } from '@/components/ui';
+import { Button, IconTile, Stack, Text } from '@/components/ui';
 import { useDevice } from '@/contexts/DeviceContext';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useCopy } from '@/hooks/useCopy';
@@ -58,26 +58,15 @@ function Location({ content: { name, address, latitude, longitude } }) {
   );
 }
 
-function Attachments({ content: { files } }) {
-  return files.map(({ fileName }, index) => (
-    <Stack key={index} row gap="xs" style={styles.file}>
-      <Icon name="attach" tone="soft" size={16} />
-      <Text variant="detail" tone="soft" lines={2} style={styles.shrinks}>
-        {fileName || t('Attachment')}
-      </Text>
-    </Stack>
-  ));
-}
-
 const Reaction = ({ content }) => <Text>{t('Reacted with {{emoji}}', { emoji: content.emoji })}</Text>;
 
 const NewNumber = ({ address }) => (
   <Kind type="new_number" title={address && t('New number: {{number}}', { number: formatPhone(address) })} />
 );
 
-const Other = ({ content }) => <Kind type={content.type} detail={content.fileName} />;
+const Other = ({ content }) => <Kind type={content.type} />;
 
-const DRAWN_AS = { location: Location, attachments: Attachments, reaction: Reaction, new_number: NewNumber };
+const DRAWN_AS = { location: Location, reaction: Reaction, new_number: NewNumber };
 
 /** What came with or instead of text. */
 export default function Content({ message: { content, address } }) {

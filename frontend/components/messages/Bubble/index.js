@@ -1,10 +1,13 @@
 import { View } from 'react-native';
+import { hasAttachments } from '#domain/rules/attachments.js';
 import { canRetry } from '#domain/rules/message-status.js';
 import StuckWrite from '@/components/sync/StuckWrite';
 import { Icon, Pill, Stack, Text } from '@/components/ui';
 import { useRecord, useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { dotted, formatClock } from '@/locales/format';
+import Attachments from '../Attachments';
+import PendingAttachment from '../Attachments/PendingAttachment';
 import MessageStatus from '../MessageStatus';
 import { channelName, firstNameOf, partnerName } from '../words';
 import Attempts from './Attempts';
@@ -12,6 +15,7 @@ import Content from './Content';
 import Failure from './Failure';
 import Folded from './Folded';
 import styles from './styles';
+import UploadRefusal from './UploadRefusal';
 import Words from './Words';
 
 function Heading({ message: { direction, automatic, templateName, linkedFrom, channel, subject, body } }) {
@@ -57,18 +61,32 @@ function Facts({ message, booking }) {
 
 /** One message. `found` rings the one that a search led to. */
 export default function Bubble({ message, thread, found }) {
-  const { id, direction, content, body, hostBody, quoted, errorDetail } = message;
+  const { id, direction, content, subject, body, hostBody, quoted, errorDetail, upload } = message;
   const { host } = useRights();
   const troubled = canRetry(message) || message.refusal || message.held;
-  const enclosed = content?.type === 'attachments';
+  const Files = upload ? PendingAttachment : Attachments;
+  const files = hasAttachments(message) && <Files key={`${id} files`} message={message} />;
+  // A caption goes under its file, while a mail's files follow its text.
+  const showsFilesFirst = Boolean(files) && !subject;
   const side = direction === 'out' ? styles.outgoing : styles.incoming;
 
   return (
-    <View role="article" style={[styles.bubble, side, troubled && styles.troubled, found && styles.found]}>
+    <View
+      role="article"
+      style={[
+        styles.bubble,
+        side,
+        files && styles.withFiles,
+        showsFilesFirst && styles.filesFirst,
+        troubled && styles.troubled,
+        found && styles.found,
+      ]}
+    >
       <Heading message={message} />
-      {content && !enclosed && <Content message={message} />}
+      {content && !files && <Content message={message} />}
+      {showsFilesFirst && files}
       {Boolean(body) && <Words text={body} />}
-      {enclosed && <Content message={message} />}
+      {!showsFilesFirst && files}
       {Boolean(hostBody) && (
         <View style={styles.ruled}>
           <Words text={hostBody} variant="detail" tone="accentPale" />
@@ -81,7 +99,7 @@ export default function Bubble({ message, thread, found }) {
         <Folded key={id} label={t('What the service said')} text={errorDetail} />
       )}
       {canRetry(message) && !message.refusal && <Failure message={message} thread={thread} />}
-      <StuckWrite record={message} />
+      {upload?.refusal ? <UploadRefusal upload={upload} /> : <StuckWrite record={message} />}
     </View>
   );
 }

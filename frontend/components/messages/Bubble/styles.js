@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { COLORS, LAYOUT, RADII, SPACE, TONES } from '@/styles/theme';
+import { COLORS, LAYOUT, SPACE, TONES } from '@/styles/theme';
 
 export default StyleSheet.create({
   bubble: { maxWidth: '86%', gap: SPACE.xs, borderRadius: 20, paddingHorizontal: 14, paddingVertical: 10 },
@@ -12,7 +12,8 @@ export default StyleSheet.create({
   inlineActions: { marginVertical: -SPACE.sm, marginLeft: -SPACE.xs },
   shrinks: { flexShrink: 1 },
   kind: { paddingVertical: SPACE.xs },
-  file: { padding: SPACE.sm, borderRadius: RADII.small, backgroundColor: COLORS.line },
+  withFiles: { width: 300 },
+  filesFirst: { paddingTop: 6 },
   fold: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,7 +11,7 @@ import { useRemedy } from './useRemedy';
 
 /** Each channel with where it leads, or why it can't be used and what would mend that. */
 export default function ChannelPicker({ composer, booking, pickTemplate, onClose, ...rest }) {
-  const { reach, body, approved, change } = composer;
+  const { reach, outgoing, change } = composer;
   const now = useNow();
   const remedyFor = useRemedy(booking, pickTemplate);
   const closeAnd = (action) => () => {
@@ -31,10 +31,11 @@ export default function ChannelPicker({ composer, booking, pickTemplate, onClose
   function renderChannel(channel) {
     const { icon, tone } = CHANNEL_LOOKS[channel];
     const title = channelName(channel, booking);
-    const obstacle = obstacleOn(channel, reach, now, { body, approved });
+    const obstacle = obstacleOn(channel, reach, now, outgoing);
     if (obstacle === 'no_platform') return null;
     if (obstacle) {
-      const remedy = remedyFor(channel, obstacle);
+      // An approved template passes a shut window, but takes no file with it.
+      const remedy = outgoing.content && obstacle === 'window_shut' ? null : remedyFor(channel, obstacle);
       const action = remedy && (
         <Button variant="text" small label={remedy.label} onPress={closeAnd(remedy.onPress)} />
       );

@@ -8,16 +8,20 @@ import { useRemedy } from './useRemedy';
 
 /** The one thing that most needs saying before this message goes. */
 export default function Remarks({
-  composer: { channel, obstacle, rendered, template, language },
+  composer: { channel, obstacle, rendered, template, language, files },
   booking,
   pickTemplate,
+  pickChannel,
 }) {
   const { readsEmailReplies } = useWorkspace();
   const remedyFor = useRemedy(booking, pickTemplate);
 
   if (obstacle) {
+    const action = files.content
+      ? { label: t('Change'), onPress: pickChannel }
+      : remedyFor(channel, obstacle);
     return (
-      <Notice tone="amber" action={remedyFor(channel, obstacle)}>
+      <Notice tone="amber" action={action}>
         {t(FAILURE_REASONS[obstacle])}
       </Notice>
     );

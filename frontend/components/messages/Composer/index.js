@@ -1,14 +1,18 @@
 import { useState } from 'react';
+import { ATTACHMENT_TYPES } from '#domain/rules/attachments.js';
 import { englishLanguageName, nativeLanguageName } from '#domain/rules/language.js';
 import { isRightToLeft } from '#domain/rules/text.js';
 import { languageOptions } from '@/components/forms/languages';
 import { ChoiceSheet } from '@/components/modals';
 import { Chip, ChipRow, IconButton, Stack, TextBox } from '@/components/ui';
+import DropZone from '@/components/uploads/DropZone';
+import { useFilePicker } from '@/components/uploads/useFilePicker';
 import { useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { CHANNEL_LOOKS, channelName } from '../words';
 import ChannelHint from './ChannelHint';
 import ChannelPicker from './ChannelPicker';
+import DraftFiles from './DraftFiles';
 import Hint from './Hint';
 import LanguageOffer from './LanguageOffer';
 import ReadingPicker from './ReadingPicker';
@@ -20,12 +24,20 @@ import { useComposer } from './useComposer';
 
 export default function Composer({ thread }) {
   const composer = useComposer(thread);
-  const { body, hostBody, channel, language, template, canSend, change, type, send } = composer;
+  const { body, hostBody, channel, language, template, files, canSend, change, type, send } = composer;
   const { booking } = thread;
   const { host } = useRights();
   const [picker, setPicker] = useState(null);
   const sheet = (name) => ({ open: picker === name, onClose: () => setPicker(null) });
   const pickTemplate = () => setPicker('template');
+  const filePicker = useFilePicker({
+    title: t('Attach a photo or PDF'),
+    types: ATTACHMENT_TYPES,
+    onFiles: files.add,
+  });
+  const placeholder = files.content
+    ? t('Add a caption…')
+    : t('Write in {{language}}…', { language: t(englishLanguageName(language)) });
 
   const sendOnShortcut = ({ nativeEvent: { key, ctrlKey, metaKey } }) =>
     key === 'Enter' && (ctrlKey || metaKey) && send();
@@ -33,7 +45,13 @@ export default function Composer({ thread }) {
   return (
     <Stack gap="sm" style={styles.composer}>
       <LanguageOffer thread={thread} composer={composer} />
-      <Remarks composer={composer} booking={booking} pickTemplate={pickTemplate} />
+      <Remarks
+        composer={composer}
+        booking={booking}
+        pickTemplate={pickTemplate}
+        pickChannel={() => setPicker('channel')}
+      />
+      <DraftFiles files={files} />
       <ChipRow>
         <Chip
           menu
@@ -67,15 +85,25 @@ export default function Composer({ thread }) {
           label={t('Everyday replies')}
           onPress={() => setPicker('reply')}
         />
-        <TextBox
-          multiline
-          label={t('Message')}
-          placeholder={t('Write in {{language}}…', { language: t(englishLanguageName(language)) })}
-          value={body}
-          onChange={type}
-          onKeyPress={sendOnShortcut}
-          style={[styles.box, isRightToLeft(body) && styles.fromRight]}
-        />
+        <DropZone label={t('Drop to attach')} onFiles={files.add} style={styles.inputArea}>
+          <TextBox
+            multiline
+            label={t('Message')}
+            placeholder={placeholder}
+            value={body}
+            onChange={type}
+            onKeyPress={sendOnShortcut}
+            style={[styles.box, isRightToLeft(body) && styles.fromRight]}
+          />
+          <IconButton
+            variant="plain"
+            icon="attach"
+            tone="muted"
+            label={t('Attach a photo or PDF')}
+            onPress={filePicker.choose}
+            style={styles.attachButton}
+          />
+        </DropZone>
         <IconButton variant="primary" icon="arrow-up" label={t('Send')} disabled={!canSend} onPress={send} />
       </Stack>
       {hostBody && (
@@ -85,6 +113,7 @@ export default function Composer({ thread }) {
       )}
       <ChannelHint composer={composer} />
 
+      {filePicker.sheet}
       <ChannelPicker
         {...sheet('channel')}
         composer={composer}

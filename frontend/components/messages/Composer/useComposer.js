@@ -1,5 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { isApproved } from '#domain/rules/approvals.js';
+import { MAX_CAPTION_LENGTH } from '#domain/rules/attachments.js';
 import { withNumbersIntact } from '#domain/rules/direction.js';
 import { CHANNELS, chooseChannel, obstacleOn } from '#domain/rules/fallback.js';
 import { renderTemplate } from '#domain/rules/placeholders.js';
@@ -8,6 +9,7 @@ import { useMayDiscard } from '@/hooks/useLeaveGuard';
 import { useReach } from '@/hooks/useReach';
 import { useMe, useRecord, useRecords, useWorkspace } from '@/hooks/useRecords';
 import { draftKept } from '@/store/drafts';
+import { useDraftFiles } from './useDraftFiles';
 import { useReplies } from './useReplies';
 
 const NO_DRAFT = {};
@@ -28,6 +30,8 @@ export function useComposer(thread) {
   const template = useRecord('templates', draft.templateId);
   const approvals = useRecords('approvals');
   const mayDiscard = useMayDiscard();
+  const files = useDraftFiles(id);
+  const hasFiles = files.attached.length > 0;
 
   const stay = { booking, apartment, hostName: owner.displayName };
   const language = draft.language ?? booking?.guestLanguage ?? conversation.writesIn ?? 'en';
@@ -38,21 +42,20 @@ export function useComposer(thread) {
   const sentBody = asRendered ? body.trim() : withNumbersIntact(body.trim());
   // Once a reply is reworded, its translation is no longer what the guest reads.
   const hostBody = asRendered ? rendered.hostBody : undefined;
-  const approved = asRendered && Boolean(template) && isApproved(approvals, template, rendered.language);
+  const approved =
+    !hasFiles && asRendered && Boolean(template) && isApproved(approvals, template, rendered.language);
+  const outgoing = { body: sentBody, approved, content: files.content };
 
   // Free text answers where the conversation last was.
   const lastChannel = conversation?.lastMessage?.channel;
   const likely = template?.channels ?? [lastChannel, ...CHANNELS].filter(Boolean);
   const channel =
-    draft.channel ??
-    chooseChannel(likely, reach, now, { body: sentBody, approved }).channel ??
-    lastChannel ??
-    likely.at(-1);
-  const obstacle = obstacleOn(channel, reach, now, { body: sentBody, approved });
+    draft.channel ?? chooseChannel(likely, reach, now, outgoing).channel ?? lastChannel ?? likely.at(-1);
+  const obstacle = obstacleOn(channel, reach, now, outgoing);
 
   const keep = (next) => dispatch(draftKept({ id, draft: next }));
   const change = (fields) => keep({ ...draft, ...fields });
-  const canSend = Boolean(body.trim()) && !obstacle;
+  const canSend = (Boolean(sentBody) || hasFiles) && !obstacle;
 
   /** Puts a template or a reply in the box. */
   async function startFrom({ templateId, reply }) {
@@ -63,8 +66,7 @@ export function useComposer(thread) {
   const type = (text) =>
     change(text ? { text } : { text: undefined, templateId: undefined, reply: undefined });
 
-  function send() {
-    if (!canSend) return;
+  function sendText() {
     const to = booking ? { bookingId: id } : { conversationId: id };
     const what = template
       ? { templateId: template.id, channel: draft.channel, body: asRendered ? undefined : sentBody, language }
@@ -78,9 +80,17 @@ export function useComposer(thread) {
       templateName: template?.name,
     };
     writes.create('messages', { ...to, ...what }, { shown: { ...shown, channel, body: sentBody } });
+  }
+
+  function send() {
+    if (!canSend) return;
+    // A template, a translated reply or a long text is not a caption, and goes as its own message.
+    const isCaption = hasFiles && !template && !hostBody && sentBody.length <= MAX_CAPTION_LENGTH;
+    if (sentBody && !isCaption) sendText();
+    files.send({ channel, language, caption: isCaption ? sentBody : '' });
     keep(draft.language ? { language } : null);
   }
 
-  const message = { template, rendered, body, sentBody, hostBody, language, channel, approved };
+  const message = { template, rendered, body, sentBody, hostBody, language, channel, outgoing, files };
   return { ...message, stay, reach, approvals, obstacle, canSend, change, startFrom, type, send };
 }

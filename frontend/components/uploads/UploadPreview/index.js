@@ -1,10 +1,9 @@
 import { Image } from 'expo-image';
-import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Icon, IconButton, ProgressBar, Stack, Text } from '@/components/ui';
 import { useServer } from '@/contexts/WorkspaceContext';
 import { useIsOffline } from '@/hooks/useRecords';
-import { useUploadProgress } from '@/hooks/useUploads';
+import { useUploadProgress, useUploadUri } from '@/hooks/useUploads';
 import { t } from '@/locales';
 import styles from './styles';
 
@@ -13,8 +12,7 @@ export default function UploadPreview({ upload: { id, name } }) {
   const { uploads } = useServer();
   const offline = useIsOffline();
   const progress = useUploadProgress(id);
-  const [uri, setUri] = useState(null);
-  useEffect(() => void uploads.uriOf(id).then(setUri), [uploads, id]);
+  const uri = useUploadUri(id);
 
   return (
     <View style={styles.fill}>
