@@ -2,8 +2,8 @@ import { addDays, dateIn, nightsOf } from '#domain/rules/stays.js';
 
 // Apartment, guest, language, source, days until check-in, nights, status.
 const SPECIAL_STAYS = [
-  // Shares two nights with Giulia Rossi.
-  ['Tile House', 'Henrik Madsen', 'da', 'platformB', 5, 4, 'confirmed'],
+  // Shares two nights with Joost de Vries.
+  ['Tile House', 'Henrik Madsen', 'da', 'platformB', 1, 3, 'confirmed'],
   ['Garden Studio', 'Emily Smith', 'en', 'platformA', 1, 3, 'cancelled'],
   // Beatriz Nunes booked these nights afterwards.
   ['Sun Terrace', 'Paul Moreau', 'fr', 'platformB', 2, 3, 'cancelled'],

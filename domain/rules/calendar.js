@@ -1,4 +1,6 @@
+import { canRetry } from './message-status.js';
 import { ascending } from './order.js';
+import { isPlanned, wasMissed } from './schedule.js';
 import { daysBetween, isCancelled, nightsOf, staysClash } from './stays.js';
 
 const shareNight = (a, b) => a.checkIn < b.checkOut && b.checkIn < a.checkOut;
@@ -77,3 +79,21 @@ export const isInDateRange = (stay, { firstDate, lastDate }) =>
 
 export const isNightFree = (bookings, date) =>
   bookings.every((booking) => isCancelled(booking) || date < booking.checkIn || date >= booking.checkOut);
+
+export const isActiveClean = (task) => task.type === 'cleaning' && task.status !== 'cancelled';
+
+/**
+ * Summarises the `messages` that a guest should have by `arrivalInstant` as 'failed', 'queued', 'sent' or 'none',
+ * in that order of precedence. A skipped or unconfirmed message counts as failed until it is dismissed.
+ */
+export function getArrivalMessageState(messages, arrivalInstant) {
+  const dueMessages = messages.filter(
+    (message) =>
+      message.direction === 'out' &&
+      !(isPlanned(message) && Date.parse(message.scheduledAt) > arrivalInstant),
+  );
+  if (dueMessages.some((message) => wasMissed(message) || (canRetry(message) && !message.dismissed)))
+    return 'failed';
+  if (dueMessages.some(({ status }) => status === 'queued')) return 'queued';
+  return dueMessages.some(({ status }) => status === 'sent' || status === 'delivered') ? 'sent' : 'none';
+}

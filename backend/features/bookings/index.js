@@ -3,6 +3,7 @@ import { workspaces } from '#domain/records/workspaces.js';
 import { deriveOverrides, findExternalEditErrors } from '#domain/rules/external-bookings.js';
 import { recordRoutes } from '../../core/http/record-routes.js';
 import { invalid } from '../../core/refusals.js';
+import { historyQuerySchema, readHistoryPage } from './history.js';
 
 export async function addBooking(tx, values) {
   const { currency } = await tx.get(workspaces, tx.workspaceId);
@@ -19,11 +20,15 @@ export async function editBooking(tx, id, edit, { changedAt = +tx.now } = {}) {
 }
 
 export const bookingsFeature = ({ store }) => ({
-  routes: (app) =>
+  routes(app) {
+    app.get('/bookings', { schema: { querystring: historyQuerySchema } }, ({ actor, query }) =>
+      store.read(actor, (tx) => readHistoryPage(tx, query)),
+    );
     recordRoutes(app, store, bookings, {
       create: addBooking,
       edit: editBooking,
       // A cancelled booking stays listed, with its notes and its thread.
       remove: (tx, id) => editBooking(tx, id, { status: 'cancelled' }),
-    }),
+    });
+  },
 });

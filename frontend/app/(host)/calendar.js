@@ -5,6 +5,7 @@ import { PHONE_WIDTHS, WIDE_WIDTHS } from '@/components/calendar/geometry';
 import JumpSheet from '@/components/calendar/JumpSheet';
 import Legend from '@/components/calendar/Legend';
 import Timeline from '@/components/calendar/Timeline';
+import TodaySummary from '@/components/calendar/TodaySummary';
 import Toolbar from '@/components/calendar/Toolbar';
 import SectionHeader from '@/components/navigation/SectionHeader';
 import { EmptyState, FreezeOnBlur, Screen } from '@/components/ui';
@@ -33,7 +34,7 @@ export default function CalendarScreen() {
   function jumpToDate(date) {
     setJumpSheetOpen(false);
     setChosenDate(date === today ? null : date);
-    if (date === anchorDate) timeline.current.scrollToAnchor();
+    timeline.current.scrollToAnchor();
   }
 
   if (rows.length === 0) {
@@ -51,6 +52,7 @@ export default function CalendarScreen() {
 
   const header = (
     <SectionHeader {...titles}>
+      <TodaySummary today={today} />
       <Toolbar onPressToday={() => jumpToDate(today)} refresh={refresh}>
         {fitsLegendInToolbar && <Legend />}
       </Toolbar>
@@ -60,7 +62,7 @@ export default function CalendarScreen() {
     <Screen fill scroll={false} header={header}>
       <FreezeOnBlur>
         <Timeline
-          key={`${anchorDate} ${wide}`}
+          key={wide}
           ref={timeline}
           rows={rows}
           anchorDate={anchorDate}

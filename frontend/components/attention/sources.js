@@ -7,6 +7,8 @@ import { SCHEDULE_ATTENTION_SOURCES } from '@/components/schedule/attention-sour
 import { shownSender, troubleWith } from '@/components/senders/words';
 import { supplyName } from '@/components/stock/words';
 import { t } from '@/locales';
+import { formatStayDates } from '@/locales/format';
+import { selectOpenClashes } from '@/store/selectors/calendar';
 import { recordsWhere, whoseStay } from '@/store/selectors/where';
 import { selectLowStock } from '@/store/selectors/supplies';
 import { selectReceivedInvites } from '@/store/selectors/team';
@@ -55,6 +57,12 @@ const describeWait = ({ id, lastMessage }) => ({
 const describeOldDetails = ({ id }) =>
   inThread({ conversationId: id }, t('The dates, apartment or door code changed after you wrote.'));
 
+const describeClash = (clash) => ({
+  title: t('{{first}} and {{second}}', { first: clash.first.guestName, second: clash.second.guestName }),
+  detail: t('Both have the apartment {{dates}}.', { dates: formatStayDates(clash) }),
+  to: ['booking', { id: clash.second.id }],
+});
+
 const describePause = () => ({
   title: t('Automatic sending is paused'),
   detail: t('No scheduled message goes until you resume.'),
@@ -93,6 +101,14 @@ export const SOURCES = [
     tone: 'red',
     select: recordsWhere('connections', (each) => each.kind in CHANNEL_LOOKS && troubleWith(each)),
     describe: describeSender,
+  },
+  {
+    heading: 'Double bookings',
+    icon: 'warning-outline',
+    tone: 'red',
+    hostsOnly: true,
+    select: selectOpenClashes,
+    describe: describeClash,
   },
   {
     heading: 'Failed to send',

@@ -21,6 +21,13 @@ export const STATUS_ACTIONS = {
   checked_out: { label: 'Mark as checked out', icon: 'log-out-outline', tone: 'cyan' },
 };
 
+/** In the order in which the bookings list shows them. */
+export const STAY_PHASES = {
+  current: { label: 'Current' },
+  upcoming: { label: 'Upcoming' },
+  past: { label: 'Past' },
+};
+
 /** Where a stay stands on the apartment's today: "arrives today", "staying", "left 3 days ago". */
 export function stayTiming(booking, apartment, now) {
   if (isCancelled(booking)) return t('cancelled');

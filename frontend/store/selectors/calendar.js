@@ -1,10 +1,13 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { layOutBookings } from '#domain/rules/calendar.js';
-import { dateIn } from '#domain/rules/stays.js';
+import { getArrivalMessageState, isActiveClean, layOutBookings } from '#domain/rules/calendar.js';
+import { ascending } from '#domain/rules/order.js';
+import { checkInInstant, dateIn, isActiveStay } from '#domain/rules/stays.js';
+import { getReadiness } from '#domain/rules/tasks.js';
 import { selectApartmentsByName } from './apartments';
-import { selectRecordGroups } from './records';
-import { LAST_RESULT_ONLY } from './where';
+import { selectRecordGroups, selectRecords } from './records';
+import { selectTasksByDate } from './tasks';
+import { LAST_RESULT_ONLY, selectApartmentsById } from './where';
 
 // One memoised builder per apartment, so that a changed booking lays out and renders only its own row.
 const getRowBuilder = weakMapMemoize((apartment) =>
@@ -30,4 +33,52 @@ export const selectOpenClashes = createSelector(
       clashes.filter((clash) => clash.checkOut > dateIn(apartment.timeZone, now)),
     ),
   LAST_RESULT_ONLY,
+);
+
+/** The `arrivals`, `departures` and `cleans` of the plain `date`. */
+export const selectDayOverview = createSelector(
+  (state) => selectRecords(state, 'bookings'),
+  (state) => selectTasksByDate(state),
+  (_, date) => date,
+  (bookings, tasksByDate, date) => {
+    const findStays = (field) =>
+      bookings
+        .filter((booking) => booking[field] === date && isActiveStay(booking))
+        .sort(ascending('guestName'));
+    return {
+      arrivals: findStays('checkIn'),
+      departures: findStays('checkOut'),
+      cleans: (tasksByDate.get(date) ?? []).filter(isActiveClean),
+    };
+  },
+);
+
+/** `(state, date)` → a Map from each arrival's booking id to `{ booking, readiness, messageState }`. */
+export const selectArrivalStatuses = createSelector(
+  selectDayOverview,
+  (state) => selectApartmentsById(state),
+  (state) => selectRecordGroups(state, 'tasks', 'apartmentId'),
+  (state) => selectRecordGroups(state, 'messages', 'conversationId'),
+  ({ arrivals }, apartments, tasksByApartment, messagesByConversation) => {
+    const statuses = new Map();
+    for (const booking of arrivals.filter(({ apartmentId }) => apartments.has(apartmentId))) {
+      const arrivalInstant = checkInInstant(booking, apartments.get(booking.apartmentId));
+      statuses.set(booking.id, {
+        booking,
+        readiness: getReadiness(tasksByApartment.get(booking.apartmentId) ?? [], arrivalInstant),
+        messageState: getArrivalMessageState(messagesByConversation.get(booking.id) ?? [], arrivalInstant),
+      });
+    }
+    return statuses;
+  },
+);
+
+/** How many guests are still to arrive on `date` at an apartment that is not clean, or after a failed message. */
+export const selectUnreadyArrivalCount = createSelector(
+  selectArrivalStatuses,
+  (statuses) =>
+    [...statuses.values()].filter(
+      ({ booking, readiness, messageState }) =>
+        booking.status === 'confirmed' && (readiness !== 'ready' || messageState === 'failed'),
+    ).length,
 );

@@ -1,7 +1,8 @@
 import { isCancelled } from '#domain/rules/stays.js';
-import { Avatar, Row, Text } from '@/components/ui';
+import { Avatar, Row, Stack, Text } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { useRecord } from '@/hooks/useRecords';
+import { t } from '@/locales';
 import { dotted, formatStayDates } from '@/locales/format';
 import { SOURCES, stayTiming } from '../words';
 
@@ -18,9 +19,12 @@ export default function BookingRow({ booking, ...rest }) {
       detail={dotted(apartment?.name, formatStayDates(booking))}
       trailing={
         apartment && (
-          <Text variant="tag" tone={isCancelled(booking) ? 'muted' : SOURCES[booking.source].tone}>
-            {stayTiming(booking, apartment, now)}
-          </Text>
+          <Stack gap="xs" align="end">
+            <Text variant="tag" tone={SOURCES[booking.source].tone}>
+              {t(SOURCES[booking.source].label)}
+            </Text>
+            <Text variant="caption">{stayTiming(booking, apartment, now)}</Text>
+          </Stack>
         )
       }
       {...rest}

@@ -1,6 +1,7 @@
 import { SOURCES } from '@/components/bookings/words';
 import { Pill, Stack } from '@/components/ui';
 import { t } from '@/locales';
+import { CLEAN_MARKERS } from '../cleanMarkers';
 
 export default function Legend(stackProps) {
   return (
@@ -8,6 +9,8 @@ export default function Legend(stackProps) {
       {Object.values(SOURCES).map(({ label, tone }) => (
         <Pill key={label} label={t(label)} tone={tone} />
       ))}
+      <Pill dot label={t('To clean')} tone={CLEAN_MARKERS.todo.tone} />
+      <Pill icon={CLEAN_MARKERS.done.icon} label={t('Cleaned')} tone={CLEAN_MARKERS.done.tone} />
     </Stack>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { isInDateRange } from '#domain/rules/calendar.js';
 import { LANE_HEIGHT, measureStay } from '../geometry';
 import StayBar from '../StayBar';
+import CleanDots from './CleanDots';
 import styles from './styles';
 
 export default memo(function TimelineRow({ row, top, height, firstDate, lastDate, axis }) {
@@ -26,6 +27,13 @@ export default memo(function TimelineRow({ row, top, height, firstDate, lastDate
             axis={axis}
           />
         ))}
+      <CleanDots
+        apartment={apartment}
+        firstDate={firstDate}
+        lastDate={lastDate}
+        top={lanesHeight}
+        axis={axis}
+      />
     </View>
   );
 });

@@ -8,6 +8,7 @@ import ApartmentName from './ApartmentName';
 import { DayColumn, DayHeading } from './Day';
 import FreeDays from './FreeDays';
 import MonthButton from './MonthButton';
+import OlderStays from './OlderStays';
 import TimelineRow from './TimelineRow';
 import { useVisibleRange } from './useVisibleRange';
 
@@ -16,7 +17,7 @@ const listDates = (firstDate, lastDate) =>
 
 /**
  * The grid of `rows` and days. It opens with `anchorDate` in its second column, and `ref.scrollToAnchor()` returns
- * there. Remount it to change `anchorDate` or `widths`.
+ * there. Remount it to change `widths`.
  */
 export default function Timeline({ ref, rows, anchorDate, today, widths, footer, onPressMonth, refresh }) {
   const { nameWidth, dayWidth } = widths;
@@ -41,39 +42,42 @@ export default function Timeline({ ref, rows, anchorDate, today, widths, footer,
   const deferredFrames = useDeferredValue(visibleFrames);
 
   return (
-    <TimelineScroller
-      ref={scroller}
-      nameWidth={nameWidth}
-      bodyWidth={DAY_COUNT * dayWidth}
-      bodyHeight={totalHeight}
-      initialX={anchorX}
-      onScrollX={onScrollX}
-      onScrollY={onScrollY}
-      corner={<MonthButton month={month} onPress={onPressMonth} />}
-      dates={dates.map((date) => (
-        <DayHeading key={date} date={date} isToday={date === today} axis={axis} />
-      ))}
-      names={visibleFrames.map((frame) => (
-        <ApartmentName key={frame.row.apartment.id} {...frame} today={today} />
-      ))}
-      footer={<View style={{ paddingBottom: clearance }}>{footer}</View>}
-      {...refresh}
-    >
-      {dates.map((date) => (
-        <DayColumn key={date} date={date} isToday={date === today} axis={axis} />
-      ))}
-      {deferredFrames.map((frame) => (
-        <FreeDays key={frame.row.apartment.id} {...frame} dates={deferredDates} axis={axis} />
-      ))}
-      {visibleFrames.map((frame) => (
-        <TimelineRow
-          key={frame.row.apartment.id}
-          {...frame}
-          firstDate={firstDate}
-          lastDate={lastDate}
-          axis={axis}
-        />
-      ))}
-    </TimelineScroller>
+    <>
+      <TimelineScroller
+        ref={scroller}
+        nameWidth={nameWidth}
+        bodyWidth={DAY_COUNT * dayWidth}
+        bodyHeight={totalHeight}
+        initialX={anchorX}
+        onScrollX={onScrollX}
+        onScrollY={onScrollY}
+        corner={<MonthButton month={month} onPress={onPressMonth} />}
+        dates={dates.map((date) => (
+          <DayHeading key={date} date={date} isToday={date === today} axis={axis} />
+        ))}
+        names={visibleFrames.map((frame) => (
+          <ApartmentName key={frame.row.apartment.id} {...frame} today={today} />
+        ))}
+        footer={<View style={{ paddingBottom: clearance }}>{footer}</View>}
+        {...refresh}
+      >
+        {dates.map((date) => (
+          <DayColumn key={date} date={date} isToday={date === today} axis={axis} />
+        ))}
+        {deferredFrames.map((frame) => (
+          <FreeDays key={frame.row.apartment.id} {...frame} dates={deferredDates} axis={axis} />
+        ))}
+        {visibleFrames.map((frame) => (
+          <TimelineRow
+            key={frame.row.apartment.id}
+            {...frame}
+            firstDate={firstDate}
+            lastDate={lastDate}
+            axis={axis}
+          />
+        ))}
+      </TimelineScroller>
+      <OlderStays firstDate={firstDate} lastDate={lastDate} today={today} />
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { COLORS, LAYOUT, RADII, SPACE, TONES } from '@/styles/theme';
+import { COLORS, LAYOUT, RADII, SHADOWS, SPACE, TONES } from '@/styles/theme';
+import { COMPACT_LANE_HEIGHT } from '../geometry';
 
 const FULL_HEIGHT = { position: 'absolute', top: 0, bottom: 0 };
 const CENTRED = { alignItems: 'center', justifyContent: 'center' };
@@ -25,5 +26,17 @@ export default StyleSheet.create({
     paddingRight: SPACE.xs,
   },
   freeDay: { position: 'absolute', ...CENTRED },
+  dots: { position: 'absolute', flexDirection: 'row', height: COMPACT_LANE_HEIGHT },
+  dot: { flex: 1, ...CENTRED, borderRadius: RADII.tile },
+  floatingNotice: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '90%',
+    maxWidth: LAYOUT.narrow,
+    marginBottom: SPACE.md,
+    borderRadius: RADII.control,
+    backgroundColor: COLORS.page,
+    boxShadow: SHADOWS.floating,
+  },
   clash: { ...FULL_HEIGHT, backgroundColor: TONES.red.rim },
 });

@@ -8,7 +8,7 @@ export default function Toolbar({ onPressToday, refresh, children }) {
   return (
     <Stack row gap="sm">
       <Chip label={t('Today')} onPress={onPressToday} />
-      <Chip icon="list" label={t('Bookings')} onPress={() => open('bookings')} />
+      <Chip label={t('Bookings')} onPress={() => open('bookings')} />
       {children}
       <LastSync {...refresh} />
       <IconButton

@@ -1,0 +1,70 @@
+import * as z from 'zod';
+import { BOOKING_SOURCES, BOOKING_STATUSES, bookings } from '#domain/records/bookings.js';
+import { id, oneOf, plainDate, text, wholeNumber } from '#domain/records/fields.js';
+import { MAX_SEARCH_LENGTH } from '#domain/rules/search.js';
+import { matcherFor } from '#domain/rules/text.js';
+
+const SEARCH_BATCH_SIZE = 1000;
+
+const encodeCursor = (row) => `${row.checkOut}_${row.id}`;
+
+const cursorSchema = z
+  .string()
+  .transform((cursor) => cursor.split('_'))
+  .pipe(z.tuple([plainDate, id], 'Use the nextCursor of the previous page.'))
+  .transform(([checkOut, bookingId]) => ({ checkOut, id: bookingId }));
+
+export const historyQuerySchema = z.object({
+  minCheckOut: plainDate.optional(),
+  maxCheckOut: plainDate.optional(),
+  maxCheckIn: plainDate.optional(),
+  apartmentId: id.optional(),
+  source: oneOf(BOOKING_SOURCES).optional(),
+  status: oneOf(BOOKING_STATUSES).optional(),
+  q: text(MAX_SEARCH_LENGTH).default(''),
+  includeBlocked: z.stringbool().default(false),
+  limit: wholeNumber(1, 500).default(50),
+  cursor: cursorSchema.optional(),
+});
+
+const SELECT_CANDIDATES = `
+  select b.id, b.check_out::text as "checkOut", b.guest_name as "guestName", a.name as "apartmentName"
+  from bookings b join apartments a on a.id = b.apartment_id
+  where b.check_out between coalesce($1::date, '-infinity') and least($2::date, $8::date, 'infinity')
+    and ($3::date is null or b.check_in <= $3)
+    and ($4::uuid is null or b.apartment_id = $4)
+    and ($5::text is null or b.source = $5)
+    and ($6::text is null or b.status = $6)
+    and ($7 or not b.blocked)
+    and ($8 is null or b.check_out < $8 or b.id > $9)
+  order by b.check_out desc, b.id limit $10`;
+
+/** The first `rowCount` matching rows. `q` is matched here rather than in SQL, by the rule that devices use. */
+async function findMatchingRows(tx, query, rowCount) {
+  const { minCheckOut, maxCheckOut, maxCheckIn, apartmentId, source, status, includeBlocked, q } = query;
+  const filters = [minCheckOut, maxCheckOut, maxCheckIn, apartmentId, source, status, includeBlocked];
+  const matchesSearch = matcherFor(q);
+  const batchSize = q ? SEARCH_BATCH_SIZE : rowCount;
+  const rows = [];
+  let { cursor } = query;
+  while (rows.length < rowCount) {
+    const batch = await tx.query(SELECT_CANDIDATES, [...filters, cursor?.checkOut, cursor?.id, batchSize]);
+    rows.push(...batch.filter((row) => matchesSearch(row.guestName, row.apartmentName)));
+    if (batch.length < batchSize) break;
+    cursor = batch.at(-1);
+  }
+  return rows.slice(0, rowCount);
+}
+
+/** One page of the bookings that the actor may see, latest check-out first. `nextCursor` is null on the last. */
+export async function readHistoryPage(tx, query) {
+  const rows = await findMatchingRows(tx, query, query.limit + 1);
+  const pageRows = rows.slice(0, query.limit);
+  const records = await tx.select(bookings, 'id = any ($1) order by check_out desc, id', [
+    pageRows.map((row) => row.id),
+  ]);
+  return {
+    changes: { bookings: records },
+    nextCursor: rows.length > query.limit ? encodeCursor(pageRows.at(-1)) : null,
+  };
+}
