@@ -18,7 +18,8 @@ for (const [guestName, apartment, checkIn, checkOut, fields] of [
 }
 
 const getPage = (member, query) => member.get(`/bookings?${new URLSearchParams(query)}`);
-const getGuestNames = async (member, query) => (await getPage(member, query)).changes.bookings.map(({ guestName }) => guestName);
+const getGuestNames = async (member, query) =>
+  (await getPage(member, query)).changes.bookings.map(({ guestName }) => guestName);
 
 /** A new workspace with `bookingCount` stays, three to each check-out date. "Guest 1" is among the latest. */
 async function createHistory(bookingCount) {
@@ -86,7 +87,14 @@ test('a provider without permissions gets no history', async () => {
 });
 
 test('a provider with a permission gets their own apartments’ stays, without price or phone', async () => {
-  const provider = await newMember(server, owner, { role: 'provider', apartmentIds: [loft.id], canSeeMessages: true });
+  const provider = await newMember(server, owner, {
+    role: 'provider',
+    apartmentIds: [loft.id],
+    canSeeMessages: true,
+  });
   const { changes } = await getPage(provider, {});
-  assert.deepEqual(changes.bookings.map(({ guestName, price, guestPhone }) => [guestName, price, guestPhone]), [['Lucía Ortega', null, null]]);
+  assert.deepEqual(
+    changes.bookings.map(({ guestName, price, guestPhone }) => [guestName, price, guestPhone]),
+    [['Lucía Ortega', null, null]],
+  );
 });

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { getArrivalMessageState, getColumnSpan, isNightFree, layOutBookings } from '#domain/rules/calendar.js';
+import {
+  getArrivalMessageState,
+  getColumnSpan,
+  isNightFree,
+  layOutBookings,
+} from '#domain/rules/calendar.js';
 import { addDays, nightsOf } from '#domain/rules/stays.js';
 
 const ORIGIN_DATE = '2027-10-15';
@@ -15,16 +20,22 @@ const createBooking = (id, startDay, nightCount, fields) => ({
   ...fields,
 });
 
-const bookingFields = fc.record({ status: fc.constantFrom('confirmed', 'checked_in', 'cancelled'), blocked: fc.constantFrom(false, false, true) });
+const bookingFields = fc.record({
+  status: fc.constantFrom('confirmed', 'checked_in', 'cancelled'),
+  blocked: fc.constantFrom(false, false, true),
+});
 const bookingLists = fc
   .array(fc.tuple(fc.nat(25), fc.integer({ min: 1, max: 8 }), bookingFields), { maxLength: 10 })
   .map((tuples) => tuples.map((tuple, index) => createBooking(index, ...tuple)));
 
-const checkProperty = (assertion) => fc.assert(fc.property(bookingLists, assertion), { seed: 6, numRuns: 200 });
+const checkProperty = (assertion) =>
+  fc.assert(fc.property(bookingLists, assertion), { seed: 6, numRuns: 200 });
 
-const listNights = (stay) => Array.from({ length: nightsOf(stay) }, (_, index) => addDays(stay.checkIn, index));
+const listNights = (stay) =>
+  Array.from({ length: nightsOf(stay) }, (_, index) => addDays(stay.checkIn, index));
 const listSharedNights = (a, b) => listNights(a).filter((night) => night >= b.checkIn && night < b.checkOut);
-const listPairs = (items) => items.flatMap((first, index) => items.slice(index + 1).map((second) => [first, second]));
+const listPairs = (items) =>
+  items.flatMap((first, index) => items.slice(index + 1).map((second) => [first, second]));
 const listIds = (bookings) => bookings.map(({ id }) => id).sort();
 
 test('every booking gets exactly one bar', () =>
@@ -35,7 +46,8 @@ test('every booking gets exactly one bar', () =>
 test('bars in one lane share no night', () =>
   checkProperty((bookings) => {
     for (const [a, b] of listPairs(layOutBookings(bookings).bars)) {
-      if (a.lane === b.lane && a.isCompact === b.isCompact) assert.deepEqual(listSharedNights(a.booking, b.booking), []);
+      if (a.lane === b.lane && a.isCompact === b.isCompact)
+        assert.deepEqual(listSharedNights(a.booking, b.booking), []);
     }
   }));
 
@@ -49,7 +61,9 @@ test('a row has as many lanes as its busiest night needs', () =>
 test('the clashes are exactly the nights that two guests share', () =>
   checkProperty((bookings) => {
     const guestStays = bookings.filter(({ status, blocked }) => status !== 'cancelled' && !blocked);
-    const expected = listPairs(guestStays).flatMap((pair) => listSharedNights(...pair).map((night) => `${listIds(pair)} ${night}`));
+    const expected = listPairs(guestStays).flatMap((pair) =>
+      listSharedNights(...pair).map((night) => `${listIds(pair)} ${night}`),
+    );
     const actual = layOutBookings(bookings).clashes.flatMap((clash) =>
       listNights(clash).map((night) => `${listIds([clash.first, clash.second])} ${night}`),
     );
@@ -67,7 +81,10 @@ test('a cancelled stay is compact only where its nights were booked again', () =
     createBooking('replacement', 1, 3),
     createBooking('alone', 4, 2, { status: 'cancelled' }),
   ]);
-  assert.deepEqual(bars.filter((bar) => bar.isCompact).map((bar) => bar.booking.id), ['replaced']);
+  assert.deepEqual(
+    bars.filter((bar) => bar.isCompact).map((bar) => bar.booking.id),
+    ['replaced'],
+  );
 });
 
 test('a bar runs from midday to midday', () => {
@@ -75,8 +92,15 @@ test('a bar runs from midday to midday', () => {
 });
 
 test('the check-out night and cancelled nights are free, and blocked nights are not', () => {
-  const bookings = [createBooking('a', 0, 1), createBooking('b', 2, 1, { status: 'cancelled' }), createBooking('c', 3, 1, { blocked: true })];
-  assert.deepEqual([0, 1, 2, 3].map((day) => isNightFree(bookings, addDays(ORIGIN_DATE, day))), [false, true, true, false]);
+  const bookings = [
+    createBooking('a', 0, 1),
+    createBooking('b', 2, 1, { status: 'cancelled' }),
+    createBooking('c', 3, 1, { blocked: true }),
+  ];
+  assert.deepEqual(
+    [0, 1, 2, 3].map((day) => isNightFree(bookings, addDays(ORIGIN_DATE, day))),
+    [false, true, true, false],
+  );
 });
 
 const ARRIVAL_INSTANT = new Date('2027-10-15T14:00:00Z');
@@ -86,7 +110,11 @@ const SCHEDULED = { direction: 'out', status: 'queued', scheduledAt: '2027-10-15
 for (const [description, messages, expectedState] of [
   ['only the guest wrote', [{ direction: 'in', status: 'received' }], 'none'],
   ['one is scheduled before check-in', [DELIVERED, SCHEDULED], 'queued'],
-  ['the rest are scheduled after check-in', [DELIVERED, { ...SCHEDULED, scheduledAt: '2027-10-18T08:00:00Z' }], 'sent'],
+  [
+    'the rest are scheduled after check-in',
+    [DELIVERED, { ...SCHEDULED, scheduledAt: '2027-10-18T08:00:00Z' }],
+    'sent',
+  ],
   ['one failed', [SCHEDULED, { ...DELIVERED, status: 'failed' }], 'failed'],
   ['one missed its time', [DELIVERED, { ...SCHEDULED, status: 'skipped', skipReason: 'late' }], 'failed'],
   ['a failure was dismissed', [DELIVERED, { ...DELIVERED, status: 'failed', dismissed: true }], 'sent'],

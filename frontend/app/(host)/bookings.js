@@ -30,7 +30,9 @@ export default function BookingsScreen() {
   );
   return (
     <Screen scroll={false} header={header}>
-      {deferredFilters && <BookingList filters={deferredFilters} onClearFilters={() => setFilters(NO_FILTERS)} />}
+      {deferredFilters && (
+        <BookingList filters={deferredFilters} onClearFilters={() => setFilters(NO_FILTERS)} />
+      )}
     </Screen>
   );
 }

@@ -16,7 +16,12 @@ export default function SummaryTile({ title, icon, tone, value, detail, warning,
           <IconTile icon={icon} tone={tone} />
           <Stack grow gap="none">
             <Stack row gap="sm">
-              <Text variant="strong" tone="soft">{t(title)}</Text><Text variant="heading" grow>{value}</Text>
+              <Text variant="strong" tone="soft">
+                {t(title)}
+              </Text>
+              <Text variant="heading" grow>
+                {value}
+              </Text>
               {!!warning && <Pill tone="amber" icon="alert-circle" label={warning} />}
             </Stack>
             <Text variant="detail" lines={1}>
