@@ -20,7 +20,7 @@ const FILE_FACTORIES = {
       ],
     ]),
   'view.jpg': () =>
-    sharp(Buffer.from(drawRoom('view', PALETTES.coral)))
+    sharp(Buffer.from(drawRoom('view', PALETTES.plum)))
       .jpeg({ quality: 92 })
       .toBuffer(),
 };

@@ -46,3 +46,43 @@ test('a message written offline waits, survives a restart, and goes once', async
   const { changes } = await stay.asOwner('GET', `/sync/threads/${stay.booking.id}`);
   expect(changes.messages.map(({ body }) => body)).toEqual(['Ya voy', 'Hola']);
 });
+
+/** Opens the thread of a guest who wrote by SMS, and attaches a PDF in its composer. */
+async function attachPdf() {
+  const stay = await newStay({ channels: ['sms'] });
+  await stay.guestWrites('sms', 'Hola');
+  const phone = await launch();
+  await signIn(stay.email);
+  await press(/^Inbox/, 'tab');
+  await press(/Hola/);
+  const bytes = Buffer.from('%PDF-1.4\n%%EOF\n');
+  phone.pickFiles.mockResolvedValueOnce({
+    files: [{ name: 'rules.pdf', mimeType: 'application/pdf', size: bytes.length, bytes }],
+  });
+  await press('Attach a photo or PDF');
+  await press(/Choose files/);
+  await see('rules.pdf');
+  return phone;
+}
+
+test('an attached PDF goes by a channel that carries files', async () => {
+  await attachPdf();
+  expect(screen.getByRole('button', { name: 'Channel: Email' })).toBeOnTheScreen();
+  await press('Send');
+  await see('Sent');
+  expect(screen.getByRole('button', { name: 'Open rules.pdf' })).toBeOnTheScreen();
+});
+
+test('a file that waited over an hour asks before it goes', async () => {
+  const phone = await attachPdf();
+  phone.setOnline(false);
+  await press('Send');
+  await see('Waiting for connection');
+
+  const getRealTime = Date.now;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 61 * 60_000);
+  phone.setOnline(true);
+  await see(/over an hour ago/).finally(() => clock.mockRestore());
+  await press('Send now');
+  await see('Sent');
+});

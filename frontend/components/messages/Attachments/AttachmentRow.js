@@ -71,7 +71,7 @@ export default function AttachmentRow({ attachment, channel, onOpen }) {
           <Text variant="caption">
             {channel === 'email'
               ? t('You can find it in your mailbox.')
-              : t('Ask the guest for a photo or a smaller PDF.')}
+              : t('Ask the guest to send it another way.')}
           </Text>
         </FileCard>
       );
