@@ -10,6 +10,7 @@ import { seedConversations } from './conversations.js';
 import { seedPhotos } from './photos.js';
 import { seedScheduling } from './scheduling.js';
 import { seedSupplies } from './supplies.js';
+import { seedTasks } from './tasks.js';
 import { seedTeam } from './team.js';
 import { seedTemplates } from './templates.js';
 
@@ -23,6 +24,7 @@ const PARTS = [
   seedBookings,
   seedBookingDetails,
   seedCalendar,
+  seedTasks,
   seedTemplates,
   seedConversations,
   seedScheduling,

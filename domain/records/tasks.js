@@ -9,14 +9,21 @@ export const TASK_NOTICE_CHANNELS = ['email', 'sms'];
 export const MAX_CHECKLIST_ITEMS = 60;
 export const MAX_TASK_COMMENT = 2000;
 
+const MAX_CHECKLIST_ITEM_LENGTH = 200;
 const TOO_MANY_ITEMS = `A checklist can have ${MAX_CHECKLIST_ITEMS} steps at most.`;
 
 const checklistItemId = requiredText(40);
 
-/** The ordered steps of a checklist. */
+/** The ordered steps of a checklist. Blank ones are dropped. */
 export const checklistItems = z
-  .array(z.object({ id: checklistItemId, text: requiredText(200) }), 'This must be a list.')
+  .array(z.object({ id: checklistItemId, text: text(10_000) }), 'This must be a list.')
+  .overwrite((items) => items.filter((item) => item.text))
   .max(MAX_CHECKLIST_ITEMS, TOO_MANY_ITEMS)
+  // Checked on the list, because a form shows one error for the whole field.
+  .refine(
+    (items) => items.every((item) => item.text.length <= MAX_CHECKLIST_ITEM_LENGTH),
+    `Use at most ${MAX_CHECKLIST_ITEM_LENGTH} characters for a step.`,
+  )
   .refine(
     (items) => new Set(items.map((item) => item.id)).size === items.length,
     'Give each step its own id.',

@@ -16,7 +16,7 @@ export const ENOUGH_PHOTOS = 5;
 // Nothing that leads to a door or opens it: a copy must never send a guest to the wrong apartment.
 const COPIED = [
   ...['title', 'description', 'houseRules', 'amenities', 'capacity', 'bedrooms', 'beds', 'baths'],
-  ...['timeZone', 'checkInTime', 'checkOutTime', 'accessLanguage', 'codeLeadHours'],
+  ...['timeZone', 'checkInTime', 'checkOutTime', 'accessLanguage', 'codeLeadHours', 'cleaningChecklist'],
 ];
 
 /** What a new apartment takes from the one that it starts as a copy of. */

@@ -6,6 +6,9 @@ const MINUTE_MS = 60_000;
 /** An apartment that is not clean this long before an arrival is flagged. */
 export const READY_LEAD_MS = 120 * MINUTE_MS;
 
+/** This long after the arrival the flag expires, and the clean is only overdue. */
+const FLAG_EXPIRY_MS = 12 * 60 * MINUTE_MS;
+
 export const isTaskOpen = ({ status }) => status !== 'done' && status !== 'cancelled';
 
 /** Equivalent to `dateIn`, without building a moment: lists call it for thousands of tasks. */
@@ -58,15 +61,37 @@ export function getStatusStamps(task, status, memberId, changedAt) {
 /**
  * An apartment's readiness at `instant` (a Date or epoch milliseconds), from all of its tasks: 'dirty',
  * 'cleaning' or 'ready'. With an arrival's instant, cleans that fall due before that arrival count too.
- * A clean that was never closed is superseded by a later one that is done.
+ * A clean that was never closed is superseded by a later one that is done. `hasCheckedOut(clean)` says whether
+ * the guests of a check-out clean have left ahead of time.
  */
-export function getReadiness(apartmentTasks, instant) {
-  const getDirtySince = (task) => Date.parse(task.checkOutAt ?? task.dueAt);
-  const cleans = apartmentTasks.filter(
-    (task) => task.type === 'cleaning' && (task.status === 'in_progress' || getDirtySince(task) <= instant),
+export function getReadiness(apartmentTasks, instant, hasCheckedOut = () => false) {
+  const isCancelledMidStay = (task) => task.extraCleanReason === 'cancelled';
+  const getDirtySince = (task) =>
+    isCancelledMidStay(task) ? task.updatedAt : (task.checkOutAt ?? task.dueAt);
+  const instantIso = new Date(instant).toISOString();
+  const isDue = (task) =>
+    getDirtySince(task) <= instantIso ||
+    task.status === 'in_progress' ||
+    (task.status === 'issue' && Boolean(task.startedAt)) ||
+    (task.automatic && task.status === 'todo' && hasCheckedOut(task));
+
+  const cleans = apartmentTasks.filter((task) => task.type === 'cleaning' && isDue(task));
+  const cleanedUpTo =
+    cleans
+      .filter((task) => task.status === 'done')
+      .map(getDirtySince)
+      .sort()
+      .at(-1) ?? '';
+  const pending = cleans.filter(
+    (task) => (isTaskOpen(task) || isCancelledMidStay(task)) && getDirtySince(task) >= cleanedUpTo,
   );
-  const cleanedUpTo = Math.max(...cleans.filter((task) => task.status === 'done').map(getDirtySince));
-  const pending = cleans.filter((task) => isTaskOpen(task) && getDirtySince(task) >= cleanedUpTo);
   if (pending.length === 0) return 'ready';
   return pending.some((task) => task.status === 'in_progress') ? 'cleaning' : 'dirty';
+}
+
+/** Whether `task` is an open clean whose next guests are due within READY_LEAD_MS, or have recently arrived. */
+export function isArrivalImminent(task, now) {
+  if (task.type !== 'cleaning' || !task.nextArrivalAt || !isTaskOpen(task)) return false;
+  const remainingMs = Date.parse(task.nextArrivalAt) - now;
+  return remainingMs <= READY_LEAD_MS && remainingMs > -FLAG_EXPIRY_MS;
 }

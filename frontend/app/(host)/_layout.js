@@ -26,6 +26,8 @@ import ScheduledScreen from './scheduled';
 import ScheduledMessageScreen from './scheduled-message';
 import SenderScreen from './sender';
 import PhotosScreen from './photos';
+import TaskFormScreen from './task-form';
+import TasksScreen from './tasks';
 import TeamScreen from './team';
 import TemplateScreen from './template';
 import TemplateLibraryScreen from './template-library';
@@ -36,6 +38,7 @@ const TABS = [
   // In the bar's order.
   { name: 'calendar', label: 'Calendar', icon: 'calendar', List: CalendarScreen },
   INBOX,
+  { name: 'tasks', label: 'Tasks', icon: 'checkbox', List: TasksScreen, prompt: 'Choose a task' },
   APARTMENTS,
   SHOPPING,
 ];
@@ -88,6 +91,7 @@ const SCREENS = [
   ...STOCK_SCREENS,
   ...APARTMENT_SCREENS,
   { name: 'task', path: 'tasks/:id', section: 'tasks', component: TaskScreen },
+  { name: 'task-form', path: 'tasks/edit/:id?', section: 'tasks', component: TaskFormScreen },
   { name: 'photos', path: 'apartments/:id/photos', section: 'apartments', component: PhotosScreen },
   {
     name: 'apartment-form',

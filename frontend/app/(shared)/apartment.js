@@ -10,6 +10,7 @@ import ShareListing from '@/components/guest-pages/ShareListing';
 import Missing from '@/components/navigation/Missing';
 import StockSummary from '@/components/stock/StockSummary';
 import SyncNotice from '@/components/sync/SyncNotice';
+import CleaningPanel from '@/components/tasks/CleaningPanel';
 import { Chip, ChipRow, Notice } from '@/components/ui';
 import { useRecord, useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
@@ -21,6 +22,7 @@ const PANELS = [
   { tab: 'access', label: 'Access', Panel: AccessPanel },
   { tab: 'stock', label: 'Stock', Panel: StockPanel },
   { tab: 'bookings', label: 'Bookings', Panel: StaysPanel, needs: 'stays' },
+  { tab: 'cleaning', label: 'Cleaning', Panel: CleaningPanel, needs: 'host' },
 ];
 
 /** Draws a panel a moment after the tap that asked for it has been answered. */

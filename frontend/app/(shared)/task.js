@@ -15,6 +15,7 @@ import TaskSummary from '@/components/task-detail/TaskSummary';
 import TaskSupplies from '@/components/task-detail/TaskSupplies';
 import { useCanWorkOn, useTaskWrites } from '@/components/task-detail/useTaskWrites';
 import { getTaskTypeLabel } from '@/components/tasks/labels';
+import TaskFollowUp from '@/components/tasks/TaskFollowUp';
 import { Button, Card, Header, IconButton, Notice, Screen, Section, Text } from '@/components/ui';
 import { useBack, useOpen } from '@/hooks/useOpen';
 import { useRights } from '@/hooks/useRecords';
@@ -100,6 +101,7 @@ export default function TaskScreen({ route }) {
           {task.comment}
         </Notice>
       )}
+      <TaskFollowUp task={task} />
       {host && <AssigneeRow task={task} />}
       {showsSections && <TaskSections task={task} apartment={apartment} />}
     </Screen>

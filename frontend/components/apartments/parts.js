@@ -1,4 +1,5 @@
 import { LISTING_TEXTS } from '#domain/rules/listing-texts.js';
+import CleaningFields from '@/components/tasks/CleaningFields';
 import { AddressFields, ArrivalFields, CodeFields, TimeFields } from './ArrivalFields';
 import { IdentityFields, NoteFields, RoomFields } from './ListingFields';
 
@@ -19,6 +20,12 @@ export const PARTS = {
   address: { title: 'Address', icon: 'location-outline', tone: 'pink', Fields: AddressFields },
   times: { title: 'Times', icon: 'time-outline', tone: 'cyan', Fields: TimeFields },
   notes: { title: 'Team notes', icon: 'people-outline', tone: 'blue', Fields: NoteFields },
+  cleaning: {
+    title: 'Cleaner and checklist',
+    icon: 'sparkles-outline',
+    tone: 'cyan',
+    Fields: CleaningFields,
+  },
   identity: {
     title: 'Name, colour, licence',
     icon: 'pricetag-outline',

@@ -6,6 +6,7 @@ import { channelName, CHANNEL_LOOKS, previewOf } from '@/components/messages/wor
 import { SCHEDULE_ATTENTION_SOURCES } from '@/components/schedule/attention-sources';
 import { shownSender, troubleWith } from '@/components/senders/words';
 import { supplyName } from '@/components/stock/words';
+import { TASK_ATTENTION_SOURCES } from '@/components/tasks/attention-sources';
 import { t } from '@/locales';
 import { formatStayDates } from '@/locales/format';
 import { selectOpenClashes } from '@/store/selectors/calendar';
@@ -118,6 +119,7 @@ export const SOURCES = [
     at: 'postedAt',
     describe: describeFailure,
   },
+  ...TASK_ATTENTION_SOURCES,
   {
     heading: 'Waiting for a reply',
     icon: 'time-outline',

@@ -31,3 +31,19 @@ export const getRelativeDayName = (date, today) =>
 
 /** "Today" or "Thu 15 Jul". */
 export const formatRelativeDate = (date, today) => getRelativeDayName(date, today) ?? formatDate(date);
+
+export const EXTRA_CLEAN_REASONS = {
+  cancelled: 'The stay was cancelled after it began, so it has no clean.',
+  extended: 'This clean is done, but the guests have not left yet.',
+};
+
+export const getStandardCleaningSteps = () => [
+  t('Change the beds'),
+  t('Clean the bathroom'),
+  t('Put out fresh towels'),
+  t('Clean the kitchen'),
+  t('Vacuum and mop'),
+  t('Take out the rubbish'),
+  t('Count the supplies'),
+  t('Close windows and lock up'),
+];

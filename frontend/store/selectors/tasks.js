@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { ascending } from '#domain/rules/order.js';
-import { getDueDate, getReadiness } from '#domain/rules/tasks.js';
-import { selectRecords, selectRecordsBy } from './records';
-import { selectApartmentsById } from './where';
+import { getDueDate, getReadiness, isArrivalImminent } from '#domain/rules/tasks.js';
+import { selectRecord, selectRecords, selectRecordsBy } from './records';
+import { LAST_RESULT_ONLY, recordsWhere, selectApartmentsById } from './where';
 
 // Every selector here includes cancelled tasks.
 
@@ -35,5 +35,25 @@ export const selectTasksByDate = createSelector(
 );
 
 /** 'dirty', 'cleaning' or 'ready' at `instant`: now, or the instant of an arrival. */
-export const selectReadiness = (state, apartmentId, instant) =>
-  getReadiness(selectTasksOfApartment(state, apartmentId), instant);
+export function selectReadiness(state, apartmentId, instant) {
+  const hasCheckedOut = (clean) => selectRecord(state, 'bookings', clean.bookingId)?.status === 'checked_out';
+  return getReadiness(selectTasksOfApartment(state, apartmentId), instant, hasCheckedOut);
+}
+
+/** For `(state, now)`, the open cleans of apartments that are not ready although guests are due within two hours. */
+export const selectUrgentCleans = createSelector(
+  recordsWhere('tasks', isArrivalImminent),
+  (state) => selectRecords(state, 'tasks'),
+  (cleans, tasks) => {
+    const apartmentIds = new Set(cleans.map(({ apartmentId }) => apartmentId));
+    const doneTasks = tasks.filter((task) => task.status === 'done' && apartmentIds.has(task.apartmentId));
+    return cleans.filter((clean) => {
+      const apartmentTasks = [
+        clean,
+        ...doneTasks.filter(({ apartmentId }) => apartmentId === clean.apartmentId),
+      ];
+      return getReadiness(apartmentTasks, Date.parse(clean.nextArrivalAt)) !== 'ready';
+    });
+  },
+  LAST_RESULT_ONLY,
+);

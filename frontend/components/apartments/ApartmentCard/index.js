@@ -1,5 +1,6 @@
 import CoverPhoto from '@/components/photos/CoverPhoto';
 import LowPill from '@/components/stock/LowPill';
+import ReadinessPill from '@/components/tasks/ReadinessPill';
 import { Card, Pill, Stack, Text } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
 import { dotted } from '@/locales/format';
@@ -30,7 +31,10 @@ export default function ApartmentCard({ apartment, occupancy, selected }) {
         </Stack>
         <LowPill apartmentId={apartment.id} />
       </Stack>
-      {occupancy && <Pill dot onPhoto style={styles.state} {...todayPill(occupancy)} />}
+      <Stack row wrap gap="xs" justify="between" style={styles.state}>
+        {occupancy && <Pill dot onPhoto {...todayPill(occupancy)} />}
+        <ReadinessPill onPhoto apartmentId={apartment.id} isOccupied={Boolean(occupancy?.staying)} />
+      </Stack>
     </Card>
   );
 }

@@ -3,6 +3,6 @@ import { SPACE } from '@/styles/theme';
 
 export default StyleSheet.create({
   cover: { width: '100%', aspectRatio: 2.15 },
-  state: { position: 'absolute', top: SPACE.md, left: SPACE.md },
+  state: { position: 'absolute', top: SPACE.md, left: SPACE.md, right: SPACE.md },
   words: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
 });

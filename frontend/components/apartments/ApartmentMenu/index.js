@@ -7,7 +7,7 @@ import { PARTS } from '../parts';
 import { useArchive } from '../useArchive';
 import { useEditPart } from '../useEditPart';
 
-const LISTED_PARTS = ['texts', 'rooms', 'codes', 'address', 'times', 'notes', 'identity'];
+const LISTED_PARTS = ['texts', 'rooms', 'codes', 'address', 'times', 'notes', 'cleaning', 'identity'];
 
 export default function ApartmentMenu({ apartment }) {
   const [shown, setShown] = useState(false);

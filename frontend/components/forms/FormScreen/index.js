@@ -8,8 +8,18 @@ import FormProblem from '../FormProblem';
 /**
  * A screen that is one form, saved straight to the server. Save is in the header, clear of the keyboard, and
  * leads back unless `onSaved` leads elsewhere. Leaving with unsaved changes asks first.
+ * `savesOffline` is for record types that queue, and omits the offline warning.
  */
-export default function FormScreen({ form, title, subtitle, saveLabel, actions, onSaved, children }) {
+export default function FormScreen({
+  form,
+  title,
+  subtitle,
+  saveLabel,
+  actions,
+  onSaved,
+  savesOffline,
+  children,
+}) {
   const navigation = useNavigation();
   const offline = useIsOffline();
   const leave = useLeaveGuard(form.dirty);
@@ -28,7 +38,7 @@ export default function FormScreen({ form, title, subtitle, saveLabel, actions, 
       }
     >
       <FormProblem form={form} />
-      {offline && !form.problem && (
+      {offline && !savesOffline && !form.problem && (
         <Notice tone="amber" icon="cloud-offline-outline">
           {t('You’re offline. This can be saved once you’re connected.')}
         </Notice>

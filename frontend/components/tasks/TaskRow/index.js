@@ -19,18 +19,20 @@ import TaskTypeIcon from '../TaskTypeIcon';
 import AssigneeButton from './AssigneeButton';
 import styles from './styles';
 
+function formatProgress(task) {
+  const { tickedCount, itemCount } = getChecklistProgress(task);
+  return task.status === 'in_progress' && itemCount > 0 ? `${tickedCount}/${itemCount}` : undefined;
+}
+
 /** Only what sets a task apart: a plain to-do has no pills. */
 function TaskPills({ task, apartment }) {
   const now = useNow();
-  const { tickedCount, itemCount } = getChecklistProgress(task);
   const showsStatus = task.status !== 'todo' || isTaskOverdue(task, apartment, now);
-  const showsProgress = task.status === 'in_progress' && itemCount > 0;
   const showsArrival = isTaskOpen(task) && task.type !== 'check_in' && hasSameDayArrival(task, apartment);
   if (!showsStatus && !showsArrival && !task.waiting && !task.refusal) return null;
   return (
     <Stack row wrap gap="xs" style={styles.pills}>
       {showsStatus && <TaskStatusPill task={task} apartment={apartment} />}
-      {showsProgress && <Pill icon="list" label={`${tickedCount}/${itemCount}`} />}
       {showsArrival && (
         <Pill
           tone="amber"
@@ -42,7 +44,10 @@ function TaskPills({ task, apartment }) {
   );
 }
 
-/** A task that opens its detail screen. `showsDate` is for lists not grouped by day; other props go to Row. */
+/**
+ * A task that opens its detail screen. `showsDate` is for lists not grouped by day, and `omitsApartment` for
+ * lists of one apartment. Other props go to Row.
+ */
 export default function TaskRow({ task, showsDate, omitsApartment, ...rest }) {
   const apartment = useRecord('apartments', task.apartmentId);
   const open = useOpen();
@@ -57,7 +62,12 @@ export default function TaskRow({ task, showsDate, omitsApartment, ...rest }) {
       chevron={false}
       leading={<TaskTypeIcon type={task.type} />}
       title={omitsApartment ? getTaskTitle(task) : apartment.name}
-      detail={dotted(date, formatApartmentTime(task.dueAt, apartment), !omitsApartment && getTaskTitle(task))}
+      detail={dotted(
+        date,
+        formatApartmentTime(task.dueAt, apartment),
+        !omitsApartment && getTaskTitle(task),
+        formatProgress(task),
+      )}
       struck={task.status === 'cancelled'}
       selected={task.id === selectedId}
       action={host && <AssigneeButton task={task} />}

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { ChoiceSheet } from '@/components/modals';
+import { Chip, ChipRow } from '@/components/ui';
+import { t } from '@/locales';
+import { selectApartmentsByName } from '@/store/selectors/apartments';
+import { TASK_STATUS_STYLES } from '../labels';
+import { useMemberOptions } from '../useAssigneeOptions';
+
+function useFilterMenus() {
+  const memberOptions = useMemberOptions();
+  const apartments = useSelector(selectApartmentsByName);
+  return [
+    {
+      field: 'assigneeId',
+      title: t('Person'),
+      icon: 'person-outline',
+      anyLabel: t('Everyone'),
+      options: memberOptions,
+    },
+    {
+      field: 'apartmentId',
+      title: t('Apartment'),
+      icon: 'home-outline',
+      anyLabel: t('All apartments'),
+      options: apartments.map(({ id, name }) => ({ value: id, label: name })),
+    },
+    {
+      field: 'status',
+      title: t('Status'),
+      icon: 'flag-outline',
+      anyLabel: t('Any status'),
+      options: Object.entries(TASK_STATUS_STYLES).map(([value, { label }]) => ({ value, label: t(label) })),
+    },
+  ];
+}
+
+/** The chips above the task list. `value` has the shape of DEFAULT_TASK_FILTERS. */
+export default function TaskFilters({ value, onChange, unassignedCount, overdueCount }) {
+  const menus = useFilterMenus();
+  const [openField, setOpenField] = useState(null);
+
+  const getViewProps = (view) => ({
+    selected: value.view === view,
+    onPress: () => onChange({ ...value, view }),
+  });
+
+  function changeFilter(field, choice) {
+    // Done tasks are nearly all in the past.
+    const view = field === 'status' && choice === 'done' ? 'past' : value.view;
+    onChange({ ...value, view, [field]: choice });
+  }
+
+  return (
+    <>
+      <ChipRow>
+        <Chip {...getViewProps('upcoming')} label={t('Upcoming')} />
+        <Chip {...getViewProps('unassigned')} label={t('Unassigned')} tone="amber" count={unassignedCount} />
+        <Chip {...getViewProps('overdue')} label={t('Overdue')} tone="red" count={overdueCount} />
+        <Chip {...getViewProps('past')} label={t('Past')} />
+      </ChipRow>
+      <ChipRow>
+        {menus.map(({ field, title, options }) => (
+          <Chip
+            key={field}
+            menu
+            selected={value[field] !== null}
+            label={options.find((option) => option.value === value[field])?.label ?? title}
+            onPress={() => setOpenField(field)}
+          />
+        ))}
+      </ChipRow>
+      {menus.map(({ field, title, icon, anyLabel, options }) => (
+        <ChoiceSheet
+          key={field}
+          open={openField === field}
+          onClose={() => setOpenField(null)}
+          title={title}
+          icon={icon}
+          options={[{ value: null, label: anyLabel }, ...options]}
+          value={value[field]}
+          onChange={(choice) => changeFilter(field, choice)}
+        />
+      ))}
+    </>
+  );
+}

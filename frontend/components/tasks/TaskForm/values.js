@@ -1,0 +1,60 @@
+import moment from 'moment-timezone';
+import { plainDate, timeOfDay } from '#domain/records/fields.js';
+import { TASK_TYPES, tasks } from '#domain/records/tasks.js';
+import { getDueDate } from '#domain/rules/tasks.js';
+import { formatApartmentTime } from '../labels';
+
+const DEFAULT_TIME = '12:00';
+const MAX_DERIVED_TITLE_LENGTH = 60;
+
+/** The form edits `dueAt` as a `date` and a `time` in the apartment's time zone. */
+export const taskFormSchema = tasks.createSchema
+  .pick({
+    type: true,
+    apartmentId: true,
+    title: true,
+    instructions: true,
+    assigneeId: true,
+    checklistItems: true,
+  })
+  .extend({ date: plainDate, time: timeOfDay });
+
+export const getDueAt = ({ date, time }, apartment) =>
+  moment.tz(`${date} ${time}`, apartment.timeZone).toISOString();
+
+/** The values that a new task of `type` takes from its `apartment`, which may not be chosen yet. */
+export function getSuggestedValues(type, apartment) {
+  const isClean = type === 'cleaning' && Boolean(apartment);
+  return {
+    time: { cleaning: apartment?.checkOutTime, check_in: apartment?.checkInTime }[type] ?? DEFAULT_TIME,
+    assigneeId: isClean ? apartment.defaultCleanerId : null,
+    checklistItems: isClean ? apartment.cleaningChecklist : [],
+  };
+}
+
+export const getEditValues = (task, apartment) => ({
+  ...task,
+  date: getDueDate(task, apartment),
+  time: formatApartmentTime(task.dueAt, apartment),
+});
+
+/** The report's first sentence becomes the title, when it is short enough for one. */
+export function getIssuePrefill({ apartmentId, comment }) {
+  const [firstSentence] = comment.split(/[.!?](?:\s|$)|\n/);
+  const title = firstSentence.length <= MAX_DERIVED_TITLE_LENGTH ? firstSentence : '';
+  return { type: 'maintenance', apartmentId, title, instructions: comment };
+}
+
+export function getNewValues(prefill, apartments, today) {
+  const type = TASK_TYPES.includes(prefill.type) ? prefill.type : 'cleaning';
+  const apartment =
+    apartments.length === 1 ? apartments[0] : apartments.find(({ id }) => id === prefill.apartmentId);
+  return {
+    type,
+    apartmentId: apartment?.id ?? null,
+    date: prefill.date ?? today,
+    title: prefill.title ?? '',
+    instructions: prefill.instructions ?? '',
+    ...getSuggestedValues(type, apartment),
+  };
+}

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+
+/** Multiple selection over a list's `rows`. Tasks that a filter hides are not part of the selected `tasks`. */
+export function useTaskSelection(rows) {
+  const [selectedIds, setSelectedIds] = useState(null);
+
+  function setSelected(tasks, isSelected) {
+    const nextIds = new Set(selectedIds);
+    for (const { id } of tasks) {
+      if (isSelected) nextIds.add(id);
+      else nextIds.delete(id);
+    }
+    setSelectedIds(nextIds);
+  }
+
+  return {
+    isActive: selectedIds !== null,
+    tasks: selectedIds ? rows.filter(({ id }) => selectedIds.has(id)) : [],
+    isSelected: ({ id }) => Boolean(selectedIds?.has(id)),
+    setSelected,
+    startSelection: () => setSelectedIds(new Set()),
+    endSelection: () => setSelectedIds(null),
+  };
+}
