@@ -11,12 +11,22 @@ const APARTMENT = { timeZone: 'Europe/Lisbon' };
 const toInstant = (dayAndTime) => new Date(`2027-07-${dayAndTime}:00+01:00`).toISOString();
 const toEpochMs = (dayAndTime) => Date.parse(toInstant(dayAndTime));
 
-const createTask = (fields) => ({ type: 'cleaning', status: 'todo', dueAt: toInstant('15T11:00'), ...fields });
+const createTask = (fields) => ({
+  type: 'cleaning',
+  status: 'todo',
+  dueAt: toInstant('15T11:00'),
+  ...fields,
+});
 
 const WITH_ARRIVAL = { nextArrivalAt: toInstant('15T15:00') };
 
 test('getDueDate agrees with dateIn in any time zone', () => {
-  const zones = fc.constantFrom('Europe/Lisbon', 'Pacific/Kiritimati', 'America/St_Johns', 'Pacific/Pago_Pago');
+  const zones = fc.constantFrom(
+    'Europe/Lisbon',
+    'Pacific/Kiritimati',
+    'America/St_Johns',
+    'Pacific/Pago_Pago',
+  );
   const instants = fc.date({ min: new Date('2026-01-01'), max: new Date('2030-01-01'), noInvalidDate: true });
   const property = fc.property(zones, instants, (timeZone, instant) => {
     assert.equal(getDueDate({ dueAt: instant.toISOString() }, { timeZone }), dateIn(timeZone, instant));
@@ -42,10 +52,21 @@ for (const [description, taskFields, expected] of [
   ['a done clean and a future one', [{ status: 'done' }, { dueAt: toInstant('19T11:00') }], 'ready'],
   ['only a repair to do', [{ type: 'maintenance' }], 'ready'],
   ['an unclosed clean before a done one', [{ dueAt: toInstant('10T11:00') }, { status: 'done' }], 'ready'],
-  ['a postponed check-out clean', [{ checkOutAt: toInstant('15T11:00'), dueAt: toInstant('16T09:00') }], 'dirty'],
+  [
+    'a postponed check-out clean',
+    [{ checkOutAt: toInstant('15T11:00'), dueAt: toInstant('16T09:00') }],
+    'dirty',
+  ],
   [
     'a stay cancelled after it began',
-    [{ status: 'cancelled', extraCleanReason: 'cancelled', dueAt: toInstant('19T11:00'), updatedAt: toInstant('15T09:00') }],
+    [
+      {
+        status: 'cancelled',
+        extraCleanReason: 'cancelled',
+        dueAt: toInstant('19T11:00'),
+        updatedAt: toInstant('15T09:00'),
+      },
+    ],
     'dirty',
   ],
 ]) {
@@ -55,15 +76,23 @@ for (const [description, taskFields, expected] of [
 }
 
 test('an apartment is dirty as soon as its guests check out early', () => {
-  assert.equal(getReadiness([createTask({ automatic: true })], toEpochMs('15T08:00'), () => true), 'dirty');
+  assert.equal(
+    getReadiness([createTask({ automatic: true })], toEpochMs('15T08:00'), () => true),
+    'dirty',
+  );
 });
 
 test('an open clean is flagged from exactly two hours before the arrival', () => {
-  const results = ['15T12:59', '15T13:00'].map((now) => isArrivalImminent(createTask(WITH_ARRIVAL), toEpochMs(now)));
+  const results = ['15T12:59', '15T13:00'].map((now) =>
+    isArrivalImminent(createTask(WITH_ARRIVAL), toEpochMs(now)),
+  );
   assert.deepEqual(results, [false, true]);
 });
 
 test('blank checklist steps are dropped', () => {
-  const parsed = checklistItems.parse([{ id: 'a', text: ' Beds ' }, { id: 'b', text: '  ' }]);
+  const parsed = checklistItems.parse([
+    { id: 'a', text: ' Beds ' },
+    { id: 'b', text: '  ' },
+  ]);
   assert.deepEqual(parsed, [{ id: 'a', text: 'Beds' }]);
 });
