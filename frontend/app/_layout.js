@@ -10,6 +10,7 @@ import { AccountContext } from '@/contexts/AccountContext';
 import { DeviceContext } from '@/contexts/DeviceContext';
 import { FeedbackProvider } from '@/contexts/FeedbackContext';
 import { WorkspaceProvider } from '@/contexts/WorkspaceContext';
+import { useStorageWarningToast } from '@/hooks/useStorageWarning';
 import { createAccount } from '@/services/account';
 import { selectMe } from '@/store/selectors/account';
 import { FONT_FILES } from '@/styles/theme';
@@ -22,6 +23,7 @@ import OtherTabScreen from './other-tab';
 
 /** Mounts only the screens that the member may use. */
 function MemberLayout() {
+  useStorageWarningToast();
   const me = useSelector((state) => state.records.loaded && selectMe(state));
   if (!me) return <FirstLoadScreen />;
   return isHost(me) ? <HostLayout /> : <ProviderLayout />;

@@ -6,6 +6,10 @@ import { openWorkspace } from './workspace';
 const ACCOUNT_KEY = 'innlet.account';
 const SIGN_OUT_OWED_KEY = 'innlet.signOutOwed';
 
+function throwStorageFull(cause) {
+  throw new Error('This device’s storage is full. Free some space, then sign in again.', { cause });
+}
+
 /**
  * Who is signed in on this device. Its state's `phase` is 'starting', 'elsewhere' (open in another tab),
  * 'signedOut' (with the `standing` that shut the person out, if any) or 'signedIn' (with their `workspace`).
@@ -57,7 +61,7 @@ export function createAccount(device) {
 
   async function enterWithGrant({ memberId, workspaceId, accessToken }, closeOptions) {
     const account = { memberId, workspaceId };
-    await settings.setItem(ACCOUNT_KEY, JSON.stringify(account));
+    await settings.setItem(ACCOUNT_KEY, JSON.stringify(account)).catch(throwStorageFull);
     await enter(account, accessToken, closeOptions);
   }
 
@@ -96,7 +100,7 @@ export function createAccount(device) {
       await settleSignOut();
       const { name: deviceName, timeZone } = device;
       const grant = await post('/auth/login', { email, code, deviceName, timeZone, cookie: !keychain });
-      await keychain?.write(grant.refreshToken);
+      await keychain?.write(grant.refreshToken).catch(throwStorageFull);
       await enterWithGrant(grant);
     },
 
@@ -111,8 +115,11 @@ export function createAccount(device) {
     },
 
     async signOut() {
-      await settings.setItem(SIGN_OUT_OWED_KEY, 'yes');
+      const recordSignOut = () => settings.setItem(SIGN_OUT_OWED_KEY, 'yes').catch(() => {});
+      await recordSignOut();
       await leave();
+      // On a full device, the write only succeeds once the cache has been erased.
+      await recordSignOut();
       await settleSignOut().catch(() => {});
     },
   };

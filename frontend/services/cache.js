@@ -1,4 +1,3 @@
-import { storageFailed } from '@/store/connection';
 import { cacheOpened, recordsEvicted } from '@/store/records';
 import { selectEvictable } from '@/store/selectors/eviction';
 import { oneAtATime } from './one-at-a-time';
@@ -14,7 +13,7 @@ const inGroupsOf = (size, items) =>
   );
 
 /** Loads a member's records from the device into the store, and keeps saving them. */
-export async function openCache(storage, store) {
+export async function openCache(storage, store, saveRetrier) {
   const prefix = `records.1.${store.getState().account.memberId}.`;
   const positionKey = `${prefix}position`;
   const ownKeys = async () => (await storage.keys()).filter((key) => key.startsWith(prefix));
@@ -37,7 +36,7 @@ export async function openCache(storage, store) {
   let saved = store.getState().records;
   let timer = null;
 
-  const save = oneAtATime(async () => {
+  const writeChanges = oneAtATime(async () => {
     const { records } = store.getState();
     if (records === saved) return;
     const changed = Object.entries(records.buckets).flatMap(([name, buckets]) =>
@@ -45,19 +44,14 @@ export async function openCache(storage, store) {
         .filter((index) => buckets[index] !== saved.buckets[name][index])
         .map((index) => [`${prefix}${name}.${index}`, buckets[index] ?? {}]),
     );
-    try {
-      for (const group of inGroupsOf(WRITE_AT_ONCE, changed)) {
-        await storage.write(group.map(([key, bucket]) => [key, JSON.stringify(bucket)]));
-      }
-      // Last, so that a save that is cut short is made good by the next pull.
-      await storage.write([
-        [positionKey, JSON.stringify({ cursor: records.cursor, loaded: records.loaded })],
-      ]);
-      saved = records;
-    } catch {
-      store.dispatch(storageFailed());
+    for (const group of inGroupsOf(WRITE_AT_ONCE, changed)) {
+      await storage.write(group.map(([key, bucket]) => [key, JSON.stringify(bucket)]));
     }
+    // Last, so that a save that is cut short is made good by the next pull.
+    await storage.write([[positionKey, JSON.stringify({ cursor: records.cursor, loaded: records.loaded })]]);
+    saved = records;
   });
+  const save = () => saveRetrier.runSave(prefix, writeChanges);
 
   let noticed = saved;
   const unsubscribe = store.subscribe(() => {

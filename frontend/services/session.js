@@ -26,7 +26,8 @@ export function createSession({ send, keychain, memberId, accessToken: firstToke
     const grant = await send({ method: 'post', url: '/auth/refresh', data }).catch((error) => {
       throw error.isRefusal ? end(error.code) : error;
     });
-    await keychain?.write(grant.refreshToken);
+    // On a full device the write fails. The stored token stays valid, because its successor is never used.
+    await keychain?.write(grant.refreshToken).catch(() => {});
     if (grant.memberId !== memberId) {
       isSwitched = true;
       await onSwitched(grant);

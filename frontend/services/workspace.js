@@ -1,4 +1,5 @@
 import { openStore } from '@/store';
+import { storageFullChanged } from '@/store/connection';
 import { recordsReceived } from '@/store/records';
 import { openCache } from './cache';
 import { watchMemberships } from './memberships';
@@ -6,14 +7,20 @@ import { createPhotoCache } from './photo-cache';
 import { createPrivateFiles } from './private-files';
 import { createPull } from './pull';
 import { createReplay } from './replay';
+import { createSaveRetrier } from './save-retrier';
 import { keepInStep } from './socket';
 import { createUploads } from './uploads';
 import { createWrites } from './writes';
 
 /** Opens a member's workspace from the device, and starts keeping it in step with the server. */
 export async function openWorkspace({ device, session, account }) {
-  const { store, persistor } = await openStore(account, device.settings);
-  const cache = await openCache(device.cache, store);
+  const saveRetrier = createSaveRetrier();
+  const { store, persistor } = await openStore(account, saveRetrier.wrapStorage(device.settings));
+  saveRetrier.setListener((isStorageFull) => {
+    if (isStorageFull === store.getState().connection.storageFull) return;
+    store.dispatch(storageFullChanged(isStorageFull));
+  });
+  const cache = await openCache(device.cache, store, saveRetrier);
   const stopper = new AbortController();
   const { signal } = stopper;
   const pull = createPull({ session, store, signal });
@@ -55,6 +62,7 @@ export async function openWorkspace({ device, session, account }) {
       await persistor.flush();
       persistor.pause();
       await Promise.all([cache.close({ erase }), erase && photoCache.erase()]);
+      await saveRetrier.close();
     },
   };
 }

@@ -9,8 +9,8 @@ const connection = createSlice({
     statusChanged(state, { payload }) {
       state.status = payload;
     },
-    storageFailed(state) {
-      state.storageFull = true;
+    storageFullChanged(state, { payload }) {
+      state.storageFull = payload;
     },
   },
   extraReducers: (builder) =>
@@ -20,4 +20,4 @@ const connection = createSlice({
 });
 
 export const connectionReducer = connection.reducer;
-export const { statusChanged, storageFailed } = connection.actions;
+export const { statusChanged, storageFullChanged } = connection.actions;

@@ -1,6 +1,6 @@
 import { configureStore, Tuple } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
-import { connectionReducer, storageFailed } from './connection';
+import { connectionReducer } from './connection';
 import { draftsReducer } from './drafts';
 import { membershipsReducer } from './memberships';
 import { outboxReducer } from './outbox';
@@ -18,7 +18,6 @@ export async function openStore(account, storage) {
         storage,
         // By default a slow read counts as an empty one, which would then overwrite the outbox.
         timeout: 0,
-        writeFailHandler: () => store.dispatch(storageFailed()),
         ...options,
       },
       reducer,

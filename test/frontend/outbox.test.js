@@ -150,3 +150,72 @@ test('a new photo order never shows half applied on its way to the server', asyn
   stopLooking();
   expect([...shown]).toEqual([ids.join()]);
 });
+
+describe('with the device’s storage full', () => {
+  /** Makes every write fail, and returns the function that frees the space again. */
+  function fillStorage(phone) {
+    const spies = [jest.spyOn(phone.settings, 'setItem'), jest.spyOn(phone.cache, 'write')];
+    spies.forEach((spy) => spy.mockRejectedValue(new Error('database or disk is full')));
+    return () => spies.forEach((spy) => spy.mockRestore());
+  }
+
+  test('a write still reaches the server', async () => {
+    const { stay, phone, addNote } = await start();
+    fillStorage(phone);
+    await addNote('Sent anyway');
+    await drained();
+    expect([await notesOn(stay), state().connection.storageFull]).toEqual([['Sent anyway'], true]);
+  });
+
+  test('an offline write is stored once space is freed, and the warning ends', async () => {
+    const { phone, addNote } = await start();
+    phone.setOnline(false);
+    const freeStorage = fillStorage(phone);
+    const { id } = await addNote('Waiting');
+    await waitUntil(() => state().connection.storageFull);
+    freeStorage();
+    await waitUntil(() => !state().connection.storageFull);
+    expect(await phone.settings.getItem(`innlet.outbox.${state().account.memberId}`)).toContain(id);
+  });
+
+  test('a record that the cache could not save is pulled again after a restart', async () => {
+    const { phone, addNote } = await start();
+    const freeStorage = fillStorage(phone);
+    const { id } = await addNote('Not cached');
+    await drained();
+    await account.stop();
+    freeStorage();
+    await account.start();
+    await waitUntil(() => selectRecord(state(), 'notes', id));
+  });
+
+  test('signing in names the cause', async () => {
+    const { stay, phone } = await start();
+    await account.signOut();
+    fillStorage(phone);
+    await expect(signIn(stay.email)).rejects.toThrow('This device’s storage is full.');
+  });
+
+  test('signing out works, since it erases the cache', async () => {
+    const { phone } = await start();
+    const freeStorage = fillStorage(phone);
+    jest.spyOn(phone.cache, 'remove').mockImplementation(async () => freeStorage());
+    await account.signOut();
+    expect([account.getState().phase, await phone.keychain.read()]).toEqual(['signedOut', null]);
+  });
+
+  test('a file that can’t be kept says so, and is not uploaded', async () => {
+    const { stay } = await start();
+    const unwritableFile = {
+      name: 'room.heic',
+      get bytes() {
+        throw new Error('No space left on device');
+      },
+    };
+    await workspace().uploads.add('photos', { kind: 'photo', apartmentId: stay.apartment.id }, [
+      unwritableFile,
+    ]);
+    expect(state().uploads.entries[0].refusal.message).toMatch('Free some space on this device');
+    expect((await stay.asOwner('GET', '/sync')).changes.photos).toEqual([]);
+  });
+});

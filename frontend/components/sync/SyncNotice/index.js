@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { Notice } from '@/components/ui';
 import { useWrites } from '@/contexts/WorkspaceContext';
 import { useIsOffline } from '@/hooks/useRecords';
+import { useStorageWarning } from '@/hooks/useStorageWarning';
 import { t } from '@/locales';
 import { selectUnsent } from '@/store/selectors/account';
 import StuckWrites from '../StuckWrites';
@@ -10,7 +11,7 @@ import StuckWrites from '../StuckWrites';
 /** Says when the device is offline, can't save, or holds changes that need their author. */
 export default function SyncNotice() {
   const offline = useIsOffline();
-  const storageFull = useSelector((state) => state.connection.storageFull);
+  const storageWarning = useStorageWarning();
   const unsent = useSelector(selectUnsent);
   const [reviewing, setReviewing] = useState(false);
   const { discard } = useWrites();
@@ -30,11 +31,7 @@ export default function SyncNotice() {
               })}
         </Notice>
       )}
-      {storageFull && (
-        <Notice tone="red">
-          {t('This device’s storage is full. Free some space, or changes made offline may be lost.')}
-        </Notice>
-      )}
+      {storageWarning && <Notice tone="red">{storageWarning}</Notice>}
       {finalRefusals.map(({ key, subject, refusal }) => (
         <Notice
           key={key}
