@@ -11,7 +11,17 @@ create function enqueue(task text, payload json, at timestamptz, key text, queue
   returns void language plpgsql security definer set search_path from current as $$
 begin
   perform graphile_worker.add_job(task, payload, queue_name => queue, job_key => key, priority => priority,
-    run_at => clock_timestamp() + greatest(at - app_now(), interval '0'));
+    run_at => greatest(clock_timestamp(), now() + (at - app_now())));
 end $$;
 
 create index on messages (workspace_id, channel, posted_at) where status = 'queued' and posted_at is not null;
+
+-- Receipts of successful sends that are yet to be applied.
+create table pending_receipts (
+  workspace_id uuid not null references workspaces on delete cascade,
+  id bigint generated always as identity,
+  channel text not null,
+  event jsonb not null,
+  primary key (workspace_id, id)
+);
+call guard('pending_receipts');

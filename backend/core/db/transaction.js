@@ -25,6 +25,7 @@ export class Transaction {
   #isSystem;
   #entered;
   #sent = [];
+  #lastKeyedJob = null;
   allSent = false;
 
   constructor({ client, actor, now, catalogue, reactions }) {
@@ -83,10 +84,15 @@ export class Transaction {
   /** A job with the same `key` is replaced. Jobs in one `queue` run one at a time. A lower `priority` runs first. */
   enqueue(task, payload, { at = this.now, key, queue, priority = 0 } = {}) {
     const fullPayload = JSON.stringify({ workspaceId: this.workspaceId, ...payload });
-    this.query('select enqueue($1, $2, $3, $4, $5, $6)', [task, fullPayload, at, key, queue, priority]);
+    const job = [task, fullPayload, at, key, queue, priority];
+    // Replacing a job with an identical one would change nothing.
+    if (isDeepStrictEqual(job, this.#lastKeyedJob)) return;
+    if (key) this.#lastKeyedJob = job;
+    this.query('select enqueue($1, $2, $3, $4, $5, $6)', job);
   }
 
   dequeue(key) {
+    this.#lastKeyedJob = null;
     this.query('select dequeue($1)', [key]);
   }
 

@@ -51,7 +51,9 @@ export function notifyMember(tx, member, channels, { text, letter }) {
   const bySms = channels.includes('sms') && Boolean(member.phone);
   const byEmail = channels.includes('email') || (channels.includes('sms') && !member.phone);
   if (byEmail) sendLetter(tx, mail);
-  if (bySms) tx.enqueue('text_alert', { to: member.phone, body: text, fallback: byEmail ? null : mail });
+  if (!bySms) return;
+  const alert = { to: member.phone, body: text, fallback: byEmail ? null : mail };
+  tx.enqueue('text_alert', alert, { queue: `text alerts ${tx.workspaceId}` });
 }
 
 /** SMS may be the very thing that is broken, so a text that does not go is mailed instead. */

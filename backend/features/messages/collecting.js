@@ -36,7 +36,7 @@ export function collectingJobs(context) {
         if (reconnected) return;
         await noteHealth(tx, 'email', 'reading', fault?.reason);
         if (fault) return;
-        queueEvents(tx, 'email', events);
+        await queueEvents(tx, 'email', events);
         savePosition(tx, connection, { ...position, cursor });
       });
       if (more) await queueForConnections(context.db, 'read_mailbox', 'email', workspaceId);
@@ -50,8 +50,8 @@ export function collectingJobs(context) {
       const nextSince = new Date(Math.max(since, clock.now() - SMS_OVERLAP_MS));
       const events = await adapters.sms.listReceived(connection.credentials, { since });
       if (!events) return;
-      await store.write(system, (tx) => {
-        queueEvents(tx, 'sms', events);
+      await store.write(system, async (tx) => {
+        await queueEvents(tx, 'sms', events);
         savePosition(tx, connection, { since: nextSince });
       });
     },

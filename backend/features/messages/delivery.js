@@ -67,7 +67,7 @@ async function claim(tx, senders, target) {
     return null;
   }
   const route = await senders[channel](tx, message, thread);
-  return { attempt: await startAttempt(tx, message, route), route };
+  return { attempt: await startAttempt(tx, { ...message, attempts }, route), route };
 }
 
 /** Fails an attempt that certainly did not go. Its channel is tried again a few times before the next one is. */

@@ -10,6 +10,7 @@ import { addIncomingAttachments } from '../attachments/index.js';
 import { advanceAttempt } from './attempts.js';
 import { detectLanguage } from './detect-language.js';
 import { handleOfSender, hasOptedOut, linkedSender, rememberGuest, staysOf } from './handles.js';
+import { isSuccessReceipt, storeReceipt } from './pending-receipts.js';
 import {
   conversationOfStay,
   findUnmatched,
@@ -145,10 +146,9 @@ const storable = (_, value) =>
   typeof value === 'string' ? value.replaceAll('\0', '').toWellFormed() : value;
 
 /** Stores what a channel reported, a job for each event: in order, and so that a bad one holds up no other. */
-export function queueEvents(tx, channel, events) {
+export async function queueEvents(tx, channel, events) {
   for (const event of JSON.parse(JSON.stringify(events, storable))) {
-    // In a burst of sends, receipts of success yield to guests' messages and to the sends that are still due.
-    const priority = event.kind === 'receipt' && event.status !== 'failed' ? 1 : 0;
-    tx.enqueue('receive_event', { channel, event }, { queue: `receive ${tx.workspaceId}`, priority });
+    if (isSuccessReceipt(event)) await storeReceipt(tx, channel, event);
+    else tx.enqueue('receive_event', { channel, event }, { queue: `receive ${tx.workspaceId}` });
   }
 }

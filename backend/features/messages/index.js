@@ -4,9 +4,11 @@ import { createDeliveryJob } from './delivery-queue.js';
 import { createDelivery } from './delivery.js';
 import { receiveEvent } from './incoming.js';
 import { watchMailboxes } from './mailbox-watch.js';
+import { createReceiptsJob } from './pending-receipts.js';
 import { messageRoutes } from './routes.js';
 import { webhookRoutes } from './webhooks.js';
 
+export { enqueueDelivery } from './delivery-queue.js';
 export { messageAttachments, withFiles } from './file-messages.js';
 export { isKnownMessage } from './incoming.js';
 export { followGuestContact } from './linking.js';
@@ -28,6 +30,7 @@ export function messagesFeature(context, senders) {
     jobs: {
       receive_event: ({ workspaceId, channel, event }) =>
         store.write(systemOf(workspaceId), (tx) => receiveEvent(tx, channel, event)),
+      apply_receipts: createReceiptsJob(context, receiveEvent),
       poll_mailboxes: () => queueForConnections(db, 'read_mailbox', 'email'),
       poll_sms_lists: () => queueForConnections(db, 'read_sms_list', 'sms'),
     },

@@ -1,9 +1,11 @@
+import { bookings } from '#domain/records/bookings.js';
 import { messages } from '#domain/records/messages.js';
 import { templates } from '#domain/records/templates.js';
 import { workspaces } from '#domain/records/workspaces.js';
 import { mayStillGo } from '#domain/rules/schedule.js';
-import { dispatch, loadThread, nextPostedAt } from '../messages/index.js';
-import { planBookings, setAlarm, WAITING } from './plan.js';
+import { dispatch, enqueueDelivery, nextPostedAt } from '../messages/index.js';
+import { planStays, setAlarm, WAITING } from './plan.js';
+import { loadStays } from './stays.js';
 
 const MESSAGES_PER_BATCH = 8;
 
@@ -18,11 +20,26 @@ export async function post(tx, { id }, thread, fields) {
   return dispatch(tx, await tx.update(messages, id, joining), thread);
 }
 
-async function reasonToSkip(tx, message, thread) {
-  const template = await tx.get(templates, message.templateId);
-  if (!mayStillGo(template, thread, new Date(message.scheduledAt), tx.now))
-    return message.scheduledAt < thread.workspace.automaticResumedAt ? 'paused' : 'late';
+function getSkipReason(message, template, stay, now) {
+  if (!mayStillGo(template, stay, new Date(message.scheduledAt), now))
+    return message.scheduledAt < stay.workspace.automaticResumedAt ? 'paused' : 'late';
   return message.body.trim() ? null : 'empty';
+}
+
+/** Posts or skips those of `dueMessages` that belong to `stay`, in order. The delivery job picks their channel. */
+async function releaseForStay(tx, stay, dueMessages, allTemplates) {
+  let lastMessageAt = stay.conversation?.lastMessageAt;
+  for (const message of dueMessages.filter(({ bookingId }) => bookingId === stay.booking.id)) {
+    const template = allTemplates.find(({ id }) => id === message.templateId);
+    const skipReason = getSkipReason(message, template, stay, tx.now);
+    if (skipReason) {
+      await tx.update(messages, message.id, { status: 'skipped', skipReason });
+    } else {
+      lastMessageAt = nextPostedAt(tx, { lastMessageAt });
+      await tx.update(messages, message.id, { postedAt: lastMessageAt });
+      enqueueDelivery(tx, message.channel);
+    }
+  }
 }
 
 /** Sends the messages whose time has come. While sending is paused they wait, and are judged once it resumes. */
@@ -32,14 +49,16 @@ export async function releaseDue(tx) {
 
   // Planning once more renders each text afresh, and catches a stay that a batch has yet to reach.
   const stayIds = (await tx.select(messages, DUE, [tx.now])).map(({ bookingId }) => bookingId);
-  await planBookings(tx, stayIds);
+  const dueBookings = await tx.select(bookings, 'id = any ($1)', [stayIds]);
+  await planStays(tx, dueBookings);
 
-  for (const message of await tx.select(messages, `booking_id = any ($2) and ${DUE}`, [tx.now, stayIds])) {
-    const thread = await loadThread(tx, message.conversationId);
-    const skipReason = await reasonToSkip(tx, message, thread);
-    if (skipReason) await tx.update(messages, message.id, { status: 'skipped', skipReason });
-    else await post(tx, message, thread);
-  }
+  const [stays, dueMessages, allTemplates] = await Promise.all([
+    loadStays(tx, dueBookings),
+    tx.select(messages, `booking_id = any ($2) and ${DUE}`, [tx.now, stayIds]),
+    tx.select(templates),
+  ]);
+  // The stays are independent, so their statements share round trips.
+  await Promise.all(stays.map((stay) => releaseForStay(tx, stay, dueMessages, allTemplates)));
   await setAlarm(tx);
 }
 

@@ -22,6 +22,7 @@ export async function loadStays(tx, someBookings) {
     return {
       booking,
       conversation,
+      workspace,
       apartment: places.find(({ id }) => id === booking.apartmentId),
       hostName: owner.displayName,
       connectedAt: channelManager?.createdAt,

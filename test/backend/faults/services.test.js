@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { after, test } from 'node:test';
+import { systemOf } from '../../../backend/core/db/transaction.js';
 import { MAX_CONCURRENT_SENDS } from '../../../backend/features/messages/delivery-queue.js';
+import { storeReceipt } from '../../../backend/features/messages/pending-receipts.js';
 import { signIn } from '../../../dev/accounts.js';
+import { createPlatformStay } from '../../support/channel-manager.js';
 import { startTestServer } from '../../support/server.js';
 import { waitUntil } from '../../support/wait-until.js';
 import { addBooking, LUCIA, newStay, untilStatus } from '../../support/workspace.js';
@@ -74,6 +77,34 @@ test('a message whose credentials can’t be decrypted fails in the end', async 
   const message = await sendMessage(stay, 'messenger');
   for (let retry = 0; retry < 4; retry += 1) await server.pass(61_000);
   assert.equal((await untilStatus(stay.owner, message, 'failed')).reason, 'service_down');
+});
+
+test('a receipt that throws does not block the next one', async (t) => {
+  const stay = await newStay(server, { channels: ['sms'] });
+  const unreadableReceipt = { kind: 'message', externalId: 'no sender and no body' };
+  await server.store.write(systemOf(stay.owner.workspaceId), (tx) =>
+    storeReceipt(tx, 'sms', unreadableReceipt),
+  );
+  const { id } = await waitUntil(async () => {
+    const { rows } = await server.db.owner.query(
+      'select id from graphile_worker.jobs where last_error is not null',
+    );
+    return rows[0];
+  });
+  t.after(() => server.db.owner.query('select graphile_worker.complete_jobs($1)', [[id]]));
+  await untilStatus(stay.owner, await sendMessage(stay, 'sms'), 'delivered');
+});
+
+test('a channel manager that hangs for one workspace does not delay another’s messages', async (t) => {
+  const [slow, other] = [await createPlatformStay(server), await createPlatformStay(server)];
+  const hang = new AbortController();
+  t.after(() => hang.abort());
+  const hangThenRefuse = () =>
+    once(hang.signal, 'abort').then(() => ({ outcome: 'refused', reason: 'unreachable' }));
+  const { mock } = t.mock.method(server.adapters.channelManager, 'send', hangThenRefuse, { times: 1 });
+  await sendMessage(slow, 'platform');
+  await waitUntil(() => mock.callCount() === 1);
+  await untilStatus(other.owner, await sendMessage(other, 'platform'), 'sent');
 });
 
 test('while one workspace’s SMS gateway hangs', async (t) => {
