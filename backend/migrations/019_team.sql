@@ -15,14 +15,6 @@ call side_table('member_door_codes', 'members', reads => 'host');
 
 alter table idempotency_keys add foreign key (workspace_id) references workspaces on delete cascade;
 
--- The queue's public view omits payloads, so each job carries its workspace id as a flag.
-create or replace function enqueue(task text, payload json, at timestamptz, key text, queue text) returns void
-  language plpgsql security definer set search_path from current as $$
-begin
-  perform graphile_worker.add_job(task, payload, queue_name => queue, job_key => key,
-    run_at => now() + greatest(at - app_now(), interval '0'), flags => array_remove(array[actor('workspace')], null));
-end $$;
-
 -- An address has one access request. Once it owns no workspace, it may file another.
 create function delete_unused_access_requests() returns void
   language sql security definer set search_path from current as $$
@@ -42,7 +34,7 @@ begin
 
   delete from accounts a where id = any (account_ids) and not exists (select from members where user_id = a.id);
   perform delete_unused_access_requests();
-  -- Jobs that cron tasks add in bulk bypass enqueue(), and have the workspace id in their key.
+  -- enqueue() flags a job with its workspace id. Jobs that cron tasks add in bulk have the id in their key.
   perform graphile_worker.complete_jobs(array(
     select id from graphile_worker.jobs where flags ? target::text or strpos(key, target::text) > 0));
 end $$;

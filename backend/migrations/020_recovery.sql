@@ -11,7 +11,9 @@ create function enqueue(task text, payload json, at timestamptz, key text, queue
   returns void language plpgsql security definer set search_path from current as $$
 begin
   perform graphile_worker.add_job(task, payload, queue_name => queue, job_key => key, priority => priority,
-    run_at => greatest(clock_timestamp(), now() + (at - app_now())));
+    run_at => greatest(clock_timestamp(), now() + (at - app_now())),
+    -- The queue's public view omits payloads, so delete_own_workspace() finds jobs by this flag.
+    flags => array_remove(array[actor('workspace')], null));
 end $$;
 
 create index on messages (workspace_id, channel, posted_at) where status = 'queued' and posted_at is not null;

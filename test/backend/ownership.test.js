@@ -17,7 +17,7 @@ const queryRows = async (text, values) => (await server.db.owner.query(text, val
 const transferTo = (actor, memberId) => actor.post(`/workspaces/${actor.workspaceId}/transfer`, { memberId });
 
 const deleteWorkspace = (actor, name = 'Lisbon Stays') =>
-  actor.delete(`/workspaces/${actor.workspaceId}`, { name });
+  actor.delete(`/workspaces/${actor.workspaceId}?${new URLSearchParams({ name })}`);
 
 async function createHosts() {
   const owner = await newOwner(server);

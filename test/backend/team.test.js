@@ -70,6 +70,12 @@ test('a provider edits their own name and phone', async () => {
   assert.deepEqual([edited.displayName, edited.phone], ['Inês', '+447700900902']);
 });
 
+test('a provider chooses their own task notice channels', async () => {
+  const { provider, providerPath } = await createTeam();
+  const edited = await provider.patch(providerPath, { taskNoticeChannels: ['sms'] });
+  assert.deepEqual(edited.taskNoticeChannels, ['sms']);
+});
+
 test('a provider cannot edit their own rights', async () => {
   const { provider, providerPath, loft } = await createTeam();
   const edits = [

@@ -73,6 +73,22 @@ test('a lost phone is signed out from Linked devices', async () => {
   await waitUntil(() => lostAccount.getState().phase === 'signedOut');
 });
 
+test('ownership is handed to a manager', async () => {
+  const stay = await newStay();
+  const manager = await stay.asOwner('POST', '/members', {
+    email: `${randomUUID()}@example.com`,
+    displayName: 'Rui Almeida',
+    role: 'manager',
+  });
+  await signInHeadless(manager.email, createPhone());
+  await openPage(stay, 'Settings');
+  await press(/^Hand over ownership/);
+  await press(/Rui Almeida/);
+  await press('Hand over');
+  await see('Rui Almeida is now the owner');
+  expect((await stay.asOwner('GET', `/members/${manager.id}`)).role).toBe('owner');
+});
+
 test('the workspace is deleted only after its name is typed', async () => {
   await openPage(await newStay(), 'Settings');
   await press(/^Delete workspace/);

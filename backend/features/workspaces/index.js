@@ -4,7 +4,7 @@ import { workspaces } from '#domain/records/workspaces.js';
 import { actionRoute, recordRoutes, withId } from '../../core/http/record-routes.js';
 import { deleteWorkspace, transferOwnership } from './ownership.js';
 
-const DELETE_SCHEMA = { params: withId, body: z.object({ name: text(200).default('') }) };
+const DELETE_SCHEMA = { params: withId, querystring: z.object({ name: text(200).default('') }) };
 
 export const workspacesFeature = ({ store, config }) => ({
   routes(app) {
@@ -13,8 +13,8 @@ export const workspacesFeature = ({ store, config }) => ({
       transferOwnership(tx, workspaceId, memberId, config.publicUrl);
     actionRoute(app, store, workspaces, 'transfer', transfer, { memberId: id });
     // Not through writeOnce: the workspace's idempotency keys are deleted with it.
-    app.delete('/workspaces/:id', { schema: DELETE_SCHEMA }, ({ actor, params, body }) =>
-      store.write(actor, (tx) => deleteWorkspace(tx, params.id, body)),
+    app.delete('/workspaces/:id', { schema: DELETE_SCHEMA }, ({ actor, params, query }) =>
+      store.write(actor, (tx) => deleteWorkspace(tx, params.id, query)),
     );
   },
 });

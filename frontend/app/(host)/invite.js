@@ -31,7 +31,7 @@ export default function InviteScreen({ route }) {
   });
 
   return (
-    <FormScreen form={form} title={t('New member')} saveLabel={t('Send invite')}>
+    <FormScreen form={form} title={email ? t('Invite again') : t('New member')} saveLabel={t('Send invite')}>
       <Card gap="lg">
         <FormField
           form={form}

@@ -33,7 +33,7 @@ export default function WorkspaceFormScreen() {
       <Section title={t('For new apartments')}>
         <TimeFields form={form} />
         <Text variant="caption" align="center">
-          {t('Apartments that you already have keep their own times and zone.')}
+          {t('Existing apartments keep their own times and zone.')}
         </Text>
       </Section>
     </FormScreen>

@@ -10,7 +10,7 @@ import { formatClock, formatDate, formatDay, localDate } from '@/locales/format'
 
 function DeviceRow({ device: { name, isCurrent, createdAt, lastUsedAt }, onSignOut }) {
   const now = useNow();
-  const lastUse = t('Last opened: {{day}}, {{time}}', {
+  const lastUse = t('Last used: {{day}}, {{time}}', {
     day: formatDay(lastUsedAt, now),
     time: formatClock(lastUsedAt),
   });

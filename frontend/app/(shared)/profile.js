@@ -15,7 +15,7 @@ export default function ProfileScreen() {
         <ContactFields form={form} />
       </Card>
       {role === 'owner' && <Notice>{t('Guests see this name where a template names their host.')}</Notice>}
-      <TaskNoticeFields form={form} />
+      {role === 'provider' && <TaskNoticeFields form={form} />}
     </FormScreen>
   );
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
+import { modelName, osName } from 'expo-device';
 import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import { openDialer } from './dialer';
@@ -15,12 +16,13 @@ import { openSettings, pickFiles, watchDrops } from './pickers';
 import { deletePickedFile, deleteTemporaryFiles, exportFile } from './private-files';
 import { claimStorage, keychain, openCacheStorage } from './storage';
 
-const NAMES = { web: 'Browser', ios: Platform.isPad ? 'iPad' : 'iPhone', android: Platform.constants?.Model };
+const DEVICE_NAME =
+  Platform.OS === 'web' ? ['Browser', osName].filter(Boolean).join(' · ') : (modelName ?? undefined);
 
 /** Everything that the app needs from the phone or browser. A browser's server is its own origin. */
 export const createDevice = ({ apiUrl }) => ({
   apiUrl: Platform.OS === 'web' ? window.location.origin : apiUrl?.replace(/\/+$/, ''),
-  name: NAMES[Platform.OS],
+  name: DEVICE_NAME,
   timeZone: getCalendars()[0].timeZone,
   region: getLocales()[0].regionCode,
   language: getLocales()[0].languageCode,

@@ -19,8 +19,8 @@ export default function DeleteSheet({ onClose }) {
   const form = useServerForm({
     schema: createDeletionSchema(workspace),
     initial: { name: '' },
-    async onSubmit(data) {
-      await request({ method: 'delete', url: `/workspaces/${id}`, data });
+    async onSubmit(params) {
+      await request({ method: 'delete', url: `/workspaces/${id}`, params });
       await account.signOut();
       toast(t('{{name}} has been deleted', { name }));
     },

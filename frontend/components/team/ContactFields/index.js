@@ -17,7 +17,7 @@ export default function ContactFields({ form }) {
         name="phone"
         as={PhoneField}
         label={t('Phone')}
-        hint={t('Optional. For calls from the team, and notices by SMS.')}
+        hint={t('Optional. For team calls and SMS notices.')}
       />
     </>
   );

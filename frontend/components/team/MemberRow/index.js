@@ -4,8 +4,10 @@ import { useCall } from '@/hooks/useCall';
 import { useOpen, useSelectedId } from '@/hooks/useOpen';
 import { useMe } from '@/hooks/useRecords';
 import { t } from '@/locales';
+import { PERMISSIONS } from '../labels';
 import MemberPills from '../MemberPills';
 import { useApartmentsByIds } from '../useApartmentsByIds';
+import styles from './styles';
 
 function describeApartments(member, apartments) {
   if (member.status === 'revoked') return member.email;
@@ -21,6 +23,8 @@ export default function MemberRow({ member }) {
   const open = useOpen();
   const startCall = useCall();
   const canCall = Boolean(phone) && !isSelf && status !== 'revoked';
+  const permissions =
+    isHost(member) || status === 'revoked' ? [] : PERMISSIONS.filter(({ field }) => member[field]);
 
   return (
     <Row
@@ -41,8 +45,11 @@ export default function MemberRow({ member }) {
         )
       }
     >
-      <Stack row wrap gap="xs">
+      <Stack row wrap gap="xs" style={styles.pills}>
         <MemberPills member={member} />
+        {permissions.map(({ field, icon, label }) => (
+          <Pill key={field} icon={icon} label={t(label)} />
+        ))}
         {member.knownCodeApartmentIds?.length > 0 && (
           <Pill tone="amber" icon="keypad-outline" label={t('Change codes')} />
         )}

@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+import { SPACE } from '@/styles/theme';
+
+export default StyleSheet.create({
+  pills: { marginTop: SPACE.xs },
+});
