@@ -1,5 +1,4 @@
-import { Row } from '@/components/ui';
-import { useOpen, useSelectedId } from '@/hooks/useOpen';
+import SettingsRow from '@/components/settings/SettingsRow';
 import { useWorkspace } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { formatSpan } from '@/locales/format';
@@ -18,17 +17,13 @@ function summaryOf({ alertsOn, alertAfterMinutes }, recipients) {
 export default function AlertsRow() {
   const workspace = useWorkspace();
   const recipients = useRecipients(workspace);
-  const selected = useSelectedId() === 'alerts';
-  const open = useOpen();
   return (
-    <Row
+    <SettingsRow
       icon="notifications"
       tone="blue"
-      lines={1}
       title={t('Alerts')}
       detail={summaryOf(workspace, recipients)}
-      selected={selected}
-      onPress={() => open('alerts')}
+      screen="alerts"
     />
   );
 }
