@@ -89,6 +89,15 @@ export function createUploads({ device, session, store, persistor, cache, pull, 
     }
   });
 
+  /** Removes files that have no queue entry, which a crash during `forget` or `add` leaves behind. */
+  async function removeOrphanedFiles() {
+    const keys = await folder.keys();
+    const queuedKeys = store.getState().uploads.entries.map(({ id }) => keyOf(id));
+    await folder.remove(keys.filter((key) => !queuedKeys.includes(key)));
+  }
+  // A failure is retried at the next start.
+  removeOrphanedFiles().catch(() => {});
+
   const backoff = createBackoff(send);
   signal.addEventListener('abort', () => {
     backoff.reset();

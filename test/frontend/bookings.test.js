@@ -16,8 +16,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 const bytes = readFileSync('test/support/red.heic');
 const PICKED_FILE = { name: 'scan.heic', bytes, size: bytes.length, mimeType: 'image/heic' };
 
-async function openBooking(stay, email = stay.email) {
-  const phone = createPhone();
+async function openBooking(stay, email = stay.email, phone = createPhone()) {
   phone.takeOpeningPath = () => `/app/bookings/${stay.booking.id}`;
   await launch(phone);
   await signIn(email);
@@ -164,6 +163,15 @@ describe('documents', () => {
     phone.setOnline(true);
     expect(await waitForRecord(stay, 'documents')).toMatchObject({ kind: 'passport', fileName: 'scan.jpg' });
     await waitUntil(async () => (await uploadDirectory.keys()).length === 0);
+  });
+
+  test('an upload file that a crash left behind is removed at the next start', async () => {
+    const [stay, phone] = [await newStay(), createPhone()];
+    const [owner] = await getRecords(stay, 'members');
+    const uploadDirectory = phone.openFolder(`uploads.${owner.id}`);
+    await uploadDirectory.take('orphan.upload', PICKED_FILE);
+    await openBooking(stay, stay.email, phone);
+    expect(await uploadDirectory.keys()).toEqual([]);
   });
 
   test('closing the kind sheet deletes the picked file', async () => {

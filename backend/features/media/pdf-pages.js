@@ -10,7 +10,7 @@ function throwUnreadable() {
   throw new Refusal(
     422,
     'unreadable_pdf',
-    'This PDF can’t be shown here. It may have a password, be damaged, or have over 1,000 pages.',
+    'This PDF may have a password, be damaged, or have over 1,000 pages. Try opening it outside Innlet.',
   );
 }
 

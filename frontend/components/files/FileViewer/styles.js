@@ -7,7 +7,7 @@ export default StyleSheet.create({
     left: 0,
     right: 0,
     marginTop: 68,
-    marginBottom: 80,
+    marginBottom: 96,
     justifyContent: 'center',
   },
 });

@@ -23,7 +23,8 @@ function AuthorisedImage({ path, blurhash, contentFit, alt, fallback }) {
         placeholderContentFit={contentFit}
         cachePolicy="memory"
         draggable={false}
-        alt={alt}
+        // In a browser, expo-image applies `alt` only to the placeholder.
+        accessibilityLabel={alt}
         onLoad={() => setIsLoaded(true)}
         onError={handleError}
         style={styles.fill}
