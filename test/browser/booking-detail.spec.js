@@ -27,7 +27,7 @@ const getImageWidth = (page, name) =>
     .last()
     .evaluate((image) => image.naturalWidth);
 
-test('Acceptance check 7: a 25 MB PDF is refused, and a 2 MB photo appears on a second device', async ({
+test('acceptance check 7: a 25 MB PDF is refused, and a 2 MB photo appears on a second device', async ({
   server,
   device,
 }) => {
@@ -51,7 +51,7 @@ test('Acceptance check 7: a 25 MB PDF is refused, and a 2 MB photo appears on a 
   });
 });
 
-test('Acceptance check 11: Call opens the dialer with the number, and adds a call log entry', async ({
+test('acceptance check 11: Call opens the dialer with the number, and adds a call log entry', async ({
   server,
   device,
 }) => {
