@@ -16,6 +16,17 @@ export const selectTasksOfBooking = (state, bookingId) =>
 export const selectTasksOfAssignee = (state, memberId) =>
   selectRecordsBy(state, 'tasks', 'assigneeId', memberId);
 
+// An edit replaces one task record, so the dates of all the others can be reused.
+const dueDateCache = new WeakMap();
+
+function getCachedDueDate(task, apartment) {
+  const cached = dueDateCache.get(task);
+  if (cached?.timeZone === apartment.timeZone) return cached.date;
+  const date = getDueDate(task, apartment);
+  dueDateCache.set(task, { timeZone: apartment.timeZone, date });
+  return date;
+}
+
 /** A Map from a plain date, in each apartment's own time zone, to that day's tasks ordered by `dueAt`. */
 export const selectTasksByDate = createSelector(
   (state) => selectRecords(state, 'tasks'),
@@ -25,7 +36,7 @@ export const selectTasksByDate = createSelector(
     for (const task of tasks) {
       const apartment = apartments.get(task.apartmentId);
       if (!apartment) continue;
-      const date = getDueDate(task, apartment);
+      const date = getCachedDueDate(task, apartment);
       if (!tasksByDate.has(date)) tasksByDate.set(date, []);
       tasksByDate.get(date).push(task);
     }
