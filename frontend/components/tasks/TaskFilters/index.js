@@ -42,7 +42,7 @@ export default function TaskFilters({ value, onChange, unassignedCount, overdueC
 
   const getViewProps = (view) => ({
     selected: value.view === view,
-    onPress: () => onChange({ ...value, view }),
+    onPress: () => onChange({ ...value, view: value.view === view ? 'upcoming' : view }),
   });
 
   function changeFilter(field, choice) {
@@ -54,7 +54,6 @@ export default function TaskFilters({ value, onChange, unassignedCount, overdueC
   return (
     <>
       <ChipRow>
-        <Chip {...getViewProps('upcoming')} label={t('Upcoming')} />
         <Chip {...getViewProps('unassigned')} label={t('Unassigned')} tone="amber" count={unassignedCount} />
         <Chip {...getViewProps('overdue')} label={t('Overdue')} tone="red" count={overdueCount} />
         <Chip {...getViewProps('past')} label={t('Past')} />

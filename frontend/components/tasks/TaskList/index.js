@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { isTaskOpen } from '#domain/rules/tasks.js';
 import { List, Section } from '@/components/ui';
@@ -49,6 +50,11 @@ function SelectableTaskRow({ task, showsDate, selection }) {
 export default function TaskList({ rows, filters, selection, onFiltersChange, onAdd }) {
   const today = useToday();
   const refresh = useRefresh();
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [filters]);
+
   const overduePreviewTasks = rows.length > 0 && !rows[0].date ? rows[0].tasks : [];
   const firstDay = rows.find((row) => row.date && row.tasks.some(isTaskOpen));
 
@@ -72,8 +78,7 @@ export default function TaskList({ rows, filters, selection, onFiltersChange, on
 
   return (
     <List
-      // A new filter starts at the top.
-      key={JSON.stringify(filters)}
+      ref={listRef}
       inCard
       data={rows}
       isHeading={isSection}
