@@ -4,6 +4,8 @@ alter table bookings
   -- The platform's confirmation code.
   add external_reference text,
   add external_language text,
+  -- Set when a host disconnects the channel manager, and cleared by the next sync. Hosts edit it freely meanwhile.
+  add sync_suspended boolean not null default false,
   -- The contact fields that hold a host's value, which a sync leaves unchanged.
   add overridden_fields text[] not null default '{}';
 

@@ -5,11 +5,13 @@ import { systemOf } from '../../backend/core/db/transaction.js';
 import { forbidden, notFound } from '../../backend/core/refusals.js';
 import { lastCodeFor } from '../accounts.js';
 import { LOGINS } from '../logins.js';
+import { getChannelManagerState, registerChannelManagerRoutes } from './channel-manager-routes.js';
 
 const FILES = {
   '': ['page.html', 'text/html; charset=utf-8'],
   '/page.css': ['page.css', 'text/css'],
   '/page.js': ['page.js', 'text/javascript'],
+  '/booking-form.js': ['booking-form.js', 'text/javascript'],
   '/icon.png': ['../../frontend/assets/icon.png', 'image/png'],
 };
 
@@ -17,6 +19,12 @@ const FILES = {
 const MAX_BODY_BYTES = 50_000_000;
 
 const LOOPBACK = ['localhost', '127.0.0.1'];
+
+const listCredentials = ({ accounts, channelManagerAccounts }) =>
+  [
+    ...Object.entries(accounts),
+    ...Object.values(channelManagerAccounts).map((account) => ['platform', account]),
+  ].map(([channel, { name, credentials }]) => ({ channel, name, credentials }));
 
 /** The page at /dev. It shows sign-in codes, so it answers only this machine. */
 export function createConsole() {
@@ -46,14 +54,15 @@ export function createConsole() {
       activity,
       guests: seeded
         ? await stack.store.read(systemOf(seeded.owner.workspaceId), (tx) =>
-            tx.select(bookings, 'true order by created_at'),
+            tx.select(bookings, 'not blocked order by created_at'),
           )
         : [],
-      credentials: Object.entries(seeded?.accounts ?? {}).map(([channel, { credentials }]) => ({
-        channel,
-        credentials,
-      })),
+      credentials: seeded ? listCredentials(seeded) : [],
+      channelManager:
+        seeded && getChannelManagerState(seeded.channelManagerAccounts.owner, stack.clock.now()),
     }));
+
+    registerChannelManagerRoutes(app, () => seeded.channelManagerAccounts.owner);
 
     app.get('/code', ({ query }) => ({ code: lastCodeFor(stack, query.email) }));
 

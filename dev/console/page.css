@@ -126,6 +126,10 @@ form button {
   font: inherit;
   font-weight: 700;
 }
+form button.danger {
+  background: #ef444426;
+  color: #f87171;
+}
 #problem {
   margin-top: 20px;
   padding: 12px 18px;

@@ -34,12 +34,45 @@
                 <option value="messenger">WhatsApp</option>
                 <option value="sms">SMS</option>
                 <option value="email">Email</option>
+                <option value="platform">Their platform</option>
               </select>
             </label>
           </div>
           <label>Message <textarea name="body" rows="2" dir="auto"></textarea></label>
           <label>Photo or file <input type="file" name="file" /></label>
           <button>Send as the guest</button>
+        </form>
+        <h2>Change a booking in Smoobu</h2>
+        <form id="booking" class="card">
+          <label
+            >Booking
+            <select name="booking"></select
+          ></label>
+          <div class="pair">
+            <label
+              >Property
+              <select name="propertyId"></select
+            ></label>
+            <label
+              >Source
+              <select name="source">
+                <option value="platformA">Airbnb</option>
+                <option value="platformB">Booking.com</option>
+                <option value="direct">Direct</option>
+                <option value="other">Other</option>
+              </select></label
+            >
+          </div>
+          <div class="pair">
+            <label>Guest name <input name="guestName" required /></label>
+            <label>Language <input name="guestLanguage" maxlength="2" /></label>
+          </div>
+          <div class="pair">
+            <label>Check-in <input type="date" name="checkIn" required /></label>
+            <label>Check-out <input type="date" name="checkOut" required /></label>
+          </div>
+          <button name="save"></button>
+          <button name="cancel" type="button" class="danger">Cancel booking</button>
         </form>
         <details>
           <summary>Stand-in credentials, for trying Settings</summary>

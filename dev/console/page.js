@@ -1,4 +1,7 @@
+import { setUpBookingForm } from './booking-form.js';
+
 const CHANNEL_NAMES = {
+  platform: 'Smoobu',
   messenger: 'WhatsApp',
   sms: 'SMS',
   email: 'Email',
@@ -46,7 +49,7 @@ async function openAs(email) {
   );
   localStorage.removeItem('innlet.account');
   if (grant) localStorage.setItem('innlet.account', JSON.stringify(grant, ['memberId', 'workspaceId']));
-  tab.location = `${location.origin}/app/${grant ? 'inbox' : 'pending'}`;
+  tab.location = `${location.origin}/app/${grant ? '' : 'pending'}`;
 }
 
 const loginRow = ({ name, role, email }) =>
@@ -107,19 +110,29 @@ async function refresh() {
   draw('logins', byId('logins'), state.logins, loginRow);
   draw('activity', byId('activity'), state.activity, activityRow);
   draw('guests', form.guest, choices, (choice) => new Option(...choice));
-  draw('credentials', byId('credentials'), state.credentials, ({ channel, credentials }) =>
-    element('code', {}, `${CHANNEL_NAMES[channel]} ${JSON.stringify(credentials, null, 2)}`),
+  draw('credentials', byId('credentials'), state.credentials, ({ channel, name, credentials }) =>
+    element('code', {}, `${CHANNEL_NAMES[channel]} (${name}) ${JSON.stringify(credentials, null, 2)}`),
   );
+  if (state.channelManager) renderBookingForm(state.channelManager);
+}
+
+const renderBookingForm = setUpBookingForm(byId('booking'), { call, draw, showingProblems, refresh });
+
+function writeAsGuest({ guestName: name, guestPhone, guestEmail, externalBookingId }, channel, message) {
+  if (channel === 'platform') {
+    if (!externalBookingId) throw new Error(`${name} did not book on a platform.`);
+    return call(`/dev/bookings/${externalBookingId}/messages`, { body: message.body });
+  }
+  const from = channel === 'email' ? guestEmail : guestPhone;
+  if (!from) throw new Error(`${name} has no ${channel === 'email' ? 'email address' : 'phone number'}.`);
+  return call('/dev/guest-writes', { channel, from, name, ...message });
 }
 
 form.onsubmit = showingProblems(async () => {
-  const { guestName: name, guestPhone, guestEmail } = guests.find(({ id }) => id === form.guest.value);
-  const channel = form.channel.value;
-  const from = channel === 'email' ? guestEmail : guestPhone;
-  if (!from) throw new Error(`${name} has no ${channel === 'email' ? 'email address' : 'phone number'}.`);
+  const guest = guests.find(({ id }) => id === form.guest.value);
   const file = form.file.files[0] && (await encodeFile(form.file.files[0]));
   if (!file && !form.body.value.trim()) throw new Error('Write a message or choose a file.');
-  await call('/dev/guest-writes', { channel, from, name, body: form.body.value, file });
+  await writeAsGuest(guest, form.channel.value, { body: form.body.value, file });
   form.body.value = '';
   form.file.value = '';
   await refresh();

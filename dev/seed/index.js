@@ -6,6 +6,8 @@ import { seedApartments } from './apartments.js';
 import { seedBookingDetails } from './booking-details.js';
 import { seedBookings } from './bookings.js';
 import { seedCalendar } from './calendar.js';
+import { seedChannelManager } from './channel-manager.js';
+import { restoreChannelManager } from './channel-manager-accounts.js';
 import { seedConversations } from './conversations.js';
 import { seedPhotos } from './photos.js';
 import { seedScheduling } from './scheduling.js';
@@ -28,6 +30,7 @@ const PARTS = [
   seedTemplates,
   seedConversations,
   seedScheduling,
+  seedChannelManager,
   seedAlerts,
 ];
 
@@ -64,5 +67,5 @@ export async function prepareWorkspace(stack) {
     `select handle, messenger_open_until - interval '24 hours' as wrote_at from guest_handles where messenger_open_until > now()`,
   );
   for (const guest of rows) accounts.messenger.openWindow(guest.handle, guest.wrote_at);
-  return { owner, accounts };
+  return { owner, accounts, channelManagerAccounts: await restoreChannelManager(stack, owner) };
 }

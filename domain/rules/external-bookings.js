@@ -11,7 +11,8 @@ const DEFAULT_LANGUAGE = 'en';
 
 const HOST_FIELDS = [...Object.keys(EXTERNAL_CONTACT_FIELDS), 'status'];
 
-export const isExternal = (booking) => Boolean(booking.externalBookingId);
+/** Whether the channel manager owns the booking. */
+export const isExternal = (booking) => Boolean(booking.externalBookingId) && !booking.syncSuspended;
 
 /** Whether a host may write `field`. On an external booking, `status` covers only check-in and check-out. */
 export const canEditField = (booking, field) =>
@@ -41,7 +42,7 @@ export function findExternalEditErrors(booking, edit) {
  * Clearing it, or entering the channel manager's value, returns the field to the channel manager.
  */
 export function deriveOverrides(edit, booking) {
-  if (!isExternal(booking)) return undefined;
+  if (!booking.externalBookingId) return undefined;
   const overriddenFields = new Set(booking.overriddenFields);
   const restored = {};
   for (const [field, externalField] of Object.entries(EXTERNAL_CONTACT_FIELDS)) {
@@ -65,7 +66,7 @@ function mergeStatus(stored, { cancelled }) {
 /** The contact fields that the host has set. A booking entered by hand keeps each value that differs. */
 function getOverriddenFields(stored, external) {
   if (!stored) return [];
-  if (isExternal(stored)) return stored.overriddenFields;
+  if (stored.externalBookingId) return stored.overriddenFields;
   return Object.keys(EXTERNAL_CONTACT_FIELDS).filter(
     (field) => ![null, DEFAULT_LANGUAGE, external.fields[field]].includes(stored[field]),
   );
@@ -82,6 +83,7 @@ export function mergeExternalBooking(stored, external) {
     externalBookingId: external.externalId,
     status: mergeStatus(stored, external),
     overriddenFields,
+    syncSuspended: false,
   };
   for (const [field, externalField] of Object.entries(EXTERNAL_CONTACT_FIELDS)) {
     if (field in values) values[externalField] = values[field];

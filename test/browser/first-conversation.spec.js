@@ -72,6 +72,7 @@ test('from an empty workspace to a talk in Spanish on three channels, live on a 
   const desk = await device({ ...DESKTOP, as: owner, at: 'inbox' });
   await expect(text(desk, 'No conversations yet')).toBeVisible();
 
+  await press(phone, 'Skip, and add apartments by hand');
   await connectSenders(phone, { messenger, sms, email });
   await writeTemplate(phone);
   await addApartmentAndGuest(phone);

@@ -3,6 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { lastCodeFor } from '../../dev/accounts.js';
+import { createAccount } from './channel-manager.js';
 import { startTestServer } from './server.js';
 import { newStay } from './workspace.js';
 
@@ -26,6 +27,11 @@ function addTestRoutes(app) {
     const statement = `update bookings set external_booking_id = id, source = 'platformA', blocked = $2 where id = $1`;
     await server.db.owner.query(statement, [params.id, Boolean(body.blocked)]);
     return {};
+  });
+  app.post('/test/channel-manager-accounts', async () => {
+    const { owner, account, buildStay } = await createAccount(server);
+    account.storeBooking(buildStay({ inDays: 1 }));
+    return { email: owner.email, ...account.credentials };
   });
   app.post('/test/code', ({ body }) => ({ code: lastCodeFor(server, body.email) }));
 }

@@ -8,6 +8,7 @@ import { startImport } from './import.js';
 import { refreshProperties, saveProperties } from './properties.js';
 import { enqueueRead } from './queue.js';
 import { openSession, setConnectionFault } from './session.js';
+import { suspendBookingSync } from './sync.js';
 import { getWebhookUrl } from './webhook.js';
 
 const PATH = `/connections/${CHANNEL_MANAGER}`;
@@ -73,7 +74,10 @@ export function registerRoutes(app, context) {
     const connection = await store.read(actor, (tx) => findConnection(tx, CHANNEL_MANAGER));
     if (!connection) throw notFound();
     const session = await openSession(context, actor.workspaceId);
-    await store.write(actor, (tx) => disconnect(tx, connection));
+    await store.write(actor, (tx) => {
+      suspendBookingSync(tx);
+      return disconnect(tx, connection);
+    });
     if (session) await adapter.removeWebhook(session.credentials, getWebhookUrl(context, connection));
     return getStatus(actor);
   });

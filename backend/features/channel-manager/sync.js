@@ -26,6 +26,13 @@ export const getDateRange = (now, pastDays) => ({
 export const enqueueMessageHistory = (tx) =>
   enqueueRead(tx, 'pull_platform_threads', { sinceDate: addDays(tx.now, -MESSAGE_HISTORY_DAYS), page: 1 });
 
+/** Lets hosts edit and cancel the external stays that are not over. Otherwise nobody could after a disconnect. */
+export const suspendBookingSync = (tx) =>
+  tx.query(
+    'update bookings set sync_suspended = true where external_booking_id is not null and check_out >= $1',
+    [addDays(tx.now, -1)],
+  );
+
 async function cancelDeletedBooking(session, externalBookingId) {
   const externalPropertyIds = await refreshProperties(session);
   await session.write(async (tx) => {

@@ -1,4 +1,6 @@
+import { useSelector } from 'react-redux';
 import WorkspaceNavigator from '@/components/navigation/WorkspaceNavigator';
+import { selectNeedsOnboarding } from '@/components/onboarding/selectors';
 import {
   ACCOUNT_SCREENS,
   APARTMENT_SCREENS,
@@ -22,6 +24,9 @@ import CalendarScreen from './calendar';
 import InviteScreen from './invite';
 import MemberScreen from './member';
 import MemberFormScreen from './member-form';
+import ChannelManagerScreen from './channel-manager';
+import ChannelManagerImportScreen from './channel-manager-import';
+import OnboardingScreen from './onboarding';
 import ScheduledScreen from './scheduled';
 import ScheduledMessageScreen from './scheduled-message';
 import SenderScreen from './sender';
@@ -77,6 +82,19 @@ const PAGES = [
 const SCREENS = [
   { name: 'alerts', path: 'settings/alerts', section: 'settings', component: AlertsScreen },
   { name: 'retention', path: 'settings/retention', section: 'settings', component: RetentionScreen },
+  { name: 'onboarding', path: 'welcome', fullScreen: true, component: OnboardingScreen },
+  {
+    name: 'channel-manager',
+    path: 'settings/channel-manager',
+    section: 'settings',
+    component: ChannelManagerScreen,
+  },
+  {
+    name: 'channel-manager-import',
+    path: 'settings/channel-manager/import',
+    section: 'settings',
+    component: ChannelManagerImportScreen,
+  },
   { name: 'sender', path: 'settings/senders/:id', section: 'settings', component: SenderScreen },
   { name: 'workspace-form', path: 'settings/defaults', section: 'settings', component: WorkspaceFormScreen },
   ...ACCOUNT_SCREENS,
@@ -109,5 +127,6 @@ const SCREENS = [
 ];
 
 export default function HostLayout() {
-  return <WorkspaceNavigator tabs={TABS} pages={PAGES} screens={SCREENS} />;
+  const initialScreen = useSelector(selectNeedsOnboarding) ? 'onboarding' : 'tabs';
+  return <WorkspaceNavigator tabs={TABS} pages={PAGES} screens={SCREENS} initialScreen={initialScreen} />;
 }

@@ -7,7 +7,9 @@ import Legend from '@/components/calendar/Legend';
 import Timeline from '@/components/calendar/Timeline';
 import TodaySummary from '@/components/calendar/TodaySummary';
 import Toolbar from '@/components/calendar/Toolbar';
+import ChannelManagerBanner from '@/components/channel-manager/ChannelManagerBanner';
 import SectionHeader from '@/components/navigation/SectionHeader';
+import SetupChecklist from '@/components/onboarding/SetupChecklist';
 import { EmptyState, FreezeOnBlur, Screen } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
 import { useRefresh } from '@/hooks/useRefresh';
@@ -39,7 +41,14 @@ export default function CalendarScreen() {
 
   if (rows.length === 0) {
     return (
-      <Screen header={<SectionHeader {...titles} />} {...refresh}>
+      <Screen
+        header={
+          <SectionHeader {...titles}>
+            <ChannelManagerBanner />
+          </SectionHeader>
+        }
+        {...refresh}
+      >
         <EmptyState
           icon="calendar-outline"
           title={t('Your calendar starts with an apartment')}
@@ -52,6 +61,8 @@ export default function CalendarScreen() {
 
   const header = (
     <SectionHeader {...titles}>
+      <ChannelManagerBanner />
+      <SetupChecklist />
       <TodaySummary today={today} />
       <Toolbar onPressToday={() => jumpToDate(today)} refresh={refresh}>
         {fitsLegendInToolbar && <Legend />}

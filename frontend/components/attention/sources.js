@@ -2,6 +2,7 @@ import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
 import { PLACEHOLDERS } from '#domain/rules/placeholders.js';
 import { isOver, isScheduled, SKIP_REASONS, wasMissed } from '#domain/rules/schedule.js';
 import { changedDetails } from '#domain/rules/stay-details.js';
+import { CHANNEL_MANAGER_SOURCES } from '@/components/channel-manager/attention-sources';
 import { channelName, CHANNEL_LOOKS, previewOf } from '@/components/messages/words';
 import { SCHEDULE_ATTENTION_SOURCES } from '@/components/schedule/attention-sources';
 import { shownSender, troubleWith } from '@/components/senders/words';
@@ -96,6 +97,7 @@ const describeInvite = ({ workspaceName }) => ({
  */
 export const SOURCES = [
   ...SCHEDULE_ATTENTION_SOURCES,
+  ...CHANNEL_MANAGER_SOURCES,
   {
     heading: 'Channels to mend',
     icon: 'unlink-outline',

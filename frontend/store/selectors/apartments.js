@@ -7,13 +7,20 @@ import { selectRecords } from './records';
 // "Flat 2" comes before "Flat 10".
 const sortKeyOf = (name) => foldText(name).replace(/\d+/g, (digits) => digits.padStart(8, '0'));
 
+const sortByName = (records) =>
+  records
+    .map((record) => ({ record, id: record.id, key: sortKeyOf(record.name) }))
+    .sort(ascending('key'))
+    .map(({ record }) => record);
+
 export const selectApartmentsByName = createSelector(
   (state) => selectRecords(state, 'apartments'),
-  (apartments) =>
-    apartments
-      .map((apartment) => ({ apartment, id: apartment.id, key: sortKeyOf(apartment.name) }))
-      .sort(ascending('key'))
-      .map(({ apartment }) => apartment),
+  sortByName,
+);
+
+export const selectPropertiesByName = createSelector(
+  (state) => selectRecords(state, 'externalProperties'),
+  sortByName,
 );
 
 /** How each apartment stands at `now`, by id. */

@@ -7,6 +7,9 @@ async function call(method, url, body, token) {
 
 export const codeFor = async (email) => (await call('POST', '/test/code', { email })).code;
 
+/** An empty workspace's owner, and the key of a channel manager account with one property and one stay. */
+export const createChannelManagerAccount = () => call('POST', '/test/channel-manager-accounts', {});
+
 /** A new workspace with one booking. `asOwner(method, path, body)` is another of its owner's devices. */
 export async function newStay(fields = { channels: [] }) {
   const { token, ...stay } = await call('POST', '/test/stays', fields);

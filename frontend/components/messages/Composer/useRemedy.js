@@ -14,8 +14,9 @@ export function useRemedy(booking, pickTemplate) {
     }
     if (booking && obstacle === 'window_shut' && hasApproved)
       return { label: t('Use a template'), onPress: pickTemplate };
-    if (obstacle === 'not_connected' && channel !== 'platform') {
-      return { label: t('Connect'), onPress: () => open('sender', { id: channel }) };
+    if (obstacle === 'not_connected') {
+      const route = channel === 'platform' ? ['channel-manager'] : ['sender', { id: channel }];
+      return { label: t('Connect'), onPress: () => open(...route) };
     }
   };
 }

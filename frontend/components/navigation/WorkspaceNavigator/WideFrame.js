@@ -9,7 +9,8 @@ import { useNavItems } from './useNavItems';
 
 /** Puts the sidebar and the current section's list beside the screens, which keep their state across a resize. */
 export default function WideFrame({ state: { routes }, navigation, tabs, pages, screens, children }) {
-  const wide = useWide();
+  const isFullScreen = screens.some(({ name, fullScreen }) => fullScreen && name === routes.at(-1).name);
+  const wide = useWide() && !isFullScreen;
   const sections = [...tabs, ...pages];
   const items = useNavItems(sections);
 

@@ -41,9 +41,10 @@ function PhoneTabBar({ tabs, state, navigation }) {
 /**
  * A signed-in member's screens. A section is `{ name, label, icon, List, prompt, selectCount }`: `tabs` are in
  * the bar, `pages` behind the avatar, and both in a wide layout's sidebar. With a `prompt`, its list sits beside
- * its screens there; without, it has the full width. A screen is `{ name, path, section, component }`.
+ * its screens there; without, it has the full width. A screen is `{ name, path, section, component }`, and
+ * one that is `fullScreen` has no sidebar. `initialScreen` opens when no link names another.
  */
-export default function WorkspaceNavigator({ tabs, pages, screens }) {
+export default function WorkspaceNavigator({ tabs, pages, screens, initialScreen = 'tabs' }) {
   const { takeOpeningPath } = useDevice();
   const addresses = addressesOf('tabs', {
     tabs: { screens: pathsOf(tabs) },
@@ -66,6 +67,7 @@ export default function WorkspaceNavigator({ tabs, pages, screens }) {
     <PagesContext value={pages}>
       <Navigation addresses={addresses} stateAt={stateAt} initialState={initialState}>
         <Stack.Navigator
+          initialRouteName={initialScreen}
           screenOptions={NO_HEADER}
           layout={(frame) => (
             <>

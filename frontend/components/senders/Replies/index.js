@@ -1,6 +1,6 @@
-import CopyRow from '@/components/forms/CopyRow';
-import { Notice, RowGroup, Section, Skeleton, Stack, Text } from '@/components/ui';
+import { Notice, Section } from '@/components/ui';
 import { t } from '@/locales';
+import WebhookDetails from '../WebhookDetails';
 
 const WEBHOOK_HOW = {
   messenger:
@@ -14,30 +14,6 @@ const ONE_WAY = {
     'Replies stay in your mailbox. To see them in Innlet, change the details and add the receiving server.',
 };
 
-function Webhook({ sender: { kind, setup, unavailable, reload } }) {
-  if (unavailable) {
-    return (
-      <Notice tone="amber" icon="cloud-offline-outline" action={{ label: t('Try again'), onPress: reload }}>
-        {t('The webhook address shows once Innlet can be reached.')}
-      </Notice>
-    );
-  }
-  if (!setup?.webhookUrl) return <Skeleton rows={2} />;
-  return (
-    <RowGroup>
-      <Stack pad="lg">
-        <Text variant="detail" tone="soft">
-          {t(WEBHOOK_HOW[kind])}
-        </Text>
-      </Stack>
-      <CopyRow icon="link-outline" tone="blue" label={t('Webhook address')} value={setup.webhookUrl} />
-      {setup.verifyToken && (
-        <CopyRow icon="key-outline" tone="amber" label={t('Verify token')} value={setup.verifyToken} />
-      )}
-    </RowGroup>
-  );
-}
-
 /** How guests' answers get back to Innlet on a connected channel, where a host has something to do or know. */
 export default function Replies({ sender }) {
   const { kind, connection } = sender;
@@ -45,7 +21,7 @@ export default function Replies({ sender }) {
   if (!WEBHOOK_HOW[kind]) return null;
   return (
     <Section title={connection.awaitsWebhook ? t('Last step: let replies in') : t('Let replies in')}>
-      <Webhook sender={sender} />
+      <WebhookDetails sender={sender} instructions={t(WEBHOOK_HOW[kind])} />
     </Section>
   );
 }

@@ -1,5 +1,6 @@
 import { SENDER_KINDS } from '#domain/records/connections.js';
 import AlertsRow from '@/components/alerts/AlertsRow';
+import ChannelManagerRow from '@/components/channel-manager/ChannelManagerRow';
 import RetentionRow from '@/components/documents/RetentionRow';
 import SenderRow from '@/components/senders/SenderRow';
 import { RowGroup, Section } from '@/components/ui';
@@ -10,6 +11,11 @@ import WorkspaceRow from '../WorkspaceRow';
 export default function HostSettings() {
   return (
     <>
+      <Section title={t('Channel manager')}>
+        <RowGroup>
+          <ChannelManagerRow />
+        </RowGroup>
+      </Section>
       <Section title={t('Sender identities')}>
         <RowGroup>
           {SENDER_KINDS.map((kind) => (

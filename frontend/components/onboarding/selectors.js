@@ -1,0 +1,48 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { isAutomatic } from '#domain/rules/schedule.js';
+import { selectMe, selectWorkspace } from '@/store/selectors/account';
+import { selectApartmentsByName } from '@/store/selectors/apartments';
+import { selectRecords } from '@/store/selectors/records';
+
+export const selectNeedsOnboarding = (state) =>
+  selectMe(state).role === 'owner' &&
+  !selectWorkspace(state).onboardingCompleted &&
+  selectRecords(state, 'apartments').length === 0;
+
+/** The steps to the first automatic message: `{ title, detail, icon, done, route }`. None without an apartment. */
+export const selectSetupSteps = createSelector(
+  selectApartmentsByName,
+  (state) => selectRecords(state, 'templates'),
+  (state) => selectWorkspace(state).connectedChannels.length > 0,
+  (allApartments, templates, hasChannel) => {
+    const apartments = allApartments.filter(({ archived }) => !archived);
+    if (apartments.length === 0) return [];
+    const withoutAccess = apartments.find(
+      ({ doorCode, accessInstructions }) => !doorCode && !accessInstructions,
+    );
+    return [
+      { title: 'Add your apartments', icon: 'home-outline', done: true },
+      {
+        title: 'Say how guests get in',
+        detail: 'A door code or instructions for each apartment',
+        icon: 'key-outline',
+        done: !withoutAccess,
+        route: ['apartment-form', { id: withoutAccess?.id }],
+      },
+      {
+        title: 'Connect a way to reach guests',
+        detail: 'Smoobu, WhatsApp, SMS or your own email',
+        icon: 'chatbubbles-outline',
+        done: hasChannel,
+        route: ['settings'],
+      },
+      {
+        title: 'Turn on an automatic message',
+        detail: 'Ready-made, in twelve languages',
+        icon: 'flash-outline',
+        done: templates.some(isAutomatic),
+        route: ['template-library'],
+      },
+    ];
+  },
+);
