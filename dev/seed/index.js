@@ -9,7 +9,7 @@ import { seedCalendar } from './calendar.js';
 import { seedChannelManager } from './channel-manager.js';
 import { restoreChannelManager } from './channel-manager-accounts.js';
 import { seedConversations } from './conversations.js';
-import { seedPhotos } from './photos.js';
+import { seedPhotos, seedProofPhotos } from './photos.js';
 import { seedScheduling } from './scheduling.js';
 import { seedSupplies } from './supplies.js';
 import { seedTasks } from './tasks.js';
@@ -27,6 +27,7 @@ const PARTS = [
   seedBookingDetails,
   seedCalendar,
   seedTasks,
+  seedProofPhotos,
   seedTemplates,
   seedConversations,
   seedScheduling,

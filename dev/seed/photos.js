@@ -80,13 +80,14 @@ const GALLERIES = {
   ],
 };
 
+const renderJpeg = (svg) =>
+  sharp(Buffer.from(svg)).jpeg({ quality: 95, chromaSubsampling: '4:4:4' }).toBuffer();
+
 async function uploadGallery(owner, apartment, [palette, captions]) {
   // One after another, since a gallery keeps the order of arrival.
   for (const [index, [room, caption]] of Object.entries(captions).entries()) {
     const drawing = drawRoom(room, palette, { mirrored: index % 2 === 1 });
-    const picture = await sharp(Buffer.from(drawing))
-      .jpeg({ quality: 95, chromaSubsampling: '4:4:4' })
-      .toBuffer();
+    const picture = await renderJpeg(drawing);
     await owner.upload({ apartmentId: apartment.id, kind: 'photo', caption }, picture, `${room}.jpg`);
   }
 }
@@ -96,4 +97,23 @@ export async function seedPhotos(_, { owner, apartments }) {
     Object.entries(GALLERIES).map(([name, gallery]) => uploadGallery(owner, apartments[name], gallery)),
   );
   await owner.put(`/apartments/${apartments['Harbour Loft'].id}/link`, {});
+}
+
+/** Adds two proof photos to each clean that the provider has started or finished. */
+export async function seedProofPhotos({ db }, { provider }) {
+  const { rows: cleans } = await db.owner.query(
+    `select tasks.id, apartments.name from tasks join apartments on apartments.id = apartment_id
+     where assignee_id = $1 and type = 'cleaning' and status in ('in_progress', 'done')`,
+    [provider.memberId],
+  );
+  for (const { id: taskId, name } of cleans) {
+    const [palette] = GALLERIES[name];
+    for (const room of ['bedroom', 'bathroom']) {
+      await provider.upload(
+        { taskId, kind: 'photo' },
+        await renderJpeg(drawRoom(room, palette)),
+        `${room}.jpg`,
+      );
+    }
+  }
 }

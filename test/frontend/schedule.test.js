@@ -147,6 +147,31 @@ test('offline edits of a job that went to someone else are named, and can be dis
   expect(screen.queryByText(/not gone through/)).toBeNull();
 });
 
+test('a provider calls the host from a job', async () => {
+  const { phone, apartment, asOwner } = await openSchedule();
+  const { ownerId } = await asOwner('GET', `/workspaces/${apartment.workspaceId}`);
+  await asOwner('PATCH', `/members/${ownerId}`, { phone: '+447700900900' });
+  await press(/Harbour Loft/);
+  await press(/Call Marta Silva/);
+  expect(phone.openDialer).toHaveBeenCalledWith('+447700900900');
+  await waitUntil(async () => (await asOwner('GET', '/sync')).changes.callLogs.length === 1);
+});
+
+test('the card previews a long checklist at its next step', async () => {
+  const checklistItems = [...'ABCDEF'].map((id) => ({ id, text: `Step ${id}` }));
+  await openSchedule({ taskFields: { checklistItems, checklist: { A: true, B: true } } });
+  const getVisibleSteps = () =>
+    screen
+      .getAllByText(/^Step /)
+      .map(({ props }) => props.children.at(-1))
+      .join('');
+  expect(getVisibleSteps()).toBe('BCD');
+  await press('Step C', 'checkbox');
+  expect(getVisibleSteps()).toBe('BCDEF');
+  await press('Show all');
+  expect(getVisibleSteps()).toBe('ABCDEF');
+});
+
 test('a job left open last week is on today’s schedule and behind the bell', async () => {
   await openSchedule({ taskFields: { dueAt: new Date(Date.now() - 7 * DAY_MS).toISOString() } });
   await see('1 overdue');

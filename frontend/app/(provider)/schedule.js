@@ -73,7 +73,7 @@ export default function ScheduleScreen() {
       <WeekStrip date={date} today={today} tasksByDate={tasksByDate} onChange={selectDate} />
     </SectionHeader>
   );
-  const placeholder = plan.overdue.length === 0 && (
+  const placeholder = plan.overdue.length + plan.unassigned.length === 0 && (
     <NoOpenJobs
       isFinished={hasDoneTask(plan)}
       nextDate={findNextWorkDate(tasksByDate, date)}

@@ -1,5 +1,5 @@
 import { useDeferredValue, useState } from 'react';
-import { getDueDate } from '#domain/rules/tasks.js';
+import { getDueDate, isTaskOpen } from '#domain/rules/tasks.js';
 import Missing from '@/components/navigation/Missing';
 import SharedNotes from '@/components/notes/SharedNotes';
 import SyncNotice from '@/components/sync/SyncNotice';
@@ -14,6 +14,7 @@ import TaskStays from '@/components/task-detail/TaskStays';
 import TaskSummary from '@/components/task-detail/TaskSummary';
 import TaskSupplies from '@/components/task-detail/TaskSupplies';
 import { useCanWorkOn, useTaskWrites } from '@/components/task-detail/useTaskWrites';
+import CancelTaskButton from '@/components/tasks/CancelTaskButton';
 import { getTaskTypeLabel } from '@/components/tasks/labels';
 import TaskFollowUp from '@/components/tasks/TaskFollowUp';
 import { Button, Card, Header, IconButton, Notice, Screen, Section, Text } from '@/components/ui';
@@ -59,8 +60,16 @@ function TaskSections({ task, apartment }) {
       {canWork && task.status === 'todo' && task.type !== 'check_in' && (
         <Button variant="secondary" icon="checkmark" label={t('Mark done')} onPress={finishTask} />
       )}
+      {rights.host && isTaskOpen(task) && <CancelTaskButton task={task} />}
     </>
   );
+}
+
+function TaskFooter({ task }) {
+  const { host } = useRights();
+  if (task.status !== 'cancelled') return <TaskActions task={task} />;
+  if (host) return <CancelTaskButton task={task} />;
+  return <Notice tone="grey">{t('This job is cancelled, so there is nothing to do.')}</Notice>;
 }
 
 export default function TaskScreen({ route }) {
@@ -94,7 +103,7 @@ export default function TaskScreen({ route }) {
     </Header>
   );
   return (
-    <Screen header={header} footer={task.status !== 'cancelled' && <TaskActions task={task} />}>
+    <Screen header={header} footer={<TaskFooter task={task} />}>
       <TaskSummary task={task} apartment={apartment} />
       {!host && task.issueOpen && (
         <Notice tone="amber" title={t('Open issue')}>

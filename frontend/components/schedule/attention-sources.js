@@ -8,7 +8,7 @@ import { selectMe } from '@/store/selectors/account';
 import { selectRecords } from '@/store/selectors/records';
 import { LAST_RESULT_ONLY, selectApartmentsById } from '@/store/selectors/where';
 
-const UNASSIGNED_LEAD_MS = 24 * 60 * 60_000;
+const UNASSIGNED_LEAD_MS = 48 * 60 * 60_000;
 const NO_TASKS = [];
 
 // Hosts have their own task sources.

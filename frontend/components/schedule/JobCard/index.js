@@ -1,4 +1,3 @@
-import { isTaskStarted } from '#domain/rules/day-plan.js';
 import { dateIn } from '#domain/rules/stays.js';
 import StuckWrite from '@/components/sync/StuckWrite';
 import TaskActions from '@/components/task-detail/TaskActions';
@@ -15,8 +14,6 @@ import { formatJobSummary, formatPartySize } from '../labels';
 import AccessChips from './AccessChips';
 import Briefing from './Briefing';
 import styles from './styles';
-
-const PREVIEW_ITEM_COUNT = 3;
 
 /** "Ready by 15:00 · 3 guests". An arrival on another day than `date` also shows its date. */
 function ReadyBy({ task, apartment, date }) {
@@ -65,9 +62,7 @@ export default function JobCard({ task, date, today }) {
         <StuckWrite record={task} />
         <AccessChips apartment={apartment} />
         <Briefing task={task} />
-        {showsControls && task.checklistItems.length > 0 && (
-          <TaskChecklist task={task} maxItems={isTaskStarted(task) ? undefined : PREVIEW_ITEM_COUNT} />
-        )}
+        {showsControls && task.checklistItems.length > 0 && <TaskChecklist task={task} startsCollapsed />}
         {showsControls && <TaskActions task={task} />}
       </Stack>
     </Card>

@@ -2,11 +2,14 @@ import AddressCard from '@/components/apartments/AddressCard';
 import SecretRow from '@/components/apartments/SecretRow';
 import { Card, Row, RowGroup, Section, Text } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
+import { useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
+import CallHostRows from './CallHostRows';
 
 /** How to reach the apartment and get in. */
 export default function TaskAccess({ apartment }) {
   const open = useOpen();
+  const { host } = useRights();
   const { id, doorCode, address, addressNotes, teamNotes } = apartment;
   return (
     <Section title={t('Getting in')}>
@@ -30,6 +33,7 @@ export default function TaskAccess({ apartment }) {
           </Text>
         </Card>
       )}
+      {!host && <CallHostRows />}
     </Section>
   );
 }

@@ -20,6 +20,7 @@ export default function TaskStays({ task }) {
           <BookingRow
             key={booking.id}
             booking={booking}
+            lines={2}
             detail={dotted(formatStayDates(booking), partyText(booking))}
             onPress={() => open('booking', { id: booking.id })}
           />

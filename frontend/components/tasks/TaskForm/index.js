@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
 import { isActiveStay } from '#domain/rules/stays.js';
 import FormScreen from '@/components/forms/FormScreen';
@@ -8,7 +9,7 @@ import { useToday } from '@/hooks/useToday';
 import { t } from '@/locales';
 import { selectRecordsBy } from '@/store/selectors/records';
 import { closeIssue } from '../closeIssue';
-import CancelTaskButton from './CancelTaskButton';
+import CancelTaskButton from '../CancelTaskButton';
 import TaskFields from './TaskFields';
 import { getDueAt, getEditValues, getIssuePrefill, getNewValues, taskFormSchema } from './values';
 
@@ -21,6 +22,7 @@ function findBookingId(state, { type, apartmentId, date }, prefilledId) {
 
 export default function TaskForm({ task, issueTask, prefill, apartments }) {
   const store = useStore();
+  const navigation = useNavigation();
   const writes = useWrites();
   const toast = useToast();
   const today = useToday();
@@ -56,7 +58,7 @@ export default function TaskForm({ task, issueTask, prefill, apartments }) {
       subtitle={task && findApartment(task.apartmentId).name}
     >
       <TaskFields form={form} task={task} apartments={apartments} />
-      {task && task.status !== 'done' && <CancelTaskButton task={task} />}
+      {task && task.status !== 'done' && <CancelTaskButton task={task} onChanged={navigation.goBack} />}
     </FormScreen>
   );
 }

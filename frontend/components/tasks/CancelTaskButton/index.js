@@ -1,12 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/ui';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useWrites } from '@/contexts/WorkspaceContext';
 import { t } from '@/locales';
 
-/** Cancels an open task, or restores a cancelled one, and leaves the form. */
-export default function CancelTaskButton({ task }) {
-  const navigation = useNavigation();
+/** Cancels an open task, or restores a cancelled one, then calls the optional `onChanged`. */
+export default function CancelTaskButton({ task, onChanged }) {
   const writes = useWrites();
   const toast = useToast();
 
@@ -14,7 +12,7 @@ export default function CancelTaskButton({ task }) {
     const undoChange = () => writes.edit('tasks', task.id, { status: task.status });
     writes.edit('tasks', task.id, { status });
     toast(message, { action: { label: t('Undo'), onPress: undoChange } });
-    navigation.goBack();
+    onChanged?.();
   }
 
   if (task.status === 'cancelled') {
