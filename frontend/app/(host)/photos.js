@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ScrollView } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -81,6 +82,8 @@ export default function PhotosScreen({ route: { params } }) {
   return (
     <Screen scroll={false} header={header}>
       <DropZone label={title} onFiles={add} style={styles.fill}>
+        {/* Outside the list: a browser doesn't re-measure rows that a header shifts, and drags use their offsets. */}
+        <ScrollView style={!isEmpty && styles.noticeArea}>{notices}</ScrollView>
         <ReorderableList
           role="list"
           data={photos}
@@ -102,7 +105,6 @@ export default function PhotosScreen({ route: { params } }) {
           // Each row that is drawn fetches its thumbnail, but a dragged one must stay drawn however far it goes.
           initialNumToRender={5}
           windowSize={hasDragged ? GALLERY_LIMIT : 2}
-          ListHeaderComponent={notices}
           contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.xl }}
         />
       </DropZone>

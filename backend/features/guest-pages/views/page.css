@@ -236,7 +236,7 @@ summary::-webkit-details-marker {
 .gallery figcaption {
   position: absolute;
   bottom: 0.75rem;
-  inset-inline-start: 0.75rem;
+  inset-inline-end: 0.75rem;
   display: flex;
   gap: 0.5rem;
   max-width: calc(100% - 1.5rem);
