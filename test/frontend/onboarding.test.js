@@ -1,0 +1,19 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { launch, press, see, signIn, type } from './support/app';
+import { createChannelManagerAccount } from './support/server';
+
+test('a new owner connects Smoobu, imports, and dismisses the checklist on the calendar', async () => {
+  const { email, apiKey, apiSecret } = await createChannelManagerAccount();
+  await launch();
+  await signIn(email);
+  await press('Connect Smoobu');
+  await type('API key', apiKey);
+  await type('API secret', ` ${apiSecret}\n`);
+  await press('Check and connect');
+  await press('Import 1 property');
+  await press('Open the calendar');
+  await see('Lucía Ortega');
+
+  await press('Hide the checklist');
+  await waitFor(() => expect(screen.queryAllByText(/Get set up/).length).toBe(0));
+});
