@@ -1,5 +1,5 @@
 // Longer than an HTTP call's timeout, so that a send has ended before another process looks it up.
-export const HEARTBEAT_TIMEOUT_MS = 60_000;
+const HEARTBEAT_TIMEOUT_MS = 60_000;
 
 const RECORD_HEARTBEATS = `
   insert into worker_pools select unnest($1::text[]), now()

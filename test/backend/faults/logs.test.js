@@ -3,6 +3,7 @@ import { after, before, test } from 'node:test';
 import { once } from 'node:events';
 import WebSocket from 'ws';
 import { lastCodeFor } from '../../../dev/accounts.js';
+import { createPlatformStay } from '../../support/channel-manager.js';
 import { startTestServer } from '../../support/server.js';
 import { waitUntil } from '../../support/wait-until.js';
 import { LUCIA, newStay, untilStatus } from '../../support/workspace.js';
@@ -60,6 +61,15 @@ test('sends, refusals and replies on every channel log no planted value', async 
     await sendMessage(channel);
   }
   await server.settle();
+  assertNoPlantedValue();
+});
+
+test('a refused platform message and a refused key log no planted value', async () => {
+  const { owner, account, booking, runPull } = await createPlatformStay(server, LUCIA);
+  plantedValues.push(...Object.values(account.credentials));
+  account.revoke();
+  await owner.post('/messages', { bookingId: booking.id, channel: 'platform', body: MESSAGE_TEXT });
+  await runPull();
   assertNoPlantedValue();
 });
 
