@@ -2,7 +2,7 @@ import { getColumnSpan } from '#domain/rules/calendar.js';
 import { daysBetween } from '#domain/rules/stays.js';
 import { LAYOUT } from '@/styles/theme';
 
-export const PHONE_WIDTHS = { nameWidth: 92, dayWidth: LAYOUT.touch };
+export const PHONE_WIDTHS = { nameWidth: 106, dayWidth: LAYOUT.touch };
 export const WIDE_WIDTHS = { nameWidth: 172, dayWidth: 52 };
 
 export const HEADER_HEIGHT = 50;

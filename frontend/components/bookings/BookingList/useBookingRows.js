@@ -14,7 +14,7 @@ function buildRows(bookingsByPhase, apartmentNames, filters, minCheckOut) {
   const isListed = (booking) =>
     booking.checkOut >= minCheckOut &&
     activeFilters.every((field) => booking[field] === filters[field]) &&
-    matchesSearch(booking.guestName, apartmentNames[booking.apartmentId]);
+    (!filters.q || matchesSearch(booking.guestName, apartmentNames[booking.apartmentId]));
 
   return (filters.phase ? [filters.phase] : Object.keys(STAY_PHASES)).flatMap((phase) => {
     const bookings = bookingsByPhase[phase].filter(isListed);

@@ -43,6 +43,8 @@ export default memo(function StayBar({
     : { top: lane * LANE_HEIGHT, height: LANE_HEIGHT };
   const name = booking.blocked ? t('Blocked') : booking.guestName;
   const fitsName = span.width >= MIN_WIDTH_FOR_NAME;
+  const iconElement = icon && <Icon name={icon} tone={tone} size={14} />;
+  const textElement = (<GridText variant={isCompact ? 'tag' : 'label'} tone={tone} struck={isCancelled(booking)} style={styles.name}>{fitsName ? name : initialsOf(name)}</GridText>);
 
   return (
     <Tappable
@@ -51,19 +53,9 @@ export default memo(function StayBar({
       style={[styles.target, span, laneFrame]}
     >
       <View testID="stay-bar" style={[styles.bar, isCompact && styles.compact, style]}>
-        <PinnedLabel {...span} nameWidth={axis.nameWidth}>
-          {icon && <Icon name={icon} tone={tone} size={14} />}
-          {(fitsName || !icon) && (
-            <GridText
-              variant={isCompact ? 'tag' : 'label'}
-              tone={tone}
-              struck={isCancelled(booking)}
-              style={styles.name}
-            >
-              {fitsName ? name : initialsOf(name)}
-            </GridText>
-          )}
-        </PinnedLabel>
+        {fitsName ? (
+<PinnedLabel {...span} nameWidth={axis.nameWidth}>{iconElement}{textElement}</PinnedLabel>
+) : (iconElement ?? textElement)}
       </View>
     </Tappable>
   );

@@ -61,7 +61,7 @@ export function PhoneScroller({
             scrollEventThrottle={1}
             onScroll={handleHorizontalScroll}
           >
-            <View style={{ width: bodyWidth }}>{children}</View>
+            <View style={{ width: bodyWidth, height: bodyHeight }}>{children}</View>
           </Animated.ScrollView>
         </View>
         {footer}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useSelector } from 'react-redux';
 import BookingRow from '@/components/bookings/BookingRow';
 import { Sheet } from '@/components/modals';
@@ -35,6 +35,8 @@ function GroupSheet({ groupName, records, today, onClose }) {
   const open = useOpen();
   const { title, icon, tone, emptyTitle } = GROUPS[groupName];
   const isLong = records.length > MAX_PLAIN_ROWS;
+  // A long sheet has a fixed height, so it can open before its rows are rendered.
+  const deferredRecords = useDeferredValue(records, []);
 
   function renderRow({ item }) {
     const openRecord = (screen) => {
@@ -52,7 +54,7 @@ function GroupSheet({ groupName, records, today, onClose }) {
 
   function renderBody() {
     if (records.length === 0) return <EmptyState icon={icon} tone="grey" title={t(emptyTitle)} />;
-    if (isLong) return <List inCard data={records} renderItem={renderRow} />;
+    if (isLong) return <List inCard data={deferredRecords} renderItem={renderRow} />;
     return <RowGroup>{records.map((item) => renderRow({ item }))}</RowGroup>;
   }
 
