@@ -44,7 +44,16 @@ export default memo(function StayBar({
   const name = booking.blocked ? t('Blocked') : booking.guestName;
   const fitsName = span.width >= MIN_WIDTH_FOR_NAME;
   const iconElement = icon && <Icon name={icon} tone={tone} size={14} />;
-  const textElement = (<GridText variant={isCompact ? 'tag' : 'label'} tone={tone} struck={isCancelled(booking)} style={styles.name}>{fitsName ? name : initialsOf(name)}</GridText>);
+  const textElement = (
+    <GridText
+      variant={isCompact ? 'tag' : 'label'}
+      tone={tone}
+      struck={isCancelled(booking)}
+      style={styles.name}
+    >
+      {fitsName ? name : initialsOf(name)}
+    </GridText>
+  );
 
   return (
     <Tappable
@@ -54,8 +63,13 @@ export default memo(function StayBar({
     >
       <View testID="stay-bar" style={[styles.bar, isCompact && styles.compact, style]}>
         {fitsName ? (
-<PinnedLabel {...span} nameWidth={axis.nameWidth}>{iconElement}{textElement}</PinnedLabel>
-) : (iconElement ?? textElement)}
+          <PinnedLabel {...span} nameWidth={axis.nameWidth}>
+            {iconElement}
+            {textElement}
+          </PinnedLabel>
+        ) : (
+          (iconElement ?? textElement)
+        )}
       </View>
     </Tappable>
   );
