@@ -56,9 +56,9 @@ test('a messenger PDF is stored unchanged under its own name', async () => {
 
 test('a search finds a message by its file name', async () => {
   const { owner, attachment } = await receiveByMessenger(createPdf('Billete.pdf'));
-  const { changes } = await owner.get('/search/messages?q=billete');
+  const { found } = await owner.get('/search/messages?q=billete');
   assert.deepEqual(
-    changes.messages.map(({ id }) => id),
+    found.map(({ id }) => id),
     [attachment.messageId],
   );
 });
