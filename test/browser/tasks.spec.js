@@ -54,3 +54,18 @@ test('a host abroad plans a turnover day from the Tasks tab and the bell', async
     await pollField('dueAt').toContain('2027-07-17T10:00:00.000Z');
   });
 });
+
+test('assigning a task out of a long list keeps the scroll position', async ({ server, device }) => {
+  const { owner, addTask } = await createTaskFixture(server);
+  await addTask({ dueAt: '2027-07-14T10:00:00Z' });
+  await Promise.all(Array.from({ length: 40 }, () => addTask()));
+  const page = await device({ as: owner, at: 'tasks' });
+
+  await press(page, /^Unassigned/);
+  await expect(text(page, /^Yesterday · Wed 14 Jul/)).toBeVisible();
+  await page.getByRole('button', { name: 'Assign', exact: true }).first().click();
+  await page.getByRole('radio', { name: 'Marta Silva' }).click();
+  await expect.poll(async () => (await listTasks(owner)).some((task) => task.assigneeId)).toBe(true);
+
+  await expect(text(page, /^Today · Thu 15 Jul/)).toBeInViewport();
+});

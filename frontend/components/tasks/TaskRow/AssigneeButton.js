@@ -34,20 +34,19 @@ function UnassignedBadge() {
 /** Who has a task, or who finished it. While the task is open, a press opens the AssigneeSheet. */
 export default function AssigneeButton({ task }) {
   const member = useRecord('members', task.finishedBy ?? task.assigneeId);
-  // A virtualised list may recycle this row for another task while the sheet is open.
-  const [sheetTask, setSheetTask] = useState(null);
+  const [isAssigning, setIsAssigning] = useState(false);
   const label = member ? t('Assigned to {{name}}', { name: member.displayName }) : t('Assign');
 
   return (
     <>
       {isTaskOpen(task) ? (
-        <Tappable label={label} style={styles.assignee} onPress={() => setSheetTask(task)}>
+        <Tappable label={label} style={styles.assignee} onPress={() => setIsAssigning(true)}>
           {member ? <MemberBadge member={member} /> : <UnassignedBadge />}
         </Tappable>
       ) : (
         <View style={styles.assignee}>{member && <MemberBadge member={member} />}</View>
       )}
-      {sheetTask && <AssigneeSheet open tasks={[sheetTask]} onClose={() => setSheetTask(null)} />}
+      {isAssigning && <AssigneeSheet open tasks={[task]} onClose={() => setIsAssigning(false)} />}
     </>
   );
 }

@@ -70,7 +70,8 @@ export default function TaskRow({ task, showsDate, omitsApartment, ...rest }) {
       )}
       struck={task.status === 'cancelled'}
       selected={task.id === selectedId}
-      action={host && <AssigneeButton task={task} />}
+      // Keyed, or closing the sheet would return focus to a recycled row and scroll the list there.
+      action={host && <AssigneeButton key={task.id} task={task} />}
       onPress={() => open('task', { id: task.id })}
       {...rest}
     >
