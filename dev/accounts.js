@@ -8,6 +8,9 @@ export const lastCodeFor = ({ standIns }, email) =>
     .findLast((mail) => mail.to === email && /\d{6}/.test(mail.subject))
     ?.subject.match(/\d{6}/)[0];
 
+/** Scripted sign-ins all come from one client address, which the rate limits would block. */
+export const resetRateLimits = ({ db }) => db.owner.query('delete from throttles');
+
 export async function askForCode(stack, email) {
   await apiClient(stack.url).post('/auth/code', { email });
   return lastCodeFor(stack, email);
@@ -28,6 +31,7 @@ export async function signIn(stack, email) {
   return {
     ...apiClient(stack.url, token),
     token,
+    getRefreshToken: () => grant.refreshToken,
     email,
     memberId: grant.memberId,
     workspaceId: grant.workspaceId,

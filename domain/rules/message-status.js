@@ -25,3 +25,6 @@ export function outcomeOf(message) {
 }
 
 export const canRetry = (message) => ['failed', 'unconfirmed'].includes(message.status);
+
+/** Whether a member may retry or dismiss `message`. A provider must not hide a host's failure from the hosts. */
+export const canResolveFailure = (message, { memberId, isHost }) => isHost || message.authorId === memberId;

@@ -17,5 +17,5 @@ export async function listenAs(server, member, cursor) {
   socket.send(JSON.stringify({ token: await member.token(), cursor }));
   socket.send('ping');
   await Promise.race([caughtUp, closed]);
-  return { events, closed };
+  return { events, closed, close: (code) => socket.close(code) };
 }

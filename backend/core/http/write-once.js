@@ -26,7 +26,9 @@ export async function writeOnce(store, request, { type, id }, work) {
     if (error.constraint !== 'idempotency_keys_pkey') throw error;
     return store.read(request.actor, async (tx) => {
       const [first] = await tx.query('select request, record_id from idempotency_keys where key = $1', [key]);
-      if (first.request !== fingerprint) throw conflict('This Idempotency-Key was used for another request.');
+      // Another member's key is hidden by its policy.
+      if (first?.request !== fingerprint)
+        throw conflict('This Idempotency-Key was used for another request.');
       return (await tx.find(type, first.record_id)) ?? { id: first.record_id };
     });
   }

@@ -4,10 +4,10 @@ import { messages } from '#domain/records/messages.js';
 import { templates } from '#domain/records/templates.js';
 import { approvedFormOf } from '#domain/rules/approvals.js';
 import { chooseChannel } from '#domain/rules/fallback.js';
-import { canRetry, channelsLeft } from '#domain/rules/message-status.js';
+import { canResolveFailure, canRetry, channelsLeft } from '#domain/rules/message-status.js';
 import { renderTemplate } from '#domain/rules/placeholders.js';
 import { detailsIn } from '#domain/rules/stay-details.js';
-import { conflict, invalid } from '../../core/refusals.js';
+import { conflict, forbidden, invalid } from '../../core/refusals.js';
 import { newAttempt, saveProgress } from './attempts.js';
 import { enqueueDelivery } from './delivery-queue.js';
 import { handleOf } from './handles.js';
@@ -101,9 +101,16 @@ export async function queueMessage(tx, request) {
   return tx.get(messages, message.id);
 }
 
+async function getResolvableMessage(tx, id) {
+  const [message, { rights }] = await Promise.all([tx.get(messages, id), tx.standing()]);
+  if (!canResolveFailure(message, { memberId: tx.memberId, isHost: rights.includes('host') }))
+    throw forbidden();
+  return message;
+}
+
 /** Tries a failed message again, on its own channels or on `channel`. */
 export async function retryMessage(tx, id, { channel }) {
-  const message = await tx.get(messages, id);
+  const message = await getResolvableMessage(tx, id);
   if (!canRetry(message)) throw conflict('This message is already on its way.');
   await tx.asSystem(async () => {
     const thread = await loadThread(tx, message.conversationId);
@@ -121,7 +128,7 @@ export async function retryMessage(tx, id, { channel }) {
 
 /** Stops counting a failed or skipped message among those that need a host. */
 export async function dismissMessage(tx, id) {
-  const message = await tx.get(messages, id);
+  const message = await getResolvableMessage(tx, id);
   if (canRetry(message) || message.status === 'skipped')
     await tx.asSystem(() => tx.update(messages, id, { dismissed: true }));
   return tx.get(messages, id);

@@ -1,7 +1,10 @@
+import { isHost } from '#domain/records/members.js';
 import { CHANNELS, obstacleOn } from '#domain/rules/fallback.js';
+import { canResolveFailure } from '#domain/rules/message-status.js';
 import { Button, Stack } from '@/components/ui';
 import { useNow, useWrites } from '@/contexts/WorkspaceContext';
 import { useReach } from '@/hooks/useReach';
+import { useMe } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { channelName } from '../words';
 import styles from './styles';
@@ -11,6 +14,9 @@ export default function Failure({ message, thread }) {
   const writes = useWrites();
   const reach = useReach(thread);
   const now = useNow();
+  const me = useMe();
+  if (!canResolveFailure(message, { memberId: me.id, isHost: isHost(me) })) return null;
+
   const others = CHANNELS.filter(
     (channel) => channel !== message.channel && !obstacleOn(channel, reach, now, message),
   );
