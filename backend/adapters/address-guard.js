@@ -1,6 +1,7 @@
 import dns from 'node:dns/promises';
 import { isIP } from 'node:net';
 import ipaddr from 'ipaddr.js';
+import { defineText } from '#domain/locales/texts.js';
 
 /** Its message is written for the host who typed the address. */
 export class AddressRefused extends Error {}
@@ -36,7 +37,7 @@ export function createAddressGuard(allowedPrivateHosts, lookup = dns.lookup) {
       .find(({ address, listed }) => listed || isPublic(address));
     if (!usable) {
       throw new AddressRefused(
-        'This address is on a private network. Ask whoever runs your Innlet server to allow it.',
+        defineText('This address is on a private network. Ask whoever runs your Innlet server to allow it.'),
       );
     }
     return { ...usable, servername: isIP(host) ? undefined : host };

@@ -1,4 +1,5 @@
 import { Agent, buildConnector, errors, interceptors, request } from 'undici';
+import { defineText } from '#domain/locales/texts.js';
 import { AddressRefused } from './address-guard.js';
 import { refused, retry, unknown } from './outcomes.js';
 
@@ -27,7 +28,7 @@ function createConnector(guard, timeout) {
     if (!guard) return target;
     const { address, servername, listed } = await guard(target.hostname);
     if (!listed && target.protocol !== 'https:') {
-      throw new AddressRefused('The address must start with https://.');
+      throw new AddressRefused(defineText('The address must start with https://.'));
     }
     return { ...target, hostname: address, servername };
   }

@@ -1,3 +1,5 @@
+import { defineText } from '../locales/texts.js';
+
 // The texts are model-written. A date comes with its weekday and in the nominative, so it stands after a label,
 // where no language inflects it. No template starts or ends with a placeholder, which the messenger refuses.
 const LOADERS = {
@@ -25,10 +27,14 @@ export const loadPhrasesIn = async (languages) =>
   Object.fromEntries(await Promise.all(languages.map(async (code) => [code, await loadPhrases(code)])));
 
 export const REPLY_GROUPS = [
-  { key: 'general', label: 'Everyday', replies: ['welcome', 'checking', 'yes', 'no', 'sorry', 'call'] },
+  {
+    key: 'general',
+    label: defineText('Everyday'),
+    replies: ['welcome', 'checking', 'yes', 'no', 'sorry', 'call'],
+  },
   {
     key: 'arrival',
-    label: 'Arrival',
+    label: defineText('Arrival'),
     replies: [
       'arrivalTime',
       'checkInTime',
@@ -43,12 +49,12 @@ export const REPLY_GROUPS = [
   },
   {
     key: 'stay',
-    label: 'During the stay',
+    label: defineText('During the stay'),
     replies: ['wifi', 'router', 'allWell', 'photo', 'onOurWay', 'mayEnter', 'fixed', 'towels', 'quiet'],
   },
   {
     key: 'departure',
-    label: 'Departure',
+    label: defineText('Departure'),
     replies: ['checkOutTime', 'lateYes', 'lateNo', 'leftBehind', 'safeJourney', 'review'],
   },
 ];

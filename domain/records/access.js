@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { defineText } from '../locales/texts.js';
 import { email, requiredText, text, timeZone, wholeNumber } from './fields.js';
 
 /** Why someone with a right code is still not let in. Each is the code of a 403. */
@@ -14,8 +15,8 @@ export const readCode = (typed) => typed.normalize('NFKC').replace(/\D/g, '');
 const deviceZone = timeZone.optional().catch(undefined);
 
 export const accessRequestSchema = z.object({
-  name: requiredText(120, 'Enter your name.'),
-  businessName: requiredText(120, 'Enter the name of your business.'),
+  name: requiredText(120, defineText('Enter your name.')),
+  businessName: requiredText(120, defineText('Enter the name of your business.')),
   email,
   apartmentCount: wholeNumber(1, 10_000),
 });
@@ -24,7 +25,7 @@ export const codeRequestSchema = z.object({ email });
 
 export const loginSchema = z.object({
   email,
-  code: text(200).overwrite(readCode).length(CODE_LENGTH, 'Enter the six digits from the email.'),
+  code: text(200).overwrite(readCode).length(CODE_LENGTH, defineText('Enter the six digits from the email.')),
   deviceName: text(120).optional(),
   timeZone: deviceZone,
   cookie: z.boolean().optional(),

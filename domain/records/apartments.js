@@ -1,3 +1,4 @@
+import { defineText } from '../locales/texts.js';
 import { AMENITIES } from '../rules/amenities.js';
 import { defineRecord } from './define.js';
 import {
@@ -19,7 +20,7 @@ import { checklistItems } from './tasks.js';
 export const apartments = defineRecord({
   name: 'apartments',
   fields: {
-    name: requiredText(120, 'Give the apartment a name.'),
+    name: requiredText(120, defineText('Give the apartment a name.')),
     timeZone,
     checkInTime: timeOfDay,
     checkOutTime: timeOfDay,
@@ -42,7 +43,7 @@ export const apartments = defineRecord({
     amenities: setOf(oneOf(Object.keys(AMENITIES)), 100),
     licenceNumber: text(100),
     teamNotes: text(5000),
-    color: text(7).regex(/^#[0-9a-f]{6}$/i, 'Enter a colour, like #10B981.'),
+    color: text(7).regex(/^#[0-9a-f]{6}$/i, defineText('Enter a colour, like #10B981.')),
     archived: flag,
     defaultCleanerId: orBlank(id),
     cleaningChecklist: checklistItems,

@@ -1,3 +1,4 @@
+import { defineText } from '../locales/texts.js';
 import { defineRecord } from './define.js';
 import { language, requiredText } from './fields.js';
 
@@ -8,9 +9,9 @@ import { language, requiredText } from './fields.js';
 export const approvals = defineRecord({
   name: 'approvals',
   fields: {
-    name: requiredText(120, 'Give the template a name.'),
+    name: requiredText(120, defineText('Give the template a name.')),
     language,
-    body: requiredText(4000, 'Write the message first.'),
+    body: requiredText(4000, defineText('Write the message first.')),
   },
   required: ['name', 'language', 'body'],
 });

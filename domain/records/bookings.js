@@ -1,3 +1,4 @@
+import { defineText } from '../locales/texts.js';
 import { nightsOf } from '../rules/stays.js';
 import { defineRecord } from './define.js';
 import {
@@ -23,7 +24,7 @@ export const bookings = defineRecord({
   name: 'bookings',
   fields: {
     apartmentId: id,
-    guestName: requiredText(200, 'Enter the guest’s name.'),
+    guestName: requiredText(200, defineText('Enter the guest’s name.')),
     guestPhone: orBlank(phone),
     guestEmail: orBlank(email),
     guestLanguage: language,
@@ -42,10 +43,10 @@ export const bookings = defineRecord({
     ...(guestEmail !== undefined && { hasEmail: guestEmail !== null }),
   }),
   check(booking) {
-    if (nightsOf(booking) < 1) return { checkOut: 'Check-out must be after check-in.' };
+    if (nightsOf(booking) < 1) return { checkOut: defineText('Check-out must be after check-in.') };
     // The limit catches typing errors. A longer booking from the channel manager is real.
     if (nightsOf(booking) > MAX_NIGHTS && !booking.externalBookingId)
-      return { checkOut: 'A stay can last two years at most.' };
+      return { checkOut: defineText('A stay can last two years at most.') };
   },
   event: 'booking.upserted',
   eventBy: { field: 'status', events: { cancelled: 'booking.cancelled' } },

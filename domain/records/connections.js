@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { defineText } from '../locales/texts.js';
 import { readPhone } from '../rules/phone.js';
 import { defineRecord } from './define.js';
 import { email, orBlank, phone, requiredText, text, wholeNumber } from './fields.js';
@@ -7,8 +8,14 @@ import { email, orBlank, phone, requiredText, text, wholeNumber } from './fields
 export const connections = defineRecord({ name: 'connections' });
 
 // Keys and ids travel in headers and paths, where only visible ASCII is safe.
-const key = requiredText(1000).regex(/^[!-~]*$/, 'Paste it again, with no spaces or line breaks.');
-const serviceId = requiredText(100).regex(/^[\w-]*$/, 'An ID has only letters, digits and dashes.');
+const key = requiredText(1000).regex(
+  /^[!-~]*$/,
+  defineText('Paste it again, with no spaces or line breaks.'),
+);
+const serviceId = requiredText(100).regex(
+  /^[\w-]*$/,
+  defineText('An ID has only letters, digits and dashes.'),
+);
 
 const SENDER_NAME = /^(?=.*[a-z])[a-z\d ]{1,11}$/i;
 
@@ -16,7 +23,7 @@ const smsSender = requiredText(40)
   .overwrite((value) => readPhone(value) ?? value)
   .refine(
     (value) => readPhone(value) || SENDER_NAME.test(value),
-    'Enter a number with its country code, or a name of up to 11 letters and digits.',
+    defineText('Enter a number with its country code, or a name of up to 11 letters and digits.'),
   );
 
 /** Splits `Casa Azul <stay@example.com>`, or a bare address, into `{ name, address }`. */
@@ -29,12 +36,12 @@ const mailServer = z.object(
   {
     host: requiredText(253)
       .toLowerCase()
-      .regex(/^[a-z\d.:-]*$/, 'Enter only the server’s name, like mail.example.com.'),
+      .regex(/^[a-z\d.:-]*$/, defineText('Enter only the server’s name, like mail.example.com.')),
     port: wholeNumber(1, 65535),
     user: text(254).optional(),
     password: text(1000).optional(),
   },
-  'Fill in the server’s details.',
+  defineText('Fill in the server’s details.'),
 );
 
 /** Most providers take the address as the user name, and one sign-in for sending and reading. */
@@ -56,7 +63,12 @@ export const CREDENTIAL_SCHEMAS = {
   }),
   sms: z.object({
     url: text(500)
-      .pipe(z.url({ protocol: /^https?$/, error: 'Enter the gateway’s address, starting with https://.' }))
+      .pipe(
+        z.url({
+          protocol: /^https?$/,
+          error: defineText('Enter the gateway’s address, starting with https://.'),
+        }),
+      )
       .transform((url) => url.replace(/(\/Accounts(\/.*)?|\/+)$/, '')),
     accountId: serviceId,
     authToken: key,
@@ -67,7 +79,7 @@ export const CREDENTIAL_SCHEMAS = {
     .object({
       from: requiredText(320).refine(
         (value) => email.safeParse(readMailbox(value).address).success,
-        'Enter the address that guests will see, like stay@example.com.',
+        defineText('Enter the address that guests will see, like stay@example.com.'),
       ),
       smtp: mailServer.extend({ password: requiredText(1000) }),
       imap: mailServer.nullish(),

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { defineText } from '../locales/texts.js';
 import { EXCLUDED_TARGETS } from '../rules/channel-manager.js';
 import { defineRecord } from './define.js';
 import { id } from './fields.js';
@@ -8,9 +9,11 @@ export const externalProperties = defineRecord({ name: 'externalProperties' });
 
 const target = z.union(
   [z.enum(['new', ...EXCLUDED_TARGETS]), id],
-  'Choose an apartment, or one of: new, skip, ignore.',
+  defineText('Choose an apartment, or one of: new, skip, ignore.'),
 );
 
 export const IMPORT_SCHEMA = z.strictObject({
-  mapping: z.record(z.string(), target, 'Give each property’s apartment under its id.').optional(),
+  mapping: z
+    .record(z.string(), target, defineText('Give each property’s apartment under its id.'))
+    .optional(),
 });

@@ -1,3 +1,4 @@
+import { defineText } from '../locales/texts.js';
 import { defineRecord } from './define.js';
 import { email, flag, id, oneOf, orBlank, phone, requiredText, setOf } from './fields.js';
 import { TASK_NOTICE_CHANNELS } from './tasks.js';
@@ -6,7 +7,7 @@ export const members = defineRecord({
   name: 'members',
   fields: {
     email,
-    displayName: requiredText(120, 'Enter a name.'),
+    displayName: requiredText(120, defineText('Enter a name.')),
     phone: orBlank(phone),
     role: oneOf(['manager', 'provider']),
     apartmentIds: setOf(id, 1000),

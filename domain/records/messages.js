@@ -1,8 +1,9 @@
+import { defineText } from '../locales/texts.js';
 import { CHANNELS } from '../rules/fallback.js';
 import { defineRecord } from './define.js';
 import { id, language, oneOf, requiredText, text } from './fields.js';
 
-export const messageBody = requiredText(10_000, 'Write the message first.');
+export const messageBody = requiredText(10_000, defineText('Write the message first.'));
 
 export const messages = defineRecord({
   name: 'messages',

@@ -1,3 +1,4 @@
+import { defineText } from '../locales/texts.js';
 import { defineRecord } from './define.js';
 import { flag, id, requiredText } from './fields.js';
 
@@ -7,7 +8,7 @@ export const notes = defineRecord({
   name: 'notes',
   fields: {
     bookingId: id,
-    text: requiredText(MAX_NOTE_LENGTH, 'Write the note first.'),
+    text: requiredText(MAX_NOTE_LENGTH, defineText('Write the note first.')),
     sharedWithProviders: flag,
   },
   required: ['bookingId', 'text'],

@@ -1,3 +1,4 @@
+import { defineText } from '../locales/texts.js';
 import { defineRecord } from './define.js';
 import { id, oneOf, text } from './fields.js';
 
@@ -17,6 +18,6 @@ export const photos = defineRecord({
   required: ['apartmentId'],
   fixed: ['apartmentId'],
   check: ({ album, taskId }) =>
-    album === 'task' && !taskId ? { album: 'This photo does not belong to a task.' } : undefined,
+    album === 'task' && !taskId ? { album: defineText('This photo does not belong to a task.') } : undefined,
   queues: true,
 });

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { defineText } from '../locales/texts.js';
 import { MAX_QUANTITY } from '../rules/supplies/levels.js';
 import { defineRecord } from './define.js';
 import { flag, id, orBlank, requiredText, text, wholeNumber } from './fields.js';
@@ -6,7 +7,7 @@ import { flag, id, orBlank, requiredText, text, wholeNumber } from './fields.js'
 export const MAX_NOTE = 500;
 
 const WHAT_TO_BUY = {
-  name: requiredText(120, 'Say what to buy, like “6 sponges”.'),
+  name: requiredText(120, defineText('Say what to buy, like “6 sponges”.')),
   quantity: wholeNumber(1, MAX_QUANTITY),
   unit: text(30),
   apartmentId: orBlank(id),

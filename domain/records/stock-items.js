@@ -1,3 +1,4 @@
+import { defineText } from '../locales/texts.js';
 import { CATEGORIES } from '../rules/supplies/catalogue.js';
 import { MAX_QUANTITY } from '../rules/supplies/levels.js';
 import { defineRecord } from './define.js';
@@ -7,7 +8,7 @@ export const stockItems = defineRecord({
   name: 'stockItems',
   fields: {
     apartmentId: id,
-    name: requiredText(120, 'Give the item a name.'),
+    name: requiredText(120, defineText('Give the item a name.')),
     unit: text(30),
     quantity: wholeNumber(0, MAX_QUANTITY),
     minimum: wholeNumber(0, MAX_QUANTITY),

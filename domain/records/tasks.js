@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { defineText } from '../locales/texts.js';
 import { defineRecord } from './define.js';
 import { flag, id, instant, oneOf, orBlank, requiredText, text } from './fields.js';
 
@@ -10,23 +11,25 @@ export const MAX_CHECKLIST_ITEMS = 60;
 export const MAX_TASK_COMMENT = 2000;
 
 const MAX_CHECKLIST_ITEM_LENGTH = 200;
-const TOO_MANY_ITEMS = `A checklist can have ${MAX_CHECKLIST_ITEMS} steps at most.`;
+const TOO_MANY_ITEMS = defineText('A checklist can have {{max}} steps at most.', {
+  max: MAX_CHECKLIST_ITEMS,
+});
 
 const checklistItemId = requiredText(40);
 
 /** The ordered steps of a checklist. Blank ones are dropped. */
 export const checklistItems = z
-  .array(z.object({ id: checklistItemId, text: text(10_000) }), 'This must be a list.')
+  .array(z.object({ id: checklistItemId, text: text(10_000) }), defineText('This must be a list.'))
   .overwrite((items) => items.filter((item) => item.text))
   .max(MAX_CHECKLIST_ITEMS, TOO_MANY_ITEMS)
   // Checked on the list, because a form shows one error for the whole field.
   .refine(
     (items) => items.every((item) => item.text.length <= MAX_CHECKLIST_ITEM_LENGTH),
-    `Use at most ${MAX_CHECKLIST_ITEM_LENGTH} characters for a step.`,
+    defineText('Use at most {{max}} characters for a step.', { max: MAX_CHECKLIST_ITEM_LENGTH }),
   )
   .refine(
     (items) => new Set(items.map((item) => item.id)).size === items.length,
-    'Give each step its own id.',
+    defineText('Give each step its own id.'),
   );
 
 /** Ticks by item id. `true` ticks an item, and `null` or `false` removes its tick. */

@@ -1,3 +1,4 @@
+import { defineText } from '../locales/texts.js';
 import { CHANNELS } from '../rules/fallback.js';
 import { MAX_OFFSET_HOURS, TRIGGERS } from '../rules/schedule.js';
 import { defineRecord } from './define.js';
@@ -6,8 +7,8 @@ import { flag, id, languageMap, oneOf, requiredText, setOf, wholeNumber } from '
 export const templates = defineRecord({
   name: 'templates',
   fields: {
-    name: requiredText(120, 'Give the template a name.'),
-    channels: setOf(oneOf(CHANNELS), 8).min(1, 'Choose at least one channel.'),
+    name: requiredText(120, defineText('Give the template a name.')),
+    channels: setOf(oneOf(CHANNELS), 8).min(1, defineText('Choose at least one channel.')),
     bodies: languageMap(4000),
     subjects: languageMap(200),
     trigger: oneOf(TRIGGERS),
@@ -32,5 +33,7 @@ export const templates = defineRecord({
     languages: [...new Set([...languages, ...Object.keys(bodies)])].filter((code) => code in bodies),
   }),
   check: ({ bodies }) =>
-    Object.keys(bodies).length === 0 ? { bodies: 'Write the message in at least one language.' } : undefined,
+    Object.keys(bodies).length === 0
+      ? { bodies: defineText('Write the message in at least one language.') }
+      : undefined,
 });

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { defineText } from '../locales/texts.js';
 import { ALERT_CHANNELS, LONGEST_ALERT_WAIT_MINUTES } from '../rules/alerts.js';
 import { MAX_RETENTION_MONTHS } from '../rules/retention.js';
 import { foldText } from '../rules/text.js';
@@ -18,7 +19,7 @@ import {
 export const workspaces = defineRecord({
   name: 'workspaces',
   fields: {
-    name: requiredText(120, 'Give the workspace a name.'),
+    name: requiredText(120, defineText('Give the workspace a name.')),
     timeZone,
     checkInTime: timeOfDay,
     checkOutTime: timeOfDay,
@@ -32,7 +33,7 @@ export const workspaces = defineRecord({
     alertRecipients: z.record(
       id,
       setOf(oneOf(ALERT_CHANNELS), ALERT_CHANNELS.length).nullable(),
-      'Give each member’s channels under their id.',
+      defineText('Give each member’s channels under their id.'),
     ),
   },
   maps: ['alertRecipients'],
@@ -43,5 +44,8 @@ export const createDeletionSchema = (workspace) =>
   z.object({
     name: z
       .string()
-      .refine((name) => foldText(name) === foldText(workspace.name), 'Type the workspace’s name to confirm.'),
+      .refine(
+        (name) => foldText(name) === foldText(workspace.name),
+        defineText('Type the workspace’s name to confirm.'),
+      ),
   });

@@ -1,3 +1,4 @@
+import { defineText } from '../locales/texts.js';
 import { STAY_LINK_MARK } from './guest-page.js';
 import { foldText } from './text.js';
 
@@ -60,6 +61,6 @@ export function findMappingErrors(mapping) {
   return Object.fromEntries(
     Object.entries(mapping)
       .filter(([, target]) => apartmentIds.indexOf(target) !== apartmentIds.lastIndexOf(target))
-      .map(([externalId]) => [externalId, 'An apartment can be matched to only one property.']),
+      .map(([externalId]) => [externalId, defineText('An apartment can be matched to only one property.')]),
   );
 }

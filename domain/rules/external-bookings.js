@@ -1,3 +1,4 @@
+import { defineText } from '../locales/texts.js';
 import { isCancelled } from './stays.js';
 
 /** Each contact field that a host may override, and the field that keeps the channel manager's value. */
@@ -20,12 +21,15 @@ export const canEditField = (booking, field) =>
 
 function findFieldError(booking, field, value) {
   if (value === booking[field]) return undefined;
-  if (booking.blocked) return 'These dates are blocked in your channel manager. Change them there.';
+  if (booking.blocked)
+    return defineText('These dates are blocked in your channel manager. Change them there.');
   if (field === 'status' && (value === 'cancelled' || isCancelled(booking))) {
-    return 'Cancel or restore this booking on its platform or in your channel manager. It then changes here too.';
+    return defineText(
+      'Cancel or restore this booking on its platform or in your channel manager. It then changes here too.',
+    );
   }
   if (canEditField(booking, field)) return undefined;
-  return 'This comes from your channel manager. Change it there, and it changes here too.';
+  return defineText('This comes from your channel manager. Change it there, and it changes here too.');
 }
 
 /** `{ field: message }` for the parts of `edit` that belong to the channel manager, or undefined. */

@@ -1,3 +1,5 @@
+import { defineText } from '../locales/texts.js';
+
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_PIXELS = 120_000_000;
 
@@ -7,7 +9,7 @@ export const IMAGE_SIZES = { thumb: 480, medium: 1200, full: 2000 };
 export const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/heic', 'image/heif'];
 export const PDF = 'application/pdf';
 
-export const TOO_LARGE = 'This file is larger than 20 MB. Choose a smaller one.';
+export const TOO_LARGE = defineText('This file is larger than 20 MB. Choose a smaller one.');
 
 /** What an image must shrink to for storing, or null when it is small enough. */
 export function shrunkSize({ width, height }) {

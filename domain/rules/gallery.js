@@ -1,12 +1,13 @@
+import { defineText } from '../locales/texts.js';
 import { rightsOf } from '../records/members.js';
 
 export const GALLERY_LIMIT = 50;
 
-export const GALLERY_FULL = 'An apartment holds at most 50 photos. Delete one to add another.';
+export const GALLERY_FULL = defineText('An apartment holds at most 50 photos. Delete one to add another.');
 
 export const TASK_PHOTO_LIMIT = 20;
 
-export const TASK_PHOTOS_FULL = 'A task holds at most 20 photos. Delete one to add another.';
+export const TASK_PHOTOS_FULL = defineText('A task holds at most 20 photos. Delete one to add another.');
 
 /** Photos in the order of `ids`. Those that it leaves out, such as another device's new ones, follow as they were. */
 export function arranged(photos, ids) {

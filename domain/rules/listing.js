@@ -1,14 +1,15 @@
+import { defineText } from '../locales/texts.js';
 import { LISTING_TEXTS, textsOf } from './listing-texts.js';
 
 /** What tells apartments apart at a glance. New ones take these in turn. */
 export const APARTMENT_COLOURS = [
-  { hex: '#10B981', label: 'Green' },
-  { hex: '#06B6D4', label: 'Turquoise' },
-  { hex: '#3B82F6', label: 'Blue' },
-  { hex: '#8B5CF6', label: 'Violet' },
-  { hex: '#EC4899', label: 'Pink' },
-  { hex: '#F59E0B', label: 'Amber' },
-  { hex: '#84CC16', label: 'Lime' },
+  { hex: '#10B981', label: defineText('Green') },
+  { hex: '#06B6D4', label: defineText('Turquoise') },
+  { hex: '#3B82F6', label: defineText('Blue') },
+  { hex: '#8B5CF6', label: defineText('Violet') },
+  { hex: '#EC4899', label: defineText('Pink') },
+  { hex: '#F59E0B', label: defineText('Amber') },
+  { hex: '#84CC16', label: defineText('Lime') },
 ];
 
 export const ENOUGH_PHOTOS = 5;

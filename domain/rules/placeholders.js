@@ -1,3 +1,4 @@
+import { defineText } from '../locales/texts.js';
 import { dateInLanguage, timeInLanguage } from './guest-dates.js';
 import { STAY_LINK_MARK } from './guest-page.js';
 import { chooseLanguage } from './language.js';
@@ -7,38 +8,41 @@ import { isolatedIn } from './text.js';
 
 /** Each placeholder's label, and its value for a stay: `{ booking, apartment, hostName }`. */
 export const PLACEHOLDERS = {
-  guest_first_name: { label: 'First name', value: ({ booking }) => booking.guestName.split(/\s+/)[0] },
-  door_code: { label: 'Door code', value: ({ apartment }) => apartment.doorCode },
+  guest_first_name: {
+    label: defineText('First name'),
+    value: ({ booking }) => booking.guestName.split(/\s+/)[0],
+  },
+  door_code: { label: defineText('Door code'), value: ({ apartment }) => apartment.doorCode },
   wifi: {
-    label: 'Wifi',
+    label: defineText('Wifi'),
     value: ({ apartment }) => [apartment.wifiName, apartment.wifiPassword].filter(Boolean).join(' / '),
   },
-  stay_link: { label: 'Guest page', value: ({ stayLink }) => stayLink ?? STAY_LINK_MARK },
-  apartment_name: { label: 'Apartment', value: ({ apartment }) => apartment.name },
+  stay_link: { label: defineText('Guest page'), value: ({ stayLink }) => stayLink ?? STAY_LINK_MARK },
+  apartment_name: { label: defineText('Apartment'), value: ({ apartment }) => apartment.name },
   checkin_date: {
-    label: 'Check-in date',
+    label: defineText('Check-in date'),
     value: ({ booking }, language) => dateInLanguage(booking.checkIn, language),
   },
   checkin_time: {
-    label: 'Check-in time',
+    label: defineText('Check-in time'),
     value: ({ apartment }, language) => timeInLanguage(apartment.checkInTime, language),
   },
   checkout_date: {
-    label: 'Check-out date',
+    label: defineText('Check-out date'),
     value: ({ booking }, language) => dateInLanguage(booking.checkOut, language),
   },
   checkout_time: {
-    label: 'Check-out time',
+    label: defineText('Check-out time'),
     value: ({ apartment }, language) => timeInLanguage(apartment.checkOutTime, language),
   },
-  address: { label: 'Address', value: ({ apartment }) => apartment.address },
+  address: { label: defineText('Address'), value: ({ apartment }) => apartment.address },
   access_instructions: {
-    label: 'Access instructions',
+    label: defineText('Access instructions'),
     value: ({ apartment }, language) => listingText(apartment, 'accessInstructions', language).text,
   },
-  nights: { label: 'Nights', value: ({ booking }) => String(nightsOf(booking)) },
-  guest_name: { label: 'Full name', value: ({ booking }) => booking.guestName },
-  host_name: { label: 'Your name', value: ({ hostName }) => hostName },
+  nights: { label: defineText('Nights'), value: ({ booking }) => String(nightsOf(booking)) },
+  guest_name: { label: defineText('Full name'), value: ({ booking }) => booking.guestName },
+  host_name: { label: defineText('Your name'), value: ({ hostName }) => hostName },
 };
 
 export const PLACEHOLDER = /\{\s*(\w+)\s*\}/g;

@@ -1,3 +1,4 @@
+import { defineText } from '../locales/texts.js';
 import { checkInInstant, checkOutInstant, isActiveStay } from './stays.js';
 
 const HOUR_MS = 3_600_000;
@@ -19,10 +20,10 @@ export const TRIGGERS = ['manual', ...Object.keys(ANCHORS)];
 
 /** Why a message was skipped, in a host's words. */
 export const SKIP_REASONS = {
-  late: 'Its time had already passed.',
-  paused: 'Its time passed while automatic messages were paused.',
-  empty: 'It came out empty for this booking.',
-  host: 'Your team skipped it.',
+  late: defineText('Its time had already passed.'),
+  paused: defineText('Its time passed while automatic messages were paused.'),
+  empty: defineText('It came out empty for this booking.'),
+  host: defineText('Your team skipped it.'),
 };
 
 export const isAutomatic = (template) => template.active && template.trigger !== 'manual';

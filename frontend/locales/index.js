@@ -1,25 +1,27 @@
-import { createInstance } from 'i18next';
+import { SOURCE_LANGUAGE, translate } from '#domain/locales/texts.js';
 
-const i18n = createInstance();
+export { defineText } from '#domain/locales/texts.js';
 
-i18n.init({
-  lng: 'en',
-  fallbackLng: false,
-  resources: {},
-  initAsync: false,
-  showSupportNotice: false,
-  // The English text is the key, so its full stops and colons mean nothing special.
-  keySeparator: false,
-  nsSeparator: false,
-  // React escapes what it draws.
-  interpolation: { escapeValue: false },
-});
+const listeners = new Set();
+let language = SOURCE_LANGUAGE;
 
 /**
  * All interface text goes through here: `t('Hello, {{name}}', { name })`.
  * A plural gives its singular beside it: `t('{{count}} nights', { count, defaultValue_one: '1 night' })`.
+ * A word with two meanings takes a context, which is never shown: `t('Open|verb')`.
  */
-export const t = (text, values) => i18n.t(text, values);
+export const t = (text, values) => translate(language, text, values);
 
 /** The member's language, as an ISO 639-1 code. */
-export const currentLanguage = () => i18n.language;
+export const currentLanguage = () => language;
+
+/** The catalogue of `nextLanguage` must be loaded: see `services/language.js`. */
+export function setCurrentLanguage(nextLanguage) {
+  language = nextLanguage;
+  listeners.forEach((listener) => listener());
+}
+
+export function subscribeToLanguage(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}

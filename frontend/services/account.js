@@ -1,4 +1,5 @@
 import { STANDINGS } from '#domain/records/access.js';
+import { defineText } from '@/locales';
 import { createHttp } from './http';
 import { createSession } from './session';
 import { openWorkspace } from './workspace';
@@ -7,7 +8,9 @@ const ACCOUNT_KEY = 'innlet.account';
 const SIGN_OUT_OWED_KEY = 'innlet.signOutOwed';
 
 function throwStorageFull(cause) {
-  throw new Error('This device’s storage is full. Free some space, then sign in again.', { cause });
+  throw new Error(defineText('This device’s storage is full. Free some space, then sign in again.'), {
+    cause,
+  });
 }
 
 /**

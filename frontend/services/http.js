@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { defineText } from '@/locales';
 
 const TIMEOUT_MS = 20_000;
 
@@ -7,7 +8,7 @@ export class ApiError extends Error {
   constructor({
     status = 0,
     code = 'unreachable',
-    message = 'Can’t reach Innlet. Check your connection.',
+    message = defineText('Can’t reach Innlet. Check your connection.'),
     fields,
   } = {}) {
     super(message);

@@ -1,3 +1,5 @@
+import { defineText } from '@/locales';
+
 const toHeaders = (token) => ({ Authorization: `Bearer ${token}` });
 
 /** Runs `download(headers)` with the session's token, and once more with a new token after a 401. */
@@ -24,6 +26,8 @@ export const createPrivateFiles = ({ device, session }) => ({
     downloadWithToken(session, (headers) =>
       device.exportFile({ url: `${device.apiUrl}/media/${id}`, headers, fileName, mimeType }),
     ).catch((cause) => {
-      throw new Error('This file could not be fetched. Check your connection and try again.', { cause });
+      throw new Error(defineText('This file could not be fetched. Check your connection and try again.'), {
+        cause,
+      });
     }),
 });

@@ -1,9 +1,10 @@
 import { STANDINGS } from '#domain/records/access.js';
+import { defineText } from '@/locales';
 import { ApiError } from './http';
 
 // Not a refusal of the request in flight, so that request stays in the outbox.
 const createSignedOutError = () =>
-  new ApiError({ code: 'signed_out', message: 'Sign in again to continue.' });
+  new ApiError({ code: 'signed_out', message: defineText('Sign in again to continue.') });
 
 /**
  * Makes calls as a signed-in member. Only a refused refresh ends the session, through `onEnded(code)`.

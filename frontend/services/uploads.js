@@ -1,4 +1,5 @@
 import { IMAGE_TYPES, MAX_FILE_BYTES, TOO_LARGE } from '#domain/rules/files.js';
+import { defineText } from '@/locales';
 import { recordsReceived } from '@/store/records';
 import { uploadJudged, uploadLeft, uploadProgressed, uploadQueued, uploadSubmitted } from '@/store/uploads';
 import { createBackoff } from './backoff';
@@ -8,9 +9,11 @@ import { isStaleUpload } from './second-thoughts';
 
 const TIMEOUT_MS = 5 * 60_000;
 const SERVER_TRIES = 5;
-const NOT_KEPT = 'This file could not be read or saved. Free some space on this device and choose it again.';
-const LOST = 'This file is no longer on this device. Choose it again.';
-const STALE = 'You wrote this over an hour ago. Should it still go?';
+const NOT_KEPT = defineText(
+  'This file could not be read or saved. Free some space on this device and choose it again.',
+);
+const LOST = defineText('This file is no longer on this device. Choose it again.');
+const STALE = defineText('You wrote this over an hour ago. Should it still go?');
 // The file itself is at fault, so another try would end the same way.
 const FINAL_STATUSES = [410, 413, 415, 422];
 

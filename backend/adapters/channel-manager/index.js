@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { addDays, dateIn } from '#domain/rules/stays.js';
 import { listOf } from '../http-client.js';
 import { failedCheck } from '../outcomes.js';
@@ -15,11 +16,11 @@ const BOOKING_PAGE_SIZE = 100;
 const MAX_PAGE_COUNT = 1000;
 const WEBHOOKS_PATH = '/api/users/webhooks';
 
-const NO_RESPONSE = 'Smoobu is not answering. Try again in a few minutes.';
+const NO_RESPONSE = defineText('Smoobu is not answering. Try again in a few minutes.');
 
 const CHECK_MESSAGE_BY_STATUS = {
-  401: 'Smoobu does not accept this key and secret. Copy both again, or create a new key.',
-  403: 'Smoobu refuses API access for this account. Check your plan and the key’s permissions.',
+  401: defineText('Smoobu does not accept this key and secret. Copy both again, or create a new key.'),
+  403: defineText('Smoobu refuses API access for this account. Check your plan and the key’s permissions.'),
 };
 
 /** A proxy's 404 page has no JSON body, and says nothing about the resource. */
@@ -70,7 +71,9 @@ export function createChannelManager({ apiUrl, http }) {
       if ((await sendRequest(credentials, '/api/guests')).status === 403) {
         return failedCheck(
           'apiKey',
-          'This key can’t read guests or their messages. Give it the Guest Data permission in Smoobu.',
+          defineText(
+            'This key can’t read guests or their messages. Give it the Guest Data permission in Smoobu.',
+          ),
         );
       }
       return listProperties(credentials).then(

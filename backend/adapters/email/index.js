@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { readMailbox as readSender } from '#domain/records/connections.js';
 import { AddressRefused } from '../address-guard.js';
 import { failedCheck, plain, refused } from '../outcomes.js';
@@ -15,19 +16,24 @@ function explainCheck(server, error, { reason }) {
   if (reason === 'bad_credentials') {
     return failedCheck(
       `${server}.password`,
-      'The server does not accept this user name and password. Gmail and some others need an app password.',
+      defineText(
+        'The server does not accept this user name and password. Gmail and some others need an app password.',
+      ),
     );
   }
   if (error.syscall === 'getaddrinfo') {
-    return failedCheck(`${server}.host`, 'No server with this name was found. Check the spelling.');
+    return failedCheck(
+      `${server}.host`,
+      defineText('No server with this name was found. Check the spelling.'),
+    );
   }
   if (/tls|ssl|cert/i.test(`${error.code} ${error.message}`)) {
     return failedCheck(
       `${server}.port`,
-      'No secure connection could be made. Check the server’s name and port.',
+      defineText('No secure connection could be made. Check the server’s name and port.'),
     );
   }
-  return failedCheck(`${server}.host`, 'The server is not answering. Check its name and port.');
+  return failedCheck(`${server}.host`, defineText('The server is not answering. Check its name and port.'));
 }
 
 /** Runs `read`, and closes the IMAP `client` when it ends or times out. */

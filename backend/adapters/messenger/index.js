@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { FormData } from 'undici';
+import { defineText } from '#domain/locales/texts.js';
 import { accepted, failedCheck, refused } from '../outcomes.js';
 import { failureOf } from './errors.js';
 import { createMedia } from './media.js';
@@ -11,21 +12,30 @@ const MAX_TEXT_LENGTH = 4096;
 function explainCheck(answer, idField) {
   const { outcome, reason, detail } = failureOf(answer);
   if (outcome !== 'refused' || reason === 'service_down') {
-    return failedCheck('accessToken', 'WhatsApp is not answering. Try again in a few minutes.');
+    return failedCheck('accessToken', defineText('WhatsApp is not answering. Try again in a few minutes.'));
   }
   if (detail.includes('appsecret_proof')) {
-    return failedCheck('appSecret', 'This is not the secret of the app that the access token belongs to.');
+    return failedCheck(
+      'appSecret',
+      defineText('This is not the secret of the app that the access token belongs to.'),
+    );
   }
   if (reason === 'bad_credentials') {
-    return failedCheck('accessToken', 'WhatsApp does not accept this access token. It may have expired.');
+    return failedCheck(
+      'accessToken',
+      defineText('WhatsApp does not accept this access token. It may have expired.'),
+    );
   }
   if (reason === 'account_problem') {
     return failedCheck(
       'accessToken',
-      'This token may not manage that WhatsApp account. Check its permissions.',
+      defineText('This token may not manage that WhatsApp account. Check its permissions.'),
     );
   }
-  return failedCheck(idField, 'WhatsApp does not know this ID. Copy it again from the API Setup page.');
+  return failedCheck(
+    idField,
+    defineText('WhatsApp does not know this ID. Copy it again from the API Setup page.'),
+  );
 }
 
 /** The WhatsApp Cloud protocol. */

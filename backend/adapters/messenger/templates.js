@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { listOf } from '../http-client.js';
 import { accepted, plain, refused } from '../outcomes.js';
 import { failureOf } from './errors.js';
@@ -22,29 +23,33 @@ const STATUSES = {
 };
 
 const REVIEW_REASONS = {
-  INCORRECT_CATEGORY:
+  INCORRECT_CATEGORY: defineText(
     'WhatsApp does not see this as a booking update. Door codes and passwords often cause it.',
-  INVALID_FORMAT:
+  ),
+  INVALID_FORMAT: defineText(
     'WhatsApp did not accept the layout. Put words between placeholders, and repeat no template.',
-  TAG_CONTENT_MISMATCH: 'WhatsApp says that the text does not match its language or purpose.',
-  PROMOTIONAL: 'WhatsApp sees this as advertising.',
-  ABUSIVE_CONTENT: 'WhatsApp says that this breaks its rules. Asking for identity documents can cause it.',
-  SCAM: 'WhatsApp took this for a scam.',
+  ),
+  TAG_CONTENT_MISMATCH: defineText('WhatsApp says that the text does not match its language or purpose.'),
+  PROMOTIONAL: defineText('WhatsApp sees this as advertising.'),
+  ABUSIVE_CONTENT: defineText(
+    'WhatsApp says that this breaks its rules. Asking for identity documents can cause it.',
+  ),
+  SCAM: defineText('WhatsApp took this for a scam.'),
 };
 
 const SUBMISSION_FAULTS = {
-  2388040: 'The text is too long. WhatsApp takes up to 1,024 characters.',
-  2388072: 'WhatsApp did not accept the layout of the text.',
-  2388293: 'There are too many placeholders for so little text. Add some words.',
-  2388299: 'The text can’t start or end with a placeholder. Add a word before or after it.',
+  2388040: defineText('The text is too long. WhatsApp takes up to 1,024 characters.'),
+  2388072: defineText('WhatsApp did not accept the layout of the text.'),
+  2388293: defineText('There are too many placeholders for so little text. Add some words.'),
+  2388299: defineText('The text can’t start or end with a placeholder. Add a word before or after it.'),
 };
 
 export function verdictEvents({ name, language, status: theirStatus, reason }) {
   const status = STATUSES[theirStatus];
   if (!status || !name) return [];
   const detail = {
-    rejected: REVIEW_REASONS[reason] ?? 'WhatsApp does not allow this template.',
-    paused: 'WhatsApp has paused this template.',
+    rejected: REVIEW_REASONS[reason] ?? defineText('WhatsApp does not allow this template.'),
+    paused: defineText('WhatsApp has paused this template.'),
   }[status];
   return isoLanguages(language).map((code) => ({ kind: 'verdict', name, language: code, status, detail }));
 }
@@ -82,7 +87,7 @@ function submissionFailure(answer) {
   const general =
     failure.outcome === 'refused'
       ? `WhatsApp refused it (${failure.detail}).`
-      : 'WhatsApp is not answering. Try again in a few minutes.';
+      : defineText('WhatsApp is not answering. Try again in a few minutes.');
   return { ...failure, detail: SUBMISSION_FAULTS[error?.error_subcode] ?? error?.error_user_msg ?? general };
 }
 
@@ -106,7 +111,7 @@ export function createTemplates(call) {
 
   async function submitTemplate(credentials, { name, language, text, examples = {} }) {
     if (!messengerLanguage(language)) {
-      return refused('content_refused', 'WhatsApp has no templates in this language.');
+      return refused('content_refused', defineText('WhatsApp has no templates in this language.'));
     }
     const answer = await call(credentials, pathOf(credentials), {
       name,

@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { listOf } from '../http-client.js';
 import { accepted, failedCheck, plain, refused } from '../outcomes.js';
 import { failureOf } from './errors.js';
@@ -19,13 +20,16 @@ function explainCheck({ failure, status }) {
   if (failure || status === 429 || status >= 500) {
     return failedCheck(
       'url',
-      'The gateway is not answering. Check its address, or try again in a few minutes.',
+      defineText('The gateway is not answering. Check its address, or try again in a few minutes.'),
     );
   }
   if (status === 401 || status === 403) {
-    return failedCheck('authToken', 'The gateway does not accept this account ID and token.');
+    return failedCheck('authToken', defineText('The gateway does not accept this account ID and token.'));
   }
-  return failedCheck('url', 'No SMS account was found at this address. Check it and the account ID.');
+  return failedCheck(
+    'url',
+    defineText('No SMS account was found at this address. Check it and the account ID.'),
+  );
 }
 
 /** The Twilio-compatible Messages protocol. */

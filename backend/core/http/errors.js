@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { camelCase } from '../names.js';
 import { conflict, forbidden, invalid, Refusal, shutOut, signedOut } from '../refusals.js';
 
@@ -5,8 +6,9 @@ const BY_SQL_STATE = {
   IN401: signedOut,
   IN403: () => shutOut('suspended'),
   42501: () => forbidden(),
-  23503: ({ constraint }) => invalid({ [camelCase(constraint)]: 'This no longer exists. Choose another.' }),
-  23505: () => conflict('This exists already.'),
+  23503: ({ constraint }) =>
+    invalid({ [camelCase(constraint)]: defineText('This no longer exists. Choose another.') }),
+  23505: () => conflict(defineText('This exists already.')),
 };
 
 const BY_STATUS = { 404: 'not_found', 413: 'too_large', 415: 'wrong_type' };
@@ -26,7 +28,7 @@ export function answerError(error, request, reply) {
     request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
     return reply
       .code(500)
-      .send({ code: 'server_error', message: 'Something went wrong on our side. Try again.' });
+      .send({ code: 'server_error', message: defineText('Something went wrong on our side. Try again.') });
   }
   const { status, code, message, fields, retryAfterSeconds } = refusal;
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);

@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { conflict, invalid } from '../refusals.js';
 
 const MAX_KEY_LENGTH = 200;
@@ -10,7 +11,9 @@ export async function writeOnce(store, request, { type, id }, work) {
   const key = request.headers['idempotency-key'];
   if (!key) return store.write(request.actor, work);
   if (key.length > MAX_KEY_LENGTH)
-    throw invalid({ 'Idempotency-Key': `Use at most ${MAX_KEY_LENGTH} characters.` });
+    throw invalid({
+      'Idempotency-Key': defineText('Use at most {{max}} characters.', { max: MAX_KEY_LENGTH }),
+    });
 
   const fingerprint = `${request.actor.memberId} ${request.method} ${request.url}`;
   try {
@@ -28,7 +31,7 @@ export async function writeOnce(store, request, { type, id }, work) {
       const [first] = await tx.query('select request, record_id from idempotency_keys where key = $1', [key]);
       // Another member's key is hidden by its policy.
       if (first?.request !== fingerprint)
-        throw conflict('This Idempotency-Key was used for another request.');
+        throw conflict(defineText('This Idempotency-Key was used for another request.'));
       return (await tx.find(type, first.record_id)) ?? { id: first.record_id };
     });
   }

@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { invalid } from '../refusals.js';
 
 const FORM = /^(\w+\.\w+)\.(\d{1,15})(?:\.(\d{1,15})\.(\d{1,5}))?$/;
@@ -10,7 +11,7 @@ const DAY_MS = 86_400_000;
 export function readCursor(text) {
   if (!text) return null;
   const [, view, version, startVersion, cutoffDay] = FORM.exec(text) ?? [];
-  if (!view) throw invalid({ since: 'Use a cursor that this server gave, or none.' });
+  if (!view) throw invalid({ since: defineText('Use a cursor that this server gave, or none.') });
   const firstLoad = startVersion && {
     version: Number(startVersion),
     cutoff: new Date(cutoffDay * DAY_MS).toISOString().slice(0, 10),

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { defineText } from '#domain/locales/texts.js';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '#domain/records/access.js';
 import { Refusal } from '../../core/refusals.js';
 import { codeLetter } from './letters.js';
@@ -30,7 +31,9 @@ export function createCodes({ db, clock, secrets, adapters }, throttle) {
         ...codeLetter(code),
       });
       if (outcome === 'accepted') return;
-      const message = 'We couldn’t send an email to this address. Check it, or try again in a moment.';
+      const message = defineText(
+        'We couldn’t send an email to this address. Check it, or try again in a moment.',
+      );
       throw new Refusal(reason === 'bad_address' ? 400 : 503, 'mail_failed', message, { email: message });
     },
 
@@ -43,14 +46,14 @@ export function createCodes({ db, clock, secrets, adapters }, throttle) {
         [email, MAX_TRIES, clock.now()],
       );
       if (counted.rowCount === 0)
-        throw refuseCode('code_expired', 'This code no longer works. Ask for a new one.');
+        throw refuseCode('code_expired', defineText('This code no longer works. Ask for a new one.'));
 
       const used = await db.owner.query('delete from sign_in_codes where email = $1 and code_hash = $2', [
         email,
         hash(email, code),
       ]);
       if (used.rowCount === 0)
-        throw refuseCode('wrong_code', 'That’s not the code. Check the newest email from us.');
+        throw refuseCode('wrong_code', defineText('That’s not the code. Check the newest email from us.'));
       await throttle.forget(PER_ADDRESS, email);
     },
   };

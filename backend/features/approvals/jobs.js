@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { approvals } from '#domain/records/approvals.js';
 import { exampleStay } from '#domain/rules/example-stay.js';
 import { splitAtPlaceholders } from '#domain/rules/template-advice.js';
@@ -7,10 +8,10 @@ import { asMessengerTemplate, queueCheck } from './service.js';
 
 const AWAITING_VERDICTS = `select distinct workspace_id from approvals where status in ('pending', 'paused')`;
 
-const DISCONNECTED = { detail: 'WhatsApp was disconnected before this was submitted.' };
+const DISCONNECTED = { detail: defineText('WhatsApp was disconnected before this was submitted.') };
 const NOT_LISTED = {
   status: 'failed',
-  detail: 'Your WhatsApp account does not have this text. Submit it again.',
+  detail: defineText('Your WhatsApp account does not have this text. Submit it again.'),
 };
 
 const withVariables = (body) =>

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { defineText } from '#domain/locales/texts.js';
 import { approvals } from '#domain/records/approvals.js';
 import { workspaces } from '#domain/records/workspaces.js';
 import { fillIn } from '#domain/rules/placeholders.js';
@@ -22,7 +23,8 @@ function messengerName(name, body) {
 export async function requestApproval(tx, { id, name, language, body }) {
   await tx.require('host');
   const { connectedChannels } = await tx.get(workspaces, tx.workspaceId);
-  if (!connectedChannels.includes('messenger')) throw conflict('Connect WhatsApp in Settings first.');
+  if (!connectedChannels.includes('messenger'))
+    throw conflict(defineText('Connect WhatsApp in Settings first.'));
   const [unknown] = unknownPlaceholders(body);
   if (unknown)
     throw invalid({ body: `${unknown.typed} is not a placeholder. Did you mean ${unknown.nearest}?` });

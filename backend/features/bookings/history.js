@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { defineText } from '#domain/locales/texts.js';
 import { BOOKING_SOURCES, BOOKING_STATUSES, bookings } from '#domain/records/bookings.js';
 import { id, oneOf, plainDate, text, wholeNumber } from '#domain/records/fields.js';
 import { MAX_SEARCH_LENGTH } from '#domain/rules/search.js';
@@ -11,7 +12,7 @@ const encodeCursor = (row) => `${row.checkOut}_${row.id}`;
 const cursorSchema = z
   .string()
   .transform((cursor) => cursor.split('_'))
-  .pipe(z.tuple([plainDate, id], 'Use the nextCursor of the previous page.'))
+  .pipe(z.tuple([plainDate, id], defineText('Use the nextCursor of the previous page.')))
   .transform(([checkOut, bookingId]) => ({ checkOut, id: bookingId }));
 
 export const historyQuerySchema = z.object({

@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { apartments } from '#domain/records/apartments.js';
 import { externalProperties } from '#domain/records/external-properties.js';
 import {
@@ -29,9 +30,10 @@ function validateMapping(mapping, properties, allApartments) {
   const errors = findMappingErrors(mapping);
   const validTargets = ['new', ...EXCLUDED_TARGETS, ...allApartments.map(({ id }) => id)];
   for (const [externalId, target] of Object.entries(mapping)) {
-    if (!validTargets.includes(target)) errors[externalId] = 'This no longer exists. Choose another.';
+    if (!validTargets.includes(target))
+      errors[externalId] = defineText('This no longer exists. Choose another.');
     if (!properties.some((property) => property.externalId === externalId)) {
-      errors[externalId] = 'This property is no longer in Smoobu.';
+      errors[externalId] = defineText('This property is no longer in Smoobu.');
     }
   }
   const fields = Object.entries(errors).map(([externalId, message]) => [`mapping.${externalId}`, message]);

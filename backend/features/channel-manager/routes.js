@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { CHANNEL_MANAGER_SCHEMA, connections } from '#domain/records/connections.js';
 import { IMPORT_SCHEMA } from '#domain/records/external-properties.js';
 import { CHANNEL_MANAGER, ChannelManagerError } from '#domain/rules/channel-manager.js';
@@ -15,7 +16,7 @@ const PATH = `/connections/${CHANNEL_MANAGER}`;
 
 /** Refreshes the property list during a host's request, so that a refused key or an outage is reported at once. */
 async function verifyConnection(session) {
-  if (!session) throw conflict('Connect Smoobu first.');
+  if (!session) throw conflict(defineText('Connect Smoobu first.'));
   const saveFault = (reason) => session.write((tx) => setConnectionFault(tx, session.connection, reason));
   try {
     await refreshProperties(session);
@@ -23,10 +24,14 @@ async function verifyConnection(session) {
   } catch (error) {
     if (!(error instanceof ChannelManagerError)) throw error;
     if (error.reason !== 'bad_credentials') {
-      throw new Refusal(503, 'service_down', 'Smoobu is not answering. Try again in a few minutes.');
+      throw new Refusal(
+        503,
+        'service_down',
+        defineText('Smoobu is not answering. Try again in a few minutes.'),
+      );
     }
     await saveFault(error.reason);
-    throw conflict('Smoobu no longer accepts your API key.');
+    throw conflict(defineText('Smoobu no longer accepts your API key.'));
   }
 }
 
@@ -52,7 +57,8 @@ export function registerRoutes(app, context) {
   app.get(PATH, ({ actor }) => getStatus(actor));
 
   app.put(PATH, { schema: { body: CHANNEL_MANAGER_SCHEMA } }, async ({ actor, body: credentials }) => {
-    if (!adapter) throw new Refusal(404, 'not_offered', 'This server is not set up for a channel manager.');
+    if (!adapter)
+      throw new Refusal(404, 'not_offered', defineText('This server is not set up for a channel manager.'));
     const { ok, sender, properties, field, message } = await adapter.check(credentials);
     if (!ok) throw invalid({ [field]: message });
     const connection = await store.write(actor, async (tx) => {

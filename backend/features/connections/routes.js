@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { CREDENTIAL_SCHEMAS } from '#domain/records/connections.js';
 import { readPhone } from '#domain/rules/phone.js';
 import { invalid, notFound, Refusal } from '../../core/refusals.js';
@@ -17,7 +18,7 @@ const keepsWebhook = (earlier, sender) => earlier?.sender === sender && !earlier
 async function presentPosition(adapter, credentials) {
   if (!credentials.imap) return null;
   const { cursor, fault } = await adapter.readMailbox(credentials, null, { wants: () => false });
-  if (fault) throw invalid({ 'imap.host': 'The inbox could not be opened. Try again.' });
+  if (fault) throw invalid({ 'imap.host': defineText('The inbox could not be opened. Try again.') });
   return { mailbox: `${credentials.imap.user} ${credentials.imap.host}`, cursor };
 }
 
@@ -43,7 +44,8 @@ export function connectionRoutes(app, context) {
 
     app.put(path, { schema: { body } }, async ({ actor, body: credentials }) => {
       await readAsHost(actor);
-      if (!adapter) throw new Refusal(404, 'not_offered', 'This server is not set up for this channel.');
+      if (!adapter)
+        throw new Refusal(404, 'not_offered', defineText('This server is not set up for this channel.'));
       const { ok, sender, field, message } = await adapter.check(credentials);
       if (!ok) throw invalid({ [field]: message });
       const position = await presentPosition(adapter, credentials);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
+import { defineText } from '#domain/locales/texts.js';
 import { attachments } from '#domain/records/attachments.js';
 import { DOCUMENT_KINDS, DOCUMENT_MIME_TYPES, documents } from '#domain/records/documents.js';
 import { id, oneOf } from '#domain/records/fields.js';
@@ -12,8 +13,9 @@ const body = z.object({ attachmentId: id, kind: oneOf(DOCUMENT_KINDS), id: id.op
 async function getSourceAttachment(tx, attachmentId) {
   await tx.require('documents');
   const attachment = await tx.get(attachments, attachmentId);
-  if (!attachment.bookingId) throw conflict('Link this conversation to a booking first.');
-  if (attachment.status !== 'stored') throw conflict('This file has not arrived, so it can’t be filed.');
+  if (!attachment.bookingId) throw conflict(defineText('Link this conversation to a booking first.'));
+  if (attachment.status !== 'stored')
+    throw conflict(defineText('This file has not arrived, so it can’t be filed.'));
   return attachment;
 }
 

@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { messages } from '#domain/records/messages.js';
 import { STAY_LINK_MARK } from '#domain/rules/guest-page.js';
 import { invalid } from '../../core/refusals.js';
@@ -36,7 +37,9 @@ export async function hideStayLinks(tx, { after: message }) {
 
   const isBeingWritten = message.status === 'queued' && (message.edited || !message.templateId);
   if (isBeingWritten && links.some(({ id }) => id !== message.bookingId)) {
-    throw invalid({ body: 'This link opens another booking’s guest page. Send it from that booking.' });
+    throw invalid({
+      body: defineText('This link opens another booking’s guest page. Send it from that booking.'),
+    });
   }
   const hide = (address, token) =>
     links.some((link) => link.token === token.toLowerCase()) ? STAY_LINK_MARK : address;

@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { withId } from '../../core/http/record-routes.js';
 import { writeOnce } from '../../core/http/write-once.js';
 import { conflict } from '../../core/refusals.js';
@@ -18,7 +19,7 @@ export function linkRoutes(app, { config, store }) {
     const recordFor = async (tx, id) => {
       await tx.require('host');
       const record = await tx.get(type, id);
-      if (record.blocked) throw conflict('These dates are blocked, so there is no guest.');
+      if (record.blocked) throw conflict(defineText('These dates are blocked, so there is no guest.'));
       return record;
     };
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { defineText } from '#domain/locales/texts.js';
 import { MAX_FILE_BYTES, PDF, storedName, TOO_LARGE } from '#domain/rules/files.js';
 import { refusalFor } from '../../core/http/errors.js';
 import { invalid, Refusal } from '../../core/refusals.js';
@@ -8,21 +9,26 @@ const ABANDONED_AFTER_MS = 24 * 60 * 60_000;
 
 export const tooLarge = () => new Refusal(413, 'too_large', TOO_LARGE);
 
-export const brokenOff = () => invalid({ file: 'The file did not arrive whole. Try again.' });
+export const brokenOff = () => invalid({ file: defineText('The file did not arrive whole. Try again.') });
 
 const diskFull = () =>
   new Refusal(
     507,
     'storage_full',
-    'The server has no room for more files. Tell whoever runs it, then try again.',
+    defineText('The server has no room for more files. Tell whoever runs it, then try again.'),
   );
 
 function refusalOf(fault, types) {
-  const choices = types.includes(PDF) ? 'JPEG, PNG, HEIC or PDF' : 'JPEG, PNG or HEIC';
+  const wrongTypeMessage = types.includes(PDF)
+    ? defineText('This kind of file can’t be added. Choose a JPEG, PNG, HEIC or PDF file.')
+    : defineText('This kind of file can’t be added. Choose a JPEG, PNG or HEIC file.');
   const [status, message] = {
-    wrong_type: [415, `This kind of file can’t be added. Choose a ${choices} file.`],
-    damaged: [422, 'This file is damaged and can’t be opened. Try another copy of it.'],
-    too_many_pixels: [422, 'This picture has more than 120 megapixels. Choose a smaller copy of it.'],
+    wrong_type: [415, wrongTypeMessage],
+    damaged: [422, defineText('This file is damaged and can’t be opened. Try another copy of it.')],
+    too_many_pixels: [
+      422,
+      defineText('This picture has more than 120 megapixels. Choose a smaller copy of it.'),
+    ],
   }[fault];
   return new Refusal(status, fault, message);
 }

@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { wholeNumber } from '#domain/records/fields.js';
 import { PDF } from '#domain/rules/files.js';
 import { withId } from '../../core/http/record-routes.js';
@@ -10,7 +11,9 @@ function throwUnreadable() {
   throw new Refusal(
     422,
     'unreadable_pdf',
-    'This PDF may have a password, be damaged, or have over 1,000 pages. Try opening it outside Innlet.',
+    defineText(
+      'This PDF may have a password, be damaged, or have over 1,000 pages. Try opening it outside Innlet.',
+    ),
   );
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import multipart from '@fastify/multipart';
 import * as z from 'zod';
+import { defineText } from '#domain/locales/texts.js';
 import { id, oneOf } from '#domain/records/fields.js';
 import { MAX_FILE_BYTES } from '#domain/rules/files.js';
 import { parse } from '../../core/http/validation.js';
@@ -53,10 +54,11 @@ export async function uploadRoute(app, context, kinds) {
     const parts = request.parts();
     const fields = {};
     const part = request.isMultipart() && (await readUpToFile(parts, fields));
-    if (!part) throw invalid({ file: 'Choose a file.' });
+    if (!part) throw invalid({ file: defineText('Choose a file.') });
     try {
       const record = await keepFile(context, request.actor, part.file, async (prepare) => {
-        if (await readUpToFile(parts, fields)) throw invalid({ file: 'Send one file at a time.' });
+        if (await readUpToFile(parts, fields))
+          throw invalid({ file: defineText('Send one file at a time.') });
         return makeRecord(request, { fileName: part.filename, ...fields }, prepare);
       });
       reply.code(201);

@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { canDecline, members } from '#domain/records/members.js';
 import { systemOf } from '../../core/db/transaction.js';
 import { withId } from '../../core/http/record-routes.js';
@@ -51,7 +52,8 @@ export function addMembershipRoutes(app, { db, store }) {
   app.post('/memberships/:id/decline', options, async (request) => {
     const { memberId, workspaceId } = await getOwnMembership(request);
     await store.write(systemOf(workspaceId), async (tx) => {
-      if (!canDecline(await tx.get(members, memberId))) throw conflict('This invite is no longer open.');
+      if (!canDecline(await tx.get(members, memberId)))
+        throw conflict(defineText('This invite is no longer open.'));
       await revokeMember(tx, memberId);
     });
     return { status: 'declined' };

@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { getResendDelay, members, NO_ACCESS } from '#domain/records/members.js';
 import { workspaces } from '#domain/records/workspaces.js';
 import { conflict, invalid, tooMany } from '../../core/refusals.js';
@@ -7,7 +8,7 @@ import { reassignOpenTasks } from '../tasks/index.js';
 async function checkApartments(tx, { apartmentIds = [] }) {
   const found = await tx.query('select id from apartments where id = any ($1)', [apartmentIds]);
   if (found.length < apartmentIds.length)
-    throw invalid({ apartmentIds: 'One of these apartments no longer exists.' });
+    throw invalid({ apartmentIds: defineText('One of these apartments no longer exists.') });
 }
 
 async function sendInvite(tx, member, publicUrl) {
@@ -27,7 +28,7 @@ export async function inviteMember(tx, { id, ...values }, publicUrl) {
   const [earlier] = await tx.select(members, 'email = $1', [values.email]);
   if (earlier?.id === id) return earlier;
   if (earlier && earlier.status !== 'revoked') {
-    const message = 'This person is already on the team.';
+    const message = defineText('This person is already on the team.');
     throw conflict(message, { email: message });
   }
 
@@ -43,7 +44,7 @@ export async function inviteMember(tx, { id, ...values }, publicUrl) {
 export async function resendInvite(tx, id, publicUrl) {
   await tx.require('host');
   const member = await tx.get(members, id);
-  if (member.status !== 'invited') throw conflict('This invite is no longer open.');
+  if (member.status !== 'invited') throw conflict(defineText('This invite is no longer open.'));
   const remainingMs = getResendDelay(member, +tx.now);
   if (remainingMs > 0) throw tooMany(remainingMs);
   await sendInvite(tx, member, publicUrl);
@@ -65,7 +66,7 @@ export async function revokeMember(tx, id, { assigneeId = null } = {}) {
       assigneeId,
       id,
     ]);
-    if (!assignee) throw invalid({ assigneeId: 'Choose someone else who is on the team.' });
+    if (!assignee) throw invalid({ assigneeId: defineText('Choose someone else who is on the team.') });
   }
   await reassignOpenTasks(tx, id, assigneeId);
   await tx.update(members, id, { status: 'revoked' });

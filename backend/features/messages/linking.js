@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { bookings } from '#domain/records/bookings.js';
 import { conversations } from '#domain/records/conversations.js';
 import { messages } from '#domain/records/messages.js';
@@ -45,7 +46,7 @@ async function joinStay(tx, unmatched, bookingId, fields) {
 export async function linkConversation(tx, id, { bookingId }) {
   await tx.require('host');
   const [unmatched, booking] = await Promise.all([tx.get(conversations, id), tx.find(bookings, bookingId)]);
-  if (unmatched.bookingId) throw conflict('This conversation already belongs to a booking.');
+  if (unmatched.bookingId) throw conflict(defineText('This conversation already belongs to a booking.'));
   requireGuest(booking);
 
   return tx.asSystem(async () => {
@@ -79,7 +80,7 @@ export async function unlinkSender(tx, id, { senderHandle: handle }) {
     tx.select(messages, 'conversation_id = $1 and posted_at is not null order by posted_at', [id]),
   ]);
   const linked = thread.filter(({ linkedFrom }) => linkedFrom?.senderHandle === handle);
-  if (linked.length === 0) throw conflict('This sender is not linked to this booking.');
+  if (linked.length === 0) throw conflict(defineText('This sender is not linked to this booking.'));
 
   return tx.asSystem(async () => {
     const [link] = await dropLink(tx, id, handle);

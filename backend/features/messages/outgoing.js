@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { bookings } from '#domain/records/bookings.js';
 import { conversations } from '#domain/records/conversations.js';
 import { messages } from '#domain/records/messages.js';
@@ -37,15 +38,16 @@ export async function dispatch(tx, message, thread) {
 }
 
 async function conversationFor(tx, { bookingId, conversationId }) {
-  if (!bookingId && !conversationId) throw invalid({ bookingId: 'Choose the guest to write to.' });
+  if (!bookingId && !conversationId)
+    throw invalid({ bookingId: defineText('Choose the guest to write to.') });
   if (!bookingId) return tx.get(conversations, conversationId);
   requireGuest(await tx.find(bookings, bookingId));
   return tx.asSystem(() => conversationOfStay(tx, bookingId));
 }
 
 function freeText({ channel, body, subject, hostBody, language, content }, { booking }) {
-  if (!body && !content) throw invalid({ body: 'Write the message first.' });
-  if (!channel) throw invalid({ channel: 'Choose a channel.' });
+  if (!body && !content) throw invalid({ body: defineText('Write the message first.') });
+  if (!channel) throw invalid({ channel: defineText('Choose a channel.') });
   return {
     channels: [channel],
     body,
@@ -60,12 +62,12 @@ function freeText({ channel, body, subject, hostBody, language, content }, { boo
 async function fromTemplate(tx, { templateId, channel, body, language }, thread) {
   await tx.require('host');
   const template = await tx.find(templates, templateId);
-  if (!template) throw invalid({ templateId: 'This template no longer exists.' });
+  if (!template) throw invalid({ templateId: defineText('This template no longer exists.') });
   if (!thread.booking)
-    throw invalid({ templateId: 'Link this conversation to a booking to use a template.' });
+    throw invalid({ templateId: defineText('Link this conversation to a booking to use a template.') });
   const rendered = renderTemplate(template, thread, language);
   if (!body && !rendered.body.trim())
-    throw invalid({ templateId: 'This template comes out empty for this booking.' });
+    throw invalid({ templateId: defineText('This template comes out empty for this booking.') });
   return {
     templateId,
     templateName: template.name,
@@ -111,7 +113,7 @@ async function getResolvableMessage(tx, id) {
 /** Tries a failed message again, on its own channels or on `channel`. */
 export async function retryMessage(tx, id, { channel }) {
   const message = await getResolvableMessage(tx, id);
-  if (!canRetry(message)) throw conflict('This message is already on its way.');
+  if (!canRetry(message)) throw conflict(defineText('This message is already on its way.'));
   await tx.asSystem(async () => {
     const thread = await loadThread(tx, message.conversationId);
     const again = await saveProgress(tx, message, {
@@ -142,12 +144,12 @@ export async function queueTest(tx, { id, channel, to }) {
     await publishReach(tx, begun.id);
     return begun;
   });
-  const body = 'This is a test from Innlet. Reply to it, and your answer will show in the inbox.';
+  const body = defineText('This is a test from Innlet. Reply to it, and your answer will show in the inbox.');
   return queueMessage(tx, {
     id,
     conversationId: conversation.id,
     channel,
     body,
-    subject: 'A test from Innlet',
+    subject: defineText('A test from Innlet'),
   });
 }

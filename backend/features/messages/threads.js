@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { apartments } from '#domain/records/apartments.js';
 import { bookings } from '#domain/records/bookings.js';
 import { conversations } from '#domain/records/conversations.js';
@@ -10,8 +11,9 @@ import { kindOfHandle, recipientOf } from './handles.js';
 
 /** Refuses a `bookingId` that can have no conversation. */
 export function requireGuest(booking) {
-  if (!booking) throw invalid({ bookingId: 'This booking no longer exists.' });
-  if (booking.blocked) throw invalid({ bookingId: 'These dates are blocked, so there is no guest.' });
+  if (!booking) throw invalid({ bookingId: defineText('This booking no longer exists.') });
+  if (booking.blocked)
+    throw invalid({ bookingId: defineText('These dates are blocked, so there is no guest.') });
 }
 
 // These read what a provider may not, so they are called as the system.

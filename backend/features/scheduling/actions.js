@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { conversations } from '#domain/records/conversations.js';
 import { messages } from '#domain/records/messages.js';
 import { isPlanned } from '#domain/rules/schedule.js';
@@ -13,7 +14,7 @@ import { queuedFor } from './timing.js';
 async function refresh(tx, { id, bookingId }) {
   await planBookings(tx, [bookingId]);
   const message = await tx.find(messages, id);
-  if (!message) throw conflict('This message no longer applies to this booking.');
+  if (!message) throw conflict(defineText('This message no longer applies to this booking.'));
   return message;
 }
 
@@ -21,15 +22,15 @@ async function refresh(tx, { id, bookingId }) {
 const onPlanned = (work) => async (tx, id, body) => {
   await tx.require('host');
   const message = await tx.get(messages, id);
-  if (!isPlanned(message)) throw conflict('This message had already gone.');
+  if (!isPlanned(message)) throw conflict(defineText('This message had already gone.'));
   return tx.asSystem(() => work(tx, message, body));
 };
 
 export const sendNow = onPlanned(async (tx, planned) => {
   const message = await refresh(tx, planned);
   const thread = await loadThread(tx, message.conversationId);
-  if (isCancelled(thread.booking)) throw conflict('This booking is cancelled.');
-  if (!message.body.trim()) throw conflict('This message is empty. Edit it first.');
+  if (isCancelled(thread.booking)) throw conflict(defineText('This booking is cancelled.'));
+  if (!message.body.trim()) throw conflict(defineText('This message is empty. Edit it first.'));
   return post(tx, message, thread, { authorId: tx.memberId });
 });
 

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { defineText } from '#domain/locales/texts.js';
 import { id, requiredText, wholeNumber } from '#domain/records/fields.js';
 import { MAX_SEARCH_LENGTH } from '#domain/rules/search.js';
 import { withId } from '../../core/http/record-routes.js';
@@ -7,7 +8,7 @@ import { earlierStays, searchMessages } from './queries.js';
 export { indexGuestName, indexMessage, indexSenderName } from './indexing.js';
 
 const querystring = z.object({
-  q: requiredText(MAX_SEARCH_LENGTH, 'Enter something to search for.'),
+  q: requiredText(MAX_SEARCH_LENGTH, defineText('Enter something to search for.')),
   apartmentId: id.optional(),
   page: wholeNumber(0, 10_000).default(0),
 });

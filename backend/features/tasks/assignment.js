@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { apartments } from '#domain/records/apartments.js';
 import { members } from '#domain/records/members.js';
 import { tasks } from '#domain/records/tasks.js';
@@ -16,7 +17,9 @@ export async function isAssignable(tx, memberId, apartmentId) {
 /** Refuses, as an error of `field`, a `memberId` that cannot see `apartmentId`. Null is always valid. */
 export async function validateAssignee(tx, memberId, apartmentId, field = 'assigneeId') {
   if (memberId && !(await isAssignable(tx, memberId, apartmentId))) {
-    throw invalid({ [field]: 'This person has no access to this apartment. Choose someone else.' });
+    throw invalid({
+      [field]: defineText('This person has no access to this apartment. Choose someone else.'),
+    });
   }
 }
 
@@ -33,8 +36,8 @@ export async function takeTask(tx, id) {
   const task = await tx.asSystem(() => tx.get(tasks, id));
   await tx.get(apartments, task.apartmentId);
   if (task.assigneeId === tx.memberId) return task;
-  if (task.assigneeId) throw conflict('Someone else has already taken this job.');
-  if (!isTaskOpen(task)) throw conflict('This job is no longer open.');
+  if (task.assigneeId) throw conflict(defineText('Someone else has already taken this job.'));
+  if (!isTaskOpen(task)) throw conflict(defineText('This job is no longer open.'));
   return tx.update(tasks, id, { assigneeId: tx.memberId }, { changedAt: +tx.now });
 }
 

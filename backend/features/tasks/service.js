@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { tasks } from '#domain/records/tasks.js';
 import { getStatusStamps } from '#domain/rules/tasks.js';
 import { conflict, forbidden, invalid } from '../../core/refusals.js';
@@ -16,7 +17,7 @@ async function validateHostEdit(tx, edit, task) {
   const next = { ...task, ...edit };
   for (const field of ['apartmentId', 'type']) {
     if (task.automatic && next[field] !== task[field]) {
-      throw invalid({ [field]: 'This clean follows its booking. Change the booking instead.' });
+      throw invalid({ [field]: defineText('This clean follows its booking. Change the booking instead.') });
     }
   }
   if (next.assigneeId !== task.assigneeId || next.apartmentId !== task.apartmentId) {
@@ -26,7 +27,8 @@ async function validateHostEdit(tx, edit, task) {
 
 /** Work that was finished offline still counts when the task was cancelled in the meantime. */
 function validateProviderEdit({ status }, task) {
-  if (task.status === 'cancelled' && status && status !== 'done') throw conflict('This job was cancelled.');
+  if (task.status === 'cancelled' && status && status !== 'done')
+    throw conflict(defineText('This job was cancelled.'));
 }
 
 export async function editTask(tx, id, fullEdit, { changedAt }) {

@@ -1,3 +1,4 @@
+import { defineText } from '#domain/locales/texts.js';
 import { canBecomeOwner, members } from '#domain/records/members.js';
 import { createDeletionSchema, workspaces } from '#domain/records/workspaces.js';
 import { parse } from '../../core/http/validation.js';
@@ -9,7 +10,7 @@ const WITHOUT_WORKSPACE = { workspaceId: null };
 
 async function getOwnedWorkspace(tx, id) {
   const workspace = await tx.get(workspaces, id);
-  if (workspace.ownerId !== tx.memberId) throw forbidden('Only the owner can do this.');
+  if (workspace.ownerId !== tx.memberId) throw forbidden(defineText('Only the owner can do this.'));
   return workspace;
 }
 
@@ -17,7 +18,7 @@ export async function transferOwnership(tx, id, memberId, publicUrl) {
   const workspace = await getOwnedWorkspace(tx, id);
   const successor = await tx.find(members, memberId);
   if (!successor || !canBecomeOwner(successor))
-    throw invalid({ memberId: 'Choose a manager who has joined the team.' });
+    throw invalid({ memberId: defineText('Choose a manager who has joined the team.') });
 
   return tx.asSystem(async () => {
     // Demote first: the one_owner index allows a single owner at any time.

@@ -1,3 +1,4 @@
+import { defineText } from '../../locales/texts.js';
 import { shoppingItems } from '../../records/shopping-items.js';
 import { knownUnit, supplyNamed } from './catalogue.js';
 
@@ -86,12 +87,13 @@ export function readList(text) {
   const items = [];
   for (const line of lines) {
     if (line.length > MAX_LINE_LENGTH)
-      return { fault: 'This is too long. Put each item on a line of its own.' };
+      return { fault: defineText('This is too long. Put each item on a line of its own.') };
     for (const item of itemsOn(line)) {
       const { data, error } = shoppingItems.createSchema.safeParse({ quantity: 1, ...item });
       if (error) return { fault: error.issues[0].message, line };
-      if (items.push(data) > MAX_LINES) return { fault: `Add at most ${MAX_LINES} items at a time.` };
+      if (items.push(data) > MAX_LINES)
+        return { fault: defineText('Add at most {{max}} items at a time.', { max: MAX_LINES }) };
     }
   }
-  return items.length > 0 ? { items } : { fault: 'Say what to buy, like “6 sponges”.' };
+  return items.length > 0 ? { items } : { fault: defineText('Say what to buy, like “6 sponges”.') };
 }

@@ -1,11 +1,12 @@
+import { defineText } from '../../locales/texts.js';
 import { mustResolve, SupplyFault } from './ledger.js';
 import { capped } from './levels.js';
 import { linked, newItem, putOpen } from './open-items.js';
 import { deliver } from './stock.js';
 import { isUntouched, reserveId } from './suggestions.js';
 
-export const IN_STOCK = 'This is in stock already. Change the count there instead.';
-const NO_SHELF = 'This is not part of an apartment’s stock.';
+export const IN_STOCK = defineText('This is in stock already. Change the count there instead.');
+const NO_SHELF = defineText('This is not part of an apartment’s stock.');
 
 const asBought = (item, { memberId, at }) => ({ ...item, done: true, doneBy: memberId, doneAt: at });
 
@@ -107,7 +108,7 @@ function buyPart(ledger, write) {
   const item = ledger.shoppingItems.resolve(write.id);
   if (item && !item.done) splitOff(ledger, item, id, quantity, write);
   else if (seen) restoreAsBought(ledger, { ...seen, quantity }, { ...write, id });
-  else throw new SupplyFault(item ? 'conflict' : 'missing', 'This has been bought already.');
+  else throw new SupplyFault(item ? 'conflict' : 'missing', defineText('This has been bought already.'));
 }
 
 export const SHOPPING_WRITES = { create, edit, remove, 'buy-part': buyPart };

@@ -1,3 +1,4 @@
+import { defineText } from '../../locales/texts.js';
 import { stockItems } from '../../records/stock-items.js';
 import { isSameSupply, nameKey } from './catalogue.js';
 import { mustResolve, SupplyFault } from './ledger.js';
@@ -5,7 +6,7 @@ import { capped } from './levels.js';
 import { putOpen } from './open-items.js';
 import { followLevel, isUntouched, pendingFor, putAwayIfRecovered, suggest } from './suggestions.js';
 
-export const NAME_TAKEN = 'This apartment has that in its stock already.';
+export const NAME_TAKEN = defineText('This apartment has that in its stock already.');
 
 const HISTORY_LENGTH = 10;
 // One person's taps within this time are one count.

@@ -1,25 +1,31 @@
 import Welcome from '@/components/access/Welcome';
 import { Button, IconTile } from '@/components/ui';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 
 const WORDS = {
   pending: {
     icon: 'hourglass-outline',
     tone: 'amber',
-    title: 'Waiting for approval',
-    body: 'We’ll email you as soon as your request is approved. Joining a team? Ask your host to invite this address.',
+    title: defineText('Waiting for approval'),
+    body: defineText(
+      'We’ll email you as soon as your request is approved. Joining a team? Ask your host to invite this address.',
+    ),
   },
   rejected: {
     icon: 'close-circle-outline',
     tone: 'grey',
-    title: 'Request declined',
-    body: 'We can’t offer you a workspace at the moment. A host can still invite you to their team.',
+    title: defineText('Request declined'),
+    body: defineText(
+      'We can’t offer you a workspace at the moment. A host can still invite you to their team.',
+    ),
   },
   suspended: {
     icon: 'pause-circle-outline',
     tone: 'red',
-    title: 'Workspace suspended',
-    body: 'Nothing has been deleted. Contact whoever runs this Innlet server to have it opened again.',
+    title: defineText('Workspace suspended'),
+    body: defineText(
+      'Nothing has been deleted. Contact whoever runs this Innlet server to have it opened again.',
+    ),
   },
 };
 

@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import WorkspaceNavigator from '@/components/navigation/WorkspaceNavigator';
 import { selectNeedsOnboarding } from '@/components/onboarding/selectors';
+import { defineText } from '@/locales';
 import {
   ACCOUNT_SCREENS,
   APARTMENT_SCREENS,
@@ -41,9 +42,15 @@ import WorkspaceFormScreen from './workspace-form';
 
 const TABS = [
   // In the bar's order.
-  { name: 'calendar', label: 'Calendar', icon: 'calendar', List: CalendarScreen },
+  { name: 'calendar', label: defineText('Calendar'), icon: 'calendar', List: CalendarScreen },
   INBOX,
-  { name: 'tasks', label: 'Tasks', icon: 'checkbox', List: TasksScreen, prompt: 'Choose a task' },
+  {
+    name: 'tasks',
+    label: defineText('Tasks'),
+    icon: 'checkbox',
+    List: TasksScreen,
+    prompt: defineText('Choose a task'),
+  },
   APARTMENTS,
   SHOPPING,
 ];
@@ -51,29 +58,29 @@ const TABS = [
 const PAGES = [
   {
     name: 'bookings',
-    label: 'Bookings',
+    label: defineText('Bookings'),
     icon: 'list',
     List: BookingsScreen,
-    prompt: 'Choose a booking',
+    prompt: defineText('Choose a booking'),
     hasOwnButton: true,
   },
   ATTENTION,
   // In the menu's order.
   {
     name: 'templates',
-    label: 'Templates',
+    label: defineText('Templates'),
     icon: 'flash',
     tone: 'amber',
     List: TemplatesScreen,
-    prompt: 'Choose a template',
+    prompt: defineText('Choose a template'),
   },
   {
     name: 'team',
-    label: 'Team',
+    label: defineText('Team'),
     icon: 'people',
     tone: 'violet',
     List: TeamScreen,
-    prompt: 'Choose a member',
+    prompt: defineText('Choose a member'),
   },
   SETTINGS,
   HELP,

@@ -4,10 +4,14 @@ import MemberRow from '@/components/team/MemberRow';
 import { Button, EmptyState, List, Screen, Section } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
 import { useRefresh } from '@/hooks/useRefresh';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import { selectSortedMembers } from '@/store/selectors/team';
 
-const HEADINGS = { active: 'On the team', invited: 'Waiting to join', revoked: 'Former members' };
+const HEADINGS = {
+  active: defineText('On the team'),
+  invited: defineText('Waiting to join'),
+  revoked: defineText('Former members'),
+};
 
 const groupByStatus = (members) =>
   Object.entries(HEADINGS).flatMap(([status, heading]) => {

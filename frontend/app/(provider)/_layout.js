@@ -1,5 +1,6 @@
 import WorkspaceNavigator from '@/components/navigation/WorkspaceNavigator';
 import { useRights } from '@/hooks/useRecords';
+import { defineText } from '@/locales';
 import {
   ACCOUNT_SCREENS,
   APARTMENT_SCREENS,
@@ -18,10 +19,10 @@ import ScheduleScreen from './schedule';
 
 const SCHEDULE = {
   name: 'schedule',
-  label: 'Schedule',
+  label: defineText('Schedule'),
   icon: 'today',
   List: ScheduleScreen,
-  prompt: 'Choose a job',
+  prompt: defineText('Choose a job'),
 };
 
 const PAGES = [ATTENTION, SETTINGS, HELP];

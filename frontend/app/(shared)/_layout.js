@@ -1,4 +1,5 @@
 import { selectAttentionCount } from '@/components/attention/selectors';
+import { defineText } from '@/locales';
 import { selectUnreadThreads } from '@/store/selectors/inbox';
 import ApartmentScreen from './apartment';
 import ApartmentsScreen from './apartments';
@@ -19,10 +20,10 @@ import WorkspacesScreen from './workspaces';
 
 export const INBOX = {
   name: 'inbox',
-  label: 'Inbox',
+  label: defineText('Inbox'),
   icon: 'chatbubbles',
   List: InboxScreen,
-  prompt: 'Choose a conversation',
+  prompt: defineText('Choose a conversation'),
   selectCount: selectUnreadThreads,
 };
 
@@ -36,17 +37,22 @@ export const STAY_SCREENS = [
 
 export const APARTMENTS = {
   name: 'apartments',
-  label: 'Apartments',
+  label: defineText('Apartments'),
   icon: 'home',
   List: ApartmentsScreen,
-  prompt: 'Choose an apartment',
+  prompt: defineText('Choose an apartment'),
 };
 
 export const APARTMENT_SCREENS = [
   { name: 'apartment', path: 'apartments/:id', section: 'apartments', component: ApartmentScreen },
 ];
 
-export const SHOPPING = { name: 'shopping', label: 'Shopping', icon: 'cart', List: ShoppingScreen };
+export const SHOPPING = {
+  name: 'shopping',
+  label: defineText('Shopping'),
+  icon: 'cart',
+  List: ShoppingScreen,
+};
 
 export const STOCK_SCREENS = [
   { name: 'low-stock', path: 'stock', section: 'shopping', component: LowStockScreen },
@@ -55,21 +61,21 @@ export const STOCK_SCREENS = [
 
 export const ATTENTION = {
   name: 'attention',
-  label: 'Attention',
+  label: defineText('Attention'),
   icon: 'notifications',
   List: AttentionScreen,
-  prompt: 'What you choose opens here',
+  prompt: defineText('What you choose opens here'),
   selectCount: selectAttentionCount,
   hasOwnButton: true,
 };
 
 export const SETTINGS = {
   name: 'settings',
-  label: 'Settings',
+  label: defineText('Settings'),
   icon: 'settings',
   tone: 'grey',
   List: SettingsScreen,
-  prompt: 'Choose a setting',
+  prompt: defineText('Choose a setting'),
 };
 
 export const ACCOUNT_SCREENS = [
@@ -78,4 +84,10 @@ export const ACCOUNT_SCREENS = [
   { name: 'workspaces', path: 'settings/workspaces', section: 'settings', component: WorkspacesScreen },
 ];
 
-export const HELP = { name: 'help', label: 'Help', icon: 'help-circle', tone: 'blue', List: HelpScreen };
+export const HELP = {
+  name: 'help',
+  label: defineText('Help'),
+  icon: 'help-circle',
+  tone: 'blue',
+  List: HelpScreen,
+};

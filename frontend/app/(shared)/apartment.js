@@ -13,16 +13,16 @@ import SyncNotice from '@/components/sync/SyncNotice';
 import CleaningPanel from '@/components/tasks/CleaningPanel';
 import { Chip, ChipRow, Notice } from '@/components/ui';
 import { useRecord, useRights } from '@/hooks/useRecords';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 
 const StockPanel = ({ apartment }) => <StockSummary apartmentId={apartment.id} />;
 
 const PANELS = [
-  { tab: 'listing', label: 'Listing', Panel: ListingPanel },
-  { tab: 'access', label: 'Access', Panel: AccessPanel },
-  { tab: 'stock', label: 'Stock', Panel: StockPanel },
-  { tab: 'bookings', label: 'Bookings', Panel: StaysPanel, needs: 'stays' },
-  { tab: 'cleaning', label: 'Cleaning', Panel: CleaningPanel, needs: 'host' },
+  { tab: 'listing', label: defineText('Listing'), Panel: ListingPanel },
+  { tab: 'access', label: defineText('Access'), Panel: AccessPanel },
+  { tab: 'stock', label: defineText('Stock'), Panel: StockPanel },
+  { tab: 'bookings', label: defineText('Bookings'), Panel: StaysPanel, needs: 'stays' },
+  { tab: 'cleaning', label: defineText('Cleaning'), Panel: CleaningPanel, needs: 'host' },
 ];
 
 /** Draws a panel a moment after the tap that asked for it has been answered. */

@@ -1,15 +1,15 @@
 import moment from 'moment';
 import { nativeLanguageName } from '#domain/rules/language.js';
 import { daysBetween } from '#domain/rules/stays.js';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import { dotted, formatDate } from '@/locales/format';
 
 const STATES = {
-  free: { label: 'Free tonight', tone: 'grey' },
-  arrival: { label: 'Arrival today', tone: 'blue' },
-  occupied: { label: 'Occupied', tone: 'emerald' },
-  departure: { label: 'Check-out today', tone: 'cyan' },
-  turnover: { label: 'Turnover today', tone: 'amber' },
+  free: { label: defineText('Free tonight'), tone: 'grey' },
+  arrival: { label: defineText('Arrival today'), tone: 'blue' },
+  occupied: { label: defineText('Occupied'), tone: 'emerald' },
+  departure: { label: defineText('Check-out today'), tone: 'cyan' },
+  turnover: { label: defineText('Turnover today'), tone: 'amber' },
 };
 
 /** Today's state, as a pill's `{ label, tone }`. */
@@ -19,10 +19,10 @@ export function todayPill(occupancy) {
 }
 
 export const TEXT_LABELS = {
-  title: 'Title',
-  description: 'Description',
-  houseRules: 'House rules',
-  accessInstructions: 'Access instructions',
+  title: defineText('Title'),
+  description: defineText('Description'),
+  houseRules: defineText('House rules'),
+  accessInstructions: defineText('Access instructions'),
 };
 
 /** "Lucía arrives 15:00", "Yuki arrives Saturday", or that nobody does. */

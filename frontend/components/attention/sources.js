@@ -8,7 +8,7 @@ import { SCHEDULE_ATTENTION_SOURCES } from '@/components/schedule/attention-sour
 import { shownSender, troubleWith } from '@/components/senders/words';
 import { supplyName } from '@/components/stock/words';
 import { TASK_ATTENTION_SOURCES } from '@/components/tasks/attention-sources';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import { formatStayDates } from '@/locales/format';
 import { selectOpenClashes } from '@/store/selectors/calendar';
 import { recordsWhere, whoseStay } from '@/store/selectors/where';
@@ -99,14 +99,14 @@ export const SOURCES = [
   ...SCHEDULE_ATTENTION_SOURCES,
   ...CHANNEL_MANAGER_SOURCES,
   {
-    heading: 'Channels to mend',
+    heading: defineText('Channels to mend'),
     icon: 'unlink-outline',
     tone: 'red',
     select: recordsWhere('connections', (each) => each.kind in CHANNEL_LOOKS && troubleWith(each)),
     describe: describeSender,
   },
   {
-    heading: 'Double bookings',
+    heading: defineText('Double bookings'),
     icon: 'warning-outline',
     tone: 'red',
     hostsOnly: true,
@@ -114,7 +114,7 @@ export const SOURCES = [
     describe: describeClash,
   },
   {
-    heading: 'Failed to send',
+    heading: defineText('Failed to send'),
     icon: 'alert-circle-outline',
     tone: 'red',
     select: undismissed('failed'),
@@ -123,7 +123,7 @@ export const SOURCES = [
   },
   ...TASK_ATTENTION_SOURCES,
   {
-    heading: 'Waiting for a reply',
+    heading: defineText('Waiting for a reply'),
     icon: 'time-outline',
     tone: 'amber',
     select: recordsWhere('conversations', ({ waitingSince }) => waitingSince),
@@ -131,7 +131,7 @@ export const SOURCES = [
     describe: describeWait,
   },
   {
-    heading: 'Skipped',
+    heading: defineText('Skipped'),
     icon: 'play-skip-forward-outline',
     tone: 'amber',
     hostsOnly: true,
@@ -140,7 +140,7 @@ export const SOURCES = [
     describe: describeMiss,
   },
   {
-    heading: 'Never confirmed',
+    heading: defineText('Never confirmed'),
     icon: 'help-circle-outline',
     tone: 'amber',
     select: undismissed('unconfirmed'),
@@ -148,7 +148,7 @@ export const SOURCES = [
     describe: describeFailure,
   },
   {
-    heading: 'Guests with old details',
+    heading: defineText('Guests with old details'),
     icon: 'swap-horizontal',
     tone: 'amber',
     hostsOnly: true,
@@ -159,7 +159,7 @@ export const SOURCES = [
     describe: describeOldDetails,
   },
   {
-    heading: 'Paused',
+    heading: defineText('Paused'),
     icon: 'pause',
     tone: 'amber',
     hostsOnly: true,
@@ -167,7 +167,7 @@ export const SOURCES = [
     describe: describePause,
   },
   {
-    heading: 'Going out with a gap',
+    heading: defineText('Going out with a gap'),
     icon: 'create-outline',
     tone: 'blue',
     hostsOnly: true,
@@ -176,14 +176,14 @@ export const SOURCES = [
     describe: describeGaps,
   },
   {
-    heading: 'Low stock',
+    heading: defineText('Low stock'),
     icon: 'cube-outline',
     tone: 'amber',
     select: (state) => selectLowStock(state),
     describe: describeLowStock,
   },
   {
-    heading: 'Invites',
+    heading: defineText('Invites'),
     icon: 'mail-unread-outline',
     tone: 'violet',
     select: (state) => selectReceivedInvites(state),

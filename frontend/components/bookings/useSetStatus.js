@@ -1,11 +1,11 @@
 import { useToast } from '@/contexts/FeedbackContext';
 import { useWrites } from '@/contexts/WorkspaceContext';
 import { useAttempt } from '@/hooks/useAttempt';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 
 const UNDOABLE_MESSAGES = {
-  checked_in: '{{name}} is checked in',
-  checked_out: '{{name}} is checked out',
+  checked_in: defineText('{{name}} is checked in'),
+  checked_out: defineText('{{name}} is checked out'),
 };
 
 /** Returns `setStatus(status)` for `booking`. A check-in or check-out shows a toast with Undo. */

@@ -1,31 +1,31 @@
 import { dateIn, daysBetween, isCancelled } from '#domain/rules/stays.js';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 
 export const SOURCES = {
   platformA: { label: 'Airbnb', tone: 'pink' },
   platformB: { label: 'Booking.com', tone: 'blue' },
-  direct: { label: 'Direct', tone: 'emerald' },
-  other: { label: 'Other', tone: 'violet' },
+  direct: { label: defineText('Direct'), tone: 'emerald' },
+  other: { label: defineText('Other'), tone: 'violet' },
 };
 
 export const STAY_STATUSES = {
-  confirmed: { label: 'Confirmed', tone: 'emerald' },
-  checked_in: { label: 'Checked in', tone: 'cyan' },
-  checked_out: { label: 'Checked out', tone: 'grey' },
-  cancelled: { label: 'Cancelled', tone: 'red' },
+  confirmed: { label: defineText('Confirmed'), tone: 'emerald' },
+  checked_in: { label: defineText('Checked in'), tone: 'cyan' },
+  checked_out: { label: defineText('Checked out'), tone: 'grey' },
+  cancelled: { label: defineText('Cancelled'), tone: 'red' },
 };
 
 /** The action that sets each of these statuses. */
 export const STATUS_ACTIONS = {
-  checked_in: { label: 'Mark as checked in', icon: 'log-in-outline', tone: 'emerald' },
-  checked_out: { label: 'Mark as checked out', icon: 'log-out-outline', tone: 'cyan' },
+  checked_in: { label: defineText('Mark as checked in'), icon: 'log-in-outline', tone: 'emerald' },
+  checked_out: { label: defineText('Mark as checked out'), icon: 'log-out-outline', tone: 'cyan' },
 };
 
 /** In the order in which the bookings list shows them. */
 export const STAY_PHASES = {
-  current: { label: 'Current' },
-  upcoming: { label: 'Upcoming' },
-  past: { label: 'Past' },
+  current: { label: defineText('Current') },
+  upcoming: { label: defineText('Upcoming') },
+  past: { label: defineText('Past') },
 };
 
 /** Where a stay stands on the apartment's today: "arrives today", "staying", "left 3 days ago". */

@@ -1,5 +1,5 @@
 import { CHANNEL_MANAGER } from '#domain/rules/channel-manager.js';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import { recordsWhere } from '@/store/selectors/where';
 import { formatPendingBookings, getConnectionProblem } from './status';
 
@@ -17,14 +17,14 @@ const describeProperty = (property) => ({
 
 export const CHANNEL_MANAGER_SOURCES = [
   {
-    heading: 'Channel manager',
+    heading: defineText('Channel manager'),
     icon: 'sync-outline',
     tone: 'red',
     select: recordsWhere('connections', ({ kind, fault }) => kind === CHANNEL_MANAGER && fault),
     describe: describeConnection,
   },
   {
-    heading: 'Not imported',
+    heading: defineText('Not imported'),
     icon: 'download-outline',
     tone: 'amber',
     select: recordsWhere(

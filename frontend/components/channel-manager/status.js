@@ -1,26 +1,26 @@
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import { formatClock, formatDay } from '@/locales/format';
 
 const OUTAGE = {
   tone: 'amber',
-  label: 'Not syncing',
-  title: 'Smoobu is not answering',
-  body: 'Your bookings are safe, but may be out of date. Innlet keeps trying.',
+  label: defineText('Not syncing'),
+  title: defineText('Smoobu is not answering'),
+  body: defineText('Your bookings are safe, but may be out of date. Innlet keeps trying.'),
 };
 
 const PROBLEM_BY_REASON = {
   bad_credentials: {
     tone: 'red',
-    label: 'Disconnected',
-    title: 'Smoobu is disconnected',
-    body: 'Your API key stopped working, so bookings and platform messages are not syncing.',
+    label: defineText('Disconnected'),
+    title: defineText('Smoobu is disconnected'),
+    body: defineText('Your API key stopped working, so bookings and platform messages are not syncing.'),
     needsNewKey: true,
   },
   account_problem: {
     tone: 'red',
-    label: 'Not syncing',
-    title: 'Smoobu refuses access',
-    body: 'Check your Smoobu plan and the permissions of your API key.',
+    label: defineText('Not syncing'),
+    title: defineText('Smoobu refuses access'),
+    body: defineText('Check your Smoobu plan and the permissions of your API key.'),
     needsNewKey: true,
   },
 };

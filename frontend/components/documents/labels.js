@@ -1,13 +1,13 @@
 import { PDF } from '#domain/rules/files.js';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import { dotted, formatFileSize, formatFullDate } from '@/locales/format';
 
 export const DOCUMENT_KIND_OPTIONS = {
-  passport: { label: 'Passport', icon: 'globe-outline', tone: 'violet' },
-  id_card: { label: 'ID card', icon: 'id-card-outline', tone: 'pink' },
-  contract: { label: 'Contract', icon: 'document-text-outline', tone: 'blue' },
-  deposit: { label: 'Deposit', icon: 'cash-outline', tone: 'emerald' },
-  other: { label: 'Other document', icon: 'document-outline', tone: 'cyan' },
+  passport: { label: defineText('Passport'), icon: 'globe-outline', tone: 'violet' },
+  id_card: { label: defineText('ID card'), icon: 'id-card-outline', tone: 'pink' },
+  contract: { label: defineText('Contract'), icon: 'document-text-outline', tone: 'blue' },
+  deposit: { label: defineText('Deposit'), icon: 'cash-outline', tone: 'emerald' },
+  other: { label: defineText('Other document'), icon: 'document-outline', tone: 'cyan' },
 };
 
 function formatRetention(document, deletionDate, today) {

@@ -1,14 +1,14 @@
 import { withNumbersIntact } from '#domain/rules/direction.js';
 import { formatPhone } from '#domain/rules/phone.js';
 import { SOURCES } from '@/components/bookings/words';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import { dotted } from '@/locales/format';
 
 export const CHANNEL_LOOKS = {
-  platform: { label: 'Platform', icon: 'globe-outline', tone: 'blue' },
+  platform: { label: defineText('Platform'), icon: 'globe-outline', tone: 'blue' },
   messenger: { label: 'WhatsApp', icon: 'logo-whatsapp', tone: 'emerald' },
   sms: { label: 'SMS', icon: 'chatbox', tone: 'amber' },
-  email: { label: 'Email', icon: 'mail', tone: 'violet' },
+  email: { label: defineText('Email'), icon: 'mail', tone: 'violet' },
 };
 
 /** On a platform's booking, that channel goes by the platform's name. */
@@ -20,45 +20,54 @@ export const channelName = (channel, booking) =>
   );
 
 const CONTENT_LOOKS = {
-  location: { label: 'Location', icon: 'location', tone: 'cyan' },
-  image: { label: 'Photo', icon: 'image-outline', tone: 'blue' },
-  document: { label: 'Document', icon: 'document-outline', tone: 'blue' },
-  attachments: { label: 'Attachments', icon: 'attach' },
+  location: { label: defineText('Location'), icon: 'location', tone: 'cyan' },
+  image: { label: defineText('Photo'), icon: 'image-outline', tone: 'blue' },
+  document: { label: defineText('Document'), icon: 'document-outline', tone: 'blue' },
+  attachments: { label: defineText('Attachments'), icon: 'attach' },
   audio: {
-    label: 'Voice message',
+    label: defineText('Voice message'),
     icon: 'mic-outline',
     tone: 'violet',
-    hint: 'It can’t be played here. Ask the guest to type it.',
+    hint: defineText('It can’t be played here. Ask the guest to type it.'),
   },
-  video: { label: 'Video', icon: 'videocam-outline', tone: 'violet', hint: 'It can’t be played here.' },
-  sticker: { label: 'Sticker', icon: 'happy-outline', tone: 'amber' },
-  reaction: { label: 'Reaction', icon: 'heart-outline' },
-  contacts: { label: 'Contact card', icon: 'person-circle-outline', tone: 'blue' },
-  order: { label: 'Order from your catalogue', icon: 'bag-outline' },
-  poll: { label: 'Poll', icon: 'stats-chart-outline', hint: 'WhatsApp does not pass on what it asks.' },
+  video: {
+    label: defineText('Video'),
+    icon: 'videocam-outline',
+    tone: 'violet',
+    hint: defineText('It can’t be played here.'),
+  },
+  sticker: { label: defineText('Sticker'), icon: 'happy-outline', tone: 'amber' },
+  reaction: { label: defineText('Reaction'), icon: 'heart-outline' },
+  contacts: { label: defineText('Contact card'), icon: 'person-circle-outline', tone: 'blue' },
+  order: { label: defineText('Order from your catalogue'), icon: 'bag-outline' },
+  poll: {
+    label: defineText('Poll'),
+    icon: 'stats-chart-outline',
+    hint: defineText('WhatsApp does not pass on what it asks.'),
+  },
   new_number: {
-    label: 'Changed their number',
+    label: defineText('Changed their number'),
     icon: 'swap-horizontal',
     tone: 'amber',
-    hint: 'Put it on the booking, so that messages reach them.',
+    hint: defineText('Put it on the booking, so that messages reach them.'),
   },
   opt_out: {
-    label: 'Turned SMS off',
+    label: defineText('Turned SMS off'),
     icon: 'hand-left-outline',
     tone: 'amber',
-    hint: 'No SMS can reach them until they text START.',
+    hint: defineText('No SMS can reach them until they text START.'),
   },
-  opt_in: { label: 'Turned SMS back on', icon: 'checkmark-circle-outline', tone: 'emerald' },
+  opt_in: { label: defineText('Turned SMS back on'), icon: 'checkmark-circle-outline', tone: 'emerald' },
   platform_file: {
-    label: 'Photo or file',
+    label: defineText('Photo or file'),
     icon: 'image-outline',
     tone: 'blue',
-    hint: 'Open it in the platform’s own app.',
+    hint: defineText('Open it in the platform’s own app.'),
   },
   unsupported: {
-    label: 'Something that Innlet can’t show',
+    label: defineText('Something that Innlet can’t show'),
     icon: 'help-circle-outline',
-    hint: 'Ask the guest to send it as text.',
+    hint: defineText('Ask the guest to send it as text.'),
   },
 };
 

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isAutomatic } from '#domain/rules/schedule.js';
+import { defineText } from '@/locales';
 import { selectMe, selectWorkspace } from '@/store/selectors/account';
 import { selectApartmentsByName } from '@/store/selectors/apartments';
 import { selectRecords } from '@/store/selectors/records';
@@ -21,24 +22,24 @@ export const selectSetupSteps = createSelector(
       ({ doorCode, accessInstructions }) => !doorCode && !accessInstructions,
     );
     return [
-      { title: 'Add your apartments', icon: 'home-outline', done: true },
+      { title: defineText('Add your apartments'), icon: 'home-outline', done: true },
       {
-        title: 'Say how guests get in',
-        detail: 'A door code or instructions for each apartment',
+        title: defineText('Say how guests get in'),
+        detail: defineText('A door code or instructions for each apartment'),
         icon: 'key-outline',
         done: !withoutAccess,
         route: ['apartment-form', { id: withoutAccess?.id }],
       },
       {
-        title: 'Connect a way to reach guests',
-        detail: 'Smoobu, WhatsApp, SMS or your own email',
+        title: defineText('Connect a way to reach guests'),
+        detail: defineText('Smoobu, WhatsApp, SMS or your own email'),
         icon: 'chatbubbles-outline',
         done: hasChannel,
         route: ['settings'],
       },
       {
-        title: 'Turn on an automatic message',
-        detail: 'Ready-made, in twelve languages',
+        title: defineText('Turn on an automatic message'),
+        detail: defineText('Ready-made, in twelve languages'),
         icon: 'flash-outline',
         done: templates.some(isAutomatic),
         route: ['template-library'],

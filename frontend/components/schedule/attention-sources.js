@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 import { rightsOf } from '#domain/records/members.js';
 import { isTaskOpen, isTaskOverdue } from '#domain/rules/tasks.js';
 import { getTaskTitle } from '@/components/tasks/labels';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import { selectMe } from '@/store/selectors/account';
 import { selectRecords } from '@/store/selectors/records';
 import { LAST_RESULT_ONLY, selectApartmentsById } from '@/store/selectors/where';
@@ -31,7 +31,7 @@ const describeJob = (task, detail) => ({ title: getTaskTitle(task), detail, to: 
 
 export const SCHEDULE_ATTENTION_SOURCES = [
   {
-    heading: 'Overdue jobs',
+    heading: defineText('Overdue jobs'),
     icon: 'time-outline',
     tone: 'red',
     select: createJobSelector(
@@ -41,7 +41,7 @@ export const SCHEDULE_ATTENTION_SOURCES = [
     describe: (task) => describeJob(task, t('Mark it done, or report what holds it up.')),
   },
   {
-    heading: 'Jobs to take',
+    heading: defineText('Jobs to take'),
     icon: 'hand-right-outline',
     tone: 'amber',
     select: createJobSelector(

@@ -1,15 +1,15 @@
 import moment from 'moment-timezone';
 import { dateIn, daysBetween } from '#domain/rules/stays.js';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import { formatDate } from '@/locales/format';
 
 // A message goes by its apartment's clock, so that is the one shown, whatever the device's says.
 
 const DETAIL_LABELS = {
-  checkIn: 'Check-in date',
-  checkOut: 'Check-out date',
-  apartment: 'Apartment',
-  doorCode: 'Door code',
+  checkIn: defineText('Check-in date'),
+  checkOut: defineText('Check-out date'),
+  apartment: defineText('Apartment'),
+  doorCode: defineText('Door code'),
 };
 
 export const detailNames = (details) => details.map((detail) => t(DETAIL_LABELS[detail])).join(', ');

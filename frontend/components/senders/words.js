@@ -1,14 +1,17 @@
 import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
 import { formatPhone, readPhone } from '#domain/rules/phone.js';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 
 const STATES = {
-  connected: { label: 'Connected', tone: 'emerald' },
-  unfinished: { label: 'One step left', tone: 'amber' },
-  failing: { label: 'Failing', tone: 'red' },
+  connected: { label: defineText('Connected'), tone: 'emerald' },
+  unfinished: { label: defineText('One step left'), tone: 'amber' },
+  failing: { label: defineText('Failing'), tone: 'red' },
 };
 
-const FAULT_TITLES = { sending: 'Messages are not going out', reading: 'Replies are not coming in' };
+const FAULT_TITLES = {
+  sending: defineText('Messages are not going out'),
+  reading: defineText('Replies are not coming in'),
+};
 
 export const isLive = (connection) => Boolean(connection) && connection.status !== 'disconnected';
 

@@ -1,15 +1,15 @@
 import { categoryOf, nameIn, supplyNamed, unitIn } from '#domain/rules/supplies/catalogue.js';
-import { currentLanguage, t } from '@/locales';
+import { currentLanguage, defineText, t } from '@/locales';
 
 export const CATEGORY_LOOKS = {
-  bathroom: { label: 'Bathroom', icon: 'water-outline', tone: 'cyan' },
-  kitchen: { label: 'Kitchen', icon: 'restaurant-outline', tone: 'amber' },
-  pantry: { label: 'Food and drink', icon: 'cafe-outline', tone: 'pink' },
-  cleaning: { label: 'Cleaning', icon: 'sparkles-outline', tone: 'emerald' },
-  laundry: { label: 'Laundry', icon: 'shirt-outline', tone: 'blue' },
-  linen: { label: 'Linen', icon: 'bed-outline', tone: 'violet' },
-  household: { label: 'Household', icon: 'bulb-outline', tone: 'blue' },
-  other: { label: 'Other', icon: 'basket-outline', tone: 'grey' },
+  bathroom: { label: defineText('Bathroom'), icon: 'water-outline', tone: 'cyan' },
+  kitchen: { label: defineText('Kitchen'), icon: 'restaurant-outline', tone: 'amber' },
+  pantry: { label: defineText('Food and drink'), icon: 'cafe-outline', tone: 'pink' },
+  cleaning: { label: defineText('Cleaning'), icon: 'sparkles-outline', tone: 'emerald' },
+  laundry: { label: defineText('Laundry'), icon: 'shirt-outline', tone: 'blue' },
+  linen: { label: defineText('Linen'), icon: 'bed-outline', tone: 'violet' },
+  household: { label: defineText('Household'), icon: 'bulb-outline', tone: 'blue' },
+  other: { label: defineText('Other'), icon: 'basket-outline', tone: 'grey' },
 };
 
 export const supplyName = ({ name }) => nameIn(currentLanguage(), name);

@@ -1,4 +1,4 @@
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import { selectUrgentCleans } from '@/store/selectors/tasks';
 import { recordsWhere } from '@/store/selectors/where';
 import { EXTRA_CLEAN_REASONS, getTaskTitle } from './labels';
@@ -15,7 +15,7 @@ function getUrgencyReason({ status, assigneeId }) {
 
 export const TASK_ATTENTION_SOURCES = [
   {
-    heading: 'Not ready for guests',
+    heading: defineText('Not ready for guests'),
     icon: 'alarm-outline',
     tone: 'red',
     hostsOnly: true,
@@ -24,7 +24,7 @@ export const TASK_ATTENTION_SOURCES = [
     describe: (task) => describeTask(task, getTaskTitle(task), getUrgencyReason(task)),
   },
   {
-    heading: 'Reported issues',
+    heading: defineText('Reported issues'),
     icon: 'warning-outline',
     tone: 'red',
     hostsOnly: true,
@@ -33,7 +33,7 @@ export const TASK_ATTENTION_SOURCES = [
     describe: (task) => describeTask(task, getTaskTitle(task), task.comment || t('No details were given.')),
   },
   {
-    heading: 'Stays without a clean',
+    heading: defineText('Stays without a clean'),
     icon: 'sparkles-outline',
     tone: 'amber',
     hostsOnly: true,

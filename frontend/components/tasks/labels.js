@@ -1,20 +1,20 @@
 import moment from 'moment-timezone';
 import { daysBetween } from '#domain/rules/stays.js';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import { formatDate } from '@/locales/format';
 
 export const TASK_TYPE_STYLES = {
-  cleaning: { label: 'Cleaning', icon: 'sparkles-outline', tone: 'blue' },
-  maintenance: { label: 'Maintenance', icon: 'construct-outline', tone: 'violet' },
-  check_in: { label: 'Check-in', icon: 'key-outline', tone: 'pink' },
+  cleaning: { label: defineText('Cleaning'), icon: 'sparkles-outline', tone: 'blue' },
+  maintenance: { label: defineText('Maintenance'), icon: 'construct-outline', tone: 'violet' },
+  check_in: { label: defineText('Check-in'), icon: 'key-outline', tone: 'pink' },
 };
 
 export const TASK_STATUS_STYLES = {
-  todo: { label: 'To do', tone: 'grey' },
-  in_progress: { label: 'In progress', tone: 'cyan' },
-  done: { label: 'Done', tone: 'emerald', icon: 'checkmark' },
-  issue: { label: 'Issue', tone: 'red', icon: 'warning-outline' },
-  cancelled: { label: 'Cancelled', tone: 'grey' },
+  todo: { label: defineText('To do'), tone: 'grey' },
+  in_progress: { label: defineText('In progress'), tone: 'cyan' },
+  done: { label: defineText('Done'), tone: 'emerald', icon: 'checkmark' },
+  issue: { label: defineText('Issue'), tone: 'red', icon: 'warning-outline' },
+  cancelled: { label: defineText('Cancelled'), tone: 'grey' },
 };
 
 export const getTaskTypeLabel = (type) => t(TASK_TYPE_STYLES[type].label);
@@ -33,8 +33,8 @@ export const getRelativeDayName = (date, today) =>
 export const formatRelativeDate = (date, today) => getRelativeDayName(date, today) ?? formatDate(date);
 
 export const EXTRA_CLEAN_REASONS = {
-  cancelled: 'The stay was cancelled after it began, so it has no clean.',
-  extended: 'This clean is done, but the guests have not left yet.',
+  cancelled: defineText('The stay was cancelled after it began, so it has no clean.'),
+  extended: defineText('This clean is done, but the guests have not left yet.'),
 };
 
 export const getStandardCleaningSteps = () => [

@@ -1,44 +1,44 @@
 import { isHost } from '#domain/records/members.js';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 
 export const ROLES = {
-  owner: { label: 'Owner', tone: 'emerald', icon: 'key-outline' },
+  owner: { label: defineText('Owner'), tone: 'emerald', icon: 'key-outline' },
   manager: {
-    label: 'Manager',
+    label: defineText('Manager'),
     tone: 'violet',
     icon: 'briefcase-outline',
-    detail: 'Runs the business with you',
+    detail: defineText('Runs the business with you'),
   },
   provider: {
-    label: 'Provider',
+    label: defineText('Provider'),
     tone: 'cyan',
     icon: 'sparkles-outline',
-    detail: 'Cleans, repairs or meets guests',
+    detail: defineText('Cleans, repairs or meets guests'),
   },
 };
 
 export const PERMISSIONS = [
   {
     field: 'canSeeGuestContact',
-    label: 'Guest contact',
-    detail: 'Phone numbers and emails',
-    sentence: 'They see guests’ contact details and can call them.',
+    label: defineText('Guest contact'),
+    detail: defineText('Phone numbers and emails'),
+    sentence: defineText('They see guests’ contact details and can call them.'),
     icon: 'call-outline',
     tone: 'emerald',
   },
   {
     field: 'canSeeDocuments',
-    label: 'Documents',
-    detail: 'Passports and contracts',
-    sentence: 'They can view and add guests’ documents.',
+    label: defineText('Documents'),
+    detail: defineText('Passports and contracts'),
+    sentence: defineText('They can view and add guests’ documents.'),
     icon: 'document-text-outline',
     tone: 'violet',
   },
   {
     field: 'canSeeMessages',
-    label: 'Messages',
-    detail: 'Conversations with guests',
-    sentence: 'They can read and answer guests’ messages.',
+    label: defineText('Messages'),
+    detail: defineText('Conversations with guests'),
+    sentence: defineText('They can read and answer guests’ messages.'),
     icon: 'chatbubbles-outline',
     tone: 'blue',
   },

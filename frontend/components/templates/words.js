@@ -1,16 +1,16 @@
 import moment from 'moment-timezone';
 import { englishLanguageName } from '#domain/rules/language.js';
 import { channelName } from '@/components/messages/words';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 
 /** `sign` is the direction in which each trigger's offset runs. */
 export const TRIGGER_LOOKS = {
-  manual: { label: 'By hand', icon: 'hand-left-outline', tone: 'grey', sign: 0 },
-  booking_confirmed: { label: 'After booking', icon: 'calendar-outline', tone: 'blue', sign: 1 },
-  before_checkin: { label: 'Before check-in', icon: 'key-outline', tone: 'emerald', sign: -1 },
-  after_checkin: { label: 'After check-in', icon: 'sunny-outline', tone: 'amber', sign: 1 },
-  before_checkout: { label: 'Before check-out', icon: 'exit-outline', tone: 'violet', sign: -1 },
-  after_checkout: { label: 'After check-out', icon: 'heart-outline', tone: 'pink', sign: 1 },
+  manual: { label: defineText('By hand'), icon: 'hand-left-outline', tone: 'grey', sign: 0 },
+  booking_confirmed: { label: defineText('After booking'), icon: 'calendar-outline', tone: 'blue', sign: 1 },
+  before_checkin: { label: defineText('Before check-in'), icon: 'key-outline', tone: 'emerald', sign: -1 },
+  after_checkin: { label: defineText('After check-in'), icon: 'sunny-outline', tone: 'amber', sign: 1 },
+  before_checkout: { label: defineText('Before check-out'), icon: 'exit-outline', tone: 'violet', sign: -1 },
+  after_checkout: { label: defineText('After check-out'), icon: 'heart-outline', tone: 'pink', sign: 1 },
 };
 
 const hoursInWords = (count) => t('{{count}} hours', { count, defaultValue_one: '1 hour' });

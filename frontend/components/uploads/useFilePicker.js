@@ -5,12 +5,12 @@ import { ChoiceSheet } from '@/components/modals';
 import { useDevice } from '@/contexts/DeviceContext';
 import { useConfirm, useToast } from '@/contexts/FeedbackContext';
 import { useWide } from '@/hooks/useWide';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 
 const DENIED = {
-  camera: 'Innlet may not use your camera',
-  library: 'Innlet may not open your photos',
-  file: 'Innlet may not open your files',
+  camera: defineText('Innlet may not use your camera'),
+  library: defineText('Innlet may not open your photos'),
+  file: defineText('Innlet may not open your files'),
 };
 
 /**

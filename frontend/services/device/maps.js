@@ -1,4 +1,5 @@
 import { Linking, Platform } from 'react-native';
+import { defineText } from '@/locales';
 
 function linkTo({ address, latitude, longitude }) {
   const place = address ? encodeURIComponent(address.replace(/\s*\n\s*/g, ', ')) : `${latitude},${longitude}`;
@@ -12,5 +13,5 @@ export const openMaps =
     ? undefined
     : (place) =>
         Linking.openURL(linkTo(place)).catch((cause) => {
-          throw new Error('This device has no maps app.', { cause });
+          throw new Error(defineText('This device has no maps app.'), { cause });
         });

@@ -5,18 +5,18 @@ import { Icon, Row, RowGroup } from '@/components/ui';
 import { useOccupancy } from '@/hooks/useOccupancy';
 import { useOpen } from '@/hooks/useOpen';
 import { usePhotos } from '@/hooks/usePhotos';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import { dotted, formatStayDates } from '@/locales/format';
 import { useEditPart } from '../useEditPart';
 
 const ESSENTIALS = {
-  address: { title: 'Address', icon: 'location-outline', part: 'address' },
-  accessInstructions: { title: 'Access instructions', icon: 'key-outline', part: 'instructions' },
-  wifi: { title: 'Wifi', icon: 'wifi', part: 'codes' },
-  photos: { title: 'At least {{photos}} photos', icon: 'images-outline' },
-  description: { title: 'Description', icon: 'document-text-outline', part: 'description' },
-  rooms: { title: 'Rooms and amenities', icon: 'bed-outline', part: 'rooms' },
-  houseRules: { title: 'House rules', icon: 'list', part: 'rules' },
+  address: { title: defineText('Address'), icon: 'location-outline', part: 'address' },
+  accessInstructions: { title: defineText('Access instructions'), icon: 'key-outline', part: 'instructions' },
+  wifi: { title: defineText('Wifi'), icon: 'wifi', part: 'codes' },
+  photos: { title: defineText('At least {{photos}} photos'), icon: 'images-outline' },
+  description: { title: defineText('Description'), icon: 'document-text-outline', part: 'description' },
+  rooms: { title: defineText('Rooms and amenities'), icon: 'bed-outline', part: 'rooms' },
+  houseRules: { title: defineText('House rules'), icon: 'list', part: 'rules' },
 };
 
 /** What the listing still lacks, folded into one row. Each line leads to where it is mended. */

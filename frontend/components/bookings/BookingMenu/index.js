@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui';
 import { useConfirm } from '@/contexts/FeedbackContext';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { useOpen } from '@/hooks/useOpen';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import { dotted, formatStayDates } from '@/locales/format';
 import { useSetStatus } from '../useSetStatus';
 import { STATUS_ACTIONS } from '../words';
@@ -16,7 +16,7 @@ const CHECK_IN = { ...STATUS_ACTIONS.checked_in, value: 'checked_in' };
 const CHECK_OUT = { ...STATUS_ACTIONS.checked_out, value: 'checked_out' };
 const CANCEL = {
   value: 'cancelled',
-  label: 'Cancel booking',
+  label: defineText('Cancel booking'),
   icon: 'close-circle-outline',
   tone: 'red',
   isLocalOnly: true,
@@ -25,9 +25,9 @@ const CANCEL = {
 /** The status changes on offer for each status. The channel manager makes the `isLocalOnly` ones on its bookings. */
 const TRANSITIONS = {
   confirmed: [CHECK_IN, CHECK_OUT, CANCEL],
-  checked_in: [CHECK_OUT, { ...UNDO, value: 'confirmed', label: 'Undo check-in' }, CANCEL],
-  checked_out: [{ ...UNDO, value: 'checked_in', label: 'Undo check-out' }],
-  cancelled: [{ ...UNDO, value: 'confirmed', label: 'Reinstate booking', isLocalOnly: true }],
+  checked_in: [CHECK_OUT, { ...UNDO, value: 'confirmed', label: defineText('Undo check-in') }, CANCEL],
+  checked_out: [{ ...UNDO, value: 'checked_in', label: defineText('Undo check-out') }],
+  cancelled: [{ ...UNDO, value: 'confirmed', label: defineText('Reinstate booking'), isLocalOnly: true }],
 };
 
 function getOptions(booking, today) {

@@ -5,7 +5,7 @@ import { Sheet } from '@/components/modals';
 import TaskRow from '@/components/tasks/TaskRow';
 import { EmptyState, List, RowGroup, Stack } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import { formatDate } from '@/locales/format';
 import { selectApartmentNames } from '@/store/selectors/bookings';
 import { selectDayOverview, selectUnreadyArrivalCount } from '@/store/selectors/calendar';
@@ -17,18 +17,23 @@ const MAX_PLAIN_ROWS = 8;
 
 const GROUPS = {
   arrivals: {
-    title: 'Arrivals',
+    title: defineText('Arrivals'),
     icon: 'log-in-outline',
     tone: 'emerald',
-    emptyTitle: 'Nobody arrives today',
+    emptyTitle: defineText('Nobody arrives today'),
   },
   departures: {
-    title: 'Departures',
+    title: defineText('Departures'),
     icon: 'log-out-outline',
     tone: 'blue',
-    emptyTitle: 'Nobody leaves today',
+    emptyTitle: defineText('Nobody leaves today'),
   },
-  cleans: { title: 'Cleans', icon: 'sparkles-outline', tone: 'amber', emptyTitle: 'Nothing to clean today' },
+  cleans: {
+    title: defineText('Cleans'),
+    icon: 'sparkles-outline',
+    tone: 'amber',
+    emptyTitle: defineText('Nothing to clean today'),
+  },
 };
 
 function GroupSheet({ groupName, records, today, onClose }) {

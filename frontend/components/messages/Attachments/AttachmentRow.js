@@ -2,17 +2,17 @@ import { ActivityIndicator } from 'react-native';
 import { IconButton, Text } from '@/components/ui';
 import { useWrites } from '@/contexts/WorkspaceContext';
 import { useAttempt } from '@/hooks/useAttempt';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import { dotted, formatFileSize } from '@/locales/format';
 import { COLORS } from '@/styles/theme';
 import { lookOfContent } from '../words';
 import FileCard from './FileCard';
 
 const REJECTION_MESSAGES = {
-  too_large: 'This file is larger than 20 MB.',
-  wrong_type: 'Innlet only opens photos and PDFs.',
-  damaged: 'This file is damaged.',
-  too_many_pixels: 'This picture has more than 120 megapixels.',
+  too_large: defineText('This file is larger than 20 MB.'),
+  wrong_type: defineText('Innlet only opens photos and PDFs.'),
+  damaged: defineText('This file is damaged.'),
+  too_many_pixels: defineText('This picture has more than 120 megapixels.'),
 };
 
 /** The declared `mimeType` as a message content type. */

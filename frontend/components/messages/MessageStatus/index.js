@@ -1,17 +1,17 @@
 import { Icon, Stack, Text } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useRecords';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 
 const LOOKS = {
-  offline: { label: 'Waiting for connection', icon: 'cloud-offline-outline', tone: 'amber' },
-  stuck: { label: 'Not sent', icon: 'alert-circle', tone: 'red' },
-  queued: { label: 'Queued', icon: 'time-outline' },
-  sent: { label: 'Sent', icon: 'checkmark' },
-  delivered: { label: 'Delivered', icon: 'checkmark-done', iconTone: 'emerald' },
-  received: { label: 'Received' },
-  failed: { label: 'Failed', icon: 'alert-circle', tone: 'red' },
-  unconfirmed: { label: 'Unconfirmed', icon: 'help-circle', tone: 'amber' },
-  skipped: { label: 'Skipped', icon: 'play-skip-forward-outline' },
+  offline: { label: defineText('Waiting for connection'), icon: 'cloud-offline-outline', tone: 'amber' },
+  stuck: { label: defineText('Not sent'), icon: 'alert-circle', tone: 'red' },
+  queued: { label: defineText('Queued'), icon: 'time-outline' },
+  sent: { label: defineText('Sent'), icon: 'checkmark' },
+  delivered: { label: defineText('Delivered'), icon: 'checkmark-done', iconTone: 'emerald' },
+  received: { label: defineText('Received') },
+  failed: { label: defineText('Failed'), icon: 'alert-circle', tone: 'red' },
+  unconfirmed: { label: defineText('Unconfirmed'), icon: 'help-circle', tone: 'amber' },
+  skipped: { label: defineText('Skipped'), icon: 'play-skip-forward-outline' },
 };
 
 function lookOf({ status, waiting, refusal, held }, offline) {

@@ -5,12 +5,12 @@ import { Avatar, Tappable } from '@/components/ui';
 import { PagesContext } from '@/contexts/PaneContext';
 import { useOpen } from '@/hooks/useOpen';
 import { useMe, useWorkspace } from '@/hooks/useRecords';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import { selectOtherMemberships } from '@/store/selectors/team';
 
 const SWITCH_ITEM = {
   name: 'workspaces',
-  label: 'Switch workspace',
+  label: defineText('Switch workspace'),
   icon: 'swap-horizontal',
   tone: 'emerald',
 };

@@ -1,12 +1,12 @@
 import { firstNameOf } from '@/components/messages/words';
 import { Button, Logo, Row, RowGroup, Screen, Stack, Text } from '@/components/ui';
 import { useMe } from '@/hooks/useRecords';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 
 const BENEFITS = [
-  { icon: 'calendar-outline', tone: 'pink', title: 'Every booking on one calendar' },
-  { icon: 'chatbubbles-outline', tone: 'blue', title: 'Messages in each guest’s language' },
-  { icon: 'sparkles-outline', tone: 'amber', title: 'A clean planned at every check-out' },
+  { icon: 'calendar-outline', tone: 'pink', title: defineText('Every booking on one calendar') },
+  { icon: 'chatbubbles-outline', tone: 'blue', title: defineText('Messages in each guest’s language') },
+  { icon: 'sparkles-outline', tone: 'amber', title: defineText('A clean planned at every check-out') },
 ];
 
 /** The first screen of a new workspace. `onConnect` is undefined when the server offers no channel manager. */

@@ -4,11 +4,18 @@ import { Sheet } from '@/components/modals';
 import { Button, Chip, ChipRow, Field, Stack } from '@/components/ui';
 import { useWrites } from '@/contexts/WorkspaceContext';
 import { useMayDiscard } from '@/hooks/useLeaveGuard';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import Photo from '../Photo';
 import styles from './styles';
 
-const ROOMS = ['Living room', 'Bedroom', 'Kitchen', 'Bathroom', 'Terrace', 'View'];
+const ROOMS = [
+  defineText('Living room'),
+  defineText('Bedroom'),
+  defineText('Kitchen'),
+  defineText('Bathroom'),
+  defineText('Terrace'),
+  defineText('View'),
+];
 
 export default function CaptionSheet({ photo, onClose }) {
   const writes = useWrites();

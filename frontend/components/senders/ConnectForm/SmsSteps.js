@@ -1,4 +1,4 @@
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import PastedField from '../PastedField';
 import Step from '../Step';
 import ProviderChips, { useProvider } from './ProviderChips';
@@ -7,12 +7,14 @@ const GATEWAYS = {
   twilio: {
     label: 'Twilio',
     url: 'https://api.twilio.com/2010-04-01',
-    how: 'The Account SID and the Auth Token are on the console’s first page, under Account Info.',
+    how: defineText(
+      'The Account SID and the Auth Token are on the console’s first page, under Account Info.',
+    ),
   },
   other: {
-    label: 'Other',
+    label: defineText('Other'),
     url: '',
-    how: 'Both are on your gateway’s API page. Some call the account ID a SID or a project ID.',
+    how: defineText('Both are on your gateway’s API page. Some call the account ID a SID or a project ID.'),
   },
 };
 

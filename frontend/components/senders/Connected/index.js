@@ -2,15 +2,17 @@ import { CHANNEL_LOOKS, channelName } from '@/components/messages/words';
 import { Notice, Row, RowGroup } from '@/components/ui';
 import { useConfirm } from '@/contexts/FeedbackContext';
 import { useAttempt } from '@/hooks/useAttempt';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import Replies from '../Replies';
 import TestSend from '../TestSend';
 import { shownSender, troubleWith } from '../words';
 
-const WITHOUT_MAIL =
-  'Email will go from Innlet’s shared address, and replies will no longer show here. Your conversations are kept.';
-const WITHOUT_CHANNEL =
-  'Nothing more is sent or received this way, and templates use their next channel. Your conversations are kept.';
+const WITHOUT_MAIL = defineText(
+  'Email will go from Innlet’s shared address, and replies will no longer show here. Your conversations are kept.',
+);
+const WITHOUT_CHANNEL = defineText(
+  'Nothing more is sent or received this way, and templates use their next channel. Your conversations are kept.',
+);
 
 /** A channel that has credentials: how it stands, how replies get in, a test, and the ways out. */
 export default function Connected({ sender, onChange }) {

@@ -1,17 +1,21 @@
 import { Notice, Section } from '@/components/ui';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import WebhookDetails from '../WebhookDetails';
 
 const WEBHOOK_HOW = {
-  messenger:
+  messenger: defineText(
     'In your Meta app, open WhatsApp → Configuration. Paste these two under Webhook and choose Verify and save. Then subscribe to “messages” and “message_template_status_update”.',
-  sms: 'In your gateway, open the number’s messaging settings. Paste this as the webhook for “A message comes in”, by POST. Without it, replies take up to five minutes.',
+  ),
+  sms: defineText(
+    'In your gateway, open the number’s messaging settings. Paste this as the webhook for “A message comes in”, by POST. Without it, replies take up to five minutes.',
+  ),
 };
 
 const ONE_WAY = {
-  sms: 'Guests can’t answer a sender that is a name. Use a number to get replies.',
-  email:
+  sms: defineText('Guests can’t answer a sender that is a name. Use a number to get replies.'),
+  email: defineText(
     'Replies stay in your mailbox. To see them in Innlet, change the details and add the receiving server.',
+  ),
 };
 
 /** How guests' answers get back to Innlet on a connected channel, where a host has something to do or know. */

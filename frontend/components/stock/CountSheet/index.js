@@ -6,15 +6,15 @@ import { Row, RowGroup, Section } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { useServerForm } from '@/hooks/useServerForm';
 import { useStock } from '@/hooks/useSupplies';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import { dotted, formatClock, formatDay } from '@/locales/format';
 import { selectMemberNames } from '@/store/selectors/supplies';
 import { amountOf, supplyLook, supplyName } from '../words';
 
 const EVENTS = {
-  start: { title: 'Added by {{name}}', icon: 'add-outline', tone: 'grey' },
-  count: { title: 'Counted by {{name}}', icon: 'calculator-outline', tone: 'blue' },
-  delivery: { title: 'Put in stock by {{name}}', icon: 'bag-check-outline', tone: 'emerald' },
+  start: { title: defineText('Added by {{name}}'), icon: 'add-outline', tone: 'grey' },
+  count: { title: defineText('Counted by {{name}}'), icon: 'calculator-outline', tone: 'blue' },
+  delivery: { title: defineText('Put in stock by {{name}}'), icon: 'bag-check-outline', tone: 'emerald' },
 };
 
 /** Type a count, over the item's short history. */

@@ -8,7 +8,7 @@ import { Button, ChipRow, SelectField, Stack } from '@/components/ui';
 import { useConfirm } from '@/contexts/FeedbackContext';
 import { useServerForm } from '@/hooks/useServerForm';
 import { useStock } from '@/hooks/useSupplies';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import Completions from '../Completions';
 import { CATEGORY_LOOKS, supplyLook, supplyName } from '../words';
 
@@ -30,7 +30,7 @@ const schemaBeside = (others) =>
     })
     .refine(({ minimum, target }) => !target || target >= minimum, {
       path: ['target'],
-      error: 'Refill to the minimum or more.',
+      error: defineText('Refill to the minimum or more.'),
     });
 
 /** Adds to an apartment's `stock`, or changes one `item` of it. */

@@ -1,10 +1,10 @@
 import { Button, Stack, Text } from '@/components/ui';
 import { useWrites } from '@/contexts/WorkspaceContext';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 
 const WHY_HELD = {
-  stale: 'You wrote this over an hour ago. Should it still go?',
-  twin: 'The guest got this template while you were offline. Should it go again?',
+  stale: defineText('You wrote this over an hour ago. Should it still go?'),
+  twin: defineText('The guest got this template while you were offline. Should it go again?'),
 };
 
 /** Why a record's write was refused or held back, and the two ways on. Draws nothing for any other record. */

@@ -7,10 +7,10 @@ import { Chip, ChipRow } from '@/components/ui';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useIsOffline } from '@/hooks/useRecords';
 import { useServerForm } from '@/hooks/useServerForm';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import { useTaskWrites } from '../useTaskWrites';
 
-const schema = z.object({ comment: requiredText(MAX_TASK_COMMENT, 'Say what is wrong.') });
+const schema = z.object({ comment: requiredText(MAX_TASK_COMMENT, defineText('Say what is wrong.')) });
 
 const getCommonIssues = () => [
   t('I can’t get in'),

@@ -2,13 +2,13 @@ import { useSelector } from 'react-redux';
 import { Pill } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { useRights } from '@/hooks/useRecords';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import { selectReadiness, selectUrgentCleans } from '@/store/selectors/tasks';
 
 const READINESS_STYLES = {
-  dirty: { label: 'Needs cleaning', tone: 'amber', icon: 'water-outline' },
-  cleaning: { label: 'Being cleaned', tone: 'cyan', icon: 'sparkles-outline' },
-  ready: { label: 'Ready', tone: 'emerald', icon: 'checkmark' },
+  dirty: { label: defineText('Needs cleaning'), tone: 'amber', icon: 'water-outline' },
+  cleaning: { label: defineText('Being cleaned'), tone: 'cyan', icon: 'sparkles-outline' },
+  ready: { label: defineText('Ready'), tone: 'emerald', icon: 'checkmark' },
 };
 
 const URGENT_STYLE = { tone: 'red', icon: 'warning-outline' };

@@ -1,24 +1,30 @@
 import { EmptyState } from '@/components/ui';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 import { DEFAULT_TASK_FILTERS } from '@/store/selectors/task-list';
 
 const EMPTY_STATES = {
   upcoming: {
     icon: 'sparkles-outline',
-    title: 'No tasks coming up',
-    body: 'Every check-out gets its clean here by itself. Add repairs and check-ins as you need them.',
+    title: defineText('No tasks coming up'),
+    body: defineText(
+      'Every check-out gets its clean here by itself. Add repairs and check-ins as you need them.',
+    ),
   },
   unassigned: {
     icon: 'people-outline',
-    title: 'Everything is assigned',
-    body: 'Give an apartment a default cleaner, and its cleans are assigned as they come in.',
+    title: defineText('Everything is assigned'),
+    body: defineText('Give an apartment a default cleaner, and its cleans are assigned as they come in.'),
   },
   overdue: {
     icon: 'checkmark-done-outline',
-    title: 'Nothing is overdue',
-    body: 'A task shows here when its day is over, or the next guests are due.',
+    title: defineText('Nothing is overdue'),
+    body: defineText('A task shows here when its day is over, or the next guests are due.'),
   },
-  past: { icon: 'time-outline', title: 'No past tasks', body: 'The last two months of tasks show here.' },
+  past: {
+    icon: 'time-outline',
+    title: defineText('No past tasks'),
+    body: defineText('The last two months of tasks show here.'),
+  },
 };
 
 export default function EmptyTaskList({ filters, onFiltersChange, onAdd }) {

@@ -6,14 +6,14 @@ import { Sheet } from '@/components/modals';
 import { Button, Notice, Pill, Row, RowGroup, Text } from '@/components/ui';
 import { useWrites } from '@/contexts/WorkspaceContext';
 import { useAttempt } from '@/hooks/useAttempt';
-import { t } from '@/locales';
+import { defineText, t } from '@/locales';
 
 const VERDICT_LOOKS = {
-  submitting: { label: 'Submitting', tone: 'grey', icon: 'arrow-up' },
-  pending: { label: 'In review', tone: 'amber', icon: 'time-outline' },
-  approved: { label: 'Approved', tone: 'emerald', icon: 'checkmark' },
-  paused: { label: 'Paused', tone: 'amber', icon: 'pause' },
-  rejected: { label: 'Rejected', tone: 'red', icon: 'close' },
+  submitting: { label: defineText('Submitting'), tone: 'grey', icon: 'arrow-up' },
+  pending: { label: defineText('In review'), tone: 'amber', icon: 'time-outline' },
+  approved: { label: defineText('Approved'), tone: 'emerald', icon: 'checkmark' },
+  paused: { label: defineText('Paused'), tone: 'amber', icon: 'pause' },
+  rejected: { label: defineText('Rejected'), tone: 'red', icon: 'close' },
 };
 
 const OFTEN_REJECTED = ['door_code', 'wifi'];
