@@ -198,7 +198,9 @@ async function createUnimportedBooking() {
   const getPendingCount = async () =>
     (await fixture.listRecords('externalProperties')).flatMap((property) => property.pendingBookingIds)
       .length;
-  return { ...fixture, propertyId, createBooking, getPendingCount, external: await createBooking() };
+  const external = await createBooking();
+  await server.settle();
+  return { ...fixture, propertyId, createBooking, getPendingCount, external };
 }
 
 test('a booking for a property that is not imported is pending until the host imports it', async () => {
