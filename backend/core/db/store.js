@@ -1,4 +1,4 @@
-import { keepPlansFresh } from './statements.js';
+import { keepPlansFresh, prepared } from './statements.js';
 import { Transaction } from './transaction.js';
 import { createWriteQueue } from './write-queue.js';
 
@@ -9,9 +9,9 @@ export function createStore({ db, clock, reactions = {} }) {
     let broken;
     try {
       // A failure here fails what follows too, which reports it.
-      client.query(begin).catch(() => {});
+      client.query(prepared(begin)).catch(() => {});
       const result = await run(client);
-      await client.query('commit');
+      await client.query(prepared('commit'));
       return result;
     } catch (error) {
       await client.query('rollback').catch(() => (broken = true));

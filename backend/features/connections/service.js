@@ -2,6 +2,7 @@ import { connections } from '#domain/records/connections.js';
 import { workspaces } from '#domain/records/workspaces.js';
 import { CHANNEL_MANAGER } from '#domain/rules/channel-manager.js';
 import { CONNECTION_FAULTS } from '#domain/rules/failure-reasons.js';
+import { asRecord, prepared } from '../../core/db/statements.js';
 import { systemOf } from '../../core/db/transaction.js';
 
 const WITH_WEBHOOKS = ['messenger', 'sms'];
@@ -43,24 +44,30 @@ export async function disconnect(tx, connection) {
   });
 }
 
-/** A connection with its `credentials`, reading `position` and webhook, or null. Only the system finds any. */
-export async function openConnection(context, tx, kind) {
-  const connection = await findConnection(tx, kind);
-  const [secret] = await tx.query('select * from connection_secrets where id = $1', [connection?.id]);
-  if (!secret) return null;
+const SECRET_BY_KIND = 'select s.* from connection_secrets s join connections c using (id) where c.kind = $1';
+
+function withSecret(context, connection, secret) {
   const credentials = context.secrets.unseal(secret.sealed_credentials, connection.id);
   return { ...connection, ...webhookOf(context, connection), credentials, position: secret.position };
 }
 
-/** The open connection that a webhook's address names, or null. */
+/** A connection with its `credentials`, reading `position` and webhook, or null. Only the system finds any. */
+export async function openConnection(context, tx, kind) {
+  const [connection, [secret]] = await Promise.all([
+    findConnection(tx, kind),
+    tx.query(SECRET_BY_KIND, [kind]),
+  ]);
+  return secret ? withSecret(context, connection, secret) : null;
+}
+
+/** The open connection that a webhook's address names, or null. Its workspace is unknown, so the owner role reads it. */
 export async function connectionAt(context, kind, id) {
-  const { rows } = await context.db.owner.query(
-    'select workspace_id from connections where id = $1 and kind = $2',
-    [id, kind],
-  );
-  return rows[0]
-    ? context.store.read(systemOf(rows[0].workspace_id), (tx) => openConnection(context, tx, kind))
-    : null;
+  const { owner, catalogue } = context.db;
+  const statement = `
+    select ${asRecord(catalogue.connections)}, sealed_credentials, position
+    from ${catalogue.connections.from} join connection_secrets using (id) where id = $1 and kind = $2`;
+  const [row] = (await owner.query(prepared(statement, [id, kind]))).rows;
+  return row ? withSecret(context, row.record, row) : null;
 }
 
 /** The service has proved that it knows our address. */

@@ -4,12 +4,14 @@ import { conversations } from '#domain/records/conversations.js';
 // start none. "Cancel" and "Yes" switch texts off and on as well, but may be about the stay.
 const SUMMARY = `
   with thread as not materialized (select * from messages where conversation_id = $1 and posted_at is not null),
+  marks as (select read_up_to, handled_up_to from conversations where id = $1),
   answered as (
-    select greatest(max(posted_at), $3, '-infinity') as up_to from thread
+    select greatest(max(posted_at), (select handled_up_to from marks), '-infinity') as up_to from thread
     where direction = 'out' and not automatic and status in ('queued', 'sent', 'delivered'))
   select count(*)::int as "messageCount",
     max(posted_at) as "lastMessageAt",
-    count(*) filter (where direction = 'in' and posted_at > coalesce($2::timestamptz, '-infinity'))::int as "unreadCount",
+    count(*) filter (
+      where direction = 'in' and posted_at > coalesce((select read_up_to from marks), '-infinity'))::int as "unreadCount",
     count(*) filter (where status in ('failed', 'unconfirmed') and not dismissed)::int as "failedCount",
     min(posted_at) filter (
       where direction = 'in' and not automatic and content ->> 'type' is distinct from 'reaction'
@@ -20,12 +22,11 @@ const SUMMARY = `
     (select json_build_object('body', left(body, 140), 'direction', direction, 'channel', channel, 'status', status,
         'authorId', author_id, 'automatic', automatic, 'contentType', content ->> 'type')
       from thread order by posted_at desc limit 1) as "lastMessage"
-  from thread`;
+  from thread having exists (select from marks)`;
 
 async function summarise(tx, id) {
-  const conversation = await tx.find(conversations, id);
-  if (!conversation) return;
-  const [summary] = await tx.query(SUMMARY, [id, conversation.readUpTo, conversation.handledUpTo]);
+  const [summary] = await tx.query(SUMMARY, [id]);
+  if (!summary) return;
   await tx.update(conversations, id, {
     ...summary,
     lastMessageAt: summary.lastMessageAt?.toISOString() ?? null,
