@@ -40,7 +40,7 @@ const MANUAL_TASKS = [
     title: 'Deep clean',
     assignee: 'greeter',
     status: 'issue',
-    comment: 'The shower drain is blocked. I tried the plunger, but it needs a plumber.',
+    issueText: 'The shower drain is blocked. I tried the plunger, but it needs a plumber.',
   },
   {
     apartment: 'Alfama Nest',
@@ -102,6 +102,7 @@ export async function seedTasks({ clock, db }, world) {
     guestName,
     status,
     comment,
+    issueText,
     ...fields
   } of MANUAL_TASKS) {
     const dueAt = moment.tz(`${addDays(today, dayOffset)} ${time}`, TIME_ZONE);
@@ -120,6 +121,7 @@ export async function seedTasks({ clock, db }, world) {
     await member.patch(`/tasks/${task.id}`, {
       status,
       comment,
+      issueText,
       checklist: status === 'done' ? getTicks(task.checklistItems) : {},
       changedAt: dueAt.add(105, 'minutes').toISOString(),
     });

@@ -53,6 +53,7 @@ export const tasks = defineRecord({
     assigneeId: orBlank(id),
     status: oneOf(TASK_STATUSES),
     comment: text(MAX_TASK_COMMENT),
+    issueText: text(MAX_TASK_COMMENT),
     checklistItems,
     checklist: checklistTicks,
     // The server sets these two, and a host can only clear them.
@@ -69,6 +70,7 @@ export const tasks = defineRecord({
     assigneeId: null,
     status: 'todo',
     comment: '',
+    issueText: '',
     photoPaths: [],
     checklistItems: [],
     checklist: {},

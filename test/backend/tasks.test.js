@@ -98,9 +98,16 @@ test('checklist ticks merge per item, and the later edit wins', async () => {
 
 test('a reported issue stays open after the task is done', async () => {
   const task = await addTask();
-  await editTask(ines, task, { status: 'issue', comment: 'The tap drips' });
+  await editTask(ines, task, { status: 'issue', issueText: 'The tap drips' });
   const { body } = await editTask(ines, task, { status: 'done' });
   assert.deepEqual([body.issueOpen, body.issueReportedBy], [true, ines.memberId]);
+});
+
+test('a later comment does not change a reported issue', async () => {
+  const task = await addTask();
+  await editTask(ines, task, { status: 'issue', issueText: 'The tap drips' });
+  const { body } = await editTask(ines, task, { comment: 'Keys are in the box' });
+  assert.equal(body.issueText, 'The tap drips');
 });
 
 test('a provider cannot restart a cancelled task', async () => {

@@ -27,7 +27,7 @@ test('a host abroad plans a turnover day from the Tasks tab and the bell', async
     await expect(text(page, 'Guests are due, and the clean has not started.')).toBeVisible();
     await provider.patch(`/tasks/${clean.id}`, {
       status: 'issue',
-      comment: 'The tap drips. It needs a washer.',
+      issueText: 'The tap drips. It needs a washer.',
     });
     await provider.patch(`/tasks/${clean.id}`, { status: 'done' });
     await expect(text(page, 'Not ready for guests')).toBeHidden();

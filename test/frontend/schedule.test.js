@@ -105,7 +105,8 @@ test('an issue report keeps the existing comment', async () => {
   await press('Report');
   expect(await waitForTask(({ issueOpen }) => issueOpen)).toMatchObject({
     status: 'issue',
-    comment: 'The lamp flickers.\nSomething is broken',
+    comment: 'The lamp flickers.',
+    issueText: 'Something is broken',
   });
 });
 

@@ -4,7 +4,7 @@ import { getStatusStamps } from '#domain/rules/tasks.js';
 import { conflict, forbidden, invalid } from '../../core/refusals.js';
 import { validateAssignee } from './assignment.js';
 
-const PROVIDER_FIELDS = ['status', 'comment', 'checklist'];
+const PROVIDER_FIELDS = ['status', 'comment', 'issueText', 'checklist'];
 
 export async function createTask(tx, values) {
   await tx.require('host');

@@ -107,7 +107,7 @@ export default function TaskScreen({ route }) {
       <TaskSummary task={task} apartment={apartment} />
       {!host && task.issueOpen && (
         <Notice tone="amber" title={t('Open issue')}>
-          {task.comment}
+          {task.issueText}
         </Notice>
       )}
       <TaskFollowUp task={task} />

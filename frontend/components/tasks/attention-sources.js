@@ -30,7 +30,7 @@ export const TASK_ATTENTION_SOURCES = [
     hostsOnly: true,
     select: recordsWhere('tasks', ({ issueOpen }) => issueOpen),
     at: 'issueReportedAt',
-    describe: (task) => describeTask(task, getTaskTitle(task), task.comment || t('No details were given.')),
+    describe: (task) => describeTask(task, getTaskTitle(task), task.issueText || t('No details were given.')),
   },
   {
     heading: defineText('Stays without a clean'),

@@ -15,7 +15,7 @@ function Entry({ entry: { key, type, id, values, shown, subject, changedAt, refu
     <Card gap="sm">
       <Text variant="caption">{dotted(subject, formatDay(changedAt, now), formatClock(changedAt))}</Text>
       <Text userText selectable>
-        {body || text || name || comment || caption || t('A change that you made')}
+        {values?.issueText || body || text || name || comment || caption || t('A change that you made')}
       </Text>
       <StuckWrite record={{ refusal: refusal && { ...refusal, key }, held: held && { key, reason: held } }} />
     </Card>

@@ -10,7 +10,7 @@ import { useServerForm } from '@/hooks/useServerForm';
 import { defineText, t } from '@/locales';
 import { useTaskWrites } from '../useTaskWrites';
 
-const schema = z.object({ comment: requiredText(MAX_TASK_COMMENT, defineText('Say what is wrong.')) });
+const schema = z.object({ issueText: requiredText(MAX_TASK_COMMENT, defineText('Say what is wrong.')) });
 
 const getCommonIssues = () => [
   t('I can’t get in'),
@@ -20,24 +20,25 @@ const getCommonIssues = () => [
   t('Guests left something'),
 ];
 
-/** Reports an issue. The report is the task's comment, so it starts from the existing comment. */
+/** Reports an issue. While one is open, the form starts from its text, so a second report adds to it. */
 export default function IssueSheet({ task, onAddPhoto, onClose }) {
   const { editTask } = useTaskWrites(task);
   const isOffline = useIsOffline();
   const toast = useToast();
 
-  async function reportIssue({ comment }) {
-    await editTask({ status: 'issue', comment });
+  async function reportIssue({ issueText }) {
+    await editTask({ status: 'issue', issueText });
     toast(isOffline ? t('The issue will be sent once you’re connected') : t('Issue reported'), {
       action: { label: t('Add photos'), onPress: onAddPhoto },
     });
   }
 
-  const form = useServerForm({ schema, initial: { comment: task.comment }, onSubmit: reportIssue });
+  const initial = { issueText: task.issueOpen ? task.issueText : '' };
+  const form = useServerForm({ schema, initial, onSubmit: reportIssue });
 
   function appendLine(line) {
-    const comment = [form.getValues('comment').trim(), line].filter(Boolean).join('\n');
-    form.setValue('comment', comment, { shouldDirty: true, shouldValidate: true });
+    const issueText = [form.getValues('issueText').trim(), line].filter(Boolean).join('\n');
+    form.setValue('issueText', issueText, { shouldDirty: true, shouldValidate: true });
   }
 
   return (
@@ -50,7 +51,7 @@ export default function IssueSheet({ task, onAddPhoto, onClose }) {
       submitLabel={t('Report')}
       onClose={onClose}
     >
-      <FormField form={form} name="comment" label={t('What is wrong?')} multiline />
+      <FormField form={form} name="issueText" label={t('What is wrong?')} multiline />
       <ChipRow wrap>
         {getCommonIssues().map((issue) => (
           <Chip key={issue} label={issue} onPress={() => appendLine(issue)} />

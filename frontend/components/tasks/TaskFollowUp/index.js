@@ -36,7 +36,7 @@ function OpenIssue({ task }) {
       icon="warning-outline"
       tone="red"
       title={reporter ? t('{{name}} reported an issue', { name: reporter.displayName }) : t('Issue')}
-      body={task.comment || t('No details were given.')}
+      body={task.issueText || t('No details were given.')}
       action={{
         icon: 'construct-outline',
         label: t('Create maintenance task'),

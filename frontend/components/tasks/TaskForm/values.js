@@ -39,10 +39,10 @@ export const getEditValues = (task, apartment) => ({
 });
 
 /** The report's first sentence becomes the title, when it is short enough for one. */
-export function getIssuePrefill({ apartmentId, comment }) {
-  const [firstSentence] = comment.split(/[.!?](?:\s|$)|\n/);
+export function getIssuePrefill({ apartmentId, issueText }) {
+  const [firstSentence] = issueText.split(/[.!?](?:\s|$)|\n/);
   const title = firstSentence.length <= MAX_DERIVED_TITLE_LENGTH ? firstSentence : '';
-  return { type: 'maintenance', apartmentId, title, instructions: comment };
+  return { type: 'maintenance', apartmentId, title, instructions: issueText };
 }
 
 export function getNewValues(prefill, apartments, today) {
