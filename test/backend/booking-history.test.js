@@ -60,6 +60,8 @@ for (const [description, query, expectedNames] of [
   ['latest check-out', { maxCheckOut: '2026-03-02' }, ['Jörg Weiß', 'Paul Moreau']],
   ['overlap with a month', { minCheckOut: '2026-02-01', maxCheckIn: '2026-02-28' }, ['Jörg Weiß']],
   ['guest and apartment name, ignoring case and accents', { q: ' garden WEISS jorg' }, ['Jörg Weiß']],
+  ['an accented search for an unaccented name', { q: 'MORÉAU studio' }, ['Paul Moreau']],
+  ['a LIKE wildcard, as plain text', { q: 'pa_l' }, []],
 ]) {
   test(`history is filtered by ${description}`, async () => {
     assert.deepEqual(await getGuestNames(owner, query), expectedNames);

@@ -12,19 +12,25 @@ const LOOK_BACK_DAYS = MAX_OFFSET_HOURS / 24 + 2;
 const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 const NEXT_STAYS = `(check_out, id) > ($1, $2) order by check_out, id limit ${STAYS_PER_BATCH}`;
 
-/** Plans an apartment's stays again, or all of them. The nearest are done now, and jobs take the rest in batches. */
-export async function planInBatches(tx, { apartmentId, since = tx.now.toISOString(), after } = {}) {
+/**
+ * Plans every stay again, limited to `apartmentId` and `templateId` where they are given. The nearest stays are
+ * planned now, and jobs take the rest in batches.
+ */
+export async function planInBatches(
+  tx,
+  { apartmentId, templateId, since = tx.now.toISOString(), after } = {},
+) {
   const from = after ?? [addDays(tx.now, -LOOK_BACK_DAYS), LOWEST_ID];
   const batch = await (apartmentId
     ? tx.select(bookings, `apartment_id = $3 and ${NEXT_STAYS}`, [...from, apartmentId])
     : tx.select(bookings, NEXT_STAYS, from));
   if (batch.length === 0) return;
-  await planStays(tx, batch, { since: new Date(since) });
+  await planStays(tx, batch, { since: new Date(since), templateId });
   if (batch.length < STAYS_PER_BATCH) return;
   const { checkOut, id } = batch.at(-1);
   tx.enqueue(
     'plan_stays',
-    { apartmentId, since, after: [checkOut, id] },
+    { apartmentId, templateId, since, after: [checkOut, id] },
     { queue: `plan ${tx.workspaceId}` },
   );
 }

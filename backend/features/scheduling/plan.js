@@ -65,11 +65,12 @@ export async function setAlarm(tx) {
 /**
  * Brings the bookings' unsent messages in line with the templates. `since` is when the change was made, for
  * work that was put off. For a booking's own change, `was` is its stay before that, or null if it is new.
+ * With `templateId`, the messages of other templates are left as they are.
  */
-export async function planStays(tx, someBookings, { since, was } = {}) {
+export async function planStays(tx, someBookings, { since, was, templateId } = {}) {
   const [triggered, stays] = await Promise.all([
-    tx.select(templates, `trigger <> 'manual'`),
-    loadStays(tx, someBookings),
+    tx.select(templates, `trigger <> 'manual' and id = coalesce($1, id)`, [templateId]),
+    loadStays(tx, someBookings, templateId),
   ]);
   await Promise.all(
     stays.map((stay) => save(tx, stay, wantedFor(stay, triggered, { now: tx.now, since, was }))),

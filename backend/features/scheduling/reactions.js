@@ -25,7 +25,8 @@ export async function planOnApartment(tx, change) {
 }
 
 export async function planOnTemplate(tx, { before, after }) {
-  if ([before, after].some((template) => template && template.trigger !== 'manual')) await planInBatches(tx);
+  if ([before, after].some((template) => template && template.trigger !== 'manual'))
+    await planInBatches(tx, { templateId: (after ?? before).id });
 }
 
 export async function planOnHostName(tx, change) {

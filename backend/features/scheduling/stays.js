@@ -6,8 +6,8 @@ import { messages } from '#domain/records/messages.js';
 import { workspaces } from '#domain/records/workspaces.js';
 import { reachOf } from '#domain/rules/fallback.js';
 
-/** Each booking with all that its automatic messages depend on, and its `messages` that came from a template. */
-export async function loadStays(tx, someBookings) {
+/** Each booking with all that its automatic messages depend on, and its `messages` from `templateId` or any template. */
+export async function loadStays(tx, someBookings, templateId) {
   const ids = someBookings.map(({ id }) => id);
   const [workspace, [owner], [channelManager], places, threads, fromTemplates] = await Promise.all([
     tx.get(workspaces, tx.workspaceId),
@@ -15,7 +15,10 @@ export async function loadStays(tx, someBookings) {
     tx.select(connections, `kind = 'channel-manager'`),
     tx.select(apartments, 'id = any ($1)', [someBookings.map(({ apartmentId }) => apartmentId)]),
     tx.select(conversations, 'id = any ($1)', [ids]),
-    tx.select(messages, 'booking_id = any ($1) and template_id is not null', [ids]),
+    tx.select(messages, 'booking_id = any ($1) and template_id = coalesce($2, template_id)', [
+      ids,
+      templateId,
+    ]),
   ]);
   return someBookings.map((booking) => {
     const conversation = threads.find(({ id }) => id === booking.id);

@@ -3,6 +3,7 @@ import { conversations } from '#domain/records/conversations.js';
 import { messages } from '#domain/records/messages.js';
 import { phoneSpellings } from '#domain/rules/phone.js';
 import { searchWords } from '#domain/rules/search.js';
+import { forceCustomPlans, getApartmentFilter, toContainsPattern } from '../../core/db/filters.js';
 
 const PAGE = 40;
 const MOST_STAYS = 50;
@@ -10,19 +11,19 @@ const MOST_STAYS = 50;
 const NEWEST_MATCHES = `
   select conversation_id as id, max(posted_at) as at from search_texts
   where words || ' ' || guest like all ($1)
-    and ($2::uuid is null or conversation_id in (select id from bookings where apartment_id = $2))
+    and ($2::uuid[] is null or conversation_id = any (array(select id from bookings where apartment_id = any ($2))))
   group by 1 order by 2 desc, 1 offset $3 limit ${PAGE + 1}`;
 
 const AT_THOSE_PLACES = `
   (conversation_id, posted_at) in (select * from unnest($1::uuid[], $2::timestamptz[])) order by posted_at desc`;
 
-const anywhere = (word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
-
 /** Each conversation's newest message that, with its guest's name, holds every word. */
-export async function searchMessages(tx, { q, apartmentId = null, page }) {
-  const patterns = searchWords(q).map(anywhere);
+export async function searchMessages(tx, { q, apartmentId, page }) {
+  const patterns = searchWords(q).map(toContainsPattern);
+  forceCustomPlans(tx);
+  const apartmentIds = await getApartmentFilter(tx, apartmentId);
   const rows =
-    patterns.length > 0 ? await tx.query(NEWEST_MATCHES, [patterns, apartmentId, page * PAGE]) : [];
+    patterns.length > 0 ? await tx.query(NEWEST_MATCHES, [patterns, apartmentIds, page * PAGE]) : [];
   const matches = rows.slice(0, PAGE);
   const ids = matches.map(({ id }) => id);
   const [found, threads, stays] = await Promise.all([
