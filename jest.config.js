@@ -4,6 +4,7 @@ const SHIPPED_UNCOMPILED =
 const project = (os) => ({
   preset: `jest-expo/${os}`,
   displayName: os,
+  clearMocks: true,
   roots: ['<rootDir>/frontend', '<rootDir>/domain', '<rootDir>/test'],
   testMatch: ['<rootDir>/test/frontend/**/*.test.js'],
   // Its compiled build loads every part of React Native, and some of them need a device.
@@ -16,4 +17,4 @@ const project = (os) => ({
   ],
 });
 
-export default { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };
+export default { projects: ['ios', 'android'].map(project), testTimeout: 60_000, maxWorkers: 2 };
