@@ -6,6 +6,9 @@ import { readPosition, TYPE_BY_TABLE } from './position.js';
 /** The most records of one type in a page. */
 export const PAGE_SIZE = 2500;
 
+// Writing JSON keeps a PostgreSQL backend busy, so a full page is read on this many connections at once.
+const PARALLEL_READ_COUNT = 3;
+
 /** The SQL condition and values for the rows of a table that a cursor has yet to get. */
 function unseenBy(cursor, table, catalogue) {
   const { version, firstLoad } = cursor;
@@ -26,52 +29,84 @@ async function fullAt(tx, table, { condition, values }) {
   return (await tx.query(text, values))[0]?.version;
 }
 
-const upTo = (end, { condition, values }) => ({
-  condition: `${condition} and version <= $${values.length + 1}`,
-  values: [...values, end],
+/** Narrows a filter from `unseenBy` to the versions after `from`, up to and including `to`. */
+const limitToRange = ({ condition, values }, { from, to }) => ({
+  condition: `${condition} and version > $${values.length + 1} and version <= $${values.length + 2}`,
+  values: [...values, from, to],
 });
 
-async function readRemoved(tx, { condition, values }) {
-  const text = `select table_name, array_agg(distinct id) as ids from departures where ${condition} group by 1`;
-  const rows = await tx.query(text, values);
-  return Object.fromEntries(rows.map((row) => [TYPE_BY_TABLE[row.table_name].name, row.ids]));
-}
-
-async function readRecordsAsJson(tx, layout, { condition, values }) {
-  const text = `select string_agg(row_to_json(r)::text, ',') as json
-    from (select ${layout.fields} from ${layout.from} where ${condition} order by version) r`;
-  return (await tx.query(text, values))[0].json ?? '';
+function splitRange({ from, to }, partCount) {
+  const getBoundary = (index) => from + Math.round(((to - from) * index) / partCount);
+  return Array.from({ length: partCount }, (_, index) => ({
+    from: getBoundary(index),
+    to: getBoundary(index + 1),
+  }));
 }
 
 const TYPES = Object.values(RECORD_TYPES);
 const NOTHING_REMOVED = Object.fromEntries(TYPES.map(({ name }) => [name, []]));
 
-/** One page of what changed after `given`, as JSON text: PostgreSQL writes the records and nothing parses them. */
-export async function readPage(tx, catalogue, given) {
+/** Decides which versions the page after the `given` cursor covers, and which rows of each changed table. */
+async function planPage(tx, catalogue, given) {
   const position = await readPosition(tx);
   const cursor = position.accepts(given)
     ? given
     : { version: 0, firstLoad: { version: position.version, cutoff: addDays(tx.now, -WORKING_SET_DAYS) } };
   const tables = position.tablesChangedSince(cursor.version);
-  const unseen = (table) => unseenBy(cursor, table, catalogue);
+  const filters = Object.fromEntries(tables.map((table) => [table, unseenBy(cursor, table, catalogue)]));
 
-  const limits = await Promise.all(tables.map((table) => fullAt(tx, table, unseen(table))));
+  const limits = await Promise.all(tables.map((table) => fullAt(tx, table, filters[table])));
   const end = Math.min(position.version, ...limits.filter(Boolean));
   const more = end < position.version;
-
-  const [removed, ...lists] = await Promise.all([
-    tables.includes('departures') && readRemoved(tx, upTo(end, unseen('departures'))),
-    ...TYPES.map(({ name, table }) =>
-      tables.includes(table) ? readRecordsAsJson(tx, catalogue[name], upTo(end, unseen(table))) : '',
-    ),
-  ]);
-  const envelope = JSON.stringify({
+  const envelope = {
     cursor: writeCursor({ view: position.view, version: end, firstLoad: more && cursor.firstLoad }),
     more,
     reset: Boolean(given) && cursor !== given,
     now: tx.now,
-    removed: { ...NOTHING_REMOVED, ...removed },
+  };
+  return { envelope, filters, range: { from: cursor.version, to: end } };
+}
+
+async function readRemoved(tx, filters, range) {
+  if (!filters.departures) return NOTHING_REMOVED;
+  const { condition, values } = limitToRange(filters.departures, range);
+  const text = `select table_name, array_agg(distinct id) as ids from departures where ${condition} group by 1`;
+  const rows = await tx.query(text, values);
+  return {
+    ...NOTHING_REMOVED,
+    ...Object.fromEntries(rows.map((row) => [TYPE_BY_TABLE[row.table_name].name, row.ids])),
+  };
+}
+
+/** Returns, for each of TYPES, its records in `range` as comma-separated JSON, or null if there are none. */
+function readRecordsAsJson(tx, catalogue, filters, range) {
+  async function readType({ name, table }) {
+    if (!filters[table]) return null;
+    const { condition, values } = limitToRange(filters[table], range);
+    const text = `select string_agg(row_to_json(r)::text, ',') as json
+      from (select ${catalogue[name].fields} from ${catalogue[name].from} where ${condition} order by version) r`;
+    return (await tx.query(text, values))[0].json;
+  }
+  return Promise.all(TYPES.map(readType));
+}
+
+/** One page of what changed after `given`, as JSON text: PostgreSQL writes the records and nothing parses them. */
+export async function readPage({ store, db: { catalogue } }, actor, given) {
+  const { envelope, filters, range, removed, lastPageRecords } = await store.read(actor, async (tx) => {
+    const plan = await planPage(tx, catalogue, given);
+    const [removed, lastPageRecords] = await Promise.all([
+      readRemoved(tx, plan.filters, plan.range),
+      !plan.envelope.more && readRecordsAsJson(tx, catalogue, plan.filters, plan.range),
+    ]);
+    return { ...plan, removed, lastPageRecords };
   });
-  const changes = TYPES.map(({ name }, index) => `"${name}":[${lists[index]}]`);
-  return `${envelope.slice(0, -1)},"changes":{${changes}}}`;
+  // Only the last page needs a single snapshot. A row that changes during any other one moves to a later page.
+  const readPart = (partRange) =>
+    store.read(actor, (tx) => readRecordsAsJson(tx, catalogue, filters, partRange));
+  const parts = envelope.more
+    ? await Promise.all(splitRange(range, PARALLEL_READ_COUNT).map(readPart))
+    : [lastPageRecords];
+
+  const changes = TYPES.map(({ name }, index) => `"${name}":[${parts.flatMap((part) => part[index] ?? [])}]`);
+  return `${JSON.stringify({ ...envelope, removed }).slice(0, -1)},"changes":{${changes}}}`;
 }

@@ -10,7 +10,7 @@ export function syncRoutes(app, { store, db }) {
   const querystring = z.object({ since: z.string().optional() });
   app.get('/sync', { schema: { querystring } }, async (request, reply) => {
     const cursor = readCursor(request.query.since);
-    const page = await store.read(request.actor, (tx) => readPage(tx, db.catalogue, cursor));
+    const page = await readPage({ store, db }, request.actor, cursor);
     return reply.type('application/json; charset=utf-8').send(page);
   });
 
