@@ -1,4 +1,5 @@
-import { defineText } from '#domain/locales/texts.js';
+import { defineText, SOURCE_LANGUAGE } from '#domain/locales/texts.js';
+import { createTranslator } from './translation.js';
 
 /** A request that is turned down for a reason that its sender may know. */
 export class Refusal extends Error {
@@ -10,6 +11,20 @@ export class Refusal extends Error {
 
 /** `fields` says what is wrong with each: `{ checkOut: 'Check-out must be after check-in.' }`. */
 export const invalid = (fields) => new Refusal(400, 'invalid', Object.values(fields)[0], fields);
+
+/** Like `invalid`, for messages that are not catalogue keys. `getFields(language)` renders them. */
+export const createLocalizedRefusal = (getFields) =>
+  Object.assign(invalid(getFields(SOURCE_LANGUAGE)), { getFields });
+
+/** The `message` and `fields` of `refusal` in `language`. */
+export function translateRefusal(refusal, language) {
+  const t = createTranslator(language);
+  const { message, fields } = refusal.getFields && language !== SOURCE_LANGUAGE ? invalid(refusal.getFields(language)) : refusal;
+  return {
+    message: t(message),
+    fields: fields && Object.fromEntries(Object.entries(fields).map(([name, text]) => [name, t(text)])),
+  };
+}
 
 export const signedOut = () => new Refusal(401, 'signed_out', defineText('Sign in again to continue.'));
 

@@ -6,6 +6,11 @@ export const INTERFACE_LANGUAGES = ['en', 'es', 'fr', 'de', 'it', 'pt'];
 /** The language of the texts in the source code, which are the catalogues' keys. */
 export const SOURCE_LANGUAGE = 'en';
 
+export const TRANSLATED_LANGUAGES = INTERFACE_LANGUAGES.filter((language) => language !== SOURCE_LANGUAGE);
+
+/** The BCP 47 tag for number formats and names. A plain `pt` would mean Brazilian Portuguese. */
+export const getLocaleTag = (language) => (language === 'pt' ? 'pt-PT' : language);
+
 /** Appended to a plural text to form the catalogue key of its singular. */
 export const SINGULAR_SUFFIX = '_one';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { defineText } from '../locales/texts.js';
-import { email, requiredText, text, timeZone, wholeNumber } from './fields.js';
+import { defineText, INTERFACE_LANGUAGES } from '../locales/texts.js';
+import { email, oneOf, requiredText, text, timeZone, wholeNumber } from './fields.js';
 
 /** Why someone with a right code is still not let in. Each is the code of a 403. */
 export const STANDINGS = ['pending', 'rejected', 'suspended'];
@@ -28,5 +28,6 @@ export const loginSchema = z.object({
   code: text(200).overwrite(readCode).length(CODE_LENGTH, defineText('Enter the six digits from the email.')),
   deviceName: text(120).optional(),
   timeZone: deviceZone,
+  language: oneOf(INTERFACE_LANGUAGES).optional(),
   cookie: z.boolean().optional(),
 });

@@ -1,4 +1,4 @@
-import { defineText } from '../locales/texts.js';
+import { defineText, INTERFACE_LANGUAGES, SOURCE_LANGUAGE } from '../locales/texts.js';
 import { defineRecord } from './define.js';
 import { email, flag, id, oneOf, orBlank, phone, requiredText, setOf } from './fields.js';
 import { TASK_NOTICE_CHANNELS } from './tasks.js';
@@ -9,6 +9,7 @@ export const members = defineRecord({
     email,
     displayName: requiredText(120, defineText('Enter a name.')),
     phone: orBlank(phone),
+    language: oneOf(INTERFACE_LANGUAGES),
     role: oneOf(['manager', 'provider']),
     apartmentIds: setOf(id, 1000),
     canSeeGuestContact: flag,
@@ -23,6 +24,9 @@ export const members = defineRecord({
 
 /** Owners and managers. */
 export const isHost = (member) => member.role !== 'provider';
+
+/** The language of emails and SMS to `member`. */
+export const getMemberLanguage = (member) => member.language ?? SOURCE_LANGUAGE;
 
 /** What the app offers a member. The database works out the same rights for itself, and enforces them. */
 export function rightsOf(member) {

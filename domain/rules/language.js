@@ -8,6 +8,16 @@ export function readLanguage(tag) {
   return ISO6391.validate(code) ? code : null;
 }
 
+/** The ISO 639-1 codes that an Accept-Language header accepts, most preferred first. */
+export const parseAcceptLanguage = (header = '') =>
+  header
+    .split(',')
+    .map((range) => range.split(/;\s*q=/i))
+    .map(([tag, weight = '1']) => ({ code: readLanguage(tag), weight: Number(weight) }))
+    .filter(({ code, weight }) => code && weight > 0)
+    .sort((a, b) => b.weight - a.weight)
+    .map(({ code }) => code);
+
 /** The language as its speakers write it: "Español". */
 export function nativeLanguageName(code) {
   const name = ISO6391.getNativeName(code);

@@ -6,10 +6,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { isHost } from '#domain/records/members.js';
+import LanguageBoundary from '@/components/language/LanguageBoundary';
 import { AccountContext } from '@/contexts/AccountContext';
 import { DeviceContext } from '@/contexts/DeviceContext';
 import { FeedbackProvider } from '@/contexts/FeedbackContext';
 import { WorkspaceProvider } from '@/contexts/WorkspaceContext';
+import { useMemberLanguage } from '@/hooks/useMemberLanguage';
 import { useStorageWarningToast } from '@/hooks/useStorageWarning';
 import { createAccount } from '@/services/account';
 import { selectMe } from '@/store/selectors/account';
@@ -24,14 +26,16 @@ import OtherTabScreen from './other-tab';
 /** Mounts only the screens that the member may use. */
 function MemberLayout() {
   useStorageWarningToast();
+  useMemberLanguage();
   const me = useSelector((state) => state.records.loaded && selectMe(state));
   if (!me) return <FirstLoadScreen />;
-  return isHost(me) ? <HostLayout /> : <ProviderLayout />;
+  // The key keeps one layout from restoring the other's navigation state.
+return <LanguageBoundary key={isHost(me)}>{isHost(me) ? <HostLayout /> : <ProviderLayout />}</LanguageBoundary>;
 }
 
 function Phase({ phase, standing, workspace }) {
   if (phase === 'elsewhere') return <OtherTabScreen />;
-  if (phase === 'signedOut') return <AuthLayout standing={standing} />;
+  if (phase === 'signedOut') {return <LanguageBoundary><AuthLayout standing={standing} /></LanguageBoundary>;}
   if (phase !== 'signedIn') return null;
   return (
     <WorkspaceProvider workspace={workspace}>

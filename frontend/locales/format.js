@@ -1,25 +1,32 @@
 import moment from 'moment';
+import { formatInLanguage } from '#domain/locales/dates.js';
+import { getLocaleTag } from '#domain/locales/texts.js';
 import { daysBetween } from '#domain/rules/stays.js';
 import { currentLanguage, t } from '.';
 
 // Plain dates ('2027-07-15') are the same day on every device. Instants are shown in the device's zone.
+
+/** `pattern` is moment's, as written in English. */
+export const formatMoment = (date, pattern) => formatInLanguage(date, pattern, currentLanguage());
+
+const formatNumber = (number, options) => new Intl.NumberFormat(getLocaleTag(currentLanguage()), options).format(number);
 
 const yearIfOther = (date) => (date.year() === moment().year() ? '' : ' YYYY');
 
 /** "Thu 15 Jul". */
 export function formatDate(plainDate) {
   const date = moment.utc(plainDate);
-  return date.format(`ddd D MMM${yearIfOther(date)}`);
+  return formatMoment(date, `ddd D MMM${yearIfOther(date)}`);
 }
 
 /** "19 Jul 2028". */
-export const formatFullDate = (plainDate) => moment.utc(plainDate).format('D MMM YYYY');
+export const formatFullDate = (plainDate) => formatMoment(moment.utc(plainDate), 'D MMM YYYY');
 
 /** "15–19 Jul", or "30 Jul – 2 Aug". */
 export function formatStayDates({ checkIn, checkOut }) {
   const [from, to] = [moment.utc(checkIn), moment.utc(checkOut)];
-  const end = to.format(`D MMM${yearIfOther(to)}`);
-  return from.isSame(to, 'month') ? `${from.date()}–${end}` : `${from.format('D MMM')} – ${end}`;
+  const end = formatMoment(to, `D MMM${yearIfOther(to)}`);
+  return from.isSame(to, 'month') ? `${formatMoment(from, 'D')}–${end}` : `${formatMoment(from, 'D MMM')} – ${end}`;
 }
 
 export const formatClock = (instant) => moment(instant).format('HH:mm');
@@ -37,7 +44,7 @@ export function formatWhen(instant, now) {
   const daysAgo = daysBetween(localDate(instant), localDate(now));
   if (daysAgo <= 0) return formatClock(instant);
   if (daysAgo === 1) return t('Yesterday');
-  return moment(instant).format(daysAgo < 7 ? 'ddd' : 'D MMM');
+  return formatMoment(moment(instant), daysAgo < 7 ? 'ddd' : 'D MMM');
 }
 
 /** "49 min", "3 h" or "2 days". */
@@ -49,14 +56,13 @@ export function formatSpan(ms) {
 }
 
 export const formatMoney = (amount, currency) =>
-  new Intl.NumberFormat('en', { style: 'currency', currency }).format(amount);
+  formatNumber(amount, { style: 'currency', currency });
 
 /** "640 KB" or "1.2 MB". */
 export function formatFileSize(bytes) {
   const kilobytes = Math.max(1, Math.round(bytes / 1024));
   if (kilobytes < 1000) return t('{{size}} KB', { size: kilobytes });
-  const formatter = new Intl.NumberFormat(currentLanguage(), { maximumFractionDigits: 1 });
-  return t('{{size}} MB', { size: formatter.format(kilobytes / 1024) });
+  return t('{{size}} MB', { size: formatNumber(kilobytes / 1024, { maximumFractionDigits: 1 }) });
 }
 
 /** The parts of a line that are there, set off by dots. */

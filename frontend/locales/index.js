@@ -17,6 +17,7 @@ export const currentLanguage = () => language;
 
 /** The catalogue of `nextLanguage` must be loaded: see `services/language.js`. */
 export function setCurrentLanguage(nextLanguage) {
+  if (nextLanguage === language) return;
   language = nextLanguage;
   listeners.forEach((listener) => listener());
 }

@@ -1,6 +1,7 @@
 import { STANDINGS } from '#domain/records/access.js';
 import { defineText } from '@/locales';
 import { createHttp } from './http';
+import { getPreferredLanguage, restoreLanguage } from './language';
 import { createSession } from './session';
 import { openWorkspace } from './workspace';
 
@@ -85,6 +86,7 @@ export function createAccount(device) {
 
     /** With `takeOver`, another tab that has Innlet open gives way. */
     async start({ takeOver = false } = {}) {
+      await restoreLanguage(device);
       const standBack = () => become({ phase: 'elsewhere' });
       if (!(await device.claimStorage({ takeOver, onLost: standBack }))) return standBack();
       const account = JSON.parse(await settings.getItem(ACCOUNT_KEY));
@@ -102,7 +104,8 @@ export function createAccount(device) {
     async signIn(email, code) {
       await settleSignOut();
       const { name: deviceName, timeZone } = device;
-      const grant = await post('/auth/login', { email, code, deviceName, timeZone, cookie: !keychain });
+const language = await getPreferredLanguage(device);
+      const grant = await post('/auth/login', { email, code, deviceName, timeZone, language, cookie: !keychain });
       await keychain?.write(grant.refreshToken).catch(throwStorageFull);
       await enterWithGrant(grant);
     },

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { defineText } from '@/locales';
+import { currentLanguage, defineText } from '@/locales';
 
 const TIMEOUT_MS = 20_000;
 
@@ -25,8 +25,9 @@ export class ApiError extends Error {
 export function createHttp({ apiUrl, httpAdapter }) {
   const client = axios.create({ baseURL: apiUrl, timeout: TIMEOUT_MS, adapter: httpAdapter });
   return async (request) => {
+const headers = { ...request.headers, 'Accept-Language': currentLanguage() };
     try {
-      const { data } = await client.request(request);
+      const { data } = await client.request({ ...request, headers });
       if (typeof data === 'object') return data;
     } catch ({ response }) {
       if (response?.data?.code) throw new ApiError({ ...response.data, status: response.status });

@@ -8,14 +8,15 @@ import { sendWrite } from './send-write';
  * once and the call resolves to `{ id }`. Any other waits for the server, and resolves to the record or throws
  * an ApiError. Options: `shown` (more fields to draw while it waits), `quiet` (not worth telling anyone about),
  * `changesOthers` (it waits until the other records that it changed have been pulled), `subject` (names the record
- * beside a refusal) and `noRetry` (a refusal is final, so it is shown as a notice to dismiss).
+ * beside a refusal), `noRetry` (a refusal is final, so it is shown as a notice to dismiss) and `queues` (this write
+ * goes through the outbox although its type does not).
  */
 export function createWrites(workspace, replay) {
   const { store, device } = workspace;
 
-  async function write(entry) {
+  async function write({ queues, ...entry }) {
     const keyed = { ...entry, key: device.newId() };
-    if (!RECORD_TYPES[entry.type].queues) return sendWrite(workspace, keyed);
+    if (!queues && !RECORD_TYPES[entry.type].queues) return sendWrite(workspace, keyed);
     // As the server and a restarted app will see it: an `undefined` value must not override a default.
     const serialized = JSON.parse(JSON.stringify(keyed));
     store.dispatch(

@@ -1,6 +1,7 @@
 import { defineText } from '#domain/locales/texts.js';
 import { camelCase } from '../names.js';
-import { conflict, forbidden, invalid, Refusal, shutOut, signedOut } from '../refusals.js';
+import { conflict, forbidden, invalid, Refusal, shutOut, signedOut, translateRefusal } from '../refusals.js';
+import { getRequestLanguage } from '../translation.js';
 
 const BY_SQL_STATE = {
   IN401: signedOut,
@@ -23,14 +24,12 @@ export function refusalFor(error) {
 }
 
 export function answerError(error, request, reply) {
-  const refusal = refusalFor(error);
+  let refusal = refusalFor(error);
   if (!refusal) {
     request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-    return reply
-      .code(500)
-      .send({ code: 'server_error', message: defineText('Something went wrong on our side. Try again.') });
+    refusal = new Refusal(500, 'server_error', defineText('Something went wrong on our side. Try again.'));
   }
-  const { status, code, message, fields, retryAfterSeconds } = refusal;
+  const { status, code, retryAfterSeconds } = refusal;
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
-  return reply.code(status).send({ code, message, fields });
+  return reply.code(status).send({ code, ...translateRefusal(refusal, getRequestLanguage(request)) });
 }

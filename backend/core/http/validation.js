@@ -1,15 +1,22 @@
-import { invalid } from '../refusals.js';
+import * as z from 'zod';
+import { createLocalizedRefusal } from '../refusals.js';
 
-/** The clean form of `input`, or a refusal that names each field at fault. */
-export function parse(schema, input) {
-  const { data, error } = schema.safeParse(input ?? {});
-  if (!error) return data;
+/** The first message for each invalid field. Where the schema gives none, it is zod's own in `language`. */
+function getFieldErrors(schema, input, language) {
+  const { error } = schema.safeParse(input, { error: z.locales[language]().localeError });
   const fields = {};
   for (const { path, message } of error.issues) {
     const field = path.filter((part) => typeof part === 'string').join('.') || 'body';
     fields[field] ??= message;
   }
-  throw invalid(fields);
+  return fields;
+}
+
+/** The clean form of `input`, or a refusal that names each field at fault. */
+export function parse(schema, input) {
+  const { data, success } = schema.safeParse(input ?? {});
+  if (success) return data;
+  throw createLocalizedRefusal((language) => getFieldErrors(schema, input ?? {}, language));
 }
 
 /** Lets routes declare zod schemas for their body, query and params. */

@@ -21,7 +21,7 @@ async function standingOf(db, email) {
 }
 
 /** The member that a proven email address signs in as. Refuses with the reason when there is none. */
-export async function admit({ db, store }, { email, timeZone }) {
+export async function admit({ db, store }, { email, timeZone, language }) {
   const [membership] = (await db.owner.query(MEMBERSHIPS, [email])).rows;
   if (!membership) throw shutOut(await standingOf(db, email));
   if (membership.workspaceStatus !== 'active') throw shutOut(membership.workspaceStatus);
@@ -29,8 +29,11 @@ export async function admit({ db, store }, { email, timeZone }) {
   const { memberId, workspaceId, setsTimeZone } = membership;
   const [account] = (await db.owner.query(ACCOUNT, [email])).rows;
   await store.write(systemOf(workspaceId), async (tx) => {
-    if ((await tx.get(members, memberId)).status === 'revoked') throw shutOut('pending');
-    await tx.update(members, memberId, { status: 'active', userId: account.id });
+    const member = await tx.get(members, memberId);
+    if (member.status === 'revoked') throw shutOut('pending');
+    // The first device's language replaces the inviter's guess. Later devices follow the member's record.
+    const setsLanguage = language && (member.status === 'invited' || !member.language);
+    await tx.update(members, memberId, { status: 'active', userId: account.id, language: setsLanguage ? language : member.language });
     if (setsTimeZone && timeZone)
       await tx.update(workspaces, workspaceId, { timeZone }, { changedAt: +tx.now });
   });

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { defineText } from '#domain/locales/texts.js';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '#domain/records/access.js';
 import { Refusal } from '../../core/refusals.js';
-import { codeLetter } from './letters.js';
+import { composeCodeLetter } from './letters.js';
 
 const MAX_TRIES = 5;
 const PER_ADDRESS = ['codesPerAddress', 'codesPerAddressDaily'];
@@ -14,7 +14,7 @@ export function createCodes({ db, clock, secrets, adapters }, throttle) {
   const hash = (email, code) => secrets.digest('sign-in codes', `${email} ${code}`);
 
   return {
-    async send(email, client) {
+    async send(email, client, language) {
       await throttle.count('codesPerClient', client);
       for (const limit of PER_ADDRESS) await throttle.count(limit, email);
 
@@ -28,7 +28,7 @@ export function createCodes({ db, clock, secrets, adapters }, throttle) {
       const { outcome, reason } = await adapters.serverMail.send({
         to: email,
         branded: true,
-        ...codeLetter(code),
+        ...composeCodeLetter(language, { code }),
       });
       if (outcome === 'accepted') return;
       const message = defineText(

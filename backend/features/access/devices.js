@@ -3,7 +3,8 @@ import { notFound, signedOut } from '../../core/refusals.js';
 import { recheckSockets } from '../../core/sync/changes.js';
 
 const SELECT_ACCOUNT = `
-  select a.id, a.email from sessions s join members m on m.id = s.member_id join accounts a on a.id = m.user_id
+  select a.id, a.email, m.language
+  from sessions s join members m on m.id = s.member_id join accounts a on a.id = m.user_id
   where s.id = $1`;
 
 // By account and not by member: a device that is open in one workspace can switch to the others.

@@ -1,17 +1,19 @@
 import { randomUUID } from 'node:crypto';
+import { SOURCE_LANGUAGE } from '#domain/locales/texts.js';
 import { codeRequestSchema } from '#domain/records/access.js';
 import { members } from '#domain/records/members.js';
 import { workspaces } from '#domain/records/workspaces.js';
 import { systemOf } from '../../core/db/transaction.js';
 import { parse } from '../../core/http/validation.js';
-import { approvedLetter, rejectedLetter, suspendedLetter } from './letters.js';
+import { composeApprovalLetter, composeRejectionLetter, composeSuspensionLetter } from './letters.js';
 
 const WAITING = `
   select email, name, business_name as business, apartment_count as apartments, created_at as asked
   from access_requests where status = 'pending' order by created_at`;
 
 const OWNED_WORKSPACES = `
-  select m.workspace_id from member_access a join members m using (id) where a.email = $1 and m.role = 'owner'`;
+  select m.workspace_id, m.language from member_access a join members m using (id)
+  where a.email = $1 and m.role = 'owner'`;
 
 /** What the server's operator can do. Each verdict gives `{ email, told }`. */
 export function createOperator({ config, db, store, adapters }) {
@@ -37,11 +39,11 @@ export function createOperator({ config, db, store, adapters }) {
     const { email } = parse(codeRequestSchema, { email: typedEmail ?? '' });
     const request = await firstRow('select * from access_requests where email = $1', [email]);
     // After an ownership transfer, one address can own several.
-    const workspaceIds = (await db.owner.query(OWNED_WORKSPACES, [email])).rows.map(
-      (row) => row.workspace_id,
-    );
+    const { rows: ownerRows } = await db.owner.query(OWNED_WORKSPACES, [email]);
+const workspaceIds = ownerRows.map((row) => row.workspace_id);
     if (!request && workspaceIds.length === 0) throw new Error(`${email} has not asked for access.`);
-    const letter = await decide({ email, request, workspaceIds });
+    const language = ownerRows[0]?.language ?? request?.language ?? SOURCE_LANGUAGE;
+const letter = await decide({ email, request, workspaceIds, language });
     const { outcome } = await adapters.serverMail.send({ to: email, branded: true, ...letter });
     return { email, told: outcome === 'accepted' };
   };
@@ -50,22 +52,22 @@ export function createOperator({ config, db, store, adapters }) {
     listRequests: async () => (await db.owner.query(WAITING)).rows,
 
     /** Also lifts a suspension. */
-    approve: verdict(async ({ email, request, workspaceIds }) => {
+    approve: verdict(async ({ email, request, workspaceIds, language }) => {
       await (workspaceIds.length > 0 ? setStatus(workspaceIds, 'active') : openWorkspace(request));
       await answerRequest(email, 'approved');
-      return approvedLetter(config.publicUrl);
+      return composeApprovalLetter(language, { publicUrl: config.publicUrl });
     }),
 
-    reject: verdict(async ({ email, workspaceIds }) => {
+    reject: verdict(async ({ email, workspaceIds, language }) => {
       if (workspaceIds.length > 0) throw new Error(`${email} already has a workspace. Suspend it instead.`);
       await answerRequest(email, 'rejected');
-      return rejectedLetter();
+      return composeRejectionLetter(language);
     }),
 
-    suspend: verdict(async ({ email, workspaceIds }) => {
+    suspend: verdict(async ({ email, workspaceIds, language }) => {
       if (workspaceIds.length === 0) throw new Error(`${email} owns no workspace.`);
       await setStatus(workspaceIds, 'suspended');
-      return suspendedLetter();
+      return composeSuspensionLetter(language);
     }),
   };
 }

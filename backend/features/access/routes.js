@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { accessRequestSchema, codeRequestSchema, loginSchema } from '#domain/records/access.js';
 import { MEDIA_TOKENS } from '../../core/http/tokens.js';
+import { getRequestLanguage } from '../../core/translation.js';
 import { admit } from './admission.js';
 import { createCodes } from './codes.js';
 import { requestAccess } from './requests.js';
@@ -33,12 +34,12 @@ export function accessRoutes(app, context) {
 
   app.post('/access-requests', { schema: { body: accessRequestSchema } }, async (request, reply) => {
     await throttle.count('requestsPerClient', clientOf(request));
-    await requestAccess(context, request.body);
+    await requestAccess(context, request.body, getRequestLanguage(request));
     return reply.code(201).send({ status: 'pending' });
   });
 
   app.post('/auth/code', { schema: { body: codeRequestSchema } }, async (request) => {
-    await codes.send(request.body.email, clientOf(request));
+    await codes.send(request.body.email, clientOf(request), getRequestLanguage(request));
     return { status: 'sent' };
   });
 

@@ -1,13 +1,13 @@
 import { apartments } from '#domain/records/apartments.js';
 import { bookings } from '#domain/records/bookings.js';
 import { conversations } from '#domain/records/conversations.js';
-import { members } from '#domain/records/members.js';
+import { getMemberLanguage, members } from '#domain/records/members.js';
 import { workspaces } from '#domain/records/workspaces.js';
 import { alertChannelsOf, mayHearOf } from '#domain/rules/alerts.js';
 import { systemOf } from '../../core/db/transaction.js';
 import { sendLetter } from '../access/index.js';
 import { noteHealth, openConnection } from '../connections/index.js';
-import { wordAlert } from './wording.js';
+import { formatAlert } from './wording.js';
 
 /** For each cause, the messages of a conversation that still need someone. */
 const OUTSTANDING = {
@@ -38,10 +38,11 @@ export async function raiseAlert({ config }, tx, { cause, conversationId }) {
   ]);
   const apartment = booking && (await tx.get(apartments, booking.apartmentId));
   const url = `${config.publicUrl}/app/inbox/${conversationId}`;
-  const { text, letter } = wordAlert(cause, { booking, apartment, workspace, url });
 
   for (const member of team.filter((each) => mayHearOf(each, conversation))) {
-    notifyMember(tx, member, alertChannelsOf(workspace, member), { text, letter });
+const language = getMemberLanguage(member);
+const alert = formatAlert(cause, { booking, apartment, workspace, url, language });
+notifyMember(tx, member, alertChannelsOf(workspace, member), alert);
   }
 }
 

@@ -5,7 +5,8 @@ import { workspaces } from '#domain/records/workspaces.js';
 import { fillIn } from '#domain/rules/placeholders.js';
 import { placeholdersOf, unknownPlaceholders } from '#domain/rules/template-advice.js';
 import { foldText } from '#domain/rules/text.js';
-import { conflict, invalid } from '../../core/refusals.js';
+import { conflict, createLocalizedRefusal } from '../../core/refusals.js';
+import { createTranslator } from '../../core/translation.js';
 
 // One queue, so that the messenger's list is never read halfway through a submission.
 const inTurn = (tx) => ({ queue: `approvals ${tx.workspaceId}` });
@@ -27,7 +28,10 @@ export async function requestApproval(tx, { id, name, language, body }) {
     throw conflict(defineText('Connect WhatsApp in Settings first.'));
   const [unknown] = unknownPlaceholders(body);
   if (unknown)
-    throw invalid({ body: `${unknown.typed} is not a placeholder. Did you mean ${unknown.nearest}?` });
+    {throw createLocalizedRefusal((requestLanguage) => {
+ const t = createTranslator(requestLanguage);
+ return { body: t('{{typed}} is not a placeholder. Did you mean {{nearest}}?', unknown) };
+});}
 
   const [earlier] = await tx.select(approvals, 'language = $1 and body = $2', [language, body]);
   if (earlier && earlier.status !== 'failed') return earlier;

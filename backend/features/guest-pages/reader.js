@@ -1,5 +1,5 @@
 import { PAGE_WORDS } from '#domain/phrases/guest-pages/index.js';
-import { readLanguage } from '#domain/rules/language.js';
+import { parseAcceptLanguage, readLanguage } from '#domain/rules/language.js';
 import { LISTING_TEXTS, textsOf } from '#domain/rules/listing-texts.js';
 
 const MAPS_LINKS = [
@@ -14,7 +14,7 @@ const MAPS_LINKS = [
 export function readerOf({ query, headers }, { apartment, guestLanguage } = {}) {
   const written = apartment ? LISTING_TEXTS.flatMap((field) => Object.keys(textsOf(apartment, field))) : [];
   const languages = [...new Set([...Object.keys(PAGE_WORDS), ...written])];
-  const accepted = (headers['accept-language'] ?? '').split(',').map((range) => range.split(';')[0]);
+  const accepted = parseAcceptLanguage(headers['accept-language']);
   const language = [query.lang, guestLanguage, ...accepted, 'en']
     .map((tag) => readLanguage(String(tag)))
     .find((code) => languages.includes(code));

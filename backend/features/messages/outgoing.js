@@ -1,6 +1,7 @@
 import { defineText } from '#domain/locales/texts.js';
 import { bookings } from '#domain/records/bookings.js';
 import { conversations } from '#domain/records/conversations.js';
+import { getMemberLanguage, members } from '#domain/records/members.js';
 import { messages } from '#domain/records/messages.js';
 import { templates } from '#domain/records/templates.js';
 import { approvedFormOf } from '#domain/rules/approvals.js';
@@ -9,6 +10,7 @@ import { canResolveFailure, canRetry, channelsLeft } from '#domain/rules/message
 import { renderTemplate } from '#domain/rules/placeholders.js';
 import { detailsIn } from '#domain/rules/stay-details.js';
 import { conflict, forbidden, invalid } from '../../core/refusals.js';
+import { createTranslator } from '../../core/translation.js';
 import { newAttempt, saveProgress } from './attempts.js';
 import { enqueueDelivery } from './delivery-queue.js';
 import { handleOf } from './handles.js';
@@ -144,12 +146,13 @@ export async function queueTest(tx, { id, channel, to }) {
     await publishReach(tx, begun.id);
     return begun;
   });
-  const body = defineText('This is a test from Innlet. Reply to it, and your answer will show in the inbox.');
+  const t = createTranslator(getMemberLanguage(await tx.get(members, tx.memberId)));
+  const body = t('This is a test from Innlet. Reply to it, and your answer will show in the inbox.');
   return queueMessage(tx, {
     id,
     conversationId: conversation.id,
     channel,
     body,
-    subject: defineText('A test from Innlet'),
+    subject: t('A test from Innlet'),
   });
 }

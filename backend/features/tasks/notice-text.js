@@ -1,41 +1,54 @@
 import moment from 'moment-timezone';
+import { formatInLanguage } from '#domain/locales/dates.js';
+import { defineText } from '#domain/locales/texts.js';
+import { createTranslator } from '../../core/translation.js';
 
 // A notice never quotes a task's title, instructions or comment, since those may contain a door code.
 
 const MAX_SMS_LINES = 3;
 
-const TYPE_LABELS = { cleaning: 'Cleaning', maintenance: 'Maintenance', check_in: 'Check-in' };
-const KIND_LABELS = {
-  assigned: 'New',
-  moved: 'Moved',
-  cancelled: 'Cancelled',
-  unassigned: 'No longer yours',
+const TYPE_LABELS = { cleaning: defineText('Cleaning'), maintenance: defineText('Maintenance'), check_in: defineText('Check-in') };
+const CHANGE_TEXTS = {
+  assigned: defineText('New: {{type}} at {{assignment}}'),
+  moved: defineText('Moved: {{type}} at {{assignment}} (was {{previous}})'),
+  cancelled: defineText('Cancelled: {{type}} at {{assignment}}'),
+  unassigned: defineText('No longer yours: {{type}} at {{assignment}}'),
 };
 
 // The date is always spelled out, because the notice may be read on the next day.
-const formatDueAt = ({ dueAt, apartment }) =>
-  moment.tz(dueAt, apartment.timeZone).locale('en').format('ddd D MMM HH:mm');
+const formatDueAt = ({ dueAt, apartment }, language) =>
+  formatInLanguage(moment.tz(dueAt, apartment.timeZone), 'ddd D MMM HH:mm', language);
 
-const formatAssignment = (assignment) => `${assignment.apartment.name}, ${formatDueAt(assignment)}`;
+const formatAssignment = (assignment, language) => `${assignment.apartment.name}, ${formatDueAt(assignment, language)}`;
 
-function formatChange({ kind, type, previous, current }) {
-  const line = `${KIND_LABELS[kind]}: ${TYPE_LABELS[type]} at ${formatAssignment(current ?? previous)}`;
-  if (kind !== 'moved') return line;
-  const isSameApartment = previous.apartmentId === current.apartmentId;
-  return `${line} (was ${isSameApartment ? formatDueAt(previous) : formatAssignment(previous)})`;
+function formatChange({ kind, type, previous, current }, language) {
+  const t = createTranslator(language);
+  const formatPrevious = previous?.apartmentId === current?.apartmentId ? formatDueAt : formatAssignment;
+  return t(CHANGE_TEXTS[kind], {
+    type: t(TYPE_LABELS[type]),
+    assignment: formatAssignment(current ?? previous, language),
+    previous: previous && formatPrevious(previous, language),
+  });
 }
 
 /** One notice for all `changes`, as the `text` and the `letter` that `notifyMember` takes. */
-export function formatTaskNotice(changes, { workspace, url }) {
-  const lines = changes.map(formatChange);
+export function formatTaskNotice(changes, { workspace, url, language }) {
+  const t = createTranslator(language);
+  const workspaceName = workspace.name;
+  const lines = changes.map((change) => formatChange(change, language));
   const omittedCount = lines.length - MAX_SMS_LINES;
-  const smsLines = omittedCount > 0 ? [...lines.slice(0, MAX_SMS_LINES), `and ${omittedCount} more`] : lines;
+  const smsLines = omittedCount > 0 ? [...lines.slice(0, MAX_SMS_LINES), t('and {{count}} more', { count: omittedCount })] : lines;
   return {
-    text: [`Innlet, ${workspace.name}`, ...smsLines, url].join('\n'),
+    text: [`Innlet, ${workspaceName}`, ...smsLines, url].join('\n'),
     letter: {
-      subject: lines.length === 1 ? lines[0] : `${lines.length} changes to your jobs at ${workspace.name}`,
-      body: `Your schedule at ${workspace.name} has changed.\n\n${lines.join('\n')}\n\nYou can choose how you hear about changes in Settings.`,
-      action: { label: 'Open your schedule', url },
+      language,
+      subject: lines.length === 1 ? lines[0] : t('{{count}} changes to your jobs at {{workspaceName}}', { count: lines.length, workspaceName }),
+      body: [
+        t('Your schedule at {{workspaceName}} has changed.', { workspaceName }),
+        lines.join('\n'),
+        t('You can choose how you hear about changes in Settings.'),
+      ].join('\n\n'),
+      action: { label: t('Open your schedule'), url },
     },
   };
 }

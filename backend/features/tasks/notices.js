@@ -1,5 +1,5 @@
 import { apartments } from '#domain/records/apartments.js';
-import { isHost, members } from '#domain/records/members.js';
+import { getMemberLanguage, isHost, members } from '#domain/records/members.js';
 import { tasks } from '#domain/records/tasks.js';
 import { workspaces } from '#domain/records/workspaces.js';
 import { ascending } from '#domain/rules/order.js';
@@ -81,6 +81,6 @@ export async function sendTaskNotice(tx, memberId, publicUrl) {
     tx.get(workspaces, tx.workspaceId),
   ]);
   if (isHost(member) || member.status !== 'active' || workspace.status !== 'active') return;
-  const notice = formatTaskNotice(changes, { workspace, url: `${publicUrl}/app/` });
+  const notice = formatTaskNotice(changes, { workspace, url: `${publicUrl}/app/`, language: getMemberLanguage(member) });
   notifyMember(tx, member, member.taskNoticeChannels, notice);
 }

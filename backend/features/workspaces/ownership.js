@@ -1,5 +1,5 @@
 import { defineText } from '#domain/locales/texts.js';
-import { canBecomeOwner, members } from '#domain/records/members.js';
+import { canBecomeOwner, getMemberLanguage, members } from '#domain/records/members.js';
 import { createDeletionSchema, workspaces } from '#domain/records/workspaces.js';
 import { parse } from '../../core/http/validation.js';
 import { forbidden, invalid } from '../../core/refusals.js';
@@ -25,7 +25,7 @@ export async function transferOwnership(tx, id, memberId, publicUrl) {
     const previous = await tx.update(members, workspace.ownerId, { role: 'manager' });
     await tx.update(members, memberId, { role: 'owner' });
     const details = { ownerName: previous.displayName, workspaceName: workspace.name, publicUrl };
-    sendLetter(tx, { to: successor.email, ...composeOwnershipLetter(details) });
+    sendLetter(tx, { to: successor.email, ...composeOwnershipLetter(getMemberLanguage(successor), details) });
     return tx.update(workspaces, id, { ownerId: memberId });
   });
 }
@@ -41,7 +41,10 @@ export async function deleteWorkspace(tx, id, confirmation) {
 
   // Every storage path starts with the workspace id.
   tx.enqueue('remove_file', { storagePath: id, ...WITHOUT_WORKSPACE });
-  const letter = composeDeletionLetter({ ownerName: owner.displayName, workspaceName: workspace.name });
-  for (const { email } of team) sendLetter(tx, { to: email, ...letter, ...WITHOUT_WORKSPACE });
+  const details = { ownerName: owner.displayName, workspaceName: workspace.name };
+  for (const member of team) {
+    const letter = composeDeletionLetter(getMemberLanguage(member), details);
+    sendLetter(tx, { to: member.email, ...letter, ...WITHOUT_WORKSPACE });
+  }
   return { status: 'deleted' };
 }

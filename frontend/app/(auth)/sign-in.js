@@ -3,6 +3,7 @@ import Welcome from '@/components/access/Welcome';
 import EmailField from '@/components/forms/EmailField';
 import FormField from '@/components/forms/FormField';
 import FormProblem from '@/components/forms/FormProblem';
+import LanguageButton from '@/components/language/LanguageButton';
 import { Button } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useServerForm } from '@/hooks/useServerForm';
@@ -23,6 +24,7 @@ export default function SignInScreen({ navigation }) {
     <Welcome
       title={t('Sign in')}
       body={t('We’ll email you a code. No password needed.')}
+      footer={<LanguageButton />}
       link={{
         lead: t('New here?'),
         label: t('Request access'),

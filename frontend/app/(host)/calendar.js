@@ -16,6 +16,7 @@ import { useRefresh } from '@/hooks/useRefresh';
 import { useToday } from '@/hooks/useToday';
 import { useWide } from '@/hooks/useWide';
 import { t } from '@/locales';
+import { formatMoment } from '@/locales/format';
 import { selectCalendarRows } from '@/store/selectors/calendar';
 import { LAYOUT } from '@/styles/theme';
 
@@ -31,7 +32,7 @@ export default function CalendarScreen() {
   const [chosenDate, setChosenDate] = useState(null);
   const [isJumpSheetOpen, setJumpSheetOpen] = useState(false);
   const anchorDate = chosenDate ?? today;
-  const titles = { title: t('Calendar'), subtitle: moment.utc(today).format('dddd D MMMM') };
+  const titles = { title: t('Calendar'), subtitle: formatMoment(moment.utc(today), 'dddd D MMMM') };
 
   function jumpToDate(date) {
     setJumpSheetOpen(false);

@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import LanguageRow from '@/components/language/LanguageRow';
 import SectionHeader from '@/components/navigation/SectionHeader';
 import HostSettings from '@/components/settings/HostSettings';
 import OwnerSettings from '@/components/settings/OwnerSettings';
@@ -31,6 +32,7 @@ export default function SettingsScreen() {
       {host && <HostSettings />}
       <Section title={t('Account')}>
         <RowGroup>
+<LanguageRow />
           <SettingsRow
             screen="devices"
             icon="phone-portrait"

@@ -2,7 +2,7 @@ import moment from 'moment';
 import { nativeLanguageName } from '#domain/rules/language.js';
 import { daysBetween } from '#domain/rules/stays.js';
 import { defineText, t } from '@/locales';
-import { dotted, formatDate } from '@/locales/format';
+import { dotted, formatDate, formatMoment } from '@/locales/format';
 
 const STATES = {
   free: { label: defineText('Free tonight'), tone: 'grey' },
@@ -32,7 +32,7 @@ export function nextArrivalText(apartment, { next, today }) {
   const days = daysBetween(today, next.checkIn);
   if (days === 0) return t('{{name}} arrives {{time}}', { name, time: apartment.checkInTime });
   if (days === 1) return t('{{name}} arrives tomorrow', { name });
-  const day = days < 7 ? moment.utc(next.checkIn).format('dddd') : formatDate(next.checkIn);
+  const day = days < 7 ? formatMoment(moment.utc(next.checkIn), 'dddd') : formatDate(next.checkIn);
   return t('{{name}} arrives {{day}}', { name, day });
 }
 

@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
-import { englishLanguageName } from '#domain/rules/language.js';
 import { channelName } from '@/components/messages/words';
 import { defineText, t } from '@/locales';
+import { formatMoment } from '@/locales/format';
 
 /** `sign` is the direction in which each trigger's offset runs. */
 export const TRIGGER_LOOKS = {
@@ -40,12 +40,11 @@ export function timingInWords({ trigger, offsetHours }) {
 
 export const channelsInWords = (channels) => channels.map((channel) => channelName(channel)).join(' → ');
 
-export const languageInWords = (code) => t(englishLanguageName(code));
 
 /** "Wed 14 Jul, 15:00 in Lisbon". */
 export const sendTimeInWords = (at, { timeZone }) =>
   t('{{time}} in {{place}}', {
-    time: moment.tz(at, timeZone).format('ddd D MMM, HH:mm'),
+    time: formatMoment(moment.tz(at, timeZone), 'ddd D MMM, HH:mm'),
     place: timeZone.split('/').pop().replaceAll('_', ' '),
   });
 

@@ -10,7 +10,7 @@ import { openMaps } from './maps';
 import { openFolder } from './files';
 import { hapticTick } from './haptics';
 import { watchNetwork } from './network';
-import { rememberOpeningPath, warnOnClose } from './page';
+import { rememberOpeningPath, setPageLanguage, warnOnClose } from './page';
 import { sharePdf } from './pdf';
 import { openSettings, pickFiles, watchDrops } from './pickers';
 import { deletePickedFile, deleteTemporaryFiles, exportFile } from './private-files';
@@ -48,5 +48,6 @@ export const createDevice = ({ apiUrl }) => ({
   watchDrops,
   openSettings,
   warnOnClose,
+  setPageLanguage,
   takeOpeningPath: rememberOpeningPath(),
 });

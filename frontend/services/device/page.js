@@ -15,3 +15,8 @@ export function rememberOpeningPath() {
   const paths = inBrowser ? [window.location.pathname + window.location.search] : [];
   return () => paths.pop();
 }
+
+/** Sets `<html lang>`, which a browser's screen reader and hyphenation follow. */
+export function setPageLanguage(language) {
+  if (inBrowser) document.documentElement.lang = language;
+}

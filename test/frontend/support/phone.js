@@ -77,6 +77,7 @@ export function createPhone() {
     openSettings: jest.fn(async () => {}),
     openPage: jest.fn(async () => {}),
     shareText: jest.fn(async () => {}),
+    setPageLanguage: () => {},
     warnOnClose: () => undefined,
     takeOpeningPath: () => undefined,
 

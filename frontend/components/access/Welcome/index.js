@@ -2,7 +2,7 @@ import { Button, Card, Logo, Screen, Stack, Text } from '@/components/ui';
 import { t } from '@/locales';
 
 /** The frame of every screen before sign-in: the logo, one card, and a `link` ({ lead, label, onPress }) below. */
-export default function Welcome({ title, body, leading, small, link, children }) {
+export default function Welcome({ title, body, leading, small, link, footer, children }) {
   return (
     <Screen welcome>
       <Stack align="center" gap="sm" pad="lg">
@@ -32,6 +32,7 @@ export default function Welcome({ title, body, leading, small, link, children })
           <Button variant="text" label={link.label} onPress={link.onPress} />
         </Stack>
       )}
+{footer}
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { englishLanguageName } from '#domain/rules/language.js';
 import { ENOUGH_PHOTOS, listingGaps } from '#domain/rules/listing.js';
 import { Icon, Row, RowGroup } from '@/components/ui';
 import { useOccupancy } from '@/hooks/useOccupancy';
@@ -7,6 +6,7 @@ import { useOpen } from '@/hooks/useOpen';
 import { usePhotos } from '@/hooks/usePhotos';
 import { defineText, t } from '@/locales';
 import { dotted, formatStayDates } from '@/locales/format';
+import { getLanguageName } from '@/locales/names';
 import { useEditPart } from '../useEditPart';
 
 const ESSENTIALS = {
@@ -35,7 +35,7 @@ export default function ListingChecklist({ apartment }) {
       return { title: t(title, { photos: ENOUGH_PHOTOS }), icon, onPress };
     }),
     ...languages.map(({ language, firstStay }) => ({
-      title: t('Texts in {{language}}', { language: t(englishLanguageName(language)) }),
+      title: t('Texts in {{language}}', { language: getLanguageName(language) }),
       detail: dotted(firstStay.guestName, formatStayDates(firstStay)),
       icon: 'language',
       onPress: () => edit('texts', language),

@@ -5,6 +5,7 @@ import { DATE_FORMAT } from '#domain/rules/stays.js';
 import { Sheet } from '@/components/modals';
 import { Button, Chip, ChipRow, DateField } from '@/components/ui';
 import { t } from '@/locales';
+import { formatMoment } from '@/locales/format';
 
 const MONTH_SHORTCUT_COUNT = 12;
 
@@ -30,7 +31,7 @@ function JumpForm({ today, onJump }) {
         {months.map((month) => (
           <Chip
             key={month.valueOf()}
-            label={month.format('MMM YYYY')}
+            label={formatMoment(month, 'MMM YYYY')}
             onPress={() => onJump(month.format(DATE_FORMAT))}
           />
         ))}

@@ -1,6 +1,7 @@
 import moment from 'moment';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { formatMoment } from '@/locales/format';
 import { measureDay } from '../geometry';
 import GridText from '../GridText';
 import styles from './styles';
@@ -14,7 +15,7 @@ export const DayHeading = memo(function DayHeading({ date, isToday, axis }) {
   return (
     <View style={[styles.dayHeading, isToday && styles.todayHeading, measureDay(date, axis)]}>
       <GridText variant={startsMonth ? 'tag' : 'caption'} tone={tone}>
-        {day.format(startsMonth ? 'MMM' : 'ddd')}
+        {formatMoment(day, startsMonth ? 'MMM' : 'ddd')}
       </GridText>
       <GridText variant="strong" tone={tone}>
         {day.date()}

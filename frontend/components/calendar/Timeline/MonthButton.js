@@ -2,6 +2,7 @@ import moment from 'moment';
 import { Icon, Stack, Tappable } from '@/components/ui';
 import { useWide } from '@/hooks/useWide';
 import { t } from '@/locales';
+import { formatMoment } from '@/locales/format';
 import GridText from '../GridText';
 import styles from './styles';
 
@@ -12,13 +13,13 @@ export default function MonthButton({ month, onPress }) {
   return (
     <Tappable
       highlight
-      label={t('{{month}}: go to a date', { month: firstDay.format('MMMM YYYY') })}
+      label={t('{{month}}: go to a date', { month: formatMoment(firstDay, 'MMMM YYYY') })}
       onPress={onPress}
       style={styles.monthButton}
     >
       <GridText variant="caption">{firstDay.year()}</GridText>
       <Stack row gap="xs">
-        <GridText variant="strong">{firstDay.format(wide ? 'MMMM' : 'MMM')}</GridText>
+        <GridText variant="strong">{formatMoment(firstDay, wide ? 'MMMM' : 'MMM')}</GridText>
         <Icon name="chevron-down" tone="soft" size={14} />
       </Stack>
     </Tappable>

@@ -1,15 +1,10 @@
 import { currencies } from 'countries-list/currencies';
 import { SelectField } from '@/components/ui';
+import { getCurrencyName } from '@/locales/names';
+import { sortByLabel } from '../sortByLabel';
 
-const OPTIONS = Object.entries(currencies)
-  .map(([code, { name, native, symbol }]) => ({
-    value: code,
-    label: name,
-    detail: code,
-    keywords: `${native} ${symbol}`,
-  }))
-  .sort((a, b) => (a.label < b.label ? -1 : 1));
+const getCurrencyOptions = () => sortByLabel(Object.entries(currencies).map(([code, { native, symbol }]) => ({ value: code, label: getCurrencyName(code), detail: code, keywords: `${native} ${symbol}` })));
 
 export default function CurrencyField(props) {
-  return <SelectField icon="cash-outline" options={OPTIONS} placeholder={props.value} {...props} />;
+  return <SelectField icon="cash-outline" options={getCurrencyOptions()} placeholder={props.value} {...props} />;
 }

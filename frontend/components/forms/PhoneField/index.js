@@ -6,16 +6,18 @@ import { ChoiceSheet } from '@/components/modals';
 import { Chip, Field } from '@/components/ui';
 import { useDevice } from '@/contexts/DeviceContext';
 import { t } from '@/locales';
+import { getCountryName } from '@/locales/names';
+import { sortByLabel } from '../sortByLabel';
 
-const COUNTRY_OPTIONS = getCountries()
-  .filter((code) => countries[code])
-  .sort((a, b) => (countries[a].name < countries[b].name ? -1 : 1))
-  .map((code) => ({
+function getCountryOptions() {
+  const codes = getCountries().filter((code) => countries[code]);
+  return sortByLabel(codes.map((code) => ({ code, label: getCountryName(code) }))).map(({ code, label }) => ({
     value: code,
-    label: `${getEmojiFlag(code)}  ${countries[code].name}`,
+    label: `${getEmojiFlag(code)}  ${label}`,
     detail: `+${getCountryCallingCode(code)}`,
-    keywords: `${code} ${countries[code].native}`,
+    keywords: `${code} ${countries[code].native} ${countries[code].name}`,
   }));
+}
 
 // An incomplete national number gets its code too, so that the error says what is really wrong with it.
 const withCountry = (typed, country) =>
@@ -62,7 +64,7 @@ export default function PhoneField({ value, onChange, hint, ...rest }) {
         onClose={() => setPicking(false)}
         title={t('Country')}
         icon="globe-outline"
-        options={COUNTRY_OPTIONS}
+        options={getCountryOptions()}
         value={country ?? null}
         onChange={(next) => change(typed, next)}
       />

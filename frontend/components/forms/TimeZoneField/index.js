@@ -1,6 +1,6 @@
-import { countries } from 'countries-list';
 import moment from 'moment-timezone';
 import { SelectField } from '@/components/ui';
+import { getCountryName } from '@/locales/names';
 
 /** "Lisbon", for Europe/Lisbon. */
 export const zoneCity = (zone) => zone.split('/').pop().replaceAll('_', ' ');
@@ -8,22 +8,23 @@ export const zoneCity = (zone) => zone.split('/').pop().replaceAll('_', ' ');
 const COUNTRIES_BY_ZONE = { UTC: [] };
 for (const code of moment.tz.countries()) {
   for (const zone of moment.tz.zonesForCountry(code))
-    (COUNTRIES_BY_ZONE[zone] ??= []).push(countries[code]?.name);
+    (COUNTRIES_BY_ZONE[zone] ??= []).push(code);
 }
 
 const optionFor = (zone) => ({
   value: zone,
   label: zoneCity(zone),
-  detail: COUNTRIES_BY_ZONE[zone]?.join(', '),
+  detail: COUNTRIES_BY_ZONE[zone]?.map(getCountryName).join(', '),
   keywords: zone,
 });
 
-const OPTIONS = Object.keys(COUNTRIES_BY_ZONE)
+const getZoneOptions = () => Object.keys(COUNTRIES_BY_ZONE)
   .map(optionFor)
   .sort((a, b) => (a.label < b.label ? -1 : 1));
 
 export default function TimeZoneField({ value, ...rest }) {
+  const zoneOptions = getZoneOptions();
   // A device may report an older name for its zone, such as Asia/Calcutta.
-  const options = value && !COUNTRIES_BY_ZONE[value] ? [optionFor(value), ...OPTIONS] : OPTIONS;
+  const options = value && !COUNTRIES_BY_ZONE[value] ? [optionFor(value), ...zoneOptions] : zoneOptions;
   return <SelectField icon="globe-outline" value={value} options={options} {...rest} />;
 }

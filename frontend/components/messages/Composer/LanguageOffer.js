@@ -1,9 +1,9 @@
-import { englishLanguageName } from '#domain/rules/language.js';
 import { Button, Icon, IconButton, Stack, Text } from '@/components/ui';
 import { useWrites } from '@/contexts/WorkspaceContext';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
+import { getLanguageName } from '@/locales/names';
 import styles from './styles';
 
 /** Offers the language that the guest writes in. A host changes the booking's; anyone else, their own replies'. */
@@ -14,7 +14,7 @@ export default function LanguageOffer({ thread: { id, booking, conversation }, c
   const code = conversation?.writesIn;
   const settled = [booking?.guestLanguage, conversation?.declinedLanguage, composer.language];
   if (!booking || !code || settled.includes(code)) return null;
-  const language = t(englishLanguageName(code));
+  const language = getLanguageName(code);
 
   async function accept() {
     if (!host) return composer.change({ language: code });
@@ -36,7 +36,7 @@ export default function LanguageOffer({ thread: { id, booking, conversation }, c
           variant="plain"
           tone="blue"
           icon="close"
-          label={t('Keep {{language}}', { language: t(englishLanguageName(booking.guestLanguage)) })}
+          label={t('Keep {{language}}', { language: getLanguageName(booking.guestLanguage) })}
           onPress={decline}
         />
       </Stack>

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { REPLY_GROUPS } from '#domain/phrases/index.js';
-import { englishLanguageName, nativeLanguageName } from '#domain/rules/language.js';
+import {  nativeLanguageName } from '#domain/rules/language.js';
 import { matcherFor } from '#domain/rules/text.js';
 import { Sheet } from '@/components/modals';
 import { Chip, EmptyState, List, SearchField, Skeleton, Stack, Tappable, Text } from '@/components/ui';
 import { t } from '@/locales';
+import { getLanguageName } from '@/locales/names';
 import styles from './styles';
 import { useReadingLanguage, useReplies } from './useReplies';
 
@@ -68,7 +69,7 @@ export default function ReplyPicker({ composer, onChangeReading, onClose, ...res
       icon="chatbubbles-outline"
       title={t('Everyday replies')}
       subtitle={t('The guest gets it in {{language}}.', {
-        language: t(englishLanguageName(replies.language)),
+        language: getLanguageName(replies.language),
       })}
       onClose={onClose}
       {...rest}

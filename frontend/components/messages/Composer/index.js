@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ATTACHMENT_TYPES } from '#domain/rules/attachments.js';
-import { englishLanguageName, nativeLanguageName } from '#domain/rules/language.js';
+import {  nativeLanguageName } from '#domain/rules/language.js';
 import { isRightToLeft } from '#domain/rules/text.js';
 import { languageOptions } from '@/components/forms/languages';
 import { ChoiceSheet } from '@/components/modals';
@@ -9,6 +9,7 @@ import DropZone from '@/components/uploads/DropZone';
 import { useFilePicker } from '@/components/uploads/useFilePicker';
 import { useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
+import { getLanguageName } from '@/locales/names';
 import { CHANNEL_LOOKS, channelName } from '../words';
 import ChannelHint from './ChannelHint';
 import ChannelPicker from './ChannelPicker';
@@ -37,7 +38,7 @@ export default function Composer({ thread }) {
   });
   const placeholder = files.content
     ? t('Add a caption…')
-    : t('Write in {{language}}…', { language: t(englishLanguageName(language)) });
+    : t('Write in {{language}}…', { language: getLanguageName(language) });
 
   const sendOnShortcut = ({ nativeEvent: { key, ctrlKey, metaKey } }) =>
     key === 'Enter' && (ctrlKey || metaKey) && send();

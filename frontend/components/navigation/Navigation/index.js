@@ -1,4 +1,6 @@
 import { DarkTheme, getStateFromPath, NavigationContainer } from '@react-navigation/native';
+import { use } from 'react';
+import { NavigationRestoreContext } from '@/contexts/NavigationRestoreContext';
 import { COLORS } from '@/styles/theme';
 
 const THEME = {
@@ -11,7 +13,8 @@ const DOCUMENT_TITLE = { formatter: (options) => (options?.title ? `${options.ti
 /** The linking configuration for screens by name and path. The web app lives under /app. */
 export const addressesOf = (initialRouteName, screens) => ({ path: 'app', initialRouteName, screens });
 
-export default function Navigation({ addresses, stateAt = getStateFromPath, ...rest }) {
+export default function Navigation({ addresses, stateAt = getStateFromPath, initialState, ...rest }) {
+  const { navigationRef, restoredState } = use(NavigationRestoreContext);
   const linking = { prefixes: ['innlet://'], config: addresses, getStateFromPath: stateAt };
-  return <NavigationContainer theme={THEME} linking={linking} documentTitle={DOCUMENT_TITLE} {...rest} />;
+  return <NavigationContainer ref={navigationRef} initialState={restoredState ?? initialState} theme={THEME} linking={linking} documentTitle={DOCUMENT_TITLE} {...rest} />;
 }

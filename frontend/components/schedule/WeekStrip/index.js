@@ -5,7 +5,7 @@ import { isTaskOpen } from '#domain/rules/tasks.js';
 import { Button, IconButton, Stack, Tappable, Text } from '@/components/ui';
 import { chosenProps } from '@/components/ui/Tappable/chosen';
 import { t } from '@/locales';
-import { dotted, formatDate, formatStayDates } from '@/locales/format';
+import { dotted, formatDate, formatMoment, formatStayDates } from '@/locales/format';
 import styles from './styles';
 
 const WEEK_LENGTH = 7;
@@ -31,7 +31,7 @@ function DayButton({ date, tasks, isToday, isSelected, onPress }) {
     >
       <View style={[styles.day, isSelected && styles.selectedDay]}>
         <Text variant="caption" tone={tone} lines={1}>
-          {moment.utc(date).format('ddd')}
+          {formatMoment(moment.utc(date), 'ddd')}
         </Text>
         <Text variant="subheading" tone={tone} lines={1}>
           {moment.utc(date).date()}

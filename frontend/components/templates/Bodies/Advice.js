@@ -2,10 +2,10 @@ import { missingLanguages, unknownPlaceholders } from '#domain/rules/template-ad
 import { Notice } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/locales';
+import { getLanguageName } from '@/locales/names';
 import { useStays } from '../useStays';
-import { languageInWords } from '../words';
 
-const listed = (codes) => codes.map(languageInWords).join(', ');
+const listed = (codes) => codes.map(getLanguageName).join(', ');
 
 /** Looks through every language, since a slip in one that is not on screen would reach guests too. */
 export function UnknownPlaceholders({ fields, language }) {
@@ -15,7 +15,7 @@ export function UnknownPlaceholders({ fields, language }) {
         <Notice
           key={`${field} ${code} ${typed}`}
           tone="amber"
-          title={code !== language && languageInWords(code)}
+          title={code !== language && getLanguageName(code)}
           action={{ label: t('Replace'), onPress: () => write(code, text.replaceAll(typed, nearest)) }}
         >
           {t('{{typed}} is not a placeholder. Did you mean {{nearest}}?', { typed, nearest })}
@@ -35,7 +35,7 @@ export function OlderBodies({ edited, older, language, onLanguage }) {
       action={next !== language && { label: t('Review'), onPress: () => onLanguage(next) }}
     >
       {t('Older than the {{edited}} text: {{older}}.', {
-        edited: languageInWords(edited),
+        edited: getLanguageName(edited),
         older: listed(older),
       })}
     </Notice>
@@ -55,8 +55,8 @@ export function MissingLanguages({ draft, language, onAdd }) {
     <Notice icon="language" action={{ label: t('Add'), onPress: () => onAdd(first.language) }}>
       {t('{{count}} upcoming guests speak {{language}} and would get {{instead}}.', {
         count: first.count,
-        language: languageInWords(first.language),
-        instead: languageInWords(first.instead),
+        language: getLanguageName(first.language),
+        instead: getLanguageName(first.instead),
         defaultValue_one: '1 upcoming guest speaks {{language}} and would get {{instead}}.',
       })}
       {others.length > 0 &&

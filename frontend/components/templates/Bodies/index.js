@@ -8,9 +8,9 @@ import { ChoiceSheet } from '@/components/modals';
 import { Button, Chip, ChipRow, Section, Stack } from '@/components/ui';
 import { useToast } from '@/contexts/FeedbackContext';
 import { t } from '@/locales';
+import { getLanguageName } from '@/locales/names';
 import BodyField from '../BodyField';
 import { useDraft } from '../useDraft';
-import { languageInWords } from '../words';
 import { MissingLanguages, OlderBodies, UnknownPlaceholders } from './Advice';
 
 /** A form's text per language. Its error names the language, which may not be the one on screen. */
@@ -24,7 +24,7 @@ function useTexts(form, name) {
     texts: field.value,
     write: (language, text) => field.onChange({ ...form.getValues(name), [language]: text }),
     error: faulty
-      ? `${languageInWords(faulty)}: ${t(error[faulty].message)}`
+      ? `${getLanguageName(faulty)}: ${t(error[faulty].message)}`
       : error?.message && t(error.message),
   };
 }
@@ -42,7 +42,7 @@ export default function Bodies({ form, saved, language, onLanguage }) {
 
   const languages = Object.keys(bodies.texts).filter((code) => bodies.texts[code] !== null);
   const age = saved ? olderBodies(saved, draft) : { older: [] };
-  const named = { language: languageInWords(language) };
+  const named = { language: getLanguageName(language) };
   const hasSubject = draft.channels.includes('email');
 
   function add(code) {

@@ -8,11 +8,11 @@ import { Card, Section, Text } from '@/components/ui';
 import { useStay } from '@/hooks/useStay';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/locales';
+import { getLanguageName } from '@/locales/names';
 import { selectRecord } from '@/store/selectors/records';
 import GuestBubble from '../GuestBubble';
 import { useDraft } from '../useDraft';
 import { useStays } from '../useStays';
-import { languageInWords } from '../words';
 import StayPreview from './StayPreview';
 
 function Content({ draft, language, stay }) {
@@ -24,7 +24,7 @@ function Content({ draft, language, stay }) {
     <GuestBubble
       body={renderTemplate(draft, exampleStay(today), language).body}
       footnote={t('An example, as no guest would get {{language}} yet', {
-        language: languageInWords(language),
+        language: getLanguageName(language),
       })}
     />
   );

@@ -2,8 +2,9 @@ import { Row, SwitchTrack, Tappable, Text } from '@/components/ui';
 import { useWrites } from '@/contexts/WorkspaceContext';
 import { useAttempt } from '@/hooks/useAttempt';
 import { t } from '@/locales';
+import { getLanguageName } from '@/locales/names';
 import { useQuestions } from '../useQuestions';
-import { channelsInWords, languageInWords, timingInWords, TRIGGER_LOOKS } from '../words';
+import { channelsInWords,  timingInWords, TRIGGER_LOOKS } from '../words';
 import styles from './styles';
 
 const MOST_LANGUAGES_NAMED = 3;
@@ -54,7 +55,7 @@ export default function TemplateRow({ template, ...rest }) {
       <Text variant="caption" lines={1}>
         {languages.length > MOST_LANGUAGES_NAMED
           ? t('{{count}} languages', { count: languages.length })
-          : languages.map(languageInWords).join(', ')}
+          : languages.map(getLanguageName).join(', ')}
       </Text>
     </Row>
   );
