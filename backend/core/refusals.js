@@ -19,7 +19,8 @@ export const createLocalizedRefusal = (getFields) =>
 /** The `message` and `fields` of `refusal` in `language`. */
 export function translateRefusal(refusal, language) {
   const t = createTranslator(language);
-  const { message, fields } = refusal.getFields && language !== SOURCE_LANGUAGE ? invalid(refusal.getFields(language)) : refusal;
+  const { message, fields } =
+    refusal.getFields && language !== SOURCE_LANGUAGE ? invalid(refusal.getFields(language)) : refusal;
   return {
     message: t(message),
     fields: fields && Object.fromEntries(Object.entries(fields).map(([name, text]) => [name, t(text)])),

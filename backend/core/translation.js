@@ -15,7 +15,8 @@ function readCatalogue(language) {
 
 /** Returns `t(text, values)` for one of INTERFACE_LANGUAGES. A catalogue is read on first use. */
 export function createTranslator(language) {
-  if (language !== SOURCE_LANGUAGE && !hasCatalogue(language)) addCatalogue(language, readCatalogue(language));
+  if (language !== SOURCE_LANGUAGE && !hasCatalogue(language))
+    addCatalogue(language, readCatalogue(language));
   return (text, values) => translate(language, text, values);
 }
 

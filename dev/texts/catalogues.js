@@ -1,6 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
-const getCatalogueUrl = (language) => new URL(`../../domain/locales/catalogues/${language}.json`, import.meta.url);
+const getCatalogueUrl = (language) =>
+  new URL(`../../domain/locales/catalogues/${language}.json`, import.meta.url);
 
 const listPlaceholders = (text) => [...new Set(text.match(/\{\{.*?\}\}/g))].sort().join(' ');
 

@@ -28,7 +28,8 @@ export function extractTexts(source, file) {
     if (node.type !== 'CallExpression' || !TEXT_FUNCTIONS.includes(node.callee.name)) return;
     const location = `${file}:${node.loc.start.line}`;
     const [textNode, valuesNode] = node.arguments;
-    const singularText = valuesNode?.properties?.find(({ key }) => key?.name === 'defaultValue_one')?.value.value;
+    const singularText = valuesNode?.properties?.find(({ key }) => key?.name === 'defaultValue_one')?.value
+      .value;
 
     for (const { type, value } of listBranches(textNode)) {
       if (COMPOSED_NODE_TYPES.includes(type))
@@ -43,6 +44,8 @@ export function extractTexts(source, file) {
 
 /** Every text of the app and the server, by catalogue key. */
 export function extractProjectTexts() {
-  const texts = listSourceFiles().flatMap((file) => extractTexts(readFileSync(join(ROOT_DIRECTORY, file), 'utf8'), file));
+  const texts = listSourceFiles().flatMap((file) =>
+    extractTexts(readFileSync(join(ROOT_DIRECTORY, file), 'utf8'), file),
+  );
   return new Map(texts.map((text) => [text.key, text]));
 }

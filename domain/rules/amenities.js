@@ -9,7 +9,7 @@ export const AMENITIES = {
   coffeeMachine: { label: defineText('Coffee machine'), icon: 'cafe' },
   dishwasher: { label: defineText('Dishwasher'), icon: 'sparkles' },
   washingMachine: { label: defineText('Washing machine'), icon: 'shirt' },
-  tv: { label: 'TV', icon: 'tv' },
+  tv: { label: defineText('TV'), icon: 'tv' },
   desk: { label: defineText('Desk'), icon: 'laptop' },
   selfCheckIn: { label: defineText('Self check-in'), icon: 'keypad' },
   lift: { label: defineText('Lift'), icon: 'swap-vertical' },

@@ -30,12 +30,20 @@ function MemberLayout() {
   const me = useSelector((state) => state.records.loaded && selectMe(state));
   if (!me) return <FirstLoadScreen />;
   // The key keeps one layout from restoring the other's navigation state.
-return <LanguageBoundary key={isHost(me)}>{isHost(me) ? <HostLayout /> : <ProviderLayout />}</LanguageBoundary>;
+  return (
+    <LanguageBoundary key={isHost(me)}>{isHost(me) ? <HostLayout /> : <ProviderLayout />}</LanguageBoundary>
+  );
 }
 
 function Phase({ phase, standing, workspace }) {
   if (phase === 'elsewhere') return <OtherTabScreen />;
-  if (phase === 'signedOut') {return <LanguageBoundary><AuthLayout standing={standing} /></LanguageBoundary>;}
+  if (phase === 'signedOut') {
+    return (
+      <LanguageBoundary>
+        <AuthLayout standing={standing} />
+      </LanguageBoundary>
+    );
+  }
   if (phase !== 'signedIn') return null;
   return (
     <WorkspaceProvider workspace={workspace}>

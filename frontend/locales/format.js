@@ -9,7 +9,8 @@ import { currentLanguage, t } from '.';
 /** `pattern` is moment's, as written in English. */
 export const formatMoment = (date, pattern) => formatInLanguage(date, pattern, currentLanguage());
 
-const formatNumber = (number, options) => new Intl.NumberFormat(getLocaleTag(currentLanguage()), options).format(number);
+const formatNumber = (number, options) =>
+  new Intl.NumberFormat(getLocaleTag(currentLanguage()), options).format(number);
 
 const yearIfOther = (date) => (date.year() === moment().year() ? '' : ' YYYY');
 
@@ -26,7 +27,9 @@ export const formatFullDate = (plainDate) => formatMoment(moment.utc(plainDate),
 export function formatStayDates({ checkIn, checkOut }) {
   const [from, to] = [moment.utc(checkIn), moment.utc(checkOut)];
   const end = formatMoment(to, `D MMM${yearIfOther(to)}`);
-  return from.isSame(to, 'month') ? `${formatMoment(from, 'D')}–${end}` : `${formatMoment(from, 'D MMM')} – ${end}`;
+  return from.isSame(to, 'month')
+    ? `${formatMoment(from, 'D')}–${end}`
+    : `${formatMoment(from, 'D MMM')} – ${end}`;
 }
 
 export const formatClock = (instant) => moment(instant).format('HH:mm');
@@ -55,8 +58,7 @@ export function formatSpan(ms) {
   return t('{{count}} days', { count: Math.floor(minutes / (24 * 60)) });
 }
 
-export const formatMoney = (amount, currency) =>
-  formatNumber(amount, { style: 'currency', currency });
+export const formatMoney = (amount, currency) => formatNumber(amount, { style: 'currency', currency });
 
 /** "640 KB" or "1.2 MB". */
 export function formatFileSize(bytes) {

@@ -104,8 +104,15 @@ export function createAccount(device) {
     async signIn(email, code) {
       await settleSignOut();
       const { name: deviceName, timeZone } = device;
-const language = await getPreferredLanguage(device);
-      const grant = await post('/auth/login', { email, code, deviceName, timeZone, language, cookie: !keychain });
+      const language = await getPreferredLanguage(device);
+      const grant = await post('/auth/login', {
+        email,
+        code,
+        deviceName,
+        timeZone,
+        language,
+        cookie: !keychain,
+      });
       await keychain?.write(grant.refreshToken).catch(throwStorageFull);
       await enterWithGrant(grant);
     },

@@ -25,7 +25,7 @@ export class ApiError extends Error {
 export function createHttp({ apiUrl, httpAdapter }) {
   const client = axios.create({ baseURL: apiUrl, timeout: TIMEOUT_MS, adapter: httpAdapter });
   return async (request) => {
-const headers = { ...request.headers, 'Accept-Language': currentLanguage() };
+    const headers = { ...request.headers, 'Accept-Language': currentLanguage() };
     try {
       const { data } = await client.request({ ...request, headers });
       if (typeof data === 'object') return data;

@@ -33,7 +33,11 @@ export async function admit({ db, store }, { email, timeZone, language }) {
     if (member.status === 'revoked') throw shutOut('pending');
     // The first device's language replaces the inviter's guess. Later devices follow the member's record.
     const setsLanguage = language && (member.status === 'invited' || !member.language);
-    await tx.update(members, memberId, { status: 'active', userId: account.id, language: setsLanguage ? language : member.language });
+    await tx.update(members, memberId, {
+      status: 'active',
+      userId: account.id,
+      language: setsLanguage ? language : member.language,
+    });
     if (setsTimeZone && timeZone)
       await tx.update(workspaces, workspaceId, { timeZone }, { changedAt: +tx.now });
   });

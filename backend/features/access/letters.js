@@ -12,7 +12,9 @@ const createSignInAction = (t, publicUrl) => ({ label: t('Open Innlet'), url: `$
 export const composeCodeLetter = defineLetter((t, { code }) => ({
   subject: t('{{code}} is your Innlet code', { code }),
   body: [
-    t('Enter this code to sign in to Innlet. It works once, for {{minutes}} minutes.', { minutes: CODE_LIFETIME_MINUTES }),
+    t('Enter this code to sign in to Innlet. It works once, for {{minutes}} minutes.', {
+      minutes: CODE_LIFETIME_MINUTES,
+    }),
     t('If you didn’t ask for it, you can ignore this email.'),
   ].join('\n\n'),
   highlight: code,
@@ -21,7 +23,9 @@ export const composeCodeLetter = defineLetter((t, { code }) => ({
 // Anyone can name any address in a request, so this letter repeats nothing that they typed.
 export const composeRequestReceivedLetter = defineLetter((t) => ({
   subject: t('We have your request for Innlet'),
-  body: t('Thank you for asking for access to Innlet. We’ll write again as soon as your request has been looked at.'),
+  body: t(
+    'Thank you for asking for access to Innlet. We’ll write again as soon as your request has been looked at.',
+  ),
 }));
 
 /** For the server's operator, whose commands and documentation are in English. */
@@ -43,22 +47,33 @@ export const composeRejectionLetter = defineLetter((t) => ({
 
 export const composeSuspensionLetter = defineLetter((t) => ({
   subject: t('Your Innlet workspace is suspended'),
-  body: t('Nobody can sign in to your workspace for now, and it sends no messages to guests. Nothing has been deleted.'),
+  body: t(
+    'Nobody can sign in to your workspace for now, and it sends no messages to guests. Nothing has been deleted.',
+  ),
 }));
 
 export const composeInviteLetter = defineLetter((t, { inviter, workspaceName, publicUrl }) => ({
   subject: t('{{inviter}} invites you to {{workspaceName}} on Innlet', { inviter, workspaceName }),
-  body: t('{{inviter}} has added you to the team at {{workspaceName}}. Sign in with this email address and we’ll send you a code.', { inviter, workspaceName }),
+  body: t(
+    '{{inviter}} has added you to the team at {{workspaceName}}. Sign in with this email address and we’ll send you a code.',
+    { inviter, workspaceName },
+  ),
   action: createSignInAction(t, publicUrl),
 }));
 
 export const composeOwnershipLetter = defineLetter((t, { ownerName, workspaceName, publicUrl }) => ({
   subject: t('You now own {{workspaceName}} on Innlet', { workspaceName }),
-  body: t('{{ownerName}} has handed {{workspaceName}} over to you, and stays on the team as a manager.', { ownerName, workspaceName }),
+  body: t('{{ownerName}} has handed {{workspaceName}} over to you, and stays on the team as a manager.', {
+    ownerName,
+    workspaceName,
+  }),
   action: createSignInAction(t, publicUrl),
 }));
 
 export const composeDeletionLetter = defineLetter((t, { ownerName, workspaceName }) => ({
   subject: t('{{workspaceName}} has been deleted from Innlet', { workspaceName }),
-  body: t('{{ownerName}} has deleted {{workspaceName}}, with all its bookings, messages, tasks and files. Any other workspace of yours is unchanged: sign in again to open it.', { ownerName, workspaceName }),
+  body: t(
+    '{{ownerName}} has deleted {{workspaceName}}, with all its bookings, messages, tasks and files. Any other workspace of yours is unchanged: sign in again to open it.',
+    { ownerName, workspaceName },
+  ),
 }));

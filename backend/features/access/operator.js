@@ -40,10 +40,10 @@ export function createOperator({ config, db, store, adapters }) {
     const request = await firstRow('select * from access_requests where email = $1', [email]);
     // After an ownership transfer, one address can own several.
     const { rows: ownerRows } = await db.owner.query(OWNED_WORKSPACES, [email]);
-const workspaceIds = ownerRows.map((row) => row.workspace_id);
+    const workspaceIds = ownerRows.map((row) => row.workspace_id);
     if (!request && workspaceIds.length === 0) throw new Error(`${email} has not asked for access.`);
     const language = ownerRows[0]?.language ?? request?.language ?? SOURCE_LANGUAGE;
-const letter = await decide({ email, request, workspaceIds, language });
+    const letter = await decide({ email, request, workspaceIds, language });
     const { outcome } = await adapters.serverMail.send({ to: email, branded: true, ...letter });
     return { email, told: outcome === 'accepted' };
   };

@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import { defineText } from '#domain/locales/texts.js';
 import { shutOut, signedOut } from '../../core/refusals.js';
 import { recheckSockets } from '../../core/sync/changes.js';
 
@@ -36,7 +35,7 @@ export function createSessions({ db, clock, secrets, tokens }) {
       const { rows } = await db.owner.query(
         `insert into sessions (member_id, device_name, token_hash, created_at, last_used_at)
          values ($1, $2, $3, $4, $4) returning id`,
-        [member.memberId, deviceName || defineText('Unnamed device'), hash(refreshToken), clock.now()],
+        [member.memberId, deviceName || 'Unnamed device', hash(refreshToken), clock.now()],
       );
       return grant({ ...member, sessionId: rows[0].id }, refreshToken);
     },

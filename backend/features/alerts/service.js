@@ -40,9 +40,9 @@ export async function raiseAlert({ config }, tx, { cause, conversationId }) {
   const url = `${config.publicUrl}/app/inbox/${conversationId}`;
 
   for (const member of team.filter((each) => mayHearOf(each, conversation))) {
-const language = getMemberLanguage(member);
-const alert = formatAlert(cause, { booking, apartment, workspace, url, language });
-notifyMember(tx, member, alertChannelsOf(workspace, member), alert);
+    const language = getMemberLanguage(member);
+    const alert = formatAlert(cause, { booking, apartment, workspace, url, language });
+    notifyMember(tx, member, alertChannelsOf(workspace, member), alert);
   }
 }
 

@@ -7,11 +7,15 @@ import { createTranslator } from '../../core/translation.js';
 const WORDING = {
   waiting: {
     headline: defineText('{{guest}} is waiting for a reply'),
-    advice: defineText('Nobody on your team has answered yet. Reply in Innlet, or mark the conversation as handled.'),
+    advice: defineText(
+      'Nobody on your team has answered yet. Reply in Innlet, or mark the conversation as handled.',
+    ),
   },
   failed: {
     headline: defineText('An automatic message to {{guest}} did not get through'),
-    advice: defineText('It failed or was never confirmed. Open the conversation to see why, and to send it another way.'),
+    advice: defineText(
+      'It failed or was never confirmed. Open the conversation to see why, and to send it another way.',
+    ),
   },
 };
 
@@ -20,7 +24,10 @@ export function formatAlert(cause, { booking, apartment, workspace, url, languag
   const t = createTranslator(language);
   const guest = booking ? `${booking.guestName} (${apartment.name})` : t('Someone without a booking');
   const headline = t(WORDING[cause].headline, { guest });
-  const footer = t('An answer to this email does not reach the guest. The hosts of {{workspaceName}} choose who gets alerts in Settings.', { workspaceName: workspace.name });
+  const footer = t(
+    'An answer to this email does not reach the guest. The hosts of {{workspaceName}} choose who gets alerts in Settings.',
+    { workspaceName: workspace.name },
+  );
   return {
     text: `Innlet: ${headline}. ${url}`,
     letter: {

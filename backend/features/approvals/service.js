@@ -27,11 +27,12 @@ export async function requestApproval(tx, { id, name, language, body }) {
   if (!connectedChannels.includes('messenger'))
     throw conflict(defineText('Connect WhatsApp in Settings first.'));
   const [unknown] = unknownPlaceholders(body);
-  if (unknown)
-    {throw createLocalizedRefusal((requestLanguage) => {
- const t = createTranslator(requestLanguage);
- return { body: t('{{typed}} is not a placeholder. Did you mean {{nearest}}?', unknown) };
-});}
+  if (unknown) {
+    throw createLocalizedRefusal((requestLanguage) => {
+      const t = createTranslator(requestLanguage);
+      return { body: t('{{typed}} is not a placeholder. Did you mean {{nearest}}?', unknown) };
+    });
+  }
 
   const [earlier] = await tx.select(approvals, 'language = $1 and body = $2', [language, body]);
   if (earlier && earlier.status !== 'failed') return earlier;

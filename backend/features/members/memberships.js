@@ -39,12 +39,16 @@ export function addMembershipRoutes(app, { db, store }) {
   app.post('/memberships/:id/switch', options, async (request) => {
     const { memberId, accountId, workspaceId, workspaceStatus, language } = await getOwnMembership(request);
     await store.write(systemOf(workspaceId), async (tx) => {
-const member = await tx.get(members, memberId);
-if (member.status === 'revoked') throw notFound();
+      const member = await tx.get(members, memberId);
+      if (member.status === 'revoked') throw notFound();
       // 409, because the app takes a 403 with this code to mean that its current workspace is closed.
       if (workspaceStatus !== 'active') throw conflict(shutOut(workspaceStatus).message);
-// The interface keeps its language across the switch.
-await tx.update(members, memberId, { status: 'active', userId: accountId, language: language ?? member.language });
+      // The interface keeps its language across the switch.
+      await tx.update(members, memberId, {
+        status: 'active',
+        userId: accountId,
+        language: language ?? member.language,
+      });
     });
     await db.owner.query(MOVE_SESSION, [request.actor.sessionId, memberId]);
     await recheckSockets(db, request.actor.workspaceId);

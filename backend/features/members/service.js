@@ -18,7 +18,11 @@ async function sendInvite(tx, member, publicUrl) {
   ]);
   sendLetter(tx, {
     to: member.email,
-    ...composeInviteLetter(getMemberLanguage(member), { inviter: inviter.displayName, workspaceName: workspace.name, publicUrl }),
+    ...composeInviteLetter(getMemberLanguage(member), {
+      inviter: inviter.displayName,
+      workspaceName: workspace.name,
+      publicUrl,
+    }),
   });
 }
 

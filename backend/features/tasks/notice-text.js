@@ -7,7 +7,11 @@ import { createTranslator } from '../../core/translation.js';
 
 const MAX_SMS_LINES = 3;
 
-const TYPE_LABELS = { cleaning: defineText('Cleaning'), maintenance: defineText('Maintenance'), check_in: defineText('Check-in') };
+const TYPE_LABELS = {
+  cleaning: defineText('Cleaning'),
+  maintenance: defineText('Maintenance'),
+  check_in: defineText('Check-in'),
+};
 const CHANGE_TEXTS = {
   assigned: defineText('New: {{type}} at {{assignment}}'),
   moved: defineText('Moved: {{type}} at {{assignment}} (was {{previous}})'),
@@ -19,7 +23,8 @@ const CHANGE_TEXTS = {
 const formatDueAt = ({ dueAt, apartment }, language) =>
   formatInLanguage(moment.tz(dueAt, apartment.timeZone), 'ddd D MMM HH:mm', language);
 
-const formatAssignment = (assignment, language) => `${assignment.apartment.name}, ${formatDueAt(assignment, language)}`;
+const formatAssignment = (assignment, language) =>
+  `${assignment.apartment.name}, ${formatDueAt(assignment, language)}`;
 
 function formatChange({ kind, type, previous, current }, language) {
   const t = createTranslator(language);
@@ -37,12 +42,18 @@ export function formatTaskNotice(changes, { workspace, url, language }) {
   const workspaceName = workspace.name;
   const lines = changes.map((change) => formatChange(change, language));
   const omittedCount = lines.length - MAX_SMS_LINES;
-  const smsLines = omittedCount > 0 ? [...lines.slice(0, MAX_SMS_LINES), t('and {{count}} more', { count: omittedCount })] : lines;
+  const smsLines =
+    omittedCount > 0
+      ? [...lines.slice(0, MAX_SMS_LINES), t('and {{count}} more', { count: omittedCount })]
+      : lines;
   return {
     text: [`Innlet, ${workspaceName}`, ...smsLines, url].join('\n'),
     letter: {
       language,
-      subject: lines.length === 1 ? lines[0] : t('{{count}} changes to your jobs at {{workspaceName}}', { count: lines.length, workspaceName }),
+      subject:
+        lines.length === 1
+          ? lines[0]
+          : t('{{count}} changes to your jobs at {{workspaceName}}', { count: lines.length, workspaceName }),
       body: [
         t('Your schedule at {{workspaceName}} has changed.', { workspaceName }),
         lines.join('\n'),

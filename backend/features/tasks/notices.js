@@ -81,6 +81,10 @@ export async function sendTaskNotice(tx, memberId, publicUrl) {
     tx.get(workspaces, tx.workspaceId),
   ]);
   if (isHost(member) || member.status !== 'active' || workspace.status !== 'active') return;
-  const notice = formatTaskNotice(changes, { workspace, url: `${publicUrl}/app/`, language: getMemberLanguage(member) });
+  const notice = formatTaskNotice(changes, {
+    workspace,
+    url: `${publicUrl}/app/`,
+    language: getMemberLanguage(member),
+  });
   notifyMember(tx, member, member.taskNoticeChannels, notice);
 }

@@ -42,7 +42,15 @@ export default function InviteScreen({ route }) {
           hint={t('The invite works only for this address.')}
         />
         <ContactFields form={form} />
-<FormField form={form} name="language" as={SelectField} icon="language" label={t('Language')} hint={t('The invite is written in this language.')} options={getInterfaceLanguageOptions()} />
+        <FormField
+          form={form}
+          name="language"
+          as={SelectField}
+          icon="language"
+          label={t('Language')}
+          hint={t('The invite is written in this language.')}
+          options={getInterfaceLanguageOptions()}
+        />
       </Card>
       <AccessFields form={form} />
     </FormScreen>

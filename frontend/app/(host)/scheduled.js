@@ -64,7 +64,7 @@ export default function ScheduledScreen() {
     item.message ? (
       <ScheduledRow entry={item} onPress={() => open('scheduled-message', { id: item.id })} />
     ) : (
-      <Section title={item.day ? dayName(item.day, today) : t('Skipped')} />
+      <Section title={item.day ? dayName(item.day, today) : t('Skipped|plural')} />
     );
 
   return (

@@ -32,7 +32,7 @@ export default function SettingsScreen() {
       {host && <HostSettings />}
       <Section title={t('Account')}>
         <RowGroup>
-<LanguageRow />
+          <LanguageRow />
           <SettingsRow
             screen="devices"
             icon="phone-portrait"

@@ -131,7 +131,7 @@ export const SOURCES = [
     describe: describeWait,
   },
   {
-    heading: defineText('Skipped'),
+    heading: defineText('Skipped|plural'),
     icon: 'play-skip-forward-outline',
     tone: 'amber',
     hostsOnly: true,

@@ -4,7 +4,11 @@ import { getLanguageName } from '@/locales/names';
 
 const COMMON = ['en', 'es', 'fr', 'de', 'it', 'pt', 'nl', 'pl', 'ru', 'zh', 'ja', 'ar'];
 
-const createOption = (code) => ({ value: code, label: nativeLanguageName(code), detail: getLanguageName(code) });
+const createOption = (code) => ({
+  value: code,
+  label: nativeLanguageName(code),
+  detail: getLanguageName(code),
+});
 
 /** Every language as a choice: those in `first`, then the common ones, then the rest. */
 export const languageOptions = (first = []) =>

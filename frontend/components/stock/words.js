@@ -9,7 +9,7 @@ export const CATEGORY_LOOKS = {
   laundry: { label: defineText('Laundry'), icon: 'shirt-outline', tone: 'blue' },
   linen: { label: defineText('Linen'), icon: 'bed-outline', tone: 'violet' },
   household: { label: defineText('Household'), icon: 'bulb-outline', tone: 'blue' },
-  other: { label: defineText('Other'), icon: 'basket-outline', tone: 'grey' },
+  other: { label: defineText('Other|category'), icon: 'basket-outline', tone: 'grey' },
 };
 
 export const supplyName = ({ name }) => nameIn(currentLanguage(), name);

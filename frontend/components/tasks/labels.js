@@ -12,7 +12,7 @@ export const TASK_TYPE_STYLES = {
 export const TASK_STATUS_STYLES = {
   todo: { label: defineText('To do'), tone: 'grey' },
   in_progress: { label: defineText('In progress'), tone: 'cyan' },
-  done: { label: defineText('Done'), tone: 'emerald', icon: 'checkmark' },
+  done: { label: defineText('Done|task'), tone: 'emerald', icon: 'checkmark' },
   issue: { label: defineText('Issue'), tone: 'red', icon: 'warning-outline' },
   cancelled: { label: defineText('Cancelled'), tone: 'grey' },
 };

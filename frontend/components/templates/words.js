@@ -40,7 +40,6 @@ export function timingInWords({ trigger, offsetHours }) {
 
 export const channelsInWords = (channels) => channels.map((channel) => channelName(channel)).join(' → ');
 
-
 /** "Wed 14 Jul, 15:00 in Lisbon". */
 export const sendTimeInWords = (at, { timeZone }) =>
   t('{{time}} in {{place}}', {

@@ -32,7 +32,7 @@ export default function Welcome({ title, body, leading, small, link, footer, chi
           <Button variant="text" label={link.label} onPress={link.onPress} />
         </Stack>
       )}
-{footer}
+      {footer}
     </Screen>
   );
 }

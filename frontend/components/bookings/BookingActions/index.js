@@ -20,7 +20,7 @@ export default function BookingActions({ booking }) {
         <Button
           grow
           icon="chatbubble"
-          label={t('Message')}
+          label={t('Message|verb')}
           onPress={() => open('thread', { id: booking.id })}
         />
       )}

@@ -7,8 +7,7 @@ export const zoneCity = (zone) => zone.split('/').pop().replaceAll('_', ' ');
 
 const COUNTRIES_BY_ZONE = { UTC: [] };
 for (const code of moment.tz.countries()) {
-  for (const zone of moment.tz.zonesForCountry(code))
-    (COUNTRIES_BY_ZONE[zone] ??= []).push(code);
+  for (const zone of moment.tz.zonesForCountry(code)) (COUNTRIES_BY_ZONE[zone] ??= []).push(code);
 }
 
 const optionFor = (zone) => ({
@@ -18,9 +17,10 @@ const optionFor = (zone) => ({
   keywords: zone,
 });
 
-const getZoneOptions = () => Object.keys(COUNTRIES_BY_ZONE)
-  .map(optionFor)
-  .sort((a, b) => (a.label < b.label ? -1 : 1));
+const getZoneOptions = () =>
+  Object.keys(COUNTRIES_BY_ZONE)
+    .map(optionFor)
+    .sort((a, b) => (a.label < b.label ? -1 : 1));
 
 export default function TimeZoneField({ value, ...rest }) {
   const zoneOptions = getZoneOptions();

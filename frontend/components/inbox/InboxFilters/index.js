@@ -38,7 +38,7 @@ export default function InboxFilters({ views, value, onChange }) {
         {chosen && apartmentChip}
         <Chip {...chipOf('all')} count={0} label={t('All')} />
         <Chip {...chipOf('waiting')} tone="amber" label={t('Needs reply')} />
-        <Chip {...chipOf('failed')} tone="red" label={t('Failed')} />
+        <Chip {...chipOf('failed')} tone="red" label={t('Failed|plural')} />
         {host && <Chip label={t('Scheduled')} onPress={() => open('scheduled')} />}
         {host && <Chip {...chipOf('unmatched')} tone="blue" label={t('Unmatched')} />}
         {!chosen && apartments.length > 1 && apartmentChip}

@@ -15,8 +15,18 @@ export default function LanguageButton() {
   const languageName = nativeLanguageName(currentLanguage());
   return (
     <Stack row justify="center">
-      <Chip menu icon="language" label={languageName} aria-label={t('Language: {{language}}', { language: languageName })} onPress={() => setIsOpen(true)} />
-      <LanguageSheet open={isOpen} onClose={() => setIsOpen(false)} onChange={(language) => attempt(changeLanguage(device, language))} />
+      <Chip
+        menu
+        icon="language"
+        label={languageName}
+        aria-label={t('Language: {{language}}', { language: languageName })}
+        onPress={() => setIsOpen(true)}
+      />
+      <LanguageSheet
+        open={isOpen}
+        onClose={() => setIsOpen(false)}
+        onChange={(language) => attempt(changeLanguage(device, language))}
+      />
     </Stack>
   );
 }

@@ -22,8 +22,18 @@ export default function LanguageRow() {
 
   return (
     <>
-      <Row icon="language" tone="blue" title={t('Language')} detail={nativeLanguageName(currentLanguage())} onPress={() => setIsOpen(true)} />
-      <LanguageSheet open={isOpen} onClose={() => setIsOpen(false)} onChange={(language) => attempt(saveLanguage(language))} />
+      <Row
+        icon="language"
+        tone="blue"
+        title={t('Language')}
+        detail={nativeLanguageName(currentLanguage())}
+        onPress={() => setIsOpen(true)}
+      />
+      <LanguageSheet
+        open={isOpen}
+        onClose={() => setIsOpen(false)}
+        onChange={(language) => attempt(saveLanguage(language))}
+      />
     </>
   );
 }

@@ -4,6 +4,12 @@ import { currentLanguage, t } from '@/locales';
 
 export default function LanguageSheet(props) {
   return (
-    <ChoiceSheet title={t('Language')} icon="language" options={getInterfaceLanguageOptions()} value={currentLanguage()} {...props} />
+    <ChoiceSheet
+      title={t('Language')}
+      icon="language"
+      options={getInterfaceLanguageOptions()}
+      value={currentLanguage()}
+      {...props}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { REPLY_GROUPS } from '#domain/phrases/index.js';
-import {  nativeLanguageName } from '#domain/rules/language.js';
+import { nativeLanguageName } from '#domain/rules/language.js';
 import { matcherFor } from '#domain/rules/text.js';
 import { Sheet } from '@/components/modals';
 import { Chip, EmptyState, List, SearchField, Skeleton, Stack, Tappable, Text } from '@/components/ui';

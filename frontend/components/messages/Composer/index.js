@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ATTACHMENT_TYPES } from '#domain/rules/attachments.js';
-import {  nativeLanguageName } from '#domain/rules/language.js';
+import { nativeLanguageName } from '#domain/rules/language.js';
 import { isRightToLeft } from '#domain/rules/text.js';
 import { languageOptions } from '@/components/forms/languages';
 import { ChoiceSheet } from '@/components/modals';

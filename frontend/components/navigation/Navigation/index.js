@@ -16,5 +16,14 @@ export const addressesOf = (initialRouteName, screens) => ({ path: 'app', initia
 export default function Navigation({ addresses, stateAt = getStateFromPath, initialState, ...rest }) {
   const { navigationRef, restoredState } = use(NavigationRestoreContext);
   const linking = { prefixes: ['innlet://'], config: addresses, getStateFromPath: stateAt };
-  return <NavigationContainer ref={navigationRef} initialState={restoredState ?? initialState} theme={THEME} linking={linking} documentTitle={DOCUMENT_TITLE} {...rest} />;
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      initialState={restoredState ?? initialState}
+      theme={THEME}
+      linking={linking}
+      documentTitle={DOCUMENT_TITLE}
+      {...rest}
+    />
+  );
 }

@@ -14,7 +14,7 @@ const ROOMS = [
   defineText('Kitchen'),
   defineText('Bathroom'),
   defineText('Terrace'),
-  defineText('View'),
+  defineText('View|scenery'),
 ];
 
 export default function CaptionSheet({ photo, onClose }) {

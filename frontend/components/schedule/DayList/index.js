@@ -22,12 +22,12 @@ export default function DayList({ plan, date, today, placeholder }) {
   const isToday = date === today;
   const [firstTask, ...laterTasks] = plan.planned;
   const items = [
-    ...buildGroup('overdue', t('Overdue'), plan.overdue),
+    ...buildGroup('overdue', t('Overdue|plural'), plan.overdue),
     ...buildGroup('later', isToday ? t('Later today') : t('Later that day'), laterTasks),
     ...buildGroup('unassigned', t('Unassigned'), plan.unassigned),
     ...buildGroup(
       'done',
-      t('Done'),
+      t('Done|task'),
       plan.closed.filter((task) => task.status === 'done'),
     ),
     ...buildGroup(

@@ -20,7 +20,7 @@ export function boughtRows(bought, { byApartment, apartmentNames, shopping }) {
   const finished = bought.filter((item) => !isOnItsWay(item));
   const bags = byApartment ? itemsByApartment(bought.filter(isOnItsWay), apartmentNames) : [];
   const clear =
-    finished.length > 0 ? { label: t('Clear'), onPress: () => shopping.clear(finished) } : undefined;
+    finished.length > 0 ? { label: t('Clear|list'), onPress: () => shopping.clear(finished) } : undefined;
   return [
     ...bags.flatMap(({ apartmentId, items }) => {
       const title = dotted(t('Bought'), apartmentNames[apartmentId]);

@@ -55,7 +55,7 @@ export default function TaskFilters({ value, onChange, unassignedCount, overdueC
     <>
       <ChipRow>
         <Chip {...getViewProps('unassigned')} label={t('Unassigned')} tone="amber" count={unassignedCount} />
-        <Chip {...getViewProps('overdue')} label={t('Overdue')} tone="red" count={overdueCount} />
+        <Chip {...getViewProps('overdue')} label={t('Overdue|plural')} tone="red" count={overdueCount} />
         <Chip {...getViewProps('past')} label={t('Past')} />
       </ChipRow>
       <ChipRow>

@@ -72,7 +72,7 @@ export default function TaskList({ rows, filters, selection, onFiltersChange, on
       );
     const title = item.date
       ? dotted(getRelativeDayName(item.date, today), formatDate(item.date))
-      : t('Overdue');
+      : t('Overdue|plural');
     return <Section title={title} action={getSectionAction(item)} />;
   }
 

@@ -4,7 +4,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { t } from '@/locales';
 import { getLanguageName } from '@/locales/names';
 import { useQuestions } from '../useQuestions';
-import { channelsInWords,  timingInWords, TRIGGER_LOOKS } from '../words';
+import { channelsInWords, timingInWords, TRIGGER_LOOKS } from '../words';
 import styles from './styles';
 
 const MOST_LANGUAGES_NAMED = 3;
