@@ -65,3 +65,25 @@ test('a location opens in the phone’s maps, or is copied', async () => {
   await press('Copy location');
   expect(phone.copy).toHaveBeenCalledWith('38.70000, -9.14000');
 });
+
+test.each([
+  ['manager', 2],
+  ['provider', 0],
+])('a %s has %i actions on the owner’s failed message', async (role, expectedCount) => {
+  const { asOwner, booking, email: ownerEmail } = await newStay();
+  const email = `${role}.${ownerEmail}`;
+  await asOwner('POST', '/members', {
+    email,
+    role,
+    apartmentIds: [booking.apartmentId],
+    canSeeMessages: true,
+  });
+  // SMS is not connected, so the message fails at once.
+  await asOwner('POST', '/messages', { bookingId: booking.id, channel: 'sms', body: 'The key is ready' });
+  await launch();
+  await signIn(email);
+  await press(/^Inbox/, 'tab');
+  await press(/The key is ready/);
+  await screen.findByRole('button', { name: 'More' });
+  expect(screen.queryAllByRole('button', { name: /^(Retry|Dismiss)$/ })).toHaveLength(expectedCount);
+});
