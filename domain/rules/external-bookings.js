@@ -19,6 +19,10 @@ export const isExternal = (booking) => Boolean(booking.externalBookingId) && !bo
 export const canEditField = (booking, field) =>
   !isExternal(booking) || (!booking.blocked && HOST_FIELDS.includes(field));
 
+/** The channel manager's phone text that a host has yet to complete, or null. */
+export const getPhoneToComplete = ({ invalidExternalPhone, overriddenFields }) =>
+  invalidExternalPhone && !overriddenFields.includes('guestPhone') ? invalidExternalPhone : null;
+
 function findFieldError(booking, field, value) {
   if (value === booking[field]) return undefined;
   if (booking.blocked)
@@ -88,6 +92,7 @@ export function mergeExternalBooking(stored, external) {
     status: mergeStatus(stored, external),
     overriddenFields,
     syncSuspended: false,
+    ...(external.fields.guestPhone && { invalidExternalPhone: null }),
   };
   for (const [field, externalField] of Object.entries(EXTERNAL_CONTACT_FIELDS)) {
     if (field in values) values[externalField] = values[field];

@@ -52,6 +52,19 @@ test('disconnecting removes the webhook', async () => {
   assert.deepEqual(account.webhooks, []);
 });
 
+test('deleting the workspace removes the webhook', async () => {
+  const { owner, account } = await createConnectedAccount(server);
+  const path = `/workspaces/${owner.workspaceId}`;
+  await owner.delete(`${path}?name=${encodeURIComponent((await owner.get(path)).name)}`);
+  assert.deepEqual(account.webhooks, []);
+});
+
+test('a refused deletion of the workspace keeps the webhook', async () => {
+  const { owner, account } = await createConnectedAccount(server);
+  await assert.rejects(owner.delete(`/workspaces/${owner.workspaceId}?name=wrong`));
+  assert.equal(account.webhooks.length, 1);
+});
+
 test('after disconnecting a host edits a stay by hand, until the channel manager is connected again', async () => {
   const { owner, external, booking, connect, getBooking } = await createPlatformStay(server);
   const cancelBooking = async () => (await owner.call('DELETE', `/bookings/${booking.id}`)).status;

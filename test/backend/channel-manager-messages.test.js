@@ -95,6 +95,17 @@ for (const fault of ['lose-answer', 'server-error']) {
   });
 }
 
+test('a guest’s message whose push was dropped is not hidden by a later send that had to be looked up', async () => {
+  const stay = await createPlatformStay(server);
+  stay.account.pushMode = 'drop';
+  await stay.account.writeAsGuest(stay.external.id, '¿Hay parking?');
+  stay.account.failNext('lose-answer');
+  await sendMessage(stay, 'Código 4821');
+  await server.pass(LOOKUP_DELAY_MS);
+  await stay.runPull();
+  assert.deepEqual(await getTimeline(stay), ['sent: Código 4821', 'received: ¿Hay parking?']);
+});
+
 test('a key that is refused during a send disconnects the workspace', async () => {
   const stay = await createPlatformStay(server);
   stay.account.revoke();

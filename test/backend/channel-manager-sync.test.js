@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { getPhoneToComplete } from '#domain/rules/external-bookings.js';
 import { addDays } from '#domain/rules/stays.js';
 import { RETRY_DELAYS_MS } from '../../backend/features/channel-manager/queue.js';
 import { CONNECTION_PATH, createConnectedAccount, createPlatformStay } from '../support/channel-manager.js';
@@ -12,6 +13,7 @@ const server = await startTestServer({ startsAt: '2027-05-10T09:00:00Z' });
 after(server.close);
 
 const PLATFORM_PHONE = '+447700900999';
+const NATIONAL_PHONE = '07700 900999';
 const CONFIRMATION = { trigger: 'booking_confirmed', offsetHours: 0, channels: ['platform'] };
 
 test('a pushed booking is stored with its source and details', async () => {
@@ -229,6 +231,23 @@ test('clearing a host’s phone returns to the channel manager’s', async () =>
     guestPhone: '',
   });
   assert.deepEqual([guestPhone, hasPhone, overriddenFields], [PLATFORM_PHONE, true, []]);
+});
+
+test('a phone number without a country code is kept as text, and is not used for sending', async () => {
+  const { booking } = await createPlatformStay(server, { guestPhone: NATIONAL_PHONE });
+  assert.deepEqual([getPhoneToComplete(booking), booking.guestPhone], [NATIONAL_PHONE, null]);
+});
+
+test('a host’s phone number completes the channel manager’s text', async () => {
+  const { owner, booking } = await createPlatformStay(server, { guestPhone: NATIONAL_PHONE });
+  const edited = await owner.patch(`/bookings/${booking.id}`, { guestPhone: PLATFORM_PHONE });
+  assert.equal(getPhoneToComplete(edited), null);
+});
+
+test('a valid phone number from the channel manager replaces its invalid text', async () => {
+  const { account, external, getBooking } = await createPlatformStay(server, { guestPhone: NATIONAL_PHONE });
+  await account.updateBooking(external.id, { guestPhone: PLATFORM_PHONE });
+  assert.equal(getPhoneToComplete(await getBooking(external)), null);
 });
 
 test('a host cannot change the dates, the guest or the cancellation of an external booking', async () => {

@@ -82,6 +82,8 @@ export function parseBooking(row) {
     price: row.price,
     ...(!blocked && { guestPhone: row.phone, guestEmail: row.email, guestLanguage: row.language }),
   });
+  // The guest's country is unknown, and a guessed country code could send a door code to a stranger.
+  const hasInvalidPhone = !blocked && !fields.guestPhone && /\d/.test(parseText(row.phone));
   return {
     externalId: String(row.id),
     externalPropertyId: row.apartment?.id?.toString(),
@@ -90,6 +92,7 @@ export function parseBooking(row) {
     fields: plain({
       ...fields,
       ...(checkIn < checkOut && { checkIn, checkOut }),
+      ...(hasInvalidPhone && { invalidExternalPhone: parseName(row.phone) }),
       externalReference: parseName(row['reference-id']) || undefined,
       blocked,
     }),

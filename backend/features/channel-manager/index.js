@@ -8,6 +8,7 @@ import { pullThreads, readThread } from './threads.js';
 import { registerWebhookRoute } from './webhook.js';
 
 export { createPlatformSender } from './threads.js';
+export { removeWebhookAfter } from './webhook.js';
 
 const WORKSPACES_WITH_KEY = `
   select connections.workspace_id as id

@@ -10,7 +10,7 @@ import { refreshProperties, saveProperties } from './properties.js';
 import { enqueueRead } from './queue.js';
 import { openSession, setConnectionFault } from './session.js';
 import { suspendBookingSync } from './sync.js';
-import { getWebhookUrl } from './webhook.js';
+import { getWebhookUrl, removeWebhookAfter } from './webhook.js';
 
 const PATH = `/connections/${CHANNEL_MANAGER}`;
 
@@ -79,12 +79,12 @@ export function registerRoutes(app, context) {
   app.delete(PATH, async ({ actor }) => {
     const connection = await store.read(actor, (tx) => findConnection(tx, CHANNEL_MANAGER));
     if (!connection) throw notFound();
-    const session = await openSession(context, actor.workspaceId);
-    await store.write(actor, (tx) => {
-      suspendBookingSync(tx);
-      return disconnect(tx, connection);
-    });
-    if (session) await adapter.removeWebhook(session.credentials, getWebhookUrl(context, connection));
+    await removeWebhookAfter(context, actor.workspaceId, () =>
+      store.write(actor, (tx) => {
+        suspendBookingSync(tx);
+        return disconnect(tx, connection);
+      }),
+    );
     return getStatus(actor);
   });
 

@@ -55,7 +55,13 @@ export function createPlatformSender(context) {
         }
         return result;
       },
-      findSent: (since) => adapters.channelManager.findSent(credentials, { externalBookingId, body, since }),
+      async findSent(since) {
+        // A match makes the thread's newest message known, so `pullThreads` would skip the unread ones before it.
+        await store.write(systemOf(workspaceId), (next) =>
+          enqueueRead(next, 'read_platform_thread', { externalBookingId }),
+        );
+        return adapters.channelManager.findSent(credentials, { externalBookingId, body, since });
+      },
     };
   };
 }

@@ -6,6 +6,7 @@ import { withId } from '../../core/http/record-routes.js';
 import { notFound } from '../../core/refusals.js';
 import { confirmWebhook, connectionAt } from '../connections/index.js';
 import { enqueueRead } from './queue.js';
+import { openSession } from './session.js';
 
 const PATH = `/webhooks/${CHANNEL_MANAGER}`;
 
@@ -19,6 +20,14 @@ const getToken = ({ secrets }, connectionId) => secrets.digest('channel manager 
 /** Pushes are unsigned, so the URL carries a secret token. It stays the same after reconnecting. */
 export const getWebhookUrl = (context, { id }) =>
   `${context.config.publicUrl}${PATH}/${id}/${getToken(context, id)}`;
+
+/** Runs `eraseKey()`, a write that deletes the stored key, and then unregisters the webhook with that key. */
+export async function removeWebhookAfter(context, workspaceId, eraseKey) {
+  const session = await openSession(context, workspaceId);
+  const result = await eraseKey();
+  await session?.adapter.removeWebhook(session.credentials, getWebhookUrl(context, session.connection));
+  return result;
+}
 
 function hasValidToken(context, { id, token }) {
   const [expected, actual] = [Buffer.from(getToken(context, id)), Buffer.from(token)];

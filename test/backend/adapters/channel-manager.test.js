@@ -75,7 +75,7 @@ test('empty and invalid booking fields are omitted', () => {
     id: 1,
     'guest-name': '',
     email: 'n/a',
-    phone: '600 000',
+    phone: 'n/a',
     language: '',
     adults: 0,
     price: null,

@@ -1,4 +1,5 @@
 import { bookings } from '#domain/records/bookings.js';
+import { getPhoneToComplete } from '#domain/rules/external-bookings.js';
 import FormScreen from '@/components/forms/FormScreen';
 import { Notice } from '@/components/ui';
 import { useWrites } from '@/contexts/WorkspaceContext';
@@ -11,6 +12,7 @@ const schema = bookings.editSchema.pick({ guestPhone: true, guestEmail: true, gu
 /** Edits the fields that a host may override on a booking from the channel manager. */
 export default function ExternalBookingForm({ booking }) {
   const { id, guestName, guestPhone, guestEmail, guestLanguage } = booking;
+  const phoneToComplete = getPhoneToComplete(booking);
   const writes = useWrites();
   const form = useServerForm({
     schema,
@@ -20,6 +22,13 @@ export default function ExternalBookingForm({ booking }) {
 
   return (
     <FormScreen form={form} title={t('Guest details')} subtitle={guestName}>
+      {phoneToComplete && (
+        <Notice tone="amber">
+          {t('Your channel manager has {{number}}. Enter it with its country code.', {
+            number: phoneToComplete,
+          })}
+        </Notice>
+      )}
       <GuestFields form={form} canEditName={false} />
       <Notice>
         {t(
