@@ -1,3 +1,5 @@
+import 'moment/min/locales.js';
+
 const IBERIAN_PATTERNS = { 'dddd D MMMM': 'dddd, D [de] MMMM', 'MMMM YYYY': 'MMMM [de] YYYY' };
 
 /** Each language's form of an English moment pattern, where it differs. */

@@ -33,16 +33,14 @@ i18n.init({
 /** Maps each English string that `defineText` interpolated to its `{ text, values }`. */
 const interpolatedTexts = new Map();
 
-// i18next would select the form with PluralRules, which Hermes lacks.
-const isSingular = (language, count) => (language === 'fr' ? count < 2 : count === 1);
-
 export const hasCatalogue = (language) => i18n.hasResourceBundle(language, 'translation');
 
 export const addCatalogue = (language, catalogue) =>
   i18n.addResourceBundle(language, 'translation', catalogue);
 
 function renderText(language, text, values = {}) {
-  const singularText = isSingular(language, values.count) && values.defaultValue_one;
+  // Hermes lacks the PluralRules that i18next uses. Singular texts spell out "1", so 0 is plural in French too.
+  const singularText = values.count === 1 && values.defaultValue_one;
   return i18n.t(singularText ? text + SINGULAR_SUFFIX : text, {
     lng: language,
     defaultValue: singularText || text.replace(CONTEXT_SUFFIX, ''),
