@@ -1,5 +1,5 @@
 import { createStore } from './core/db/store.js';
-import { addCommonPlugins, createHttpServer, requireSignIn } from './core/http/server.js';
+import { addCommonPlugins, createHttpServer, limitPublicRate, requireSignIn } from './core/http/server.js';
 import { ACCESS_TOKENS, createTokens, MEDIA_TOKENS } from './core/http/tokens.js';
 import { serveWebApp } from './core/http/web-app.js';
 import { housekeeping } from './core/jobs/housekeeping.js';
@@ -94,10 +94,14 @@ export async function buildServer({ config, db, clock, adapters, webRoot, logStr
   app.register(async (site) => {
     await addCommonPlugins(site, config);
     site.get('/', (_, reply) => reply.redirect('/app/'));
-    site.get('/health', () => db.owner.query('select').then(() => ({ status: 'ok' })));
     if (webRoot) serveWebApp(site, webRoot);
-    serveSockets(site, context);
-    mount(site, 'publicRoutes');
+
+    site.register(async (anonymous) => {
+      await limitPublicRate(anonymous, context);
+      anonymous.get('/health', () => db.owner.query('select').then(() => ({ status: 'ok' })));
+      serveSockets(anonymous, context);
+      mount(anonymous, 'publicRoutes');
+    });
 
     site.register(async (signedIn) => {
       await requireSignIn(signedIn, context);

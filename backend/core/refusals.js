@@ -37,6 +37,8 @@ export const notFound = () =>
 
 export const conflict = (message, fields) => new Refusal(409, 'conflict', message, fields);
 
+export const limitReached = (message) => new Refusal(409, 'limit_reached', message);
+
 export function tooMany(waitMs) {
   const message = defineText('Too many tries. Try again in {{count}} minutes.', {
     count: Math.max(1, Math.ceil(waitMs / 60_000)),

@@ -89,10 +89,13 @@ export const timeOfDay = typed(
   () => defineText('Enter a time, like 15:00.'),
 );
 
-export const instant = z.iso.datetime({
-  offset: true,
-  error: defineText('Enter a date and time in ISO 8601.'),
-});
+const INVALID_INSTANT = defineText('Enter a date and time in ISO 8601.');
+// PostgreSQL rejects the year 0 and offsets of 16 hours or more.
+const STORABLE_INSTANT = /^[12].{15,30}(Z|[+-](0\d|1[0-5]):\d\d)$/;
+
+export const instant = z.iso
+  .datetime({ offset: true, error: INVALID_INSTANT })
+  .refine((value) => STORABLE_INSTANT.test(value), INVALID_INSTANT);
 
 const AMOUNT_FAULTS = {
   ambiguous: defineText('This could be thousands or cents. Write it like 1234 or 1234.50.'),

@@ -5,6 +5,12 @@ export const GALLERY_LIMIT = 50;
 
 export const GALLERY_FULL = defineText('An apartment holds at most 50 photos. Delete one to add another.');
 
+export const TEAM_PHOTO_LIMIT = 500;
+
+export const TEAM_PHOTOS_FULL = defineText(
+  'An apartment holds at most 500 team photos. Delete one to add another.',
+);
+
 export const TASK_PHOTO_LIMIT = 20;
 
 export const TASK_PHOTOS_FULL = defineText('A task holds at most 20 photos. Delete one to add another.');

@@ -17,5 +17,5 @@ export async function listenAs(server, member, cursor) {
   socket.send(JSON.stringify({ token: await member.token(), cursor }));
   socket.send('ping');
   await Promise.race([caughtUp, closed]);
-  return { events, closed, close: (code) => socket.close(code) };
+  return { events, closed, send: (frame) => socket.send(frame), close: (code) => socket.close(code) };
 }

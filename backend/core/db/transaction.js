@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { defineText } from '#domain/locales/texts.js';
 import { applyEdit, keepLatest } from '#domain/rules/merge.js';
-import { forbidden, invalid, notFound } from '../refusals.js';
+import { forbidden, invalid, limitReached, notFound } from '../refusals.js';
+import { checkCountLimit, hasCountLimit } from './count-limits.js';
 import { asRecord, insertStatement, prepared, sideStatements, updateStatement } from './statements.js';
 
 const SET_SYSTEM = `select set_config('innlet.system', $1, true)`;
+// Each key that a map field ever had keeps an edit time, so this also bounds the maps.
+const MAX_EDIT_TIMES = 5000;
 
 /** Acts for a workspace as a whole: jobs, webhooks and guest pages. */
 export const systemOf = (workspaceId) => ({ workspaceId, memberId: null, sessionId: null });
@@ -117,13 +121,15 @@ export class Transaction {
     return record;
   }
 
+  /** A member's create is checked against the type's count limit. An import's or a reaction's is not. */
   async create(type, values) {
+    if (!this.#isSystem && hasCountLimit(type)) await checkCountLimit(this, type, values);
     return this.#react(type, null, await this.#insert(type, values));
   }
 
   /** `create` as the work's last step. Where nothing reacts to it, the commit follows without a round trip. */
   async createAndFinish(type, values) {
-    if (this.#reactions[type.name]) return this.create(type, values);
+    if (this.#reactions[type.name] || hasCountLimit(type)) return this.create(type, values);
     const record = this.#insert(type, values);
     this.allSent = true;
     return record;
@@ -145,6 +151,8 @@ export class Transaction {
     const { edit, editTimes } = changedAt
       ? keepLatest(type, row.edit_times, given, changedAt)
       : { edit: given };
+    if (editTimes && Object.keys(editTimes).length > MAX_EDIT_TIMES)
+      throw limitReached(defineText('This has too many entries.'));
     const next = applyEdit(type, before, { ...edit, ...(await alongside?.(edit, before)) });
     const changed = Object.entries(next).filter(([field, value]) => !isDeepStrictEqual(value, before[field]));
     if (changed.length === 0 && !editTimes) return before;

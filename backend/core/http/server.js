@@ -2,7 +2,7 @@ import { constants as zlib } from 'node:zlib';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
 import { createLoggerOptions, RouteLogController } from '../logging.js';
@@ -10,11 +10,14 @@ import { notFound, tooMany } from '../refusals.js';
 import { answerError } from './errors.js';
 import { zodValidator } from './validation.js';
 
+const MAX_BODY_BYTES = 1024 * 1024;
+
 export function createHttpServer({ logLevel, trustedProxies }, logStream) {
   const app = Fastify({
     logger: { ...createLoggerOptions(logLevel), stream: logStream },
     logController: new RouteLogController({ disableRequestLogging: true }),
     trustProxy: trustedProxies.length > 0 && trustedProxies,
+    bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 5 * 60_000,
   });
   app.register(websocket, { options: { maxPayload: 4096 } });
@@ -53,6 +56,28 @@ export async function addCommonPlugins(app, { publicUrl }) {
 
 export const bearerOf = (request) => request.headers.authorization?.replace(/^bearer /i, '');
 
+/** The address that a request's rate limits count against. One IPv6 customer holds a whole /64. */
+export const getClientAddress = (request) => normalizeIP(request.ip, 64);
+
+const limitRate = (scope, config, keyGenerator) =>
+  scope.register(rateLimit, {
+    max: config.rateLimitPerMinute,
+    timeWindow: 60_000,
+    keyGenerator,
+    errorResponseBuilder: (_, { ttl }) => tooMany(ttl),
+  });
+
+/** Route `config` for a request that makes the server connect to an outside service. */
+export const CONNECTION_CHECK_RATE_LIMIT = { rateLimit: { max: 60 } };
+
+/** Limits a scope's requests per client address. A service posts all workspaces' webhooks, so those count per connection. */
+export const limitPublicRate = (scope, { config }) =>
+  limitRate(scope, config, (request) =>
+    request.routeOptions.url.startsWith('/webhooks/')
+      ? `${getClientAddress(request)} ${request.params.id}`
+      : getClientAddress(request),
+  );
+
 /** Lets only signed-in members into a scope, and tells its routes who they are in `request.actor`. */
 export async function requireSignIn(scope, { tokens, config }) {
   scope.decorateRequest('actor', null);
@@ -60,10 +85,5 @@ export async function requireSignIn(scope, { tokens, config }) {
     request.actor = tokens.read(bearerOf(request));
     reply.header('cache-control', 'no-store');
   });
-  await scope.register(rateLimit, {
-    max: config.rateLimitPerMinute,
-    timeWindow: 60_000,
-    keyGenerator: (request) => request.actor.memberId,
-    errorResponseBuilder: (_, { ttl }) => tooMany(ttl),
-  });
+  await limitRate(scope, config, (request) => request.actor.memberId);
 }

@@ -1,12 +1,13 @@
 import * as z from 'zod';
 import { accessRequestSchema, codeRequestSchema, loginSchema } from '#domain/records/access.js';
+import { getClientAddress } from '../../core/http/server.js';
 import { MEDIA_TOKENS } from '../../core/http/tokens.js';
 import { getRequestLanguage } from '../../core/translation.js';
 import { admit } from './admission.js';
 import { createCodes } from './codes.js';
 import { requestAccess } from './requests.js';
 import { createSessions, SESSION_IDLE_MS } from './sessions.js';
-import { clientOf, createThrottle } from './throttle.js';
+import { createThrottle } from './throttle.js';
 
 const COOKIE = 'innlet_session';
 const withRefreshToken = z.object({ refreshToken: z.string().max(200).optional() });
@@ -33,19 +34,19 @@ export function accessRoutes(app, context) {
   const refreshTokenOf = ({ body, cookies }) => body.refreshToken ?? cookies[COOKIE] ?? '';
 
   app.post('/access-requests', { schema: { body: accessRequestSchema } }, async (request, reply) => {
-    await throttle.count('requestsPerClient', clientOf(request));
+    await throttle.count('requestsPerClient', getClientAddress(request));
     await requestAccess(context, request.body, getRequestLanguage(request));
     return reply.code(201).send({ status: 'pending' });
   });
 
   app.post('/auth/code', { schema: { body: codeRequestSchema } }, async (request) => {
-    await codes.send(request.body.email, clientOf(request), getRequestLanguage(request));
+    await codes.send(request.body.email, getClientAddress(request), getRequestLanguage(request));
     return { status: 'sent' };
   });
 
   app.post('/auth/login', { schema: { body: loginSchema } }, async (request, reply) => {
     const { email, code, deviceName, cookie } = request.body;
-    await codes.redeem(email, code, clientOf(request));
+    await codes.redeem(email, code, getClientAddress(request));
     const grant = await sessions.open(await admit(context, request.body), deviceName);
     return cookie ? inCookie(reply, grant) : grant;
   });

@@ -5,6 +5,12 @@ import { recheckSockets } from '../../core/sync/changes.js';
 /** A device that stays away this long signs in again. */
 export const SESSION_IDLE_MS = 90 * 24 * 60 * 60_000;
 
+const MAX_SESSIONS_PER_MEMBER = 100;
+
+const DELETE_EXCESS_SESSIONS = `
+  delete from sessions where id in (
+    select id from sessions where member_id = $1 order by last_used_at desc offset ${MAX_SESSIONS_PER_MEMBER})`;
+
 const ROTATE = `
   update sessions s set token_hash = $2, previous_token_hash = $1, last_used_at = $3
   from members m join workspaces w on w.id = m.workspace_id
@@ -37,6 +43,7 @@ export function createSessions({ db, clock, secrets, tokens }) {
          values ($1, $2, $3, $4, $4) returning id`,
         [member.memberId, deviceName || 'Unnamed device', hash(refreshToken), clock.now()],
       );
+      await db.owner.query(DELETE_EXCESS_SESSIONS, [member.memberId]);
       return grant({ ...member, sessionId: rows[0].id }, refreshToken);
     },
 

@@ -1,4 +1,3 @@
-import { normalizeIP } from '@fastify/rate-limit';
 import { tooMany } from '../../core/refusals.js';
 
 const MINUTE = 60_000;
@@ -19,9 +18,6 @@ const COUNT = `
     count = case when t.resets_at <= $2 then 1 else t.count + 1 end,
     resets_at = case when t.resets_at <= $2 then $3 else t.resets_at end
   returning count, resets_at`;
-
-/** Who a request counts against. One IPv6 customer holds a whole /64. */
-export const clientOf = (request) => normalizeIP(request.ip, 64);
 
 /** Rate limits on sign-in and outgoing mail. They are counted in the database, so they hold across processes. */
 export const createThrottle = ({ db, clock }) => ({

@@ -3,6 +3,7 @@ import { CHANNEL_MANAGER_SCHEMA, connections } from '#domain/records/connections
 import { IMPORT_SCHEMA } from '#domain/records/external-properties.js';
 import { CHANNEL_MANAGER, ChannelManagerError } from '#domain/rules/channel-manager.js';
 import { systemOf } from '../../core/db/transaction.js';
+import { CONNECTION_CHECK_RATE_LIMIT } from '../../core/http/server.js';
 import { conflict, invalid, notFound, Refusal } from '../../core/refusals.js';
 import { connect, disconnect, findConnection } from '../connections/index.js';
 import { startImport } from './import.js';
@@ -56,7 +57,8 @@ export function registerRoutes(app, context) {
 
   app.get(PATH, ({ actor }) => getStatus(actor));
 
-  app.put(PATH, { schema: { body: CHANNEL_MANAGER_SCHEMA } }, async ({ actor, body: credentials }) => {
+  const connectOptions = { schema: { body: CHANNEL_MANAGER_SCHEMA }, config: CONNECTION_CHECK_RATE_LIMIT };
+  app.put(PATH, connectOptions, async ({ actor, body: credentials }) => {
     if (!adapter)
       throw new Refusal(404, 'not_offered', defineText('This server is not set up for a channel manager.'));
     const { ok, sender, properties, field, message } = await adapter.check(credentials);

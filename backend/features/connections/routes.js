@@ -1,6 +1,7 @@
 import { defineText } from '#domain/locales/texts.js';
 import { CREDENTIAL_SCHEMAS } from '#domain/records/connections.js';
 import { readPhone } from '#domain/rules/phone.js';
+import { CONNECTION_CHECK_RATE_LIMIT } from '../../core/http/server.js';
 import { invalid, notFound, Refusal } from '../../core/refusals.js';
 import { connect, disconnect, findConnection, openConnection, savePosition, webhookOf } from './service.js';
 
@@ -42,7 +43,8 @@ export function connectionRoutes(app, context) {
 
     app.get(path, async ({ actor }) => describe(await readAsHost(actor)));
 
-    app.put(path, { schema: { body } }, async ({ actor, body: credentials }) => {
+    const connectOptions = { schema: { body }, config: CONNECTION_CHECK_RATE_LIMIT };
+    app.put(path, connectOptions, async ({ actor, body: credentials }) => {
       await readAsHost(actor);
       if (!adapter)
         throw new Refusal(404, 'not_offered', defineText('This server is not set up for this channel.'));

@@ -10,6 +10,7 @@ import { addIncomingAttachments } from '../attachments/index.js';
 import { advanceAttempt } from './attempts.js';
 import { detectLanguage } from './detect-language.js';
 import { handleOfSender, hasOptedOut, linkedSender, rememberGuest, staysOf } from './handles.js';
+import { truncateTexts } from './incoming-limits.js';
 import { isSuccessReceipt, storeReceipt } from './pending-receipts.js';
 import {
   conversationOfStay,
@@ -147,7 +148,7 @@ const storable = (_, value) =>
 
 /** Stores what a channel reported, a job for each event: in order, and so that a bad one holds up no other. */
 export async function queueEvents(tx, channel, events) {
-  for (const event of JSON.parse(JSON.stringify(events, storable))) {
+  for (const event of JSON.parse(JSON.stringify(events.map(truncateTexts), storable))) {
     if (isSuccessReceipt(event)) await storeReceipt(tx, channel, event);
     else tx.enqueue('receive_event', { channel, event }, { queue: `receive ${tx.workspaceId}` });
   }

@@ -3,6 +3,7 @@ import { messages } from '#domain/records/messages.js';
 import { isEchoOf } from '#domain/rules/channel-manager.js';
 import { advanceAttempt } from './attempts.js';
 import { detectLanguage } from './detect-language.js';
+import { truncateTexts } from './incoming-limits.js';
 import { deriveMessageId, isKnownMessage } from './incoming.js';
 import { conversationOfStay, nextPostedAt } from './threads.js';
 
@@ -51,5 +52,5 @@ export async function storePlatformMessage(tx, booking, message) {
   if (await isKnownMessage(tx, 'platform', externalId)) return;
   const attempt = await findEchoedAttempt(tx, booking, message);
   if (attempt) await advanceAttempt(tx, attempt.id, { status: 'sent', externalId });
-  else await createMessage(tx, booking, message);
+  else await createMessage(tx, booking, truncateTexts(message));
 }

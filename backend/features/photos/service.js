@@ -5,8 +5,10 @@ import {
   GALLERY_LIMIT,
   TASK_PHOTO_LIMIT,
   TASK_PHOTOS_FULL,
+  TEAM_PHOTO_LIMIT,
+  TEAM_PHOTOS_FULL,
 } from '#domain/rules/gallery.js';
-import { Refusal } from '../../core/refusals.js';
+import { limitReached, Refusal } from '../../core/refusals.js';
 
 // Time for an Undo to arrive over a poor connection.
 const BIN_MS = 10 * 60_000;
@@ -29,6 +31,7 @@ async function getNextOrder(tx, { apartmentId, taskId }, album) {
   if (album === 'gallery' && count >= GALLERY_LIMIT) throw new Refusal(409, 'gallery_full', GALLERY_FULL);
   if (album === 'task' && count >= TASK_PHOTO_LIMIT)
     throw new Refusal(409, 'task_photos_full', TASK_PHOTOS_FULL);
+  if (album === 'team' && count >= TEAM_PHOTO_LIMIT) throw limitReached(TEAM_PHOTOS_FULL);
   return next;
 }
 
