@@ -28,6 +28,19 @@ const DIFFERS_ON_HERMES = {
   message: 'Intl differs on Hermes: use moment.',
 };
 
+// Neither Hermes nor React Native's polyfills can be relied on for these, and Node and browsers hide that.
+const MISSING_ON_PHONES = [
+  ...['toSorted', 'toWellFormed', 'isWellFormed', 'throwIfAborted', 'isSubsetOf', 'symmetricDifference'].map(
+    (property) => ({ property }),
+  ),
+  ...['PluralRules', 'DisplayNames', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'Locale'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+].map((restriction) => ({ ...restriction, message: 'Phones may lack this built-in.' }));
+
 export default [
   { ignores: ['dist', '.expo', 'test-results'] },
   ...expo,
@@ -67,5 +80,12 @@ export default [
     ignores: ['frontend/styles/theme.js'],
     rules: { 'no-restricted-syntax': ['error', COLOUR_LITERAL] },
   },
-  { files: ['test/frontend/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['domain/**', 'frontend/**'],
+    rules: { 'no-restricted-properties': ['error', ...MISSING_ON_PHONES] },
+  },
+  {
+    files: ['test/frontend/**', 'test/fixtures/write-device.js'],
+    languageOptions: { globals: globals.jest },
+  },
 ];

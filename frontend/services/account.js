@@ -1,5 +1,6 @@
 import { STANDINGS } from '#domain/records/access.js';
 import { defineText } from '@/locales';
+import { STORE_VERSION } from '@/store/migrations';
 import { createHttp } from './http';
 import { getPreferredLanguage, restoreLanguage } from './language';
 import { createSession } from './session';
@@ -65,7 +66,9 @@ export function createAccount(device) {
 
   async function enterWithGrant({ memberId, workspaceId, accessToken }, closeOptions) {
     const account = { memberId, workspaceId };
-    await settings.setItem(ACCOUNT_KEY, JSON.stringify(account)).catch(throwStorageFull);
+    await settings
+      .setItem(ACCOUNT_KEY, JSON.stringify({ ...account, version: STORE_VERSION }))
+      .catch(throwStorageFull);
     await enter(account, accessToken, closeOptions);
   }
 

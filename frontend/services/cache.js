@@ -2,6 +2,8 @@ import { cacheOpened, recordsEvicted } from '@/store/records';
 import { selectEvictable } from '@/store/selectors/eviction';
 import { oneAtATime } from './one-at-a-time';
 
+// The format of the stored records. A cache in another format is erased, and loaded again from the server.
+const CACHE_VERSION = 1;
 // Few enough buckets at once that the screen never waits on them.
 const READ_AT_ONCE = 16;
 const WRITE_AT_ONCE = 8;
@@ -14,7 +16,8 @@ const inGroupsOf = (size, items) =>
 
 /** Loads a member's records from the device into the store, and keeps saving them. */
 export async function openCache(storage, store, saveRetrier) {
-  const prefix = `records.1.${store.getState().account.memberId}.`;
+  const versionPrefix = `records.${CACHE_VERSION}.`;
+  const prefix = `${versionPrefix}${store.getState().account.memberId}.`;
   const positionKey = `${prefix}position`;
   const ownKeys = async () => (await storage.keys()).filter((key) => key.startsWith(prefix));
 
@@ -29,7 +32,10 @@ export async function openCache(storage, store, saveRetrier) {
     }
     // Without a cursor nothing says which of these records still exist.
     if (opened.cursor) store.dispatch(cacheOpened(opened));
-    else await storage.remove(await ownKeys());
+    else
+      await storage.remove(
+        (await storage.keys()).filter((key) => key.startsWith(prefix) || !key.startsWith(versionPrefix)),
+      );
   }
 
   await load();

@@ -3,6 +3,7 @@ import { persistReducer, persistStore } from 'redux-persist';
 import { connectionReducer } from './connection';
 import { draftsReducer } from './drafts';
 import { membershipsReducer } from './memberships';
+import { createSliceMigration, STORE_VERSION } from './migrations';
 import { outboxReducer } from './outbox';
 import { recordsReducer } from './records';
 import { uploadsReducer } from './uploads';
@@ -14,7 +15,8 @@ export async function openStore(account, storage) {
       {
         key: `${name}.${account.memberId}`,
         keyPrefix: 'innlet.',
-        version: 1,
+        version: STORE_VERSION,
+        migrate: createSliceMigration(name),
         storage,
         // By default a slow read counts as an empty one, which would then overwrite the outbox.
         timeout: 0,

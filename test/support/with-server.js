@@ -1,13 +1,13 @@
 // Runs Jest beside a real server, which can't be loaded into Jest's phone-like environment.
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createRequire } from 'node:module';
 import { lastCodeFor } from '../../dev/accounts.js';
+import { startServerOnRelease } from '../fixtures/restore.js';
 import { createAccount } from './channel-manager.js';
+import { runJest } from './run-jest.js';
 import { startTestServer } from './server.js';
 import { newStay } from './workspace.js';
 
 const stays = new Map();
+const releaseServers = [];
 
 function addTestRoutes(app) {
   app.post('/test/stays', async ({ body }) => {
@@ -33,18 +33,14 @@ function addTestRoutes(app) {
     account.storeBooking(buildStay({ inDays: 1 }));
     return { email: owner.email, ...account.credentials };
   });
+  app.post('/test/releases', async ({ body }) => {
+    const releaseServer = await startServerOnRelease(body.version);
+    releaseServers.push(releaseServer);
+    return { url: releaseServer.url };
+  });
   app.post('/test/code', ({ body }) => ({ code: lastCodeFor(server, body.email) }));
 }
 
 const server = await startTestServer({ extend: addTestRoutes });
-const jest = spawn(
-  process.execPath,
-  [createRequire(import.meta.url).resolve('jest/bin/jest'), ...process.argv.slice(2)],
-  {
-    env: { ...process.env, TEST_SERVER_URL: server.url },
-    stdio: 'inherit',
-  },
-);
-const [code] = await once(jest, 'exit');
-await server.close();
-process.exitCode = code ?? 1;
+process.exitCode = await runJest(process.argv.slice(2), { TEST_SERVER_URL: server.url });
+await Promise.all([server, ...releaseServers].map(({ close }) => close()));

@@ -18,6 +18,7 @@ export function createFolders(isOnline) {
       keys: async () => [...files.keys()],
       uriOf: async (key) => (files.has(key) ? `file:///${name}/${key}` : null),
       take: async (key, { bytes }) => files.set(key, bytes),
+      readBytes: (key) => files.get(key),
       shrink: async () => {},
       remove: async (keys) => keys.forEach((key) => files.delete(key)),
 

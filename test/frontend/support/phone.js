@@ -7,11 +7,11 @@ import { createFolders } from './folders';
 export const SERVER_URL = process.env.TEST_SERVER_URL;
 
 /** An axios adapter over Node's own HTTP, since the phone's networking is native code. */
-export async function overNodeHttp({ method, url, params = {}, headers, data }) {
+export async function overNodeHttp({ method, baseURL = SERVER_URL, url, params = {}, headers, data }) {
   const query = new URLSearchParams(Object.entries(params).filter(([, value]) => value != null)).toString();
   const answer = await new Promise((resolve, reject) =>
     request(
-      `${SERVER_URL}${url}${query && `?${query}`}`,
+      `${baseURL}${url}${query && `?${query}`}`,
       { method, headers: JSON.parse(JSON.stringify(headers)) },
       resolve,
     )
@@ -41,6 +41,7 @@ export function createPhone() {
     language: 'en',
     newId: randomUUID,
     settings: {
+      getAllKeys: async () => [...settings.keys()],
       getItem: async (key) => settings.get(key) ?? null,
       setItem: async (key, value) => settings.set(key, value),
       removeItem: async (key) => settings.delete(key),

@@ -10,6 +10,9 @@ export const codeFor = async (email) => (await call('POST', '/test/code', { emai
 /** An empty workspace's owner, and the key of a channel manager account with one property and one stay. */
 export const createChannelManagerAccount = () => call('POST', '/test/channel-manager-accounts', {});
 
+/** Starts a second server on the database that release `version` wrote. Returns `{ url }`. */
+export const startReleaseServer = (version) => call('POST', '/test/releases', { version });
+
 /** A new workspace with one booking. `asOwner(method, path, body)` is another of its owner's devices. */
 export async function newStay(fields = { channels: [] }) {
   const { token, ...stay } = await call('POST', '/test/stays', fields);
