@@ -1,4 +1,5 @@
 import { createContext, use, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { Provider, useSelector } from 'react-redux';
 
 const WorkspaceContext = createContext(null);
@@ -10,8 +11,14 @@ function Clock({ children }) {
   const offset = useSelector((state) => state.outbox.clockOffset);
   const [deviceTime, setDeviceTime] = useState(Date.now);
   useEffect(() => {
-    const timer = setInterval(() => setDeviceTime(Date.now()), TICK_MS);
-    return () => clearInterval(timer);
+    const updateTime = () => setDeviceTime(Date.now());
+    const timer = setInterval(updateTime, TICK_MS);
+    // Timers are suspended in the background, so a resumed app would still show the previous day.
+    const subscription = AppState.addEventListener('change', updateTime);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
   }, []);
   return <NowContext value={deviceTime + offset}>{children}</NowContext>;
 }

@@ -61,6 +61,7 @@ export async function openWorkspace({ device, session, account }) {
       stopper.abort();
       await persistor.flush();
       persistor.pause();
+      if (erase) device.deleteTemporaryFiles();
       await Promise.all([cache.close({ erase }), erase && photoCache.erase()]);
       await saveRetrier.close();
     },

@@ -15,7 +15,8 @@ export const COLORS = {
   scrim: 'rgba(0, 0, 0, 0.7)',
   onPhoto: 'rgba(11, 15, 25, 0.85)',
   wash: 'rgba(255, 255, 255, 0.04)',
-  clear: 'transparent',
+  // Not 'transparent': on Android its value, 0, means "unset", so text would be drawn black.
+  clear: 'rgba(255, 255, 255, 0)',
 
   text: '#F9FAFB',
   soft: '#D1D5DB',

@@ -1,6 +1,11 @@
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { PDF } from '#domain/rules/files.js';
+import { shareTemporaryFile } from './private-files';
+
+// In points. `margins` apply on iOS, and Android reads the document's @page rule.
+const A4_PAGE = { width: 595, height: 842, margins: { top: 45, right: 45, bottom: 45, left: 45 } };
 
 // In a browser expo-print prints the app itself, so the document gets a frame of its own.
 async function printInFrame({ html }) {
@@ -11,10 +16,11 @@ async function printInFrame({ html }) {
   frame.contentWindow.print();
 }
 
-async function shareFile({ html, title }) {
-  const { uri } = await printToFileAsync({ html });
-  await shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: title });
-}
+const printAndShare = ({ html, title }) =>
+  shareTemporaryFile({ fileName: `${title}.pdf`, mimeType: PDF }, async (file) => {
+    const { uri } = await printToFileAsync({ html, ...A4_PAGE });
+    await new File(uri).move(file);
+  });
 
 /** Makes a PDF of a page of `html`. A phone offers it in its share sheet, a browser in its print dialog. */
-export const sharePdf = Platform.OS === 'web' ? printInFrame : shareFile;
+export const sharePdf = Platform.OS === 'web' ? printInFrame : printAndShare;

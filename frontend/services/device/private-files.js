@@ -9,6 +9,8 @@ const isWeb = Platform.OS === 'web';
 const TEMPORARY_DIRECTORY = 'private-files';
 // Where expo-image-picker and expo-document-picker write. Android's camera leaves a second, unreported copy there.
 const PICKER_DIRECTORIES = ['ImagePicker', 'DocumentPicker'];
+const MAX_STEM_LENGTH = 60;
+const ANDROID_SHARE_TIMEOUT_MS = 10 * 60_000;
 
 function deleteIfExists(entry) {
   if (entry.exists) entry.delete();
@@ -46,15 +48,29 @@ export function deleteTemporaryFiles() {
   if (!isWeb) deleteCacheDirectories([TEMPORARY_DIRECTORY, ...PICKER_DIRECTORIES]);
 }
 
-async function shareDownload({ url, headers, fileName, mimeType }) {
+/** `fileName` within the 255 bytes of a path segment, and without the characters that Android's URI parser rejects. */
+function toLocalFileName(fileName) {
+  const extensionIndex = fileName.lastIndexOf('.');
+  const stem = [...fileName.slice(0, extensionIndex)].slice(0, MAX_STEM_LENGTH).join('');
+  return stem.replace(/[/\\:*?"<>|^[\]]/g, '_') + fileName.slice(extensionIndex);
+}
+
+/** Opens the share sheet for a temporary file that `writeFile(file)` creates. `fileName` must have an extension. */
+export async function shareTemporaryFile({ fileName, mimeType }, writeFile) {
   const directory = createTemporaryDirectory();
   try {
-    const { uri } = await File.downloadFileAsync(url, new File(directory, fileName), { headers });
-    await shareAsync(uri, { mimeType });
+    const file = new File(directory, toLocalFileName(fileName));
+    await writeFile(file);
+    await shareAsync(file.uri, { mimeType });
   } finally {
-    deleteIfExists(directory);
+    // Android's share sheet can close before the receiving app has read the file.
+    if (Platform.OS === 'android') setTimeout(() => deleteIfExists(directory), ANDROID_SHARE_TIMEOUT_MS);
+    else deleteIfExists(directory);
   }
 }
+
+const shareDownload = ({ url, headers, ...description }) =>
+  shareTemporaryFile(description, (file) => File.downloadFileAsync(url, file, { headers }));
 
 /** Offers a server file in the phone's share sheet. A browser opens it in a new tab, authorised by its cookie. */
 export const exportFile = isWeb ? ({ url }) => Linking.openURL(url) : shareDownload;

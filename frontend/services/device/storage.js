@@ -28,12 +28,21 @@ function inIndexedDb() {
   };
 }
 
-const inSqlite = (store) => ({
-  keys: () => store.getAllKeys(),
-  read: async (names) => (await store.multiGet(names)).map(([, value]) => value),
-  write: (pairs) => store.multiSet(pairs),
-  remove: (names) => store.multiRemove(names),
-});
+function inSqlite(store) {
+  let lastOperation = Promise.resolve();
+  // Each batch opens its own connection, and one that overlaps another fails with "database is locked".
+  function enqueueOperation(operation) {
+    const result = lastOperation.then(operation);
+    lastOperation = result.catch(() => {});
+    return result;
+  }
+  return {
+    keys: () => enqueueOperation(() => store.getAllKeys()),
+    read: async (names) => (await enqueueOperation(() => store.multiGet(names))).map(([, value]) => value),
+    write: (pairs) => enqueueOperation(() => store.multiSet(pairs)),
+    remove: (names) => enqueueOperation(() => store.multiRemove(names)),
+  };
+}
 
 /** Text by key, for the records: they outgrow AsyncStorage. SQLite is required in place, or the web build would need it. */
 export const openCacheStorage = () =>

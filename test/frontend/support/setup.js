@@ -4,7 +4,7 @@ jest.mock(
 );
 
 // Nothing is laid out here, so a list that measures its rows would draw none.
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('@shopify/flash-list', () => require('./flash-list'));
 
 // On Android, importing the picker already needs its native module.
 jest.mock('@react-native-community/datetimepicker', () => ({

@@ -4,6 +4,7 @@ import PastedField from '@/components/senders/PastedField';
 import Step from '@/components/senders/Step';
 import SyncNotice from '@/components/sync/SyncNotice';
 import { Button, Header, Screen, Text } from '@/components/ui';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useLeaveGuard, useMayDiscard } from '@/hooks/useLeaveGuard';
 import { useBack } from '@/hooks/useOpen';
 import { useServerForm } from '@/hooks/useServerForm';
@@ -21,6 +22,7 @@ export default function KeyForm({ subtitle, onSubmit, onCancel }) {
   useLeaveGuard(form.dirty);
 
   const cancel = async () => (!form.dirty || (await mayDiscard())) && onCancel();
+  useAndroidBack(onCancel && cancel);
   const header = (
     <Header title={t('Connect Smoobu')} subtitle={subtitle} onBack={onCancel ? cancel : back}>
       <SyncNotice />

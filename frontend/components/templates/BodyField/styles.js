@@ -2,7 +2,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { COLORS, FONTS, SPACE, TONES } from '@/styles/theme';
 
 // A browser lays both layers out alike, so the marks can carry the ink. A phone's input keeps its own.
-const markInk = (colour) => (Platform.OS === 'web' ? colour : 'transparent');
+const markInk = (colour) => (Platform.OS === 'web' ? colour : COLORS.clear);
 const mark = ({ ink, fill, rim }) => ({
   color: markInk(ink),
   backgroundColor: Platform.OS === 'web' ? fill : rim,
@@ -39,7 +39,7 @@ export default StyleSheet.create({
     ...(Platform.OS === 'web' && {
       position: 'relative',
       overflow: 'hidden',
-      color: 'transparent',
+      color: COLORS.clear,
       caretColor: COLORS.accentBright,
     }),
   },

@@ -3,7 +3,7 @@ import moment from 'moment';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import Sheet from '@/components/modals/Sheet';
-import { t } from '@/locales';
+import { currentLanguage, t } from '@/locales';
 import { COLORS } from '@/styles/theme';
 import Button from '../Button';
 import PickerField from '../PickerField';
@@ -50,6 +50,7 @@ export default function PhonePicker({ mode, label, value, onChange, min, ...rest
           value={draft}
           minimumDate={minimumDate}
           onValueChange={(event, date) => setDraft(date)}
+          locale={currentLanguage()}
           themeVariant="dark"
           accentColor={COLORS.accent}
           style={styles.picker}
