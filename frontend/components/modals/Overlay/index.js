@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 import Appear from '@/components/ui/Appear';
 import ToastOutlet from '../ToastOutlet';
+import FocusRestorer from './FocusRestorer';
 import styles from './styles';
 
 /**
@@ -30,14 +31,17 @@ export default function Overlay({ label, onClose, children }) {
   // iOS presents one Modal at a time, which would lose a question asked over a sheet.
   if (Platform.OS === 'ios') return <FullWindowOverlay>{layer}</FullWindowOverlay>;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={() => onClose()}
-    >
-      {layer}
-    </Modal>
+    <>
+      {Platform.OS === 'web' && <FocusRestorer />}
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        aria-label={label}
+        onRequestClose={() => onClose()}
+      >
+        {layer}
+      </Modal>
+    </>
   );
 }
