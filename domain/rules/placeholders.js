@@ -1,4 +1,5 @@
 import { defineText } from '../locales/texts.js';
+import { getFirstName } from './first-name.js';
 import { dateInLanguage, timeInLanguage } from './guest-dates.js';
 import { STAY_LINK_MARK } from './guest-page.js';
 import { chooseLanguage } from './language.js';
@@ -10,7 +11,7 @@ import { isolatedIn } from './text.js';
 export const PLACEHOLDERS = {
   guest_first_name: {
     label: defineText('First name'),
-    value: ({ booking }) => booking.guestName.split(/\s+/)[0],
+    value: ({ booking }) => getFirstName(booking.guestName),
   },
   door_code: { label: defineText('Door code'), value: ({ apartment }) => apartment.doorCode },
   wifi: {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { getFirstName } from '#domain/rules/first-name.js';
 import { foldText, initialsOf, isRightToLeft } from '#domain/rules/text.js';
 
 test('a search ignores case, accents, width and spacing', () => {
@@ -48,4 +49,20 @@ test('initials suit the script of the name', () => {
     '+34 600',
   ];
   assert.deepEqual(names.map(initialsOf), ['JV', 'É', 'ИП', 'ن', '𠮷', 'A', '']);
+});
+
+test('the first name is found however the full name was typed', () => {
+  for (const [fullName, expected] of [
+    ['LUCÍA ORTEGA', 'Lucía'],
+    ['jean-luc martin', 'Jean-Luc'],
+    ['Prof. Dr. Anna Weber', 'Anna'],
+    ['Müller, Hans', 'Hans'],
+    ['Ana, Rui and Tom', 'Ana'],
+    ['Mrs Smith', 'Mrs Smith'],
+    ['DeShawn Cole', 'DeShawn'],
+    ['JP Morel', 'JP'],
+    ['田中 ゆき', '田中'],
+  ]) {
+    assert.equal(getFirstName(fullName), expected);
+  }
 });

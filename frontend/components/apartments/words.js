@@ -1,3 +1,4 @@
+import { getFirstName } from '#domain/rules/first-name.js';
 import moment from 'moment';
 import { nativeLanguageName } from '#domain/rules/language.js';
 import { daysBetween } from '#domain/rules/stays.js';
@@ -28,7 +29,7 @@ export const TEXT_LABELS = {
 /** "Lucía arrives 15:00", "Yuki arrives Saturday", or that nobody does. */
 export function nextArrivalText(apartment, { next, today }) {
   if (!next) return t('no arrival booked');
-  const name = next.guestName.split(/\s+/)[0];
+  const name = getFirstName(next.guestName);
   const days = daysBetween(today, next.checkIn);
   if (days === 0) return t('{{name}} arrives {{time}}', { name, time: apartment.checkInTime });
   if (days === 1) return t('{{name}} arrives tomorrow', { name });
