@@ -54,8 +54,12 @@ export function wholeNumber(min, max) {
   return z.preprocess(fromText, z.int(message).min(min, message).max(max, message));
 }
 
+// Mail apps copy an address as "Name <address>" or "mailto:address".
+const extractAddress = (value) => value.replace(/^[^<>@]*<([^<>]+)>$/, '$1').replace(/^mailto:/, '');
+
 export const email = text(254)
   .toLowerCase()
+  .overwrite(extractAddress)
   .pipe(z.email(defineText('Enter an email address, like name@example.com.')));
 
 export const phone = typed(readPhone, (value) =>

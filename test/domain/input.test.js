@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { money, phone, timeOfDay } from '#domain/records/fields.js';
+import { email, money, phone, timeOfDay } from '#domain/records/fields.js';
 import { phoneKey, phoneSpellings, readPhone } from '#domain/rules/phone.js';
 
 const SEEDED = { seed: 2027, numRuns: 200 };
@@ -53,4 +53,14 @@ test('a time of day is read in its common spellings', () => {
   for (const typed of ['15:00', '15.00', '15h', '15h00', '15', '3 PM', '3:00pm'])
     assert.equal(timeOfDay.parse(typed), '15:00', typed);
   assert.match(faultOf(timeOfDay, '25:00'), /Enter a time/);
+});
+
+test('an email address is read as mail apps copy it', () => {
+  for (const pasted of ['Yuki Tanaka <Yuki@example.org>', ' <yuki@example.org>', 'mailto:yuki@example.org']) {
+    assert.equal(email.parse(pasted), 'yuki@example.org', pasted);
+  }
+});
+
+test('two pasted email addresses are refused', () => {
+  assert.match(faultOf(email, 'ana@example.org, Rui <rui@example.org>'), /Enter an email address/);
 });
