@@ -56,6 +56,25 @@ test('a pasted list loses its headings, bullets, numbering and empty lines', () 
   assert.deepEqual(read(pasted), ['6|sponges', '1|bleach', '2|7up', '1|milk', '2|jars|jam']);
 });
 
+test('a pasted table loses its column headings and its total', () => {
+  const expected = ['6|sponges', '2|rolls|bin bags'];
+  assert.deepEqual(read('Item\tQty\tUnit\nsponges\t6\nbin bags\t2\trolls\nTotal\t8'), expected);
+  assert.deepEqual(read('| Artikel | Menge |\n|---|--:|\n| sponges | 6 |\n| bin bags | 2 rolls |'), expected);
+});
+
+test('a unit after an empty quantity cell stays with its item', () => {
+  assert.deepEqual(read('bin bags\t\trolls'), ['1|rolls|bin bags']);
+});
+
+test('lines that are already ticked are not added', () => {
+  assert.deepEqual(read('- [x] milk\n☑ jam\n- [ ] bleach'), ['1|bleach']);
+});
+
+test('messages copied from a chat lose their time, sender and emphasis', () => {
+  const pasted = '[09/01, 10:12] Inês: 6 sponges\n[1/9/27, 10:13:05 AM] Inês: *bleach* x2\n**milk**';
+  assert.deepEqual(read(pasted), ['6|sponges', '2|bleach', '1|milk']);
+});
+
 test('a negative, fractional or absurd quantity, or no name, is named with its line', () => {
   for (const line of [
     '-3 sponges',

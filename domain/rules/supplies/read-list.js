@@ -10,8 +10,15 @@ const pattern = (source) => new RegExp(`^${source.replace('#', `(${NUMBER})`)}$`
 
 const WIDE_FORMS_AND_FRACTIONS = /[\uff01-\uff5e¼-¾⅐-⅞]/g;
 const HEADING = /^(?:#+ |```)|:$/;
+const TICKED = /^(?:[-*] )?(?:\[x\]|[☑☒])/i;
+const RULE = /^[-–—_=*|:,;\s]+$/;
+// What a chat app puts before each copied message: "[09/01, 10:12] Inês: ".
+const CHAT_PREFIX = /^\[[^\]]*\d:\d\d[^\]]*\] [^:]+: /;
+const EMPHASIS = /(^|\s)(\*\*?|__?)(\p{L}[^*_]*)\2/gu;
+// A spreadsheet's column headings and sum row, in the interface's languages.
+const TABLE_LABEL = /^(?:totale?|summe|qty|quantity|amount|cantidad|quantit[eéaà]|quantidade|menge|anzahl)$/i;
 const BULLET = /^(?:[-–—](?!\d)|[*•·◦▪☐□]|\[ ?\]|\d+[.)](?=\s))\s*/;
-const SEPARATOR = /[;\t]|,(?!\d)|(?<!\d),/;
+const SEPARATOR = /[;|\t、،]|,(?!\d)|(?<!\d),/;
 const AMOUNT_ONLY = pattern(String.raw`[x×]? ?#(?: ?[x×]| (\S+))?`);
 const AMOUNT_FIRST = pattern(String.raw`[x×]?#(?: ?[x×])? (.+)`);
 const AMOUNT_LAST = pattern(String.raw`(.+?)( x ?| ?[×*] ?|: ?| [-–] | \(| )#(?: ?[x×]| ([^\s)]+))?\)?`);
@@ -51,6 +58,8 @@ function isAmount(cell) {
 /** A line's items. Commas part them, but a spreadsheet's cell with only an amount or a unit joins its name. */
 function itemsOn(line) {
   const cells = line
+    .replace(CHAT_PREFIX, '')
+    .replace(EMPHASIS, '$1$3')
     .replace(BULLET, '')
     .replace(BULLET, '')
     .split(SEPARATOR)
@@ -61,6 +70,8 @@ function itemsOn(line) {
         .replace(/^"(.*)"$/, '$1'),
     )
     .filter(Boolean);
+  if (cells.length > 1 && cells.some((cell) => TABLE_LABEL.test(cell))) return [];
+  const hasEmptyCell = /([,;\t])\1/.test(line);
   const items = [];
   for (const cell of cells) {
     const last = items.at(-1);
@@ -68,7 +79,7 @@ function itemsOn(line) {
       const [, quantity, unit] = cell.match(AMOUNT_ONLY);
       if (last && !last.quantity) Object.assign(last, { quantity }, unit && { unit });
       else items.push(cells.length > 1 ? { name: '', quantity, ...(unit && { unit }) } : splitAmount(cell));
-    } else if (last?.quantity && !last.unit && knownUnit(cell)) last.unit = cell;
+    } else if (last && !last.unit && knownUnit(cell) && (last.quantity || hasEmptyCell)) last.unit = cell;
     else if (last?.name === '') last.name = cell;
     else items.push(splitAmount(cell));
   }
@@ -83,7 +94,7 @@ export function readList(text) {
     .replace(/[\u200b\ufeff]/g, '')
     .split(/[\r\n\u2028]+/)
     .map((line) => line.trim())
-    .filter((line) => line && !HEADING.test(line));
+    .filter((line) => line && ![HEADING, TICKED, RULE].some((skipped) => skipped.test(line)));
   const items = [];
   for (const line of lines) {
     if (line.length > MAX_LINE_LENGTH)
