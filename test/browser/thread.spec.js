@@ -93,3 +93,17 @@ test('a stranger’s message is counted as unread until opened, and can be linke
   await expect(bubble(page, 'Soy Lucía')).toContainText('Received');
   await expect(page.getByRole('complementary')).toContainText('+44 7700 900555');
 });
+
+test('an enquiry becomes a booking that keeps its sender and messages', async ({ server, device }) => {
+  const { owner, messenger } = await newStay(server, { channels: ['messenger'], inDays: 10 });
+  await messenger.guestWrites({ from: '+447700900555', name: 'Chloé', body: 'Is it free tonight?' });
+  const page = await device({ as: owner, at: 'inbox' });
+  await press(page, /^Chloé/);
+  await press(page, 'Link');
+  await press(page, 'Add booking');
+  await press(page, 'Save');
+  await expect(bubble(page, 'Is it free tonight?')).toBeVisible();
+
+  await press(page, 'Back');
+  await expect(page.getByRole('button', { name: /^Chloé.*Harbour Loft/ })).toBeVisible();
+});

@@ -11,7 +11,7 @@ import Missing from '@/components/navigation/Missing';
 import { EmptyState, Header, Screen } from '@/components/ui';
 import { useDevice } from '@/contexts/DeviceContext';
 import { useWrites } from '@/contexts/WorkspaceContext';
-import { useRecords, useWorkspace } from '@/hooks/useRecords';
+import { useRecord, useRecords, useWorkspace } from '@/hooks/useRecords';
 import { formSchemaOf, useServerForm } from '@/hooks/useServerForm';
 import { useStay } from '@/hooks/useStay';
 import { useToday } from '@/hooks/useToday';
@@ -29,10 +29,20 @@ const BLANK = {
   price: '',
 };
 
-function BookingForm({ navigation, booking, apartments, offeredId, offeredCheckIn }) {
+/** The guest's fields that an unmatched conversation already knows. */
+const getSenderFields = ({ senderName, senderKind, senderHandle, writesIn }) => ({
+  guestName: senderName ?? '',
+  guestPhone: senderKind === 'phone' ? senderHandle : '',
+  guestEmail: senderKind === 'email' ? senderHandle : '',
+  guestLanguage: writesIn ?? BLANK.guestLanguage,
+});
+
+function BookingForm({ navigation, booking, conversationId, apartments, offeredId, offeredCheckIn }) {
   const writes = useWrites();
   const today = useToday();
   const { currency } = useWorkspace();
+  const conversation = useRecord('conversations', conversationId);
+  const senderFields = conversation && getSenderFields(conversation);
   // One id for every try, so that saving again after a lost answer makes no second booking.
   const [id] = useState(useDevice().newId);
   const apartmentId = apartments.length === 1 ? apartments[0].id : (offeredId ?? null);
@@ -42,11 +52,21 @@ function BookingForm({ navigation, booking, apartments, offeredId, offeredCheckI
 
   const form = useServerForm({
     schema,
-    initial: booking ?? { ...BLANK, apartmentId, currency, checkIn, checkOut },
+    initial: booking ?? { ...BLANK, ...senderFields, apartmentId, currency, checkIn, checkOut },
     onSubmit: (values, changed) =>
       booking ? writes.edit('bookings', booking.id, changed) : writes.create('bookings', { ...values, id }),
   });
-  const done = booking ? navigation.goBack : () => navigation.replace('booking', { id });
+
+  function openNewBooking() {
+    if (!conversationId) return navigation.replace('booking', { id });
+    // The booking takes over the unmatched conversation, so its thread leaves the stack with this form.
+    const routes = navigation
+      .getState()
+      .routes.slice(0, -1)
+      .filter(({ params }) => params?.id !== conversationId);
+    navigation.reset({ index: routes.length, routes: [...routes, { name: 'thread', params: { id } }] });
+  }
+  const done = booking ? navigation.goBack : openNewBooking;
 
   return (
     <FormScreen
@@ -76,6 +96,7 @@ export default function BookingFormScreen({ navigation, route }) {
       <BookingForm
         navigation={navigation}
         booking={booking}
+        conversationId={route.params?.conversationId}
         apartments={apartments}
         offeredId={route.params?.apartmentId}
         offeredCheckIn={route.params?.checkIn}
