@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launch, press, see, signIn, type } from './support/app';
 import { newStay } from './support/server';
 
@@ -53,6 +53,13 @@ test('a host takes up the guest’s language, and sends an everyday reply in it'
   expect(screen.getByText('The door code is 4821.')).toBeOnTheScreen();
   const [sent] = (await stay.asOwner('GET', `/sync/threads/${stay.booking.id}`)).changes.messages;
   expect(sent).toMatchObject({ language: 'de', body: expect.stringMatching(/Türcode.*4821/) });
+});
+
+test('a link in a guest’s message opens without its trailing punctuation', async () => {
+  const { phone } = await openInbox('messenger', ['Our flight (https://example.org/flight?id=1).']);
+  await press(/Our flight/);
+  fireEvent.press(await screen.findByRole('link'));
+  expect(phone.openPage).toHaveBeenCalledWith('https://example.org/flight?id=1');
 });
 
 test('a location opens in the phone’s maps, or is copied', async () => {

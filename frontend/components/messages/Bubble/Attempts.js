@@ -5,11 +5,13 @@ import { t } from '@/locales';
 import { channelName } from '../words';
 import styles from './styles';
 
+const formatAttempt = (channel, reason) => (reason.startsWith(channel) ? reason : `${channel}: ${reason}`);
+
 /** Why each try that came to nothing did. Equal ones are counted, not repeated. */
 export default function Attempts({ message, booking }) {
   const lines = (message.attempts ?? [])
     .filter(({ reason }) => reason)
-    .map(({ channel, reason }) => `${channelName(channel, booking)}: ${t(FAILURE_REASONS[reason])}`);
+    .map(({ channel, reason }) => formatAttempt(channelName(channel, booking), t(FAILURE_REASONS[reason])));
   if (lines.length === 0) return null;
 
   return (

@@ -7,6 +7,7 @@ export default StyleSheet.create({
   outgoing: { alignSelf: 'flex-end', backgroundColor: COLORS.accentDeep, borderBottomRightRadius: 6 },
   troubled: { backgroundColor: COLORS.card, borderWidth: 1, borderColor: TONES.red.rim, paddingBottom: 0 },
   found: { boxShadow: `0 0 0 2px ${TONES.amber.ink}` },
+  link: { textDecorationLine: 'underline' },
   ruled: { marginTop: SPACE.xxs, paddingTop: 6, borderTopWidth: 1, borderTopColor: COLORS.lineStrong },
   actions: { marginTop: -SPACE.xs },
   inlineActions: { marginVertical: -SPACE.sm, marginLeft: -SPACE.xs },

@@ -19,7 +19,8 @@ export default function Text({
   children,
   ...rest
 }) {
-  const fromRight = userText && typeof children === 'string' && isRightToLeft(children);
+  const leadingText = Array.isArray(children) ? children[0] : children;
+  const fromRight = userText && typeof leadingText === 'string' && isRightToLeft(leadingText);
   return (
     <NativeText
       numberOfLines={lines}
