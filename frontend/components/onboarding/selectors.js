@@ -10,7 +10,7 @@ export const selectNeedsOnboarding = (state) =>
   !selectWorkspace(state).onboardingCompleted &&
   selectRecords(state, 'apartments').length === 0;
 
-/** The steps to the first automatic message: `{ title, detail, icon, done, route }`. None without an apartment. */
+/** The steps to the first automatic message: `{ title, detail, subject, icon, done, route }`. None without an apartment. */
 export const selectSetupSteps = createSelector(
   selectApartmentsByName,
   (state) => selectRecords(state, 'templates'),
@@ -26,6 +26,7 @@ export const selectSetupSteps = createSelector(
       {
         title: defineText('Say how guests get in'),
         detail: defineText('A door code or instructions for each apartment'),
+        subject: withoutAccess?.name,
         icon: 'key-outline',
         done: !withoutAccess,
         route: ['apartment-form', { id: withoutAccess?.id }],

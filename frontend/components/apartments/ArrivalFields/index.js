@@ -93,15 +93,15 @@ function InstructionFields({ form, apartment }) {
 export function ArrivalFields({ form, apartment }) {
   return (
     <>
-      <Section title={t('Times')}>
-        <TimeFields form={form} />
-      </Section>
       <Section title={t('Getting there')}>
         <AddressFields form={form} />
       </Section>
       <Section title={t('Getting in')}>
         <CodeFields form={form} />
         <InstructionFields form={form} apartment={apartment} />
+      </Section>
+      <Section title={t('Times')}>
+        <TimeFields form={form} />
       </Section>
     </>
   );

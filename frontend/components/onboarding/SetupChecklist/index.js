@@ -7,6 +7,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useOpen } from '@/hooks/useOpen';
 import { useWorkspace } from '@/hooks/useRecords';
 import { t } from '@/locales';
+import { dotted } from '@/locales/format';
 import { selectSetupSteps } from '../selectors';
 
 function StepRow({ step: { title, detail, icon, done }, onPress }) {
@@ -43,7 +44,7 @@ export default function SetupChecklist() {
           tone="violet"
           lines={1}
           title={title}
-          detail={t(nextStep.title)}
+          detail={dotted(t(nextStep.title), nextStep.subject)}
           detailTone="emerald"
           onPress={() => setSheetOpen(true)}
           action={

@@ -5,6 +5,7 @@ import { changedDetails } from '#domain/rules/stay-details.js';
 import { isCancelled } from '#domain/rules/stays.js';
 import { Button, Stack, Text } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
+import { useKeyboardInset } from '@/hooks/useKeyboardInset';
 import { useRecordsBy, useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import ChangedDetails from '../ChangedDetails';
@@ -16,11 +17,14 @@ export default function ScheduledMessages({ thread }) {
   const [unfolded, setUnfolded] = useState(false);
   const { host } = useRights();
   const now = useNow();
+  const isKeyboardOpen = useKeyboardInset() > 0;
   const planned = useRecordsBy('messages', 'conversationId', thread.id)
     .filter((message) => isPlanned(message) && !message.dismissed && !isCancelled(thread.booking))
     .sort(ascending('scheduledAt'));
   const changed = host ? changedDetails(thread, now) : [];
   if (planned.length === 0 && changed.length === 0) return null;
+  // Above a phone's keyboard, one scheduled message would hide the message that is being answered.
+  if (isKeyboardOpen) return null;
 
   // One that was just skipped keeps its place, or the next one's Skip would slide under the finger.
   const next = planned.find((message) => isScheduled(message) || Date.parse(message.scheduledAt) > now);
