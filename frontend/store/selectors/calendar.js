@@ -5,7 +5,7 @@ import { ascending } from '#domain/rules/order.js';
 import { checkInInstant, dateIn, isActiveStay } from '#domain/rules/stays.js';
 import { getReadiness } from '#domain/rules/tasks.js';
 import { selectApartmentsByName } from './apartments';
-import { selectRecordGroups, selectRecords } from './records';
+import { findRecordsBy, selectPartitions, selectRecordGroups, selectRecords } from './records';
 import { selectTasksByDate } from './tasks';
 import { LAST_RESULT_ONLY, selectApartmentsById } from './where';
 
@@ -57,16 +57,18 @@ export const selectDayOverview = createSelector(
 export const selectArrivalStatuses = createSelector(
   selectDayOverview,
   (state) => selectApartmentsById(state),
-  (state) => selectRecordGroups(state, 'tasks', 'apartmentId'),
-  (state) => selectRecordGroups(state, 'messages', 'conversationId'),
-  ({ arrivals }, apartments, tasksByApartment, messagesByConversation) => {
+  (state) => selectPartitions(state, 'tasks'),
+  (state) => selectPartitions(state, 'messages'),
+  ({ arrivals }, apartments, taskPartitions, messagePartitions) => {
     const statuses = new Map();
     for (const booking of arrivals.filter(({ apartmentId }) => apartments.has(apartmentId))) {
       const arrivalInstant = checkInInstant(booking, apartments.get(booking.apartmentId));
+      const tasks = findRecordsBy(taskPartitions, 'apartmentId', booking.apartmentId);
+      const messages = findRecordsBy(messagePartitions, 'conversationId', booking.id);
       statuses.set(booking.id, {
         booking,
-        readiness: getReadiness(tasksByApartment.get(booking.apartmentId) ?? [], arrivalInstant),
-        messageState: getArrivalMessageState(messagesByConversation.get(booking.id) ?? [], arrivalInstant),
+        readiness: getReadiness(tasks, arrivalInstant),
+        messageState: getArrivalMessageState(messages, arrivalInstant),
       });
     }
     return statuses;

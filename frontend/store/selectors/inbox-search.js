@@ -1,7 +1,7 @@
 import { searchableGuest, searchableText } from '#domain/rules/search.js';
 import { foldText } from '#domain/rules/text.js';
 import { selectGuestBookings } from './bookings';
-import { selectRecord, selectRecordsBy } from './records';
+import { selectRecord, selectRecordGroups } from './records';
 
 // A record is replaced when it changes, so each version of it is folded once.
 function foldedOnce(textOf) {
@@ -32,6 +32,7 @@ function newestHolding(messages, words) {
  * the server found, which the device may lack.
  */
 export function searchInbox(state, conversations, words, fromServer) {
+  const messagesByConversation = selectRecordGroups(state, 'messages', 'conversationId');
   const older = new Map(fromServer.map((message) => [message.conversationId, message]));
   const matches = conversations.flatMap((conversation) => {
     const { id, bookingId } = conversation;
@@ -39,8 +40,7 @@ export function searchInbox(state, conversations, words, fromServer) {
     const name = booking ? nameOfGuest(booking) : nameOfSender(conversation);
     const rest = words.filter((word) => !name.includes(word));
     if (rest.length === 0) return conversation;
-    const found =
-      newestHolding(selectRecordsBy(state, 'messages', 'conversationId', id), rest) ?? older.get(id);
+    const found = newestHolding(messagesByConversation.get(id) ?? [], rest) ?? older.get(id);
     return found ? { ...conversation, found } : [];
   });
 

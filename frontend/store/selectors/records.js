@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { RECORD_TYPES } from '#domain/records/index.js';
 import { applyEdit } from '#domain/rules/merge.js';
 import { isSupplyType } from '#domain/rules/supplies/index.js';
@@ -28,8 +28,43 @@ function layOver(type, record, entry) {
   return { ...(verb === 'edit' ? applyEdit(type, record, values) : record), ...shown, ...marks };
 }
 
-const sameItems = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
-const keepIfSame = { memoizeOptions: { resultEqualityCheck: sameItems } };
+// `shallowEqual` would build an array of string keys for each side.
+export const haveSameItems = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
+const keepIfSame = { memoizeOptions: { resultEqualityCheck: haveSameItems } };
+
+// Several times faster than `flat()`.
+export const concatArrays = (arrays) => [].concat(...arrays);
+
+const listBucket = weakMapMemoize((bucket) => Object.values(bucket));
+
+/** One array of records for each bucket, with `editedRecords` (by id, null if removed) replacing the stored ones. */
+function partitionRecords(buckets, editedRecords) {
+  const partitions = {};
+  for (const index in buckets) partitions[index] = listBucket(buckets[index]);
+  for (const [id, record] of editedRecords) {
+    const others = (partitions[bucketOf(id)] ?? NONE).filter((other) => other.id !== id);
+    partitions[bucketOf(id)] = record ? [record, ...others] : others;
+  }
+  return Object.values(partitions);
+}
+
+const groupRecords = weakMapMemoize((records, field) => {
+  const byValue = new Map();
+  for (const record of records) {
+    const group = byValue.get(record[field]);
+    if (group) group.push(record);
+    else byValue.set(record[field], [record]);
+  }
+  return byValue;
+});
+
+/** The records of `partitions` (see `selectPartitions`) whose `field` equals `value`. */
+export const findRecordsBy = weakMapMemoize((partitions, field, value) => {
+  const records = concatArrays(
+    partitions.map((partition) => groupRecords(partition, field).get(value) ?? NONE),
+  );
+  return records.length > 0 ? records : NONE;
+});
 
 function selectorsFor(type) {
   const buckets = (state) => state.records.buckets[type.name];
@@ -49,25 +84,9 @@ function selectorsFor(type) {
     }
     return byId;
   });
-  const all = createSelector(buckets, edited, (stored, byId) => {
-    const records = [...byId.values()].filter(Boolean);
-    for (const bucket of Object.values(stored))
-      for (const id in bucket) if (!byId.has(id)) records.push(bucket[id]);
-    return records;
-  });
-  const groups = createSelector(
-    all,
-    (_, field) => field,
-    (records, field) => {
-      const byValue = new Map();
-      for (const record of records) {
-        if (byValue.has(record[field])) byValue.get(record[field]).push(record);
-        else byValue.set(record[field], [record]);
-      }
-      return byValue;
-    },
-  );
-  return { edited, all, groups };
+  const partitions = createSelector(buckets, edited, partitionRecords);
+  const all = createSelector(partitions, concatArrays);
+  return { edited, partitions, all };
 }
 
 const SELECTORS = Object.fromEntries(
@@ -89,8 +108,14 @@ export function selectRecord(state, name, id) {
 /** In no particular order. */
 export const selectRecords = (state, name) => SELECTORS[name].all(state);
 
-/** A Map from each value of `field` to the records that have it. */
-export const selectRecordGroups = (state, name, field) => SELECTORS[name].groups(state, field);
+/**
+ * The same records, as up to 64 arrays. A change replaces only its own array, so work that is memoised by array is
+ * repeated for a 64th of the type.
+ */
+export const selectPartitions = (state, name) => SELECTORS[name].partitions(state);
+
+/** A Map from each value of `field` to the records that have it. For a few values, `selectRecordsBy` is faster. */
+export const selectRecordGroups = (state, name, field) => groupRecords(selectRecords(state, name), field);
 
 export const selectRecordsBy = (state, name, field, value) =>
-  selectRecordGroups(state, name, field).get(value) ?? NONE;
+  findRecordsBy(selectPartitions(state, name), field, value);

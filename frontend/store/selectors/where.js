@@ -1,22 +1,25 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
-import { selectRecords } from './records';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { concatArrays, haveSameItems, selectPartitions, selectRecords } from './records';
 
 /** For selectors that take the time. The default memoizer would keep a result for every tick of the clock. */
 export const LAST_RESULT_ONLY = { memoize: lruMemoize, argsMemoize: lruMemoize };
 
-const SAME_WHILE_EQUAL = { ...LAST_RESULT_ONLY, memoizeOptions: { resultEqualityCheck: shallowEqual } };
+const SAME_WHILE_EQUAL = { ...LAST_RESULT_ONLY, memoizeOptions: { resultEqualityCheck: haveSameItems } };
 
 const selectNow = (_, now) => now;
 
 /** Gives `(state, now)` → the records of a type that pass `test(record, now)`: the same array while they are the same. */
-export const recordsWhere = (name, test) =>
-  createSelector(
-    (state) => selectRecords(state, name),
+export function recordsWhere(name, test) {
+  const getPartitionFilter = lruMemoize((now) =>
+    weakMapMemoize((partition) => partition.filter((record) => test(record, now))),
+  );
+  return createSelector(
+    (state) => selectPartitions(state, name),
     selectNow,
-    (records, now) => records.filter((record) => test(record, now)),
+    (partitions, now) => concatArrays(partitions.map((partition) => getPartitionFilter(now)(partition))),
     SAME_WHILE_EQUAL,
   );
+}
 
 const byId = (name) =>
   createSelector(
