@@ -20,6 +20,7 @@ import AuthLayout from './(auth)/_layout';
 import HostLayout from './(host)/_layout';
 import ProviderLayout from './(provider)/_layout';
 import CrashScreen from './crash';
+import { DeferredScreensProvider } from './defer-screen';
 import FirstLoadScreen from './first-load';
 import OtherTabScreen from './other-tab';
 
@@ -31,7 +32,9 @@ function MemberLayout() {
   if (!me) return <FirstLoadScreen />;
   // The key keeps one layout from restoring the other's navigation state.
   return (
-    <LanguageBoundary key={isHost(me)}>{isHost(me) ? <HostLayout /> : <ProviderLayout />}</LanguageBoundary>
+    <DeferredScreensProvider>
+      <LanguageBoundary key={isHost(me)}>{isHost(me) ? <HostLayout /> : <ProviderLayout />}</LanguageBoundary>
+    </DeferredScreensProvider>
   );
 }
 

@@ -15,30 +15,8 @@ import {
   STAY_SCREENS,
   STOCK_SCREENS,
 } from '../(shared)/_layout';
-import TaskScreen from '../(shared)/task';
-import AlertsScreen from './alerts';
-import ApartmentFormScreen from './apartment-form';
-import BookingFormScreen from './booking-form';
-import BookingsScreen from './bookings';
-import RetentionScreen from './retention';
+import { deferScreen } from '../defer-screen';
 import CalendarScreen from './calendar';
-import InviteScreen from './invite';
-import MemberScreen from './member';
-import MemberFormScreen from './member-form';
-import ChannelManagerScreen from './channel-manager';
-import ChannelManagerImportScreen from './channel-manager-import';
-import OnboardingScreen from './onboarding';
-import ScheduledScreen from './scheduled';
-import ScheduledMessageScreen from './scheduled-message';
-import SenderScreen from './sender';
-import PhotosScreen from './photos';
-import TaskFormScreen from './task-form';
-import TasksScreen from './tasks';
-import TeamScreen from './team';
-import TemplateScreen from './template';
-import TemplateLibraryScreen from './template-library';
-import TemplatesScreen from './templates';
-import WorkspaceFormScreen from './workspace-form';
 
 const TABS = [
   // In the bar's order.
@@ -48,7 +26,7 @@ const TABS = [
     name: 'tasks',
     label: defineText('Tasks'),
     icon: 'checkbox',
-    List: TasksScreen,
+    List: deferScreen('TasksScreen'),
     prompt: defineText('Choose a task'),
   },
   APARTMENTS,
@@ -60,7 +38,7 @@ const PAGES = [
     name: 'bookings',
     label: defineText('Bookings'),
     icon: 'list',
-    List: BookingsScreen,
+    List: deferScreen('BookingsScreen'),
     prompt: defineText('Choose a booking'),
     hasOwnButton: true,
   },
@@ -71,7 +49,7 @@ const PAGES = [
     label: defineText('Templates'),
     icon: 'flash',
     tone: 'amber',
-    List: TemplatesScreen,
+    List: deferScreen('TemplatesScreen'),
     prompt: defineText('Choose a template'),
   },
   {
@@ -79,7 +57,7 @@ const PAGES = [
     label: defineText('Team'),
     icon: 'people',
     tone: 'violet',
-    List: TeamScreen,
+    List: deferScreen('TeamScreen'),
     prompt: defineText('Choose a member'),
   },
   SETTINGS,
@@ -87,49 +65,84 @@ const PAGES = [
 ];
 
 const SCREENS = [
-  { name: 'alerts', path: 'settings/alerts', section: 'settings', component: AlertsScreen },
-  { name: 'retention', path: 'settings/retention', section: 'settings', component: RetentionScreen },
-  { name: 'onboarding', path: 'welcome', fullScreen: true, component: OnboardingScreen },
+  { name: 'alerts', path: 'settings/alerts', section: 'settings', component: deferScreen('AlertsScreen') },
+  {
+    name: 'retention',
+    path: 'settings/retention',
+    section: 'settings',
+    component: deferScreen('RetentionScreen'),
+  },
+  { name: 'onboarding', path: 'welcome', fullScreen: true, component: deferScreen('OnboardingScreen') },
   {
     name: 'channel-manager',
     path: 'settings/channel-manager',
     section: 'settings',
-    component: ChannelManagerScreen,
+    component: deferScreen('ChannelManagerScreen'),
   },
   {
     name: 'channel-manager-import',
     path: 'settings/channel-manager/import',
     section: 'settings',
-    component: ChannelManagerImportScreen,
+    component: deferScreen('ChannelManagerImportScreen'),
   },
-  { name: 'sender', path: 'settings/senders/:id', section: 'settings', component: SenderScreen },
-  { name: 'workspace-form', path: 'settings/defaults', section: 'settings', component: WorkspaceFormScreen },
+  {
+    name: 'sender',
+    path: 'settings/senders/:id',
+    section: 'settings',
+    component: deferScreen('SenderScreen'),
+  },
+  {
+    name: 'workspace-form',
+    path: 'settings/defaults',
+    section: 'settings',
+    component: deferScreen('WorkspaceFormScreen'),
+  },
   ...ACCOUNT_SCREENS,
-  { name: 'invite', path: 'team/invite/:id?', section: 'team', component: InviteScreen },
-  { name: 'member', path: 'team/:id', section: 'team', component: MemberScreen },
-  { name: 'member-form', path: 'team/:id/edit', section: 'team', component: MemberFormScreen },
+  { name: 'invite', path: 'team/invite/:id?', section: 'team', component: deferScreen('InviteScreen') },
+  { name: 'member', path: 'team/:id', section: 'team', component: deferScreen('MemberScreen') },
+  { name: 'member-form', path: 'team/:id/edit', section: 'team', component: deferScreen('MemberFormScreen') },
   ...INBOX_SCREENS,
-  { name: 'scheduled', path: 'scheduled', section: 'inbox', component: ScheduledScreen },
-  { name: 'scheduled-message', path: 'scheduled/:id', section: 'inbox', component: ScheduledMessageScreen },
+  { name: 'scheduled', path: 'scheduled', section: 'inbox', component: deferScreen('ScheduledScreen') },
+  {
+    name: 'scheduled-message',
+    path: 'scheduled/:id',
+    section: 'inbox',
+    component: deferScreen('ScheduledMessageScreen'),
+  },
   ...STAY_SCREENS,
-  { name: 'booking-form', path: 'bookings/edit/:id?', section: 'calendar', component: BookingFormScreen },
+  {
+    name: 'booking-form',
+    path: 'bookings/edit/:id?',
+    section: 'calendar',
+    component: deferScreen('BookingFormScreen'),
+  },
   ...STOCK_SCREENS,
   ...APARTMENT_SCREENS,
-  { name: 'task', path: 'tasks/:id', section: 'tasks', component: TaskScreen },
-  { name: 'task-form', path: 'tasks/edit/:id?', section: 'tasks', component: TaskFormScreen },
-  { name: 'photos', path: 'apartments/:id/photos', section: 'apartments', component: PhotosScreen },
+  { name: 'task', path: 'tasks/:id', section: 'tasks', component: deferScreen('TaskScreen') },
+  { name: 'task-form', path: 'tasks/edit/:id?', section: 'tasks', component: deferScreen('TaskFormScreen') },
+  {
+    name: 'photos',
+    path: 'apartments/:id/photos',
+    section: 'apartments',
+    component: deferScreen('PhotosScreen'),
+  },
   {
     name: 'apartment-form',
     path: 'apartments/edit/:id?',
     section: 'apartments',
-    component: ApartmentFormScreen,
+    component: deferScreen('ApartmentFormScreen'),
   },
-  { name: 'template', path: 'templates/edit/:id?', section: 'templates', component: TemplateScreen },
+  {
+    name: 'template',
+    path: 'templates/edit/:id?',
+    section: 'templates',
+    component: deferScreen('TemplateScreen'),
+  },
   {
     name: 'template-library',
     path: 'templates/library',
     section: 'templates',
-    component: TemplateLibraryScreen,
+    component: deferScreen('TemplateLibraryScreen'),
   },
 ];
 

@@ -14,7 +14,7 @@ import {
   STAY_SCREENS,
   STOCK_SCREENS,
 } from '../(shared)/_layout';
-import TaskScreen from '../(shared)/task';
+import { deferScreen } from '../defer-screen';
 import ScheduleScreen from './schedule';
 
 const SCHEDULE = {
@@ -31,7 +31,7 @@ export default function ProviderLayout() {
   const { messages, stays } = useRights();
   const tabs = [SCHEDULE, APARTMENTS, SHOPPING, ...(messages ? [INBOX] : [])];
   const screens = [
-    { name: 'task', path: 'tasks/:id', section: 'schedule', component: TaskScreen },
+    { name: 'task', path: 'tasks/:id', section: 'schedule', component: deferScreen('TaskScreen') },
     ...ACCOUNT_SCREENS,
     ...APARTMENT_SCREENS,
     ...STOCK_SCREENS,

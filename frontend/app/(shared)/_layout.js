@@ -1,20 +1,7 @@
 import { selectAttentionCount } from '@/components/attention/selectors';
 import { defineText } from '@/locales';
 import { selectUnreadThreads } from '@/store/selectors/inbox';
-import ApartmentScreen from './apartment';
-import ApartmentsScreen from './apartments';
-import AttentionScreen from './attention';
-import BookingScreen from './booking';
-import DevicesScreen from './devices';
-import HelpScreen from './help';
-import InboxScreen from './inbox';
-import LowStockScreen from './low-stock';
-import ProfileScreen from './profile';
-import SettingsScreen from './settings';
-import ShoppingScreen from './shopping';
-import StockScreen from './stock';
-import ThreadScreen from './thread';
-import WorkspacesScreen from './workspaces';
+import { deferScreen } from '../defer-screen';
 
 // Sections and screens that the hosts' and the providers' layouts both draw on.
 
@@ -22,48 +9,53 @@ export const INBOX = {
   name: 'inbox',
   label: defineText('Inbox'),
   icon: 'chatbubbles',
-  List: InboxScreen,
+  List: deferScreen('InboxScreen'),
   prompt: defineText('Choose a conversation'),
   selectCount: selectUnreadThreads,
 };
 
 export const INBOX_SCREENS = [
-  { name: 'thread', path: 'inbox/:id', section: 'inbox', component: ThreadScreen },
+  { name: 'thread', path: 'inbox/:id', section: 'inbox', component: deferScreen('ThreadScreen') },
 ];
 
 export const STAY_SCREENS = [
-  { name: 'booking', path: 'bookings/:id', section: 'calendar', component: BookingScreen },
+  { name: 'booking', path: 'bookings/:id', section: 'calendar', component: deferScreen('BookingScreen') },
 ];
 
 export const APARTMENTS = {
   name: 'apartments',
   label: defineText('Apartments'),
   icon: 'home',
-  List: ApartmentsScreen,
+  List: deferScreen('ApartmentsScreen'),
   prompt: defineText('Choose an apartment'),
 };
 
 export const APARTMENT_SCREENS = [
-  { name: 'apartment', path: 'apartments/:id', section: 'apartments', component: ApartmentScreen },
+  {
+    name: 'apartment',
+    path: 'apartments/:id',
+    section: 'apartments',
+    component: deferScreen('ApartmentScreen'),
+  },
 ];
 
 export const SHOPPING = {
   name: 'shopping',
   label: defineText('Shopping'),
   icon: 'cart',
-  List: ShoppingScreen,
+  List: deferScreen('ShoppingScreen'),
 };
 
 export const STOCK_SCREENS = [
-  { name: 'low-stock', path: 'stock', section: 'shopping', component: LowStockScreen },
-  { name: 'stock', path: 'stock/:id', section: 'shopping', component: StockScreen },
+  { name: 'low-stock', path: 'stock', section: 'shopping', component: deferScreen('LowStockScreen') },
+  { name: 'stock', path: 'stock/:id', section: 'shopping', component: deferScreen('StockScreen') },
 ];
 
 export const ATTENTION = {
   name: 'attention',
   label: defineText('Attention'),
   icon: 'notifications',
-  List: AttentionScreen,
+  List: deferScreen('AttentionScreen'),
   prompt: defineText('What you choose opens here'),
   selectCount: selectAttentionCount,
   hasOwnButton: true,
@@ -74,14 +66,19 @@ export const SETTINGS = {
   label: defineText('Settings'),
   icon: 'settings',
   tone: 'grey',
-  List: SettingsScreen,
+  List: deferScreen('SettingsScreen'),
   prompt: defineText('Choose a setting'),
 };
 
 export const ACCOUNT_SCREENS = [
-  { name: 'profile', path: 'settings/profile', section: 'settings', component: ProfileScreen },
-  { name: 'devices', path: 'settings/devices', section: 'settings', component: DevicesScreen },
-  { name: 'workspaces', path: 'settings/workspaces', section: 'settings', component: WorkspacesScreen },
+  { name: 'profile', path: 'settings/profile', section: 'settings', component: deferScreen('ProfileScreen') },
+  { name: 'devices', path: 'settings/devices', section: 'settings', component: deferScreen('DevicesScreen') },
+  {
+    name: 'workspaces',
+    path: 'settings/workspaces',
+    section: 'settings',
+    component: deferScreen('WorkspacesScreen'),
+  },
 ];
 
 export const HELP = {
@@ -89,5 +86,5 @@ export const HELP = {
   label: defineText('Help'),
   icon: 'help-circle',
   tone: 'blue',
-  List: HelpScreen,
+  List: deferScreen('HelpScreen'),
 };

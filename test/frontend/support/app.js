@@ -7,6 +7,8 @@ import {
   screen,
 } from '@testing-library/react-native';
 import { createApp } from '@/app/_layout';
+// Otherwise Jest would transform these modules within the first test's timeout.
+import '@/app/deferred-screens';
 import { createPhone } from './phone';
 import { codeFor } from './server';
 
