@@ -19,7 +19,7 @@ export default function Overlay({ label, onClose, children }) {
   const layer = (
     <GestureHandlerRootView style={styles.fill}>
       <View tabIndex={-1} accessibilityViewIsModal onAccessibilityEscape={onClose} style={styles.layer}>
-        <Appear rise={0} style={styles.scrim}>
+        <Appear testID="scrim" rise={0} style={styles.scrim}>
           <Pressable accessible={false} tabIndex={-1} onPress={() => onClose()} style={styles.fill} />
         </Appear>
         {children}
