@@ -1,8 +1,7 @@
-import { useStore } from 'react-redux';
 import { asSeen } from '#domain/records/shopping-items.js';
 import { capped, fullLevel } from '#domain/rules/supplies/levels.js';
 import { useDevice } from '@/contexts/DeviceContext';
-import { useWrites } from '@/contexts/WorkspaceContext';
+import { useServer, useWrites } from '@/contexts/WorkspaceContext';
 import { selectRecord } from '@/store/selectors/records';
 
 // A refused write is listed under this name, also when its record has gone.
@@ -43,7 +42,7 @@ export function useShopping() {
 /** What can be done to an apartment's stock. */
 export function useStock() {
   const writes = useWrites();
-  const store = useStore();
+  const { store } = useServer();
   const { hapticTick } = useDevice();
   // Quick taps can outrun the screen, so each starts from the store.
   const latest = ({ id }) => selectRecord(store.getState(), 'stockItems', id);

@@ -12,29 +12,33 @@ export const formatMoment = (date, pattern) => formatInLanguage(date, pattern, c
 const formatNumber = (number, options) =>
   new Intl.NumberFormat(getLocaleTag(currentLanguage()), options).format(number);
 
-const yearIfOther = (date) => (date.year() === moment().year() ? '' : ' YYYY');
+// `Date` parses an ISO string many times faster than moment.
+const parsePlainDate = (plainDate) => moment.utc(new Date(plainDate));
+const parseInstant = (instant) => moment(new Date(instant));
+
+const yearIfOther = (date) => (date.year() === new Date().getFullYear() ? '' : ' YYYY');
 
 /** "Thu 15 Jul". */
 export function formatDate(plainDate) {
-  const date = moment.utc(plainDate);
+  const date = parsePlainDate(plainDate);
   return formatMoment(date, `ddd D MMM${yearIfOther(date)}`);
 }
 
 /** "19 Jul 2028". */
-export const formatFullDate = (plainDate) => formatMoment(moment.utc(plainDate), 'D MMM YYYY');
+export const formatFullDate = (plainDate) => formatMoment(parsePlainDate(plainDate), 'D MMM YYYY');
 
 /** "15–19 Jul", or "30 Jul – 2 Aug". */
 export function formatStayDates({ checkIn, checkOut }) {
-  const [from, to] = [moment.utc(checkIn), moment.utc(checkOut)];
+  const [from, to] = [parsePlainDate(checkIn), parsePlainDate(checkOut)];
   const end = formatMoment(to, `D MMM${yearIfOther(to)}`);
   return from.isSame(to, 'month')
     ? `${formatMoment(from, 'D')}–${end}`
     : `${formatMoment(from, 'D MMM')} – ${end}`;
 }
 
-export const formatClock = (instant) => moment(instant).format('HH:mm');
+export const formatClock = (instant) => parseInstant(instant).format('HH:mm');
 
-export const localDate = (instant) => moment(instant).format('YYYY-MM-DD');
+export const localDate = (instant) => parseInstant(instant).format('YYYY-MM-DD');
 
 /** "Today", "Yesterday" or "Thu 15 Jul". */
 export function formatDay(instant, now) {
@@ -47,7 +51,7 @@ export function formatWhen(instant, now) {
   const daysAgo = daysBetween(localDate(instant), localDate(now));
   if (daysAgo <= 0) return formatClock(instant);
   if (daysAgo === 1) return t('Yesterday');
-  return formatMoment(moment(instant), daysAgo < 7 ? 'ddd' : 'D MMM');
+  return formatMoment(parseInstant(instant), daysAgo < 7 ? 'ddd' : 'D MMM');
 }
 
 /** "49 min", "3 h" or "2 days". */

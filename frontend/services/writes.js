@@ -1,3 +1,4 @@
+import { SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
 import { RECORD_TYPES } from '#domain/records/index.js';
 import { writeDiscarded, writeQueued, writeReleased } from '@/store/outbox';
 import { circumstancesOf } from './second-thoughts';
@@ -19,9 +20,12 @@ export function createWrites(workspace, replay) {
     if (!queues && !RECORD_TYPES[entry.type].queues) return sendWrite(workspace, keyed);
     // As the server and a restarted app will see it: an `undefined` value must not override a default.
     const serialized = JSON.parse(JSON.stringify(keyed));
-    store.dispatch(
-      writeQueued({ ...serialized, ...circumstancesOf(store.getState(), entry), madeAt: Date.now() }),
-    );
+    const action = writeQueued({
+      ...serialized,
+      ...circumstancesOf(store.getState(), entry),
+      madeAt: Date.now(),
+    });
+    store.dispatch({ ...action, meta: { [SHOULD_AUTOBATCH]: true } });
     replay();
     return { id: entry.id };
   }

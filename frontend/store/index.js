@@ -37,6 +37,8 @@ export async function openStore(account, storage) {
     },
     // The default checks walk the whole state on every action.
     middleware: () => new Tuple(),
+    // Writes that are queued together notify subscribers once.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
     devTools: false,
   });
 

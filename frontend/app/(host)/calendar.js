@@ -10,7 +10,7 @@ import Toolbar from '@/components/calendar/Toolbar';
 import ChannelManagerBanner from '@/components/channel-manager/ChannelManagerBanner';
 import SectionHeader from '@/components/navigation/SectionHeader';
 import SetupChecklist from '@/components/onboarding/SetupChecklist';
-import { EmptyState, FreezeOnBlur, Screen } from '@/components/ui';
+import { EmptyState, Screen } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useToday } from '@/hooks/useToday';
@@ -72,19 +72,17 @@ export default function CalendarScreen() {
   );
   return (
     <Screen fill scroll={false} header={header}>
-      <FreezeOnBlur>
-        <Timeline
-          key={wide}
-          ref={timeline}
-          rows={rows}
-          anchorDate={anchorDate}
-          today={today}
-          widths={wide ? WIDE_WIDTHS : PHONE_WIDTHS}
-          footer={!fitsLegendInToolbar && <Legend pad="lg" />}
-          onPressMonth={() => setJumpSheetOpen(true)}
-          refresh={refresh}
-        />
-      </FreezeOnBlur>
+      <Timeline
+        key={wide}
+        ref={timeline}
+        rows={rows}
+        anchorDate={anchorDate}
+        today={today}
+        widths={wide ? WIDE_WIDTHS : PHONE_WIDTHS}
+        footer={!fitsLegendInToolbar && <Legend pad="lg" />}
+        onPressMonth={() => setJumpSheetOpen(true)}
+        refresh={refresh}
+      />
       <JumpSheet
         open={isJumpSheetOpen}
         onClose={() => setJumpSheetOpen(false)}

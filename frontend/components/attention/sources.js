@@ -153,7 +153,10 @@ export const SOURCES = [
     tone: 'amber',
     hostsOnly: true,
     select: whoseStay(
-      recordsWhere('conversations', ({ lastMessageAt }) => lastMessageAt),
+      recordsWhere(
+        'conversations',
+        ({ lastMessageAt, told }) => lastMessageAt && Object.keys(told ?? {}).length > 0,
+      ),
       holdsOldDetails,
     ),
     describe: describeOldDetails,

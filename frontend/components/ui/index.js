@@ -41,4 +41,3 @@ export { default as Text } from './Text';
 export { default as TextBox } from './TextBox';
 export { default as TimeField } from './TimeField';
 export { ClearanceContext } from './Screen/clearance';
-export { default as FreezeOnBlur } from './FreezeOnBlur';

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { ascending, descending } from '#domain/rules/order.js';
 import { stayPhase } from '#domain/rules/stays.js';
+import { sortByField } from './arrays';
 import { selectRecords } from './records';
 
 export const selectApartmentNames = createSelector(
@@ -21,9 +21,10 @@ export const selectBookingsByPhase = createSelector(
   (bookings, today) => {
     const phases = { current: [], upcoming: [], past: [] };
     for (const booking of bookings) phases[stayPhase(booking, today)].push(booking);
-    phases.current.sort(ascending('checkOut'));
-    phases.upcoming.sort(ascending('checkIn'));
-    phases.past.sort(descending('checkOut'));
-    return phases;
+    return {
+      current: sortByField(phases.current, 'checkOut'),
+      upcoming: sortByField(phases.upcoming, 'checkIn'),
+      past: sortByField(phases.past, 'checkOut', { isDescending: true }),
+    };
   },
 );

@@ -3,6 +3,7 @@ import { shallowEqual } from 'react-redux';
 import { ascending, descending } from '#domain/rules/order.js';
 import { phoneSpellings } from '#domain/rules/phone.js';
 import { isCancelled } from '#domain/rules/stays.js';
+import { sortByField } from './arrays';
 import { selectUploadingMessages } from './file-messages';
 import { selectRecord, selectRecords, selectRecordsBy } from './records';
 
@@ -22,28 +23,49 @@ const selectStaysWithOnlyADraft = createSelector(
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
+const selectSortedConversations = createSelector(
+  (state) => selectRecords(state, 'conversations'),
+  (conversations) =>
+    sortByField(
+      conversations.filter(({ lastMessageAt }) => lastMessageAt),
+      'lastMessageAt',
+      { isDescending: true },
+    ),
+);
+
+const selectUnsentMessageEntries = createSelector(
+  (state) => state.outbox.entries,
+  (entries) => entries.filter(({ type, verb }) => type === 'messages' && verb === 'create'),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
 /** Conversations that have a message, newest first. One that waits in the outbox counts already. */
 const selectBegun = createSelector(
   (state) => selectRecords(state, 'conversations'),
-  (state) => state.outbox.entries,
+  selectSortedConversations,
+  selectUnsentMessageEntries,
   selectUploadingMessages,
-  (conversations, entries, uploadingMessages) => {
-    const byId = new Map(conversations.map((conversation) => [conversation.id, conversation]));
-    for (const { type, verb, values, shown, changedAt } of entries) {
-      if (type !== 'messages' || verb !== 'create') continue;
+  (conversations, sortedConversations, entries, uploadingMessages) => {
+    const updatedById = new Map();
+    function setLastMessage(defaults, lastMessage, lastMessageAt) {
+      const { id } = defaults;
+      const conversation = updatedById.get(id) ?? conversations.find((other) => other.id === id);
+      if (conversation?.lastMessageAt > lastMessageAt) return;
+      updatedById.set(id, { ...defaults, ...conversation, lastMessage, lastMessageAt });
+    }
+    for (const { values, shown, changedAt } of entries) {
       const lastMessage = { ...values, ...shown };
       const { conversationId: id, bookingId, apartmentId } = lastMessage;
-      if (byId.get(id)?.lastMessageAt > changedAt) continue;
-      byId.set(id, { id, bookingId, apartmentId, ...byId.get(id), lastMessage, lastMessageAt: changedAt });
+      setLastMessage({ id, bookingId, apartmentId }, lastMessage, changedAt);
     }
     for (const message of uploadingMessages) {
       const { conversationId: id, createdAt, content } = message;
-      if (byId.get(id)?.lastMessageAt > createdAt) continue;
-      const lastMessage = { ...message, contentType: content.type };
       // Only a stay can be written to before its conversation exists.
-      byId.set(id, { id, bookingId: id, ...byId.get(id), lastMessage, lastMessageAt: createdAt });
+      setLastMessage({ id, bookingId: id }, { ...message, contentType: content.type }, createdAt);
     }
-    return [...byId.values()].filter(({ lastMessageAt }) => lastMessageAt).sort(descending('lastMessageAt'));
+    if (updatedById.size === 0) return sortedConversations;
+    const others = sortedConversations.filter(({ id }) => !updatedById.has(id));
+    return [...updatedById.values(), ...others].sort(descending('lastMessageAt'));
   },
 );
 

@@ -3,6 +3,7 @@ import { RECORD_TYPES } from '#domain/records/index.js';
 import { applyEdit } from '#domain/rules/merge.js';
 import { isSupplyType } from '#domain/rules/supplies/index.js';
 import { bucketOf } from '../records';
+import { concatArrays, groupByField, haveSameItems } from './arrays';
 import { selectSuppliesOverlay } from './supplies-overlay';
 
 const NONE = [];
@@ -28,12 +29,7 @@ function layOver(type, record, entry) {
   return { ...(verb === 'edit' ? applyEdit(type, record, values) : record), ...shown, ...marks };
 }
 
-// `shallowEqual` would build an array of string keys for each side.
-export const haveSameItems = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
 const keepIfSame = { memoizeOptions: { resultEqualityCheck: haveSameItems } };
-
-// Several times faster than `flat()`.
-export const concatArrays = (arrays) => [].concat(...arrays);
 
 const listBucket = weakMapMemoize((bucket) => Object.values(bucket));
 
@@ -48,15 +44,7 @@ function partitionRecords(buckets, editedRecords) {
   return Object.values(partitions);
 }
 
-const groupRecords = weakMapMemoize((records, field) => {
-  const byValue = new Map();
-  for (const record of records) {
-    const group = byValue.get(record[field]);
-    if (group) group.push(record);
-    else byValue.set(record[field], [record]);
-  }
-  return byValue;
-});
+const groupRecords = weakMapMemoize(groupByField);
 
 /** The records of `partitions` (see `selectPartitions`) whose `field` equals `value`. */
 export const findRecordsBy = weakMapMemoize((partitions, field, value) => {

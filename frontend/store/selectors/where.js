@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
-import { concatArrays, haveSameItems, selectPartitions, selectRecords } from './records';
+import { concatArrays, haveSameItems } from './arrays';
+import { selectPartitions, selectRecords } from './records';
 
 /** For selectors that take the time. The default memoizer would keep a result for every tick of the clock. */
 export const LAST_RESULT_ONLY = { memoize: lruMemoize, argsMemoize: lruMemoize };

@@ -23,14 +23,11 @@ export function BrowserScroller({
   useImperativeHandle(ref, () => ({
     scrollToX: (x) => scroller.current.scrollTo({ x, y: offset.current.y, animated: false }),
   }));
-  // Also runs each time FreezeOnBlur shows the screen again.
   useLayoutEffect(() => {
     scroller.current.scrollTo({ ...offset.current, animated: false });
   }, []);
 
-  function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
-    // A hidden element reports an offset of 0.
-    if (layoutMeasurement.width === 0) return;
+  function handleScroll({ nativeEvent: { contentOffset } }) {
     offset.current = { x: contentOffset.x, y: contentOffset.y };
     onScrollX(offset.current.x);
     onScrollY(offset.current.y);

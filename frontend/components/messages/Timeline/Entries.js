@@ -2,7 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import moment from 'moment';
 import { useState } from 'react';
 import CallMarkers from '@/components/calls/CallMarkers';
-import { Appear, Stack, Text, FreezeOnBlur } from '@/components/ui';
+import { Appear, Stack, Text } from '@/components/ui';
+import { VIRTUALIZATION_PROPS } from '@/components/ui/List/virtualization';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { formatDay, localDate } from '@/locales/format';
 import Bubble from '../Bubble';
@@ -41,33 +42,32 @@ export default function Entries({ messages, thread, foundAt, foot, ...rest }) {
   const scrolling = useScrolling(messages, opened.foundIndex);
 
   return (
-    <FreezeOnBlur>
-      <FlashList
-        role="log"
-        data={[...messages, FOOT]}
-        getItemType={(item) => item.direction ?? item.id}
-        renderItem={({ item, index }) =>
-          item === FOOT ? (
-            <>
-              <CallMarkers bookingId={thread.id} after={lastId && placeOf(messages.at(-1))} />
-              {foot}
-            </>
-          ) : (
-            <Entry
-              message={item}
-              previous={messages[index - 1]}
-              thread={thread}
-              isNew={item.id === lastId && lastId !== opened.lastId}
-              found={isFound(item)}
-            />
-          )
-        }
-        keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        {...scrolling}
-        {...rest}
-      />
-    </FreezeOnBlur>
+    <FlashList
+      {...VIRTUALIZATION_PROPS}
+      role="log"
+      data={[...messages, FOOT]}
+      getItemType={(item) => item.direction ?? item.id}
+      renderItem={({ item, index }) =>
+        item === FOOT ? (
+          <>
+            <CallMarkers bookingId={thread.id} after={lastId && placeOf(messages.at(-1))} />
+            {foot}
+          </>
+        ) : (
+          <Entry
+            message={item}
+            previous={messages[index - 1]}
+            thread={thread}
+            isNew={item.id === lastId && lastId !== opened.lastId}
+            found={isFound(item)}
+          />
+        )
+      }
+      keyExtractor={({ id }) => id}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...scrolling}
+      {...rest}
+    />
   );
 }

@@ -1,24 +1,33 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { foldText } from '#domain/rules/text.js';
 import EmptyState from '@/components/ui/EmptyState';
+import { VIRTUALIZATION_PROPS } from '@/components/ui/List/virtualization';
 import SearchField from '@/components/ui/SearchField';
 import { t } from '@/locales';
 import styles from './styles';
 
-const searchEntry = (option) => ({
-  option,
+// Folded at the first search, not on opening: there may be thousands of options.
+const getSearchTexts = weakMapMemoize((option) => ({
   label: foldText(option.label),
   words: foldText([option.label, option.detail, option.keywords].flat().join(' ')),
-});
+}));
 
-/** Labels that start with the search come first or, before any search, what was already chosen. */
-function matching(entries, search, pinned) {
+const moveToFront = (options, predicate) => [
+  ...options.filter(predicate),
+  ...options.filter((option) => !predicate(option)),
+];
+
+/** Labels that start with `search` come first or, before any search, the `pinned` values. */
+function findMatches(options, search, pinned) {
+  if (!search) return moveToFront(options, (option) => pinned.includes(option.value));
   const terms = search.split(' ');
-  const found = entries.filter(({ words }) => terms.every((term) => words.includes(term)));
-  const leads = ({ option, label }) => (search ? label.startsWith(search) : pinned.includes(option.value));
-  return [...found.filter(leads), ...found.filter((entry) => !leads(entry))].map(({ option }) => option);
+  const matches = options.filter((option) =>
+    terms.every((term) => getSearchTexts(option).words.includes(term)),
+  );
+  return moveToFront(matches, (option) => getSearchTexts(option).label.startsWith(search));
 }
 
 export default function SearchableChoices({ options, chosen, renderChoice }) {
@@ -26,7 +35,6 @@ export default function SearchableChoices({ options, chosen, renderChoice }) {
   const [search, setSearch] = useState('');
   // Fixed on opening, so that a row does not jump away as it is ticked.
   const [pinned] = useState(chosen);
-  const entries = useMemo(() => options.map(searchEntry), [options]);
 
   const searchFor = (text) => {
     setSearch(text);
@@ -39,8 +47,9 @@ export default function SearchableChoices({ options, chosen, renderChoice }) {
         <SearchField label={t('Search')} value={search} onChange={searchFor} />
       </View>
       <FlashList
+        {...VIRTUALIZATION_PROPS}
         ref={list}
-        data={matching(entries, foldText(search), pinned)}
+        data={findMatches(options, foldText(search), pinned)}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => renderChoice(item)}
         ListEmptyComponent={

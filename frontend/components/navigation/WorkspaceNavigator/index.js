@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { getStateFromPath } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import MessageBanner from '@/components/attention/MessageBanner';
 import { EmptyState, Screen, Stack as Column, TabBar } from '@/components/ui';
 import { useDevice } from '@/contexts/DeviceContext';
@@ -9,6 +10,7 @@ import { PagesContext } from '@/contexts/PaneContext';
 import { useWide } from '@/hooks/useWide';
 import { t } from '@/locales';
 import Navigation, { addressesOf } from '../Navigation';
+import PauseOnBlur from './PauseOnBlur';
 import { underSection } from './underSection';
 import { useNavItems } from './useNavItems';
 import WideFrame from './WideFrame';
@@ -17,6 +19,11 @@ const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
 const NO_HEADER = { headerShown: false };
+// On the web, the stack gives a screen under an opaque one `display: none`. That discards its layout, which a
+// phone keeps, and makes FlashList measure every row as 0 px. PauseOnBlur hides it instead.
+const STACK_OPTIONS = { ...NO_HEADER, ...Platform.select({ web: { presentation: 'transparentModal' } }) };
+
+const renderScreenLayout = ({ children }) => <PauseOnBlur>{children}</PauseOnBlur>;
 
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path = name }) => [name, path]));
 
@@ -68,7 +75,8 @@ export default function WorkspaceNavigator({ tabs, pages, screens, initialScreen
       <Navigation addresses={addresses} stateAt={stateAt} initialState={initialState}>
         <Stack.Navigator
           initialRouteName={initialScreen}
-          screenOptions={NO_HEADER}
+          screenOptions={STACK_OPTIONS}
+          screenLayout={renderScreenLayout}
           layout={(frame) => (
             <>
               <WideFrame {...frame} tabs={tabs} pages={pages} screens={screens} />
@@ -81,6 +89,7 @@ export default function WorkspaceNavigator({ tabs, pages, screens, initialScreen
               <Tabs.Navigator
                 backBehavior="history"
                 screenOptions={NO_HEADER}
+                screenLayout={renderScreenLayout}
                 tabBar={(bar) => <PhoneTabBar {...bar} tabs={tabs} />}
               >
                 {tabs.map((section) => sectionRoute(Tabs, section))}

@@ -5,8 +5,8 @@ import { LAYOUT, SPACE } from '@/styles/theme';
 import Divider from '../Divider';
 import { ClearanceContext } from '../Screen/clearance';
 import { pullToRefresh } from '../Screen/pullToRefresh';
-import FreezeOnBlur from '../FreezeOnBlur';
 import styles from './styles';
+import { VIRTUALIZATION_PROPS } from './virtualization';
 
 const byId = (item) => item.id;
 const never = () => false;
@@ -45,25 +45,24 @@ export default function List({
   const slot = (content) => (content ? <View style={styles.apart}>{content}</View> : null);
 
   return (
-    <FreezeOnBlur>
-      <FlashList
-        data={data}
-        renderItem={renderCell}
-        keyExtractor={byId}
-        getItemType={(item) => (isHeading(item) ? 'heading' : 'row')}
-        ListHeaderComponent={slot(header)}
-        ListFooterComponent={slot(footer)}
-        ListEmptyComponent={slot(empty)}
-        refreshControl={pullToRefresh(onRefresh, refreshing)}
-        maintainVisibleContentPosition={SHOW_NEW_FIRST_ROWS}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{
-          paddingHorizontal: LAYOUT.gutter - SPACE.md / 2,
-          paddingTop: SPACE.xs,
-          paddingBottom: clearance + SPACE.md,
-        }}
-        {...rest}
-      />
-    </FreezeOnBlur>
+    <FlashList
+      {...VIRTUALIZATION_PROPS}
+      data={data}
+      renderItem={renderCell}
+      keyExtractor={byId}
+      getItemType={(item) => (isHeading(item) ? 'heading' : 'row')}
+      ListHeaderComponent={slot(header)}
+      ListFooterComponent={slot(footer)}
+      ListEmptyComponent={slot(empty)}
+      refreshControl={pullToRefresh(onRefresh, refreshing)}
+      maintainVisibleContentPosition={SHOW_NEW_FIRST_ROWS}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        paddingHorizontal: LAYOUT.gutter - SPACE.md / 2,
+        paddingTop: SPACE.xs,
+        paddingBottom: clearance + SPACE.md,
+      }}
+      {...rest}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { SPACE } from '@/styles/theme';
-import styles from './styles';
+import styles, { COLUMN_GAPS, ROW_GAPS } from './styles';
 
 const PLACES = {
   start: 'flex-start',
@@ -27,7 +27,8 @@ export default function Stack({
   return (
     <View
       style={[
-        { columnGap: SPACE[gap], rowGap: SPACE[rowGap] },
+        COLUMN_GAPS[gap],
+        ROW_GAPS[rowGap],
         row && styles.row,
         wrap && styles.wrap,
         grow && styles.grow,

@@ -1,7 +1,6 @@
 import { Text as NativeText } from 'react-native';
 import { isRightToLeft } from '#domain/rules/text.js';
-import { inkOf, TYPE } from '@/styles/theme';
-import styles from './styles';
+import styles, { TONE_STYLES, VARIANT_STYLES } from './styles';
 
 /**
  * All text. `variant` is a key of TYPE, and `lines` cuts it short with an ellipsis.
@@ -26,8 +25,8 @@ export default function Text({
       numberOfLines={lines}
       style={[
         styles.text,
-        TYPE[variant],
-        tone && { color: inkOf(tone) },
+        VARIANT_STYLES[variant],
+        TONE_STYLES[tone],
         fromRight && styles.fromRight,
         align && { textAlign: align },
         grow && styles.grow,
