@@ -52,7 +52,7 @@ export default function TaskList({ rows, filters, selection, onFiltersChange, on
   const refresh = useRefresh();
   const listRef = useRef(null);
   useEffect(() => {
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filters]);
 
   const overduePreviewTasks = rows.length > 0 && !rows[0].date ? rows[0].tasks : [];
