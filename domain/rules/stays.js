@@ -8,7 +8,7 @@ export const WORKING_SET_DAYS = 60;
 /** The plain date that it is at `instant` in a time zone. */
 export const dateIn = (timeZone, instant) => moment.tz(instant, timeZone).format(DATE_FORMAT);
 
-export const addDays = (date, days) => moment.utc(date).add(days, 'days').format(DATE_FORMAT);
+export const addDays = (date, days) => moment.utc(new Date(date)).add(days, 'days').format(DATE_FORMAT);
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / 86_400_000;
 

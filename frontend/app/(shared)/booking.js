@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import BlockedDates from '@/components/bookings/BlockedDates';
 import BookingActions from '@/components/bookings/BookingActions';
 import BookingMenu from '@/components/bookings/BookingMenu';
@@ -23,6 +24,8 @@ export default function BookingScreen({ navigation, route }) {
   const { booking, apartment, loading } = useStay(route.params.id);
   const rights = useRights();
   const back = useBack();
+  // The sections below the first viewport follow in a second render.
+  const showsLowerSections = useDeferredValue(true, false);
   if (!booking) return <Missing title={t('Booking')} loading={loading} />;
 
   const stay = { booking, apartment };
@@ -54,11 +57,15 @@ export default function BookingScreen({ navigation, route }) {
       <BookingActions booking={booking} />
       {rights.messages && <LatestMessage conversationId={booking.id} />}
       <NotesSection booking={booking} />
-      {rights.documents && <DocumentsSection booking={booking} />}
-      <BookingTasks booking={booking} />
-      <GuestContact booking={booking} />
-      {rights.host && <GuestPageRow {...stay} />}
-      <CallLogSection booking={booking} />
+      {showsLowerSections && (
+        <>
+          {rights.documents && <DocumentsSection booking={booking} />}
+          <BookingTasks booking={booking} />
+          <GuestContact booking={booking} />
+          {rights.host && <GuestPageRow {...stay} />}
+          <CallLogSection booking={booking} />
+        </>
+      )}
     </Screen>
   );
 }

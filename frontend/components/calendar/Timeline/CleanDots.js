@@ -36,17 +36,21 @@ const CleanDot = memo(function CleanDot({ task, apartment, date }) {
   );
 });
 
+const CleanDay = memo(function CleanDay({ date, cleans, apartment, top, axis }) {
+  return (
+    <View style={[styles.dots, { top }, measureDay(date, axis)]}>
+      {cleans.map((task) => (
+        <CleanDot key={task.id} task={task} apartment={apartment} date={date} />
+      ))}
+    </View>
+  );
+});
+
 /** The apartment's cleans from `firstDate` through `lastDate`. Those of one day share its column. */
 export default function CleanDots({ apartment, firstDate, lastDate, top, axis }) {
   const tasks = useRecordsBy('tasks', 'apartmentId', apartment.id);
   const cleanDays = useMemo(() => groupCleansByDate(tasks, apartment), [tasks, apartment]);
   return cleanDays
     .filter(([date]) => date >= firstDate && date <= lastDate)
-    .map(([date, cleans]) => (
-      <View key={date} style={[styles.dots, { top }, measureDay(date, axis)]}>
-        {cleans.map((task) => (
-          <CleanDot key={task.id} task={task} apartment={apartment} date={date} />
-        ))}
-      </View>
-    ));
+    .map(([date, cleans]) => <CleanDay key={date} {...{ date, cleans, apartment, top, axis }} />);
 }

@@ -2,6 +2,7 @@ import { use, useDeferredValue, useImperativeHandle, useMemo, useRef } from 'rea
 import { View } from 'react-native';
 import { addDays, daysBetween } from '#domain/rules/stays.js';
 import { ClearanceContext } from '@/components/ui';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { DAY_COUNT, DAYS_EACH_SIDE, measureRows } from '../geometry';
 import { TimelineScroller } from '../TimelineScroller';
 import ApartmentName from './ApartmentName';
@@ -11,6 +12,8 @@ import MonthButton from './MonthButton';
 import OlderStays from './OlderStays';
 import TimelineRow from './TimelineRow';
 import { useVisibleRange } from './useVisibleRange';
+
+const SCROLL_END_DELAY_MS = 200;
 
 const listDates = (firstDate, lastDate) =>
   Array.from({ length: daysBetween(firstDate, lastDate) + 1 }, (_, index) => addDays(firstDate, index));
@@ -37,9 +40,9 @@ export default function Timeline({ ref, rows, anchorDate, today, widths, footer,
     () => frames.filter((frame) => frame.top + frame.height > top && frame.top < bottom),
     [frames, top, bottom],
   );
-  // Free days are invisible targets, so they render after the bars and never delay a scroll.
-  const deferredDates = useDeferredValue(dates, []);
-  const deferredFrames = useDeferredValue(visibleFrames);
+  // Free days are invisible targets, so they render after the bars, once scrolling has stopped.
+  const deferredDates = useDeferredValue(useDebouncedValue(dates, SCROLL_END_DELAY_MS), []);
+  const deferredFrames = useDeferredValue(useDebouncedValue(visibleFrames, SCROLL_END_DELAY_MS));
 
   return (
     <>

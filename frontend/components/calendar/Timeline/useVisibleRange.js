@@ -4,7 +4,6 @@ import { addDays } from '#domain/rules/stays.js';
 import { DAY_COUNT } from '../geometry';
 
 // The range moves in steps, so that most scroll events render nothing and the others render little.
-const COLUMN_STEP = 2;
 const VERTICAL_STEP = 70;
 const OVERSCAN_COLUMNS = 6;
 // Below the viewport, the height of the screen's header serves as the overscan.
@@ -19,10 +18,9 @@ export function useVisibleRange({ originDate, dayWidth, nameWidth }, initialX) {
   const [leadingColumn, setLeadingColumn] = useState(initialX / dayWidth);
   const [steppedY, setSteppedY] = useState(0);
 
-  const steppedColumn = leadingColumn - (leadingColumn % COLUMN_STEP);
-  const firstColumn = Math.max(0, steppedColumn - OVERSCAN_COLUMNS);
+  const firstColumn = Math.max(0, leadingColumn - OVERSCAN_COLUMNS);
   const visibleColumnCount = Math.ceil((width - nameWidth) / dayWidth);
-  const lastColumn = Math.min(DAY_COUNT - 1, steppedColumn + visibleColumnCount + OVERSCAN_COLUMNS);
+  const lastColumn = Math.min(DAY_COUNT - 1, leadingColumn + visibleColumnCount + OVERSCAN_COLUMNS);
 
   return {
     month: addDays(originDate, leadingColumn + 1).slice(0, 'YYYY-MM'.length),

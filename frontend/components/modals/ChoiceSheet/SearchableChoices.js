@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { FlashList } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { foldText } from '#domain/rules/text.js';
 import EmptyState from '@/components/ui/EmptyState';
@@ -35,6 +35,8 @@ export default function SearchableChoices({ options, chosen, renderChoice }) {
   const [search, setSearch] = useState('');
   // Fixed on opening, so that a row does not jump away as it is ticked.
   const [pinned] = useState(chosen);
+  // The sheet has a fixed height, so it can start to open before its rows are rendered.
+  const showsList = useDeferredValue(true, false);
 
   const searchFor = (text) => {
     setSearch(text);
@@ -46,24 +48,26 @@ export default function SearchableChoices({ options, chosen, renderChoice }) {
       <View style={styles.search}>
         <SearchField label={t('Search')} value={search} onChange={searchFor} />
       </View>
-      <FlashList
-        {...VIRTUALIZATION_PROPS}
-        ref={list}
-        data={findMatches(options, foldText(search), pinned)}
-        keyExtractor={(option) => String(option.value)}
-        renderItem={({ item }) => renderChoice(item)}
-        ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            tone="grey"
-            title={t('Nothing matches')}
-            body={t('Check the spelling, or try fewer letters.')}
-          />
-        }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.longList}
-      />
+      {showsList && (
+        <FlashList
+          {...VIRTUALIZATION_PROPS}
+          ref={list}
+          data={findMatches(options, foldText(search), pinned)}
+          keyExtractor={(option) => String(option.value)}
+          renderItem={({ item }) => renderChoice(item)}
+          ListEmptyComponent={
+            <EmptyState
+              icon="search"
+              tone="grey"
+              title={t('Nothing matches')}
+              body={t('Check the spelling, or try fewer letters.')}
+            />
+          }
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.longList}
+        />
+      )}
     </>
   );
 }
