@@ -178,3 +178,11 @@ test('a suspended workspace alerts nobody', async () => {
   await passMinutes(15);
   assert.deepEqual(alertsTo(owner), []);
 });
+
+test('an alert is in its recipient’s language', async () => {
+  const { owner, ask } = await stayWithSms();
+  await owner.patch(`/members/${owner.memberId}`, { language: 'fr' });
+  await ask();
+  await passMinutes(15);
+  assert.equal(alertsTo(owner)[0].subject, 'Lucía Ortega (Harbour Loft) attend une réponse');
+});

@@ -108,3 +108,9 @@ test('a notice contains no door code, even when the task quotes it', async () =>
   assert.equal((await readNewSubjects()).length, 1);
   assert.doesNotMatch(JSON.stringify(listMail().at(-1)), /K-4821/);
 });
+
+test('a notice and its date are in the provider’s language', async () => {
+  const { assignTask, readNewSubjects } = await createNoticeFixture({ language: 'pt' });
+  await assignTask(TOMORROW);
+  assert.deepEqual(await readNewSubjects(), ['Novo: Limpeza em Harbour Loft, sex 16 jul 11:00']);
+});

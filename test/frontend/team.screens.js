@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createAccount } from '@/services/account';
+import { restoreLanguage } from '@/services/language';
 import { selectRecords } from '@/store/selectors/records';
 import { waitUntil } from '../support/wait-until';
 import { launch, press, see, signIn, type } from './support/app';
@@ -21,6 +22,9 @@ const inviteCleaner = ({ asOwner, apartment }) =>
     phone: '+447700900902',
     apartmentIds: [apartment.id],
   });
+
+// The current language is module state, which outlives a test's app.
+afterAll(() => restoreLanguage(createPhone()));
 
 const headlessAccounts = [];
 afterEach(() => Promise.all(headlessAccounts.splice(0).map((account) => account.stop())));
@@ -123,4 +127,16 @@ test('unsent work stays with its workspace across a switch', async () => {
   await account.switchWorkspace(firstMemberId);
   const note = await waitUntil(async () => (await first.asOwner('GET', '/sync')).changes.notes[0]);
   expect(note.text).toBe('Unsent');
+});
+
+test('the language changes offline, on the same screen, with plurals that need no PluralRules', async () => {
+  const phone = await openPage(await newStay(), 'Settings');
+  phone.setOnline(false);
+  await press(/^Language/);
+  await press(/^Deutsch/, 'radio');
+  await see('Verknüpfte Geräte');
+  await press('Zurück');
+  await press(/^Wohnungen/, 'tab');
+  expect(await see(/^1 Wohnung\b/)).toHaveLength(1);
+  expect(Intl.PluralRules).toBeUndefined();
 });
