@@ -76,7 +76,8 @@ export async function openCache(storage, store, saveRetrier) {
       unsubscribe();
       clearTimeout(timer);
       await save();
-      if (erase) await storage.remove(await ownKeys());
+      // The same key replaces a failed save, whose retry would write the records back.
+      if (erase) await saveRetrier.runSave(prefix, async () => storage.remove(await ownKeys()));
     },
   };
 }

@@ -151,6 +151,34 @@ test('a new photo order never shows half applied on its way to the server', asyn
   expect([...shown]).toEqual([ids.join()]);
 });
 
+describe('a task of a stay that ended long ago, after a restart', () => {
+  const PAST_DUE_AT = '2020-01-05T11:00:00Z';
+
+  async function restartWithTask(taskFields) {
+    const { stay } = await start();
+    const apartmentId = stay.apartment.id;
+    const pastStay = { apartmentId, guestName: 'Ana', checkIn: '2020-01-01', checkOut: '2020-01-05' };
+    const booking = await stay.asOwner('POST', '/bookings', pastStay);
+    const task = await stay.asOwner('POST', '/tasks', { apartmentId, bookingId: booking.id, ...taskFields });
+    await workspace().pull();
+    await account.stop();
+    await account.start();
+    return selectRecord(state(), 'tasks', task.id);
+  }
+
+  test('is evicted when it was done long ago', async () => {
+    expect(await restartWithTask({ dueAt: PAST_DUE_AT, status: 'done' })).toBeUndefined();
+  });
+
+  test('is kept while it is open', async () => {
+    expect(await restartWithTask({ dueAt: PAST_DUE_AT, type: 'maintenance' })).toBeDefined();
+  });
+
+  test('is kept when it was due recently', async () => {
+    expect(await restartWithTask({ dueAt: new Date().toISOString(), status: 'done' })).toBeDefined();
+  });
+});
+
 describe('with the device’s storage full', () => {
   /** Makes every write fail, and returns the function that frees the space again. */
   function fillStorage(phone) {
@@ -202,6 +230,17 @@ describe('with the device’s storage full', () => {
     jest.spyOn(phone.cache, 'remove').mockImplementation(async () => freeStorage());
     await account.signOut();
     expect([account.getState().phase, await phone.keychain.read()]).toEqual(['signedOut', null]);
+  });
+
+  test('signing out leaves no record behind, although the erasure makes room for a failed save', async () => {
+    const { phone, addNote } = await start();
+    const freeStorage = fillStorage(phone);
+    await addNote('Private');
+    await drained();
+    const removeKeys = phone.cache.remove;
+    phone.cache.remove = (keys) => removeKeys(keys).then(freeStorage);
+    await account.signOut();
+    expect(await phone.cache.keys()).toEqual([]);
   });
 
   test('a file that can’t be kept says so, and is not uploaded', async () => {
