@@ -32,6 +32,7 @@ test('the production entry points serve the built app and carry a conversation',
   await messenger.guestWrites({ from: LUCIA.guestPhone, body: '¿Hay cuna?' });
 
   const page = await device({ at: 'inbox' });
+  await expect(await page.request.get('/favicon.ico')).toBeOK();
   await field(page, 'Email').fill(owner.email);
   await press(page, 'Email me a code');
   await expect(text(page, 'Check your email')).toBeVisible();

@@ -6,6 +6,8 @@ const LOOKS_LIKE_A_FILE = /\.\w+(\?|$)/;
 
 /** Serves the built web app under /app. Every screen's address gets the one page. */
 export function serveWebApp(app, root) {
+  // Browsers request this path for any document that names no icon, such as JSON or an image.
+  app.get('/favicon.ico', (_, reply) => reply.redirect('/app/favicon.ico'));
   app.register(
     async (scope) => {
       await scope.register(serveFiles, {
