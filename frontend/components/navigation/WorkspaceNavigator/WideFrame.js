@@ -1,9 +1,11 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { Sidebar } from '@/components/ui';
 import { HasListPaneContext, ListPaneContext } from '@/contexts/PaneContext';
 import { useWide } from '@/hooks/useWide';
 import SignedInAs from '../SignedInAs';
+import { focusElement } from '@/services/device/focus';
 import styles from './styles';
 import { useNavItems } from './useNavItems';
 
@@ -12,6 +14,7 @@ export default function WideFrame({ state: { routes }, navigation, tabs, pages, 
   const isFullScreen = screens.some(({ name, fullScreen }) => fullScreen && name === routes.at(-1).name);
   const wide = useWide() && !isFullScreen;
   const sections = [...tabs, ...pages];
+  const mainStart = useRef(null);
   const items = useNavItems(sections);
 
   // The first screen above the tabs decides, so the list stays put while one goes deeper beside it.
@@ -31,8 +34,11 @@ export default function WideFrame({ state: { routes }, navigation, tabs, pages, 
   const detail = opened?.name === section.name ? next : opened;
   const pane = {
     selectedId: detail?.params?.id ?? detail?.name,
-    open: (name, params) =>
-      showAboveTabs(...(pages.includes(section) ? [{ name: section.name }] : []), { name, params }),
+    open(name, params) {
+      // Tab then continues in the opened screen, instead of through the rest of the list.
+      focusElement(mainStart.current);
+      showAboveTabs(...(pages.includes(section) ? [{ name: section.name }] : []), { name, params });
+    },
   };
 
   return (
@@ -46,6 +52,7 @@ export default function WideFrame({ state: { routes }, navigation, tabs, pages, 
         </View>
       )}
       <View role="main" style={styles.main}>
+        <View ref={mainStart} tabIndex={-1} />
         <HasListPaneContext value={hasListPane}>{children}</HasListPaneContext>
       </View>
     </View>
