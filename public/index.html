@@ -40,6 +40,9 @@
       :is(input, textarea, [tabindex='-1']):focus-visible {
         outline: none;
       }
+      input {
+        text-overflow: ellipsis;
+      }
       input:autofill {
         background-clip: text;
         -webkit-text-fill-color: #f9fafb;

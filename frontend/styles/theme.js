@@ -64,10 +64,12 @@ export const LAYOUT = {
   gutter: SPACE.lg,
   touch: 44,
   control: 50,
+  tabletFrom: 760,
   wideFrom: 900,
   threePanesFrom: 1360,
   narrow: 440,
-  readable: 760,
+  // Wider than a tablet held upright, so that every screen there has the same gutters.
+  readable: 840,
   sidebar: 220,
   listPane: 400,
   asidePane: 310,
@@ -117,6 +119,8 @@ export const SHADOWS = {
 };
 
 export const SURFACES = {
+  // As dark as a card, so that tinted pills and avatars on it keep a contrast of 4.5.
+  selected: { backgroundColor: '#0A2725', boxShadow: `inset 3px 0 0 ${COLORS.accent}` },
   glass: {
     backgroundColor: COLORS.card,
     borderWidth: 1,

@@ -25,7 +25,7 @@ export default function AlertsScreen() {
     <Screen header={header}>
       <RowGroup>
         <SwitchRow
-          icon="notifications"
+          icon="notifications-outline"
           tone="blue"
           label={t('Send alerts')}
           hint={t('When a guest is left waiting, or an automatic message fails')}

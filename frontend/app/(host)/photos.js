@@ -53,9 +53,7 @@ export default function PhotosScreen({ route: { params } }) {
         apartment.name,
       )}
       onBack={back}
-      actions={
-        !isEmpty && room > 0 && <IconButton variant="primary" icon="add" label={title} onPress={choose} />
-      }
+      actions={!isEmpty && room > 0 && <IconButton icon="add" label={title} onPress={choose} />}
     />
   );
   const notices = (

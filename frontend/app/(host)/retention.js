@@ -43,7 +43,7 @@ export default function RetentionScreen() {
   return (
     <Screen header={header}>
       <Section title={t('After check-out, keep for')}>
-        <ChipRow wrap>
+        <ChipRow columnCount={3}>
           {choices.map((months) => (
             <Chip
               key={months}

@@ -3,7 +3,7 @@ import { isAutomatic, TRIGGERS } from '#domain/rules/schedule.js';
 import SectionHeader from '@/components/navigation/SectionHeader';
 import PauseSwitch from '@/components/scheduling/PauseSwitch';
 import TemplateRow from '@/components/templates/TemplateRow';
-import { Button, EmptyState, IconButton, List, Row, RowGroup, Screen, Section, Stack } from '@/components/ui';
+import { EmptyState, IconButton, List, Row, RowGroup, Screen, Section, Stack } from '@/components/ui';
 import { useOpen, useSelectedId } from '@/hooks/useOpen';
 import { useRecords } from '@/hooks/useRecords';
 import { useRefresh } from '@/hooks/useRefresh';
@@ -61,15 +61,13 @@ export default function TemplatesScreen() {
     </Stack>
   );
   const empty = (
-    <Stack gap="none" align="center">
-      <EmptyState
-        icon="flash-outline"
-        title={t('Write it once')}
-        body={t('A template reaches each guest at the right time, in their own language.')}
-        action={{ label: t('Open the library'), icon: 'library-outline', onPress: browse }}
-      />
-      <Button variant="text" label={t('Write your own')} onPress={write} />
-    </Stack>
+    <EmptyState
+      icon="flash-outline"
+      title={t('Write it once')}
+      body={t('A template reaches each guest at the right time, in their own language.')}
+      action={{ label: t('Open the library'), icon: 'library-outline', onPress: browse }}
+      secondaryAction={{ label: t('Write your own'), onPress: write }}
+    />
   );
 
   return (

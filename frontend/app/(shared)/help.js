@@ -7,7 +7,7 @@ import { t } from '@/locales';
 export default function HelpScreen() {
   const { subtitle, topics } = HELP_BY_ROLE[useMe().role];
   return (
-    <Screen header={<SectionHeader page title={t('Help')} subtitle={t(subtitle)} />}>
+    <Screen textOnly header={<SectionHeader page title={t('Help')} subtitle={t(subtitle)} />}>
       <RowGroup>
         {topics.map(({ icon, tone, title, body }) => (
           <Stack key={title} row align="start" pad="lg">

@@ -23,19 +23,14 @@ export default function SettingsScreen() {
 
   return (
     <Screen header={<SectionHeader page title={t('Settings')} subtitle={workspace.name} />}>
-      <MemberCard
-        member={me}
-        avatarTone="emerald"
-        label={t('Edit profile')}
-        onPress={() => open('profile')}
-      />
+      <MemberCard member={me} label={t('Edit profile')} onPress={() => open('profile')} />
       {host && <HostSettings />}
       <Section title={t('Account')}>
         <RowGroup>
           <LanguageRow />
           <SettingsRow
             screen="devices"
-            icon="phone-portrait"
+            icon="phone-portrait-outline"
             tone="cyan"
             title={t('Linked devices')}
             detail={t('Where you are signed in')}
@@ -47,7 +42,7 @@ export default function SettingsScreen() {
             title={t('Switch workspace')}
             detail={otherWorkspaceNames.join(', ')}
           />
-          <Row icon="log-out" tone="grey" title={t('Sign out')} chevron={false} onPress={signOut} />
+          <Row icon="log-out-outline" tone="grey" title={t('Sign out')} chevron={false} onPress={signOut} />
         </RowGroup>
       </Section>
       {me.role === 'owner' && <OwnerSettings />}

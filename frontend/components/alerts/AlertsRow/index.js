@@ -19,7 +19,7 @@ export default function AlertsRow() {
   const recipients = useRecipients(workspace);
   return (
     <SettingsRow
-      icon="notifications"
+      icon="notifications-outline"
       tone="blue"
       title={t('Alerts')}
       detail={summaryOf(workspace, recipients)}

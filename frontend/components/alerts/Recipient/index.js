@@ -50,7 +50,7 @@ export default function Recipient({ member, channels, onChange }) {
             <Button
               variant="text"
               small
-              icon="pencil"
+              icon="create-outline"
               label={member.phone ? formatPhone(member.phone) : t('Add a number')}
               onPress={askNumber}
             />

@@ -12,10 +12,16 @@ import styles, { BAR_HEIGHT } from './styles';
 /** A screen that starts with an apartment's photos. Its buttons lie on them, and become a bar once they are gone. */
 export default function CoverScreen({ apartment, subtitle, actions, children }) {
   const back = useBack();
-  const framed = useWide(LAYOUT.readable);
+  const framed = useWide(LAYOUT.tabletFrom);
   const insets = useSafeAreaInsets();
   const [coverHeight, setCoverHeight] = useState(Infinity);
   const [pastCover, setPastCover] = useState(false);
+
+  function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+    // In a browser, a screen under another has no size and reports an offset of 0.
+    if (layoutMeasurement.height === 0) return;
+    setPastCover(contentOffset.y > Math.max(0, coverHeight - BAR_HEIGHT));
+  }
 
   return (
     <Screen fill scroll={false}>
@@ -37,14 +43,12 @@ export default function CoverScreen({ apartment, subtitle, actions, children }) 
       <ScrollView
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) =>
-          setPastCover(nativeEvent.contentOffset.y > Math.max(0, coverHeight - BAR_HEIGHT))
-        }
+        onScroll={handleScroll}
         contentContainerStyle={[styles.column, { paddingBottom: insets.bottom }]}
       >
         <View
           style={framed && styles.frame}
-          onLayout={({ nativeEvent }) => setCoverHeight(nativeEvent.layout.height)}
+          onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setCoverHeight(layout.height)}
         >
           <CoverGallery apartment={apartment} style={framed ? styles.wideCover : styles.cover} />
         </View>

@@ -27,7 +27,7 @@ function JumpForm({ today, onJump }) {
 
   return (
     <>
-      <ChipRow wrap>
+      <ChipRow columnCount={3}>
         {months.map((month) => (
           <Chip
             key={month.valueOf()}

@@ -11,12 +11,7 @@ export default function Toolbar({ onPressToday, refresh, children }) {
       <Chip label={t('Bookings')} onPress={() => open('bookings')} />
       {children}
       <LastSync {...refresh} />
-      <IconButton
-        variant="primary"
-        icon="add"
-        label={t('Add booking')}
-        onPress={() => open('booking-form')}
-      />
+      <IconButton icon="add" label={t('Add booking')} onPress={() => open('booking-form')} />
     </Stack>
   );
 }

@@ -18,14 +18,14 @@ const getGuestOption = ({ guestName, guestPhone }) => ({
   value: GUEST,
   label: guestName,
   detail: dotted(t('Guest'), guestPhone ? formatPhone(guestPhone) : t('Add a phone number')),
-  leading: <Avatar name={guestName} tone="emerald" />,
+  leading: <Avatar name={guestName} />,
 });
 
 const getProviderOption = ({ id, displayName, phone }) => ({
   value: id,
   label: displayName,
   detail: dotted(t('Provider'), phone ? formatPhone(phone) : t('No phone number')),
-  leading: <Avatar name={displayName} tone="cyan" />,
+  leading: <Avatar name={displayName} />,
   disabled: !phone,
 });
 

@@ -7,7 +7,7 @@ export default function RetentionRow() {
   const { documentRetentionMonths } = useWorkspace();
   return (
     <SettingsRow
-      icon="shield-checkmark"
+      icon="shield-checkmark-outline"
       tone="violet"
       title={t('Document retention')}
       detail={t('{{period}} after check-out', { period: formatMonths(documentRetentionMonths) })}

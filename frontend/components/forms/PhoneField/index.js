@@ -3,11 +3,12 @@ import { getCountries, getCountryCallingCode, isSupportedCountry } from 'libphon
 import { useState } from 'react';
 import { formatPhone, hasCountryCode, readPhone } from '#domain/rules/phone.js';
 import { ChoiceSheet } from '@/components/modals';
-import { Chip, Field } from '@/components/ui';
+import { Field, Icon, Tappable, Text } from '@/components/ui';
 import { useDevice } from '@/contexts/DeviceContext';
 import { t } from '@/locales';
 import { getCountryName } from '@/locales/names';
 import { sortByLabel } from '../sortByLabel';
+import styles from './styles';
 
 function getCountryOptions() {
   const codes = getCountries().filter((code) => countries[code]);
@@ -49,12 +50,12 @@ export default function PhoneField({ value, onChange, hint, ...rest }) {
         hint={number && !international ? t('Saved as {{number}}', { number: formatPhone(number) }) : hint}
         trailing={
           !international && (
-            <Chip
-              menu
-              label={country ? `${getEmojiFlag(country)} +${getCountryCallingCode(country)}` : t('Country')}
-              aria-label={t('Country code')}
-              onPress={() => setPicking(true)}
-            />
+            <Tappable label={t('Country code')} onPress={() => setPicking(true)} style={styles.country}>
+              <Text variant="strong" tone="soft">
+                {country ? `${getEmojiFlag(country)} +${getCountryCallingCode(country)}` : t('Country')}
+              </Text>
+              <Icon name="chevron-down" tone="muted" size={18} />
+            </Tappable>
           )
         }
         {...rest}

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { SPACE, TONES } from '@/styles/theme';
+import { SPACE, SURFACES } from '@/styles/theme';
 
 export default StyleSheet.create({
   row: {
@@ -10,7 +10,7 @@ export default StyleSheet.create({
     paddingTop: SPACE.md,
     paddingBottom: SPACE.sm,
   },
-  selected: { backgroundColor: TONES.emerald.fill, borderRadius: 0 },
+  selected: { ...SURFACES.selected, borderRadius: 0 },
   name: { flexShrink: 1 },
   language: { flexGrow: 1, flexShrink: 0 },
   middle: { minHeight: 20 },

@@ -30,7 +30,7 @@ export default function AttachmentRow({ attachment, channel, onOpen }) {
     case 'stored':
       return (
         <FileCard
-          icon="document-text"
+          icon="document-text-outline"
           tone="pink"
           title={title}
           detail={dotted('PDF', formatFileSize(sizeBytes))}

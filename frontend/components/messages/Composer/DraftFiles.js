@@ -20,7 +20,9 @@ function DraftFile({ upload: { id, name, mimeType } }) {
           {name}
         </Text>
       </Stack>
-      {isImage && uri && <Image source={{ uri }} cachePolicy="memory" alt="" style={styles.fileImage} />}
+      {isImage && uri && (
+        <Image source={{ uri }} cachePolicy="memory" accessibilityLabel="" style={styles.fileImage} />
+      )}
       <Tappable
         label={t('Remove {{name}}', { name })}
         onPress={() => uploads.discard(id)}

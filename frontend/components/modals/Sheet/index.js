@@ -10,13 +10,13 @@ import Text from '@/components/ui/Text';
 import { useKeyboardInset } from '@/hooks/useKeyboardInset';
 import { useWide } from '@/hooks/useWide';
 import { t } from '@/locales';
-import { SPACE } from '@/styles/theme';
+import { LAYOUT, SPACE } from '@/styles/theme';
 import Overlay from '../Overlay';
 import Drawer from './Drawer';
 import styles from './styles';
 
 function OpenSheet({ onClose, icon, tone, title, subtitle, footer, scroll = true, children }) {
-  const wide = useWide();
+  const isPanel = useWide(LAYOUT.tabletFrom);
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboard = useKeyboardInset();
@@ -56,7 +56,7 @@ function OpenSheet({ onClose, icon, tone, title, subtitle, footer, scroll = true
 
   return (
     <Overlay label={title} onClose={onClose}>
-      {wide ? (
+      {isPanel ? (
         <View style={[styles.centre, { marginBottom: keyboard }]}>
           <Appear style={[styles.panel, !scroll && styles.tallPanel]}>
             {head}
@@ -74,7 +74,7 @@ function OpenSheet({ onClose, icon, tone, title, subtitle, footer, scroll = true
 }
 
 /**
- * A bottom sheet, or a centred panel on wide layouts, with a scrolling body and a pinned `footer`.
+ * A bottom sheet, or a centred panel from tablet width, with a scrolling body and a pinned `footer`.
  * Its children exist only while it is `open`. With `scroll={false}` it is tall and bare, for a List.
  */
 export default function Sheet({ open, ...rest }) {

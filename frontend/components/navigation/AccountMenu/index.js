@@ -26,7 +26,7 @@ export default function AccountMenu() {
   return (
     <>
       <Tappable label={t('Menu')} onPress={() => setShown(true)}>
-        <Avatar name={displayName} tone="emerald" />
+        <Avatar name={displayName} />
       </Tappable>
       <ChoiceSheet
         open={shown}

@@ -5,11 +5,6 @@ export default function SignedInAs() {
   const { displayName } = useMe();
   const { name } = useWorkspace();
   return (
-    <Row
-      lines={1}
-      leading={<Avatar name={displayName} tone="emerald" size={36} />}
-      title={displayName}
-      detail={name}
-    />
+    <Row lines={1} leading={<Avatar name={displayName} size={36} />} title={displayName} detail={name} />
   );
 }

@@ -62,7 +62,7 @@ export default function ArrangeRow({ photo, index, onView, onCaption, onMenu }) 
           </Tappable>
           <IconButton
             variant="plain"
-            icon="ellipsis-vertical"
+            icon="ellipsis-horizontal"
             tone="soft"
             label={t('Options for photo {{number}}', { number })}
             onPress={() => onMenu(photo.id)}

@@ -25,7 +25,8 @@ export default function Photo({ photo, size = 'thumb', whole, style = styles.fil
       cachePolicy="memory"
       transition={MOTION.quick}
       draggable={false}
-      alt={photo.caption}
+      // In a browser, expo-image applies `alt` only to the placeholder.
+      accessibilityLabel={photo.caption ?? ''}
       style={style}
     />
   );

@@ -22,7 +22,7 @@ export default function PauseSwitch() {
   return (
     <RowGroup>
       <SwitchRow
-        icon={paused ? 'pause' : 'flash'}
+        icon={paused ? 'pause' : 'flash-outline'}
         tone={paused ? 'amber' : 'emerald'}
         label={t('Pause automatic sending')}
         hint={

@@ -30,7 +30,7 @@ export default function DeleteSheet({ onClose }) {
     <FormSheet
       form={form}
       onClose={onClose}
-      icon="trash"
+      icon="trash-outline"
       tone="red"
       title={t('Delete {{name}}?', { name })}
       subtitle={t('This cannot be undone')}

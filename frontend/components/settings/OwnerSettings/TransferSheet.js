@@ -46,7 +46,7 @@ export default function TransferSheet({ onClose }) {
     <ChoiceSheet
       open
       onClose={onClose}
-      icon="key"
+      icon="key-outline"
       tone="amber"
       title={t('Hand over ownership')}
       subtitle={t('Choose one of your managers')}

@@ -11,14 +11,14 @@ export default function OwnerSettings() {
     <Section title={t('Ownership')}>
       <RowGroup>
         <Row
-          icon="key"
+          icon="key-outline"
           tone="amber"
           title={t('Hand over ownership')}
           detail={t('You stay on as a manager')}
           onPress={() => setOpenSheet('transfer')}
         />
         <Row
-          icon="trash"
+          icon="trash-outline"
           tone="red"
           title={t('Delete workspace')}
           detail={t('For the whole team, for good')}

@@ -9,7 +9,7 @@ export default function WorkspaceRow() {
   return (
     <SettingsRow
       screen="workspace-form"
-      icon="business"
+      icon="business-outline"
       tone="emerald"
       title={t('Name and defaults')}
       detail={dotted(name, zoneCity(timeZone), currency)}

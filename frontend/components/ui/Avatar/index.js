@@ -5,7 +5,7 @@ import Icon from '../Icon';
 import Text from '../Text';
 import styles from './styles';
 
-const PERSON_TONES = ['pink', 'blue', 'violet', 'emerald', 'amber', 'cyan'];
+const PERSON_TONES = ['emerald', 'blue', 'violet', 'pink', 'amber', 'cyan'];
 
 const toneFor = (name) =>
   PERSON_TONES[[...name].reduce((sum, letter) => sum + letter.codePointAt(0), 0) % PERSON_TONES.length];

@@ -18,7 +18,12 @@ export default function Chip({ label, icon, count, selected, menu, tone = 'emera
       {...rest}
     >
       <View
-        style={[styles.chip, selected && { backgroundColor: TONES[tone].fill, borderColor: TONES[tone].ink }]}
+        style={[
+          styles.chip,
+          icon && styles.withIcon,
+          menu && styles.withCaret,
+          selected && { backgroundColor: TONES[tone].fill, borderColor: TONES[tone].ink },
+        ]}
       >
         {icon && <Icon name={icon} tone={ink} size={15} />}
         <Text variant="label" tone={ink} lines={1} style={styles.label}>
@@ -29,7 +34,7 @@ export default function Chip({ label, icon, count, selected, menu, tone = 'emera
             {count}
           </Text>
         )}
-        {menu && <Icon name="chevron-down" tone={ink} size={13} />}
+        {menu && <Icon name="chevron-down" tone={ink} size={13} style={styles.caret} />}
       </View>
     </Tappable>
   );

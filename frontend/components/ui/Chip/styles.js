@@ -14,5 +14,9 @@ export default StyleSheet.create({
     paddingHorizontal: 13,
     borderRadius: RADII.pill,
   },
+  // Glyphs carry their own side bearings, so they need less padding than text.
+  withIcon: { paddingLeft: 10 },
+  withCaret: { paddingRight: 9 },
+  caret: { marginLeft: -2, marginTop: 2 },
   label: { flexShrink: 1 },
 });

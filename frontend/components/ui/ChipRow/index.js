@@ -1,10 +1,25 @@
+import { Children } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useWide } from '@/hooks/useWide';
 import styles from './styles';
 
-/** Chips that scroll sideways from edge to edge, or `wrap`. Wide layouts wrap, since a mouse cannot swipe. */
-export default function ChipRow({ wrap, children }) {
+/**
+ * Chips that scroll sideways from edge to edge, `wrap`, or fill a grid of `columnCount` equal columns.
+ * Wide layouts wrap instead of scrolling, since a mouse cannot swipe.
+ */
+export default function ChipRow({ wrap, columnCount, children }) {
   const wide = useWide();
+  if (columnCount) {
+    // Rounded down, because a sum slightly over 100% would wrap the last column.
+    const cellStyle = [styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }];
+    return (
+      <View style={styles.grid}>
+        {Children.map(children, (chip) => (
+          <View style={cellStyle}>{chip}</View>
+        ))}
+      </View>
+    );
+  }
   if (wrap || wide) return <View style={styles.wrapped}>{children}</View>;
   return (
     <ScrollView

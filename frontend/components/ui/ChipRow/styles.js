@@ -4,6 +4,8 @@ import { LAYOUT, SPACE } from '@/styles/theme';
 export default StyleSheet.create({
   // A chip's touch target is taller than the chip, and the negative margins give that room back.
   wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm, marginVertical: -SPACE.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
+  cell: { paddingHorizontal: SPACE.xs },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -LAYOUT.gutter, marginVertical: -SPACE.xs },
   line: { gap: SPACE.sm, paddingHorizontal: LAYOUT.gutter },
 });

@@ -5,7 +5,7 @@ import Text from '../Text';
 import styles from './styles';
 
 /** Says what a place is for, or what went wrong, and offers the `action` ({ label, onPress, icon }) to take. */
-export default function EmptyState({ icon, tone, title, body, action }) {
+export default function EmptyState({ icon, tone, title, body, action, secondaryAction }) {
   return (
     <Stack align="center" justify="center" gap="lg" style={styles.empty}>
       <IconTile icon={icon} tone={tone} size={72} />
@@ -19,7 +19,12 @@ export default function EmptyState({ icon, tone, title, body, action }) {
           </Text>
         )}
       </Stack>
-      {action && <Button {...action} />}
+      {action && (
+        <Stack gap="xs" align="center">
+          <Button {...action} />
+          {secondaryAction && <Button variant="text" {...secondaryAction} />}
+        </Stack>
+      )}
     </Stack>
   );
 }

@@ -29,7 +29,7 @@ export default function Header({ title, subtitle, large, onBack, leading, titleA
   );
   return (
     <Stack style={styles.header}>
-      <Stack row style={styles.bar}>
+      <Stack row style={large ? styles.largeBar : styles.bar}>
         {onBack && <IconButton icon="chevron-back" label={t('Back')} onPress={() => onBack()} />}
         {leading}
         {titleAction ? (

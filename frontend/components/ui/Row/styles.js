@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { LAYOUT, SPACE, TONES } from '@/styles/theme';
+import { LAYOUT, SPACE, SURFACES } from '@/styles/theme';
 
 export default StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  selected: { backgroundColor: TONES.emerald.fill },
+  selected: SURFACES.selected,
   body: {
     flex: 1,
     flexDirection: 'row',

@@ -14,6 +14,7 @@ import styles from './styles';
  * Every screen's frame: a pinned `header`, children that scroll between gutters, and a pinned `footer`,
  * all clear of the notch, the tab bar and the keyboard. With `scroll={false}` the body is bare, for a List.
  * `fill` lifts the readable width. `welcome` centres a narrow column on an emerald glow.
+ * `textOnly` makes a body without controls a tab stop, so that a keyboard can scroll it.
  */
 export default function Screen({
   header,
@@ -21,6 +22,7 @@ export default function Screen({
   scroll = true,
   fill,
   welcome,
+  textOnly,
   onRefresh,
   refreshing,
   scrollRef,
@@ -41,6 +43,7 @@ export default function Screen({
         {scroll ? (
           <Scroller
             ref={scrollRef}
+            tabIndex={textOnly ? 0 : undefined}
             refreshControl={pullToRefresh(onRefresh, refreshing)}
             contentContainerStyle={[
               styles.content,

@@ -11,7 +11,7 @@ export default function Section({ title, action, children }) {
         <Text variant="overline" role="heading" aria-level={2} grow style={styles.title}>
           {title}
         </Text>
-        {action && <Button variant="text" small {...action} />}
+        {action && <Button variant="text" small style={styles.action} {...action} />}
       </Stack>
       {children}
     </Stack>

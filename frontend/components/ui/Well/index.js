@@ -4,11 +4,12 @@ import styles from './styles';
 
 /** The inset box that every input sits in. Its rim is emerald while `focused` and red when `invalid`. */
 export default function Well({ icon, focused, invalid, style, children }) {
+  const validTone = focused ? 'emerald' : 'muted';
   return (
     <View style={[styles.well, focused && styles.focused, invalid && styles.invalid, style]}>
       {icon && (
         <View style={styles.icon}>
-          <Icon name={icon} size={19} tone={focused ? 'emerald' : 'muted'} />
+          <Icon name={icon} size={19} tone={invalid ? 'red' : validTone} />
         </View>
       )}
       {children}

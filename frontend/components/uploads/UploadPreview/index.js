@@ -16,7 +16,7 @@ export default function UploadPreview({ upload: { id, name } }) {
 
   return (
     <View style={styles.fill}>
-      {uri && <Image source={{ uri }} cachePolicy="memory" alt="" style={styles.picture} />}
+      {uri && <Image source={{ uri }} cachePolicy="memory" accessibilityLabel="" style={styles.picture} />}
       <Stack gap="xs" pad="sm" justify="end" style={styles.fill}>
         {offline ? (
           <>
