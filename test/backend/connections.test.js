@@ -80,3 +80,29 @@ test('disconnecting forgets the credentials, and reconnecting keeps the webhookâ
   );
   assert.equal((await owner.put('/connections/sms', sms.credentials)).webhookUrl, webhookUrl);
 });
+
+async function runJob(task) {
+  await server.db.owner.query('select graphile_worker.add_job($1)', [task]);
+  await server.settle();
+}
+
+/** A workspace whose mailbox refused its password once, and would now accept it. */
+async function createRefusedMailbox() {
+  const { owner, email } = await newStay(server, { channels: ['email'] });
+  email.revoke();
+  await runJob('poll_mailboxes');
+  email.restore();
+  return { getStatus: async () => (await owner.get('/connections/email')).status };
+}
+
+test('the poll of every minute skips a mailbox that refused its password', async () => {
+  const { getStatus } = await createRefusedMailbox();
+  await runJob('poll_mailboxes');
+  assert.equal(await getStatus(), 'failing');
+});
+
+test('a refused mailbox recovers at the slower poll', async () => {
+  const { getStatus } = await createRefusedMailbox();
+  await runJob('poll_refused_mailboxes');
+  assert.equal(await getStatus(), 'connected');
+});

@@ -5,13 +5,17 @@ import { concernsAGuest, queueEvents } from './incoming.js';
 // The gateway's list may lag behind its clock, so each look reaches back over the last.
 const SMS_OVERLAP_MS = 10 * 60_000;
 
-/** Queues `task` for every workspace (or just one) whose connection of this kind can be answered. */
-export const queueForConnections = (db, task, kind, workspaceId = null) =>
+/**
+ * Enqueues `task` for every connection of `kind` that reads replies, or only for that of `workspaceId`.
+ * `hasReadFault` selects the connections whose last read was refused, instead of the others.
+ */
+export const queueForConnections = (db, task, kind, { workspaceId = null, hasReadFault = false } = {}) =>
   db.owner.query(
     `select graphile_worker.add_job($1, json_build_object('workspaceId', workspace_id),
        job_key => $1 || ' ' || workspace_id, queue_name => $1 || ' ' || workspace_id)
-     from connections where kind = $2 and reads_replies and workspace_id = coalesce($3, workspace_id)`,
-    [task, kind, workspaceId],
+     from connections where kind = $2 and reads_replies and workspace_id = coalesce($3, workspace_id)
+       and (fault ->> 'use' is not distinct from 'reading') = $4`,
+    [task, kind, workspaceId, hasReadFault],
   );
 
 /** Jobs that fetch what no webhook brings: replies by mail, and texts whose webhook never arrived. */
@@ -39,7 +43,7 @@ export function collectingJobs(context) {
         await queueEvents(tx, 'email', events);
         savePosition(tx, connection, { ...position, cursor });
       });
-      if (more) await queueForConnections(context.db, 'read_mailbox', 'email', workspaceId);
+      if (more) await queueForConnections(context.db, 'read_mailbox', 'email', { workspaceId });
     },
 
     async read_sms_list({ workspaceId }) {

@@ -26,12 +26,18 @@ export function messagesFeature(context, senders) {
     routes: (app) => messageRoutes(app, context),
     publicRoutes: (app) => webhookRoutes(app, context),
     start: () => watchMailboxes(context),
-    schedule: { poll_mailboxes: '* * * * *', poll_sms_lists: '*/5 * * * *' },
+    schedule: {
+      poll_mailboxes: '* * * * *',
+      poll_refused_mailboxes: '*/20 * * * *',
+      poll_sms_lists: '*/5 * * * *',
+    },
     jobs: {
       receive_event: ({ workspaceId, channel, event }) =>
         store.write(systemOf(workspaceId), (tx) => receiveEvent(tx, channel, event)),
       apply_receipts: createReceiptsJob(context, receiveEvent),
       poll_mailboxes: () => queueForConnections(db, 'read_mailbox', 'email'),
+      // A refused sign-in every minute could lock the host out of their own mail.
+      poll_refused_mailboxes: () => queueForConnections(db, 'read_mailbox', 'email', { hasReadFault: true }),
       poll_sms_lists: () => queueForConnections(db, 'read_sms_list', 'sms'),
     },
     outsideJobs: collectingJobs(context),

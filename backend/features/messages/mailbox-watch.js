@@ -21,7 +21,7 @@ export function watchMailboxes(context) {
   async function watch({ key, workspace_id: workspaceId }) {
     const connection = await store.read(systemOf(workspaceId), (tx) => openConnection(context, tx, 'email'));
     if (!connection?.readsReplies) return;
-    const onMail = () => queueForConnections(db, 'read_mailbox', 'email', workspaceId).catch(warn);
+    const onMail = () => queueForConnections(db, 'read_mailbox', 'email', { workspaceId }).catch(warn);
     watchers.set(
       key,
       adapters.email.watchMailbox(connection.credentials, { onMail, onEnd: () => watchers.delete(key) }),
