@@ -26,7 +26,7 @@ export const describeFiles = (files) => ({
 });
 
 /** Why `channel` can't send the file of `message` (a key of FAILURE_REASONS), or null. */
-export function getFileObstacle(channel, message) {
+export function getFileFailureReason(channel, message) {
   if (!hasAttachments(message)) return null;
   const maxBytes = MAX_BYTES_BY_CHANNEL[channel]?.[message.content.type];
   if (!maxBytes) return 'no_files';

@@ -1,9 +1,7 @@
 import { canRetry } from './message-status.js';
 import { ascending } from './order.js';
 import { isPlanned, wasMissed } from './schedule.js';
-import { daysBetween, isCancelled, nightsOf, staysClash } from './stays.js';
-
-const shareNight = (a, b) => a.checkIn < b.checkOut && b.checkIn < a.checkOut;
+import { daysBetween, isCancelled, nightsOf, shareNight, staysClash } from './stays.js';
 
 /** Gives each of `sortedBookings` (ascending `checkIn`) the lowest lane index that is free for all its nights. */
 function assignLanes(sortedBookings) {

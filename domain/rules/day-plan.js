@@ -15,7 +15,7 @@ function getDeadline(task) {
 }
 
 /** Started tasks first, then by the earliest possible start, then by the earliest deadline. */
-export function sortByUrgency(tasks, now) {
+function sortByUrgency(tasks, now) {
   const getEarliestStart = (task) => Math.max(Date.parse(task.dueAt), now + START_LEAD_MS);
   return [...tasks].sort(
     (a, b) =>

@@ -2,7 +2,7 @@ import { defineText } from '../locales/texts.js';
 import { isCancelled } from './stays.js';
 
 /** Each contact field that a host may override, and the field that keeps the channel manager's value. */
-export const EXTERNAL_CONTACT_FIELDS = {
+const EXTERNAL_CONTACT_FIELDS = {
   guestPhone: 'externalPhone',
   guestEmail: 'externalEmail',
   guestLanguage: 'externalLanguage',
@@ -16,7 +16,7 @@ const HOST_FIELDS = [...Object.keys(EXTERNAL_CONTACT_FIELDS), 'status'];
 export const isExternal = (booking) => Boolean(booking.externalBookingId) && !booking.syncSuspended;
 
 /** Whether a host may write `field`. On an external booking, `status` covers only check-in and check-out. */
-export const canEditField = (booking, field) =>
+const canEditField = (booking, field) =>
   !isExternal(booking) || (!booking.blocked && HOST_FIELDS.includes(field));
 
 /** The channel manager's phone text that a host has yet to complete, or null. */

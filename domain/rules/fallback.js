@@ -1,10 +1,10 @@
-import { getFileObstacle } from './attachments.js';
+import { getFileFailureReason } from './attachments.js';
 
 export const CHANNELS = ['platform', 'messenger', 'sms', 'email'];
 
 export const MESSENGER_WINDOW_MS = 24 * 60 * 60 * 1000;
 
-export const MAX_BODY_LENGTH = { platform: 10_000, messenger: 4096, sms: 1600, email: 10_000 };
+const MAX_BODY_LENGTH = { platform: 10_000, messenger: 4096, sms: 1600, email: 10_000 };
 
 export const isWindowOpen = (reach, now) =>
   Boolean(reach.messengerOpenUntil) && new Date(reach.messengerOpenUntil) > now;
@@ -35,8 +35,8 @@ const CONTACT_OBSTACLES = {
 export function obstacleOn(channel, reach, now, { body = '', approved = false, content } = {}) {
   const missingContact = CONTACT_OBSTACLES[channel](reach, now);
   if (missingContact) return missingContact;
-  const fileObstacle = getFileObstacle(channel, { content });
-  if (fileObstacle) return fileObstacle;
+  const fileFailureReason = getFileFailureReason(channel, { content });
+  if (fileFailureReason) return fileFailureReason;
   if (!reach.connected.includes(channel)) return 'not_connected';
   if (channel === 'sms' && reach.smsOptedOut) return 'opted_out';
   if (channel === 'messenger' && !approved && !isWindowOpen(reach, now)) return 'window_shut';

@@ -40,14 +40,11 @@ export function getDueStatus({ status, checkIn, checkOut }, today) {
   return today === checkOut ? 'checked_out' : 'checked_in';
 }
 
+export const shareNight = (a, b) => a.checkIn < b.checkOut && b.checkIn < a.checkOut;
+
 /** Two stays clash when they share a night. A same-day turnover is no clash. */
 export const staysClash = (a, b) =>
-  a.id !== b.id &&
-  a.apartmentId === b.apartmentId &&
-  isActiveStay(a) &&
-  isActiveStay(b) &&
-  a.checkIn < b.checkOut &&
-  b.checkIn < a.checkOut;
+  a.id !== b.id && a.apartmentId === b.apartmentId && isActiveStay(a) && isActiveStay(b) && shareNight(a, b);
 
 /**
  * Which of one guest's stays a message is about: the current one, else the nearest, and null for a tie.

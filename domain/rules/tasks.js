@@ -4,7 +4,7 @@ import { isHost } from '../records/members.js';
 const MINUTE_MS = 60_000;
 
 /** An apartment that is not clean this long before an arrival is flagged. */
-export const READY_LEAD_MS = 120 * MINUTE_MS;
+const READY_LEAD_MS = 120 * MINUTE_MS;
 
 /** This long after the arrival the flag expires, and the clean is only overdue. */
 const FLAG_EXPIRY_MS = 12 * 60 * MINUTE_MS;
@@ -31,8 +31,10 @@ export function isTaskOverdue(task, apartment, now) {
   return Boolean(task.nextArrivalAt) && Date.parse(task.nextArrivalAt) <= now;
 }
 
-/** Whether the next guests arrive on the day on which `task` is due. */
-export const hasSameDayArrival = (task, apartment) =>
+/** Whether `task` is open work that must be finished for guests who arrive on its due date. */
+export const isSameDayTurnover = (task, apartment) =>
+  isTaskOpen(task) &&
+  task.type !== 'check_in' &&
   Boolean(task.nextArrivalAt) &&
   getLocalDate(Date.parse(task.nextArrivalAt), apartment.timeZone) === getDueDate(task, apartment);
 

@@ -26,7 +26,7 @@ async function sendFile({ owner, booking }, file, fields) {
   return owner.get(`/messages/${attachment.messageId}`);
 }
 
-async function newStayWithOpenWindow() {
+async function createStayWithOpenWindow() {
   const stay = await newStay(server);
   await stay.messenger.guestWrites({ from: LUCIA.guestPhone, body: 'Hola' });
   await server.settle();
@@ -34,7 +34,7 @@ async function newStayWithOpenWindow() {
 }
 
 test('a photo reaches the guest on the messenger with its caption', async () => {
-  const stay = await newStayWithOpenWindow();
+  const stay = await createStayWithOpenWindow();
   await sendFile(stay, photo, { channel: 'messenger', body: 'La puerta\nazul' });
   const [{ body, files }] = stay.messenger.sent;
   assert.deepEqual([body, files[0].mimeType], ['La puerta\nazul', 'image/jpeg']);
@@ -42,7 +42,7 @@ test('a photo reaches the guest on the messenger with its caption', async () => 
 
 for (const channel of ['messenger', 'email']) {
   test(`a PDF with no caption arrives unchanged by ${channel}`, async () => {
-    const stay = await newStayWithOpenWindow();
+    const stay = await createStayWithOpenWindow();
     await sendFile(stay, pdf, { channel });
     assert.deepEqual(stay[channel].sent[0].files, [pdf]);
   });
@@ -70,7 +70,7 @@ test('SMS sends neither the file nor its bare caption', async () => {
 });
 
 test('a file over the email limit fails there and can be resent by messenger', async () => {
-  const stay = await newStayWithOpenWindow();
+  const stay = await createStayWithOpenWindow();
   const message = await sendFile(stay, createPdf('guide.pdf', 15_000_000), { channel: 'email' });
   assert.equal(message.reason, 'file_too_large');
 

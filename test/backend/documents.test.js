@@ -162,11 +162,11 @@ test('repeating a filing with the same id makes one document', async () => {
 
 test('filing needs both the messages and the documents permission', async () => {
   const stay = await createStayWithAttachment();
-  const fileWith = async (permissions) =>
+  const postDocumentWithPermissions = async (permissions) =>
     fileAttachment(await createProvider(stay, permissions), stay.attachment);
-  await assert.rejects(fileWith({ canSeeMessages: true }), /403/);
-  await assert.rejects(fileWith({ canSeeDocuments: true }), /404/);
-  await assert.doesNotReject(fileWith({ canSeeMessages: true, canSeeDocuments: true }));
+  await assert.rejects(postDocumentWithPermissions({ canSeeMessages: true }), /403/);
+  await assert.rejects(postDocumentWithPermissions({ canSeeDocuments: true }), /404/);
+  await assert.doesNotReject(postDocumentWithPermissions({ canSeeMessages: true, canSeeDocuments: true }));
 });
 
 test('an attachment with no booking cannot be filed', async () => {

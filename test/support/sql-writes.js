@@ -1,5 +1,5 @@
 /**
- * Who may insert, update and delete the row of a planted `record` in `table`, in plain SQL. A command that is not
+ * Who may insert, update and delete the row of a sentinel `record` in `table`, in plain SQL. A command that is not
  * named is allowed to nobody, and so is every command on a table that is not listed.
  */
 export const ROW_WRITE_AUDIENCES = [

@@ -44,15 +44,15 @@ async function readOne(client, uid, wants) {
 
   const whole = await fetchPart({ source: { start: 0, maxLength: MAX_MAIL_BYTES } });
   if (!whole?.source) return { failed: true, events: unreadableMail(heading) };
-  const outline = await fetchPart({ bodyStructure: true, envelope: true });
-  if (!outline?.bodyStructure) return { failed: true, events: await readMail(heading, whole.source) };
+  const structure = await fetchPart({ bodyStructure: true, envelope: true });
+  if (!structure?.bodyStructure) return { failed: true, events: await readMail(heading, whole.source) };
   const mailId = {
     uidValidity: String(client.mailbox.uidValidity),
     uid,
-    messageId: outline.envelope?.messageId,
+    messageId: structure.envelope?.messageId,
   };
   return {
-    events: await readMail(heading, whole.source, listMailAttachments(outline.bodyStructure, mailId)),
+    events: await readMail(heading, whole.source, listMailAttachments(structure.bodyStructure, mailId)),
   };
 }
 

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { defineText } from '#domain/locales/texts.js';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '#domain/records/access.js';
 import { Refusal } from '../../core/refusals.js';
-import { composeCodeLetter } from './letters.js';
+import { composeCodeEmail } from './emails.js';
 
 const MAX_TRIES = 5;
 const PER_ADDRESS = ['codesPerAddress', 'codesPerAddressDaily'];
@@ -28,7 +28,7 @@ export function createCodes({ db, clock, secrets, adapters }, throttle) {
       const { outcome, reason } = await adapters.serverMail.send({
         to: email,
         branded: true,
-        ...composeCodeLetter(language, { code }),
+        ...composeCodeEmail(language, { code }),
       });
       if (outcome === 'accepted') return;
       const message = defineText(

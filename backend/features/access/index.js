@@ -3,7 +3,7 @@ import { accessRoutes } from './routes.js';
 import { SESSION_IDLE_MS } from './sessions.js';
 
 export { getAccount } from './devices.js';
-export { composeDeletionLetter, composeInviteLetter, composeOwnershipLetter } from './letters.js';
+export { composeDeletionEmail, composeInviteEmail, composeOwnershipEmail } from './emails.js';
 export { createOperator } from './operator.js';
 export { createThrottle } from './throttle.js';
 

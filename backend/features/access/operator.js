@@ -5,7 +5,7 @@ import { members } from '#domain/records/members.js';
 import { workspaces } from '#domain/records/workspaces.js';
 import { systemOf } from '../../core/db/transaction.js';
 import { parse } from '../../core/http/validation.js';
-import { composeApprovalLetter, composeRejectionLetter, composeSuspensionLetter } from './letters.js';
+import { composeApprovalEmail, composeRejectionEmail, composeSuspensionEmail } from './emails.js';
 
 const WAITING = `
   select email, name, business_name as business, apartment_count as apartments, created_at as asked
@@ -55,19 +55,19 @@ export function createOperator({ config, db, store, adapters }) {
     approve: verdict(async ({ email, request, workspaceIds, language }) => {
       await (workspaceIds.length > 0 ? setStatus(workspaceIds, 'active') : openWorkspace(request));
       await answerRequest(email, 'approved');
-      return composeApprovalLetter(language, { publicUrl: config.publicUrl });
+      return composeApprovalEmail(language, { publicUrl: config.publicUrl });
     }),
 
     reject: verdict(async ({ email, workspaceIds, language }) => {
       if (workspaceIds.length > 0) throw new Error(`${email} already has a workspace. Suspend it instead.`);
       await answerRequest(email, 'rejected');
-      return composeRejectionLetter(language);
+      return composeRejectionEmail(language);
     }),
 
     suspend: verdict(async ({ email, workspaceIds, language }) => {
       if (workspaceIds.length === 0) throw new Error(`${email} owns no workspace.`);
       await setStatus(workspaceIds, 'suspended');
-      return composeSuspensionLetter(language);
+      return composeSuspensionEmail(language);
     }),
   };
 }

@@ -1,4 +1,4 @@
-import { composeNewRequestLetter, composeRequestReceivedLetter } from './letters.js';
+import { composeNewRequestEmail, composeRequestReceivedEmail } from './emails.js';
 
 const STORE_AND_TELL = `
   with stored as (
@@ -10,8 +10,8 @@ const STORE_AND_TELL = `
 /** Stores a request and tells both sides. A second one from the same address changes nothing. */
 export async function requestAccess({ db, clock, config }, request, language) {
   const { name, businessName, email, apartmentCount } = request;
-  const letters = [{ to: email, ...composeRequestReceivedLetter(language) }];
-  if (config.operatorEmail) letters.push({ to: config.operatorEmail, ...composeNewRequestLetter(request) });
+  const letters = [{ to: email, ...composeRequestReceivedEmail(language) }];
+  if (config.operatorEmail) letters.push({ to: config.operatorEmail, ...composeNewRequestEmail(request) });
   await db.owner.query(STORE_AND_TELL, [
     name,
     businessName,

@@ -3,7 +3,7 @@ import { downloadRoute } from './serving.js';
 import { uploadRoute } from './uploading.js';
 
 export { keepFile } from './keeping.js';
-export { sendFile, withSize } from './serving.js';
+export { sendFile } from './serving.js';
 
 /**
  * Each of `kinds` is a record `type` whose table `holds_file`. An upload goes to the kind that has its `kind`

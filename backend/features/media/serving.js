@@ -8,7 +8,7 @@ import { MEDIA_TOKENS } from '../../core/http/tokens.js';
 import { notFound } from '../../core/refusals.js';
 
 /** The query of a route that serves a file. */
-export const withSize = z.object({ size: oneOf(Object.keys(IMAGE_SIZES)).default('full') });
+const withSize = z.object({ size: oneOf(Object.keys(IMAGE_SIZES)).default('full') });
 
 /** Answers with a record's file. Who may see it, and for how long they may keep it, is the caller's to say. */
 export async function sendFile(reply, files, { storagePath, mimeType }, size = 'full') {

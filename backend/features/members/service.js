@@ -2,7 +2,7 @@ import { defineText } from '#domain/locales/texts.js';
 import { getMemberLanguage, getResendDelay, members, NO_ACCESS } from '#domain/records/members.js';
 import { workspaces } from '#domain/records/workspaces.js';
 import { conflict, invalid, tooMany } from '../../core/refusals.js';
-import { composeInviteLetter, sendLetter } from '../access/index.js';
+import { composeInviteEmail, sendLetter } from '../access/index.js';
 import { reassignOpenTasks } from '../tasks/index.js';
 
 async function checkApartments(tx, { apartmentIds = [] }) {
@@ -18,7 +18,7 @@ async function sendInvite(tx, member, publicUrl) {
   ]);
   sendLetter(tx, {
     to: member.email,
-    ...composeInviteLetter(getMemberLanguage(member), {
+    ...composeInviteEmail(getMemberLanguage(member), {
       inviter: inviter.displayName,
       workspaceName: workspace.name,
       publicUrl,

@@ -1,10 +1,9 @@
-import { apartments } from '#domain/records/apartments.js';
 import { tasks } from '#domain/records/tasks.js';
 import { checkInInstant, dateIn, isActiveStay } from '#domain/rules/stays.js';
 import { isTaskOpen } from '#domain/rules/tasks.js';
 import { changesFields } from '../../core/db/changed-fields.js';
 import { isAssignable } from './assignment.js';
-import { createCheckOutClean, flagOutdatedClean, moveCheckOutClean } from './check-out-cleans.js';
+import { createCheckOutClean, flagOutdatedClean, loadStay, moveCheckOutClean } from './check-out-cleans.js';
 import { updateApartmentNextArrivals } from './next-arrivals.js';
 
 const hasBegun = ({ booking, apartment }, now) =>
@@ -65,12 +64,8 @@ export async function planTasksOnBooking(tx, change) {
   const changesParty = changesFields(change, 'adults', 'children');
   if (wasActive === isActive && !movesCheckIn && !movesCheckOut && !changesParty) return;
 
-  const withApartment = async (booking) => ({
-    booking,
-    apartment: await tx.get(apartments, booking.apartmentId),
-  });
-  const stay = await withApartment(after);
-  const previousStay = before && (await withApartment(before));
+  const stay = await loadStay(tx, after);
+  const previousStay = before && (await loadStay(tx, before));
 
   if (wasActive && !isActive) await cancelFutureTasks(tx, previousStay);
   if (before && !wasActive && isActive) await restoreTasks(tx, after);

@@ -7,10 +7,12 @@ import { isAssignable } from './assignment.js';
 
 // A `stay` is `{ booking, apartment }`.
 
-export async function getStay(tx, bookingId) {
-  const booking = await tx.get(bookings, bookingId);
-  return { booking, apartment: await tx.get(apartments, booking.apartmentId) };
-}
+export const loadStay = async (tx, booking) => ({
+  booking,
+  apartment: await tx.get(apartments, booking.apartmentId),
+});
+
+export const loadStayById = async (tx, bookingId) => loadStay(tx, await tx.get(bookings, bookingId));
 
 const getCheckOutAt = ({ booking, apartment }) => checkOutInstant(booking, apartment).toISOString();
 
@@ -74,7 +76,7 @@ export async function addExtraClean(tx, id) {
   const clean = await tx.get(tasks, id);
   if (!clean.extraCleanReason) return clean;
 
-  const stay = await getStay(tx, clean.bookingId);
+  const stay = await loadStayById(tx, clean.bookingId);
   if (isActiveStay(stay.booking)) {
     // The new clean takes over as the one that follows the booking.
     await tx.update(tasks, id, { automatic: false });

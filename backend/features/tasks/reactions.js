@@ -12,7 +12,7 @@ import {
   selectOpenTasks,
   validateAssignee,
 } from './assignment.js';
-import { flagOutdatedClean, getStay, moveCheckOutClean } from './check-out-cleans.js';
+import { flagOutdatedClean, loadStayById, moveCheckOutClean } from './check-out-cleans.js';
 import { updateApartmentNextArrivals, updateNextArrivals } from './next-arrivals.js';
 
 const UNSTARTED_CLEANS = `apartment_id = $1 and automatic and status = 'todo'`;
@@ -77,7 +77,7 @@ async function refreshReopenedTask(tx, { id, assigneeId, apartmentId }) {
     cancelledWithBooking: false,
     extraCleanReason: null,
   });
-  const stay = task.automatic && (await getStay(tx, task.bookingId));
+  const stay = task.automatic && (await loadStayById(tx, task.bookingId));
   if (stay && isActiveStay(stay.booking)) await moveCheckOutClean(tx, task, stay);
 }
 
@@ -94,7 +94,7 @@ export async function refreshOnTask(tx, change) {
   const isLateUpload =
     changesFields(change, 'finishedAt') && after.status === 'done' && after.finishedAt < before.updatedAt;
   if (isLateUpload && after.automatic && isTaskOpen(before)) {
-    const stay = await getStay(tx, after.bookingId);
+    const stay = await loadStayById(tx, after.bookingId);
     if (isActiveStay(stay.booking)) await flagOutdatedClean(tx, after, stay);
   }
 }

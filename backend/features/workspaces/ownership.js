@@ -3,7 +3,7 @@ import { canBecomeOwner, getMemberLanguage, members } from '#domain/records/memb
 import { createDeletionSchema, workspaces } from '#domain/records/workspaces.js';
 import { parse } from '../../core/http/validation.js';
 import { forbidden, invalid } from '../../core/refusals.js';
-import { composeDeletionLetter, composeOwnershipLetter, sendLetter } from '../access/index.js';
+import { composeDeletionEmail, composeOwnershipEmail, sendLetter } from '../access/index.js';
 
 // Spread into the payload of a job that has to outlive its workspace.
 const WITHOUT_WORKSPACE = { workspaceId: null };
@@ -25,7 +25,7 @@ export async function transferOwnership(tx, id, memberId, publicUrl) {
     const previous = await tx.update(members, workspace.ownerId, { role: 'manager' });
     await tx.update(members, memberId, { role: 'owner' });
     const details = { ownerName: previous.displayName, workspaceName: workspace.name, publicUrl };
-    sendLetter(tx, { to: successor.email, ...composeOwnershipLetter(getMemberLanguage(successor), details) });
+    sendLetter(tx, { to: successor.email, ...composeOwnershipEmail(getMemberLanguage(successor), details) });
     return tx.update(workspaces, id, { ownerId: memberId });
   });
 }
@@ -43,8 +43,8 @@ export async function deleteWorkspace(tx, id, confirmation) {
   tx.enqueue('remove_file', { storagePath: id, ...WITHOUT_WORKSPACE });
   const details = { ownerName: owner.displayName, workspaceName: workspace.name };
   for (const member of team) {
-    const letter = composeDeletionLetter(getMemberLanguage(member), details);
-    sendLetter(tx, { to: member.email, ...letter, ...WITHOUT_WORKSPACE });
+    const content = composeDeletionEmail(getMemberLanguage(member), details);
+    sendLetter(tx, { to: member.email, ...content, ...WITHOUT_WORKSPACE });
   }
   return { status: 'deleted' };
 }

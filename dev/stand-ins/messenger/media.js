@@ -10,7 +10,7 @@ const MAX_BYTES_BY_TYPE = {
 };
 
 /** Stores `file` (`{ fileName, mimeType, bytes }`) in the account, and returns its media id. */
-export function storeMedia(account, file) {
+function storeMedia(account, file) {
   const id = digitsFor(15, randomUUID());
   account.media.set(id, file);
   return id;

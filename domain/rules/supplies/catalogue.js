@@ -58,7 +58,7 @@ export const nameKey = (name) => read(name).key;
 
 export const sortKey = (name) => read(name).folded;
 
-export const catalogueName = (id, language) => [phrasesIn(language).names[id]].flat()[0];
+const catalogueName = (id, language) => [phrasesIn(language).names[id]].flat()[0];
 
 /** A catalogue supply's name in the reader's language. Any other stays as it was typed. */
 export function nameIn(language, name) {

@@ -37,7 +37,7 @@ const lineOf = (id, items) => ({
 
 const inOrder = (lines, language) => lines.sort((a, b) => b.urgent - a.urgent || byNameIn(language)(a, b));
 
-export const lineKey = ({ name, unit }) => `${nameKey(name)} ${unitKey(unit)}`;
+const lineKey = ({ name, unit }) => `${nameKey(name)} ${unitKey(unit)}`;
 
 /** `{ category, lines }` in the shop's order, with each thing totalled across apartments. */
 export function linesByCategory(items, { language, apartmentNames, shelfCategories }) {

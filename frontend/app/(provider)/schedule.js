@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { buildDayPlan } from '#domain/rules/day-plan.js';
+import { getFirstName } from '#domain/rules/first-name.js';
 import { isTaskOpen } from '#domain/rules/tasks.js';
 import SectionHeader from '@/components/navigation/SectionHeader';
 import DayList from '@/components/schedule/DayList';
@@ -67,7 +68,7 @@ export default function ScheduleScreen() {
 
   const header = (
     <SectionHeader
-      title={t('Hello, {{name}}', { name: me.displayName.split(' ')[0] })}
+      title={t('Hello, {{name}}', { name: getFirstName(me.displayName) })}
       subtitle={formatWorkload(todayPlan)}
     >
       <WeekStrip date={date} today={today} tasksByDate={tasksByDate} onChange={selectDate} />

@@ -1,4 +1,5 @@
 import { withNumbersIntact } from '#domain/rules/direction.js';
+import { getFirstName } from '#domain/rules/first-name.js';
 import { formatPhone } from '#domain/rules/phone.js';
 import { SOURCES } from '@/components/bookings/words';
 import { defineText, t } from '@/locales';
@@ -73,7 +74,7 @@ const CONTENT_LOOKS = {
 
 export const lookOfContent = (type) => CONTENT_LOOKS[type] ?? CONTENT_LOOKS.unsupported;
 
-export const firstNameOf = (member) => member?.displayName.split(' ')[0];
+export const firstNameOf = (member) => member && getFirstName(member.displayName);
 
 /** An unmatched sender's number or email address. A username has neither. */
 export const senderAddress = ({ senderKind, senderHandle }) =>

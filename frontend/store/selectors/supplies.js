@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { getFirstName } from '#domain/rules/first-name.js';
 import { descending } from '#domain/rules/order.js';
 import { nameKey } from '#domain/rules/supplies/catalogue.js';
 import { isLow } from '#domain/rules/supplies/levels.js';
@@ -7,7 +8,7 @@ import { selectRecords } from './records';
 
 export const selectMemberNames = createSelector(
   (state) => selectRecords(state, 'members'),
-  (members) => Object.fromEntries(members.map(({ id, displayName }) => [id, displayName.split(' ')[0]])),
+  (members) => Object.fromEntries(members.map(({ id, displayName }) => [id, getFirstName(displayName)])),
 );
 
 /** The apartments that are shopped for, by name. */

@@ -9,9 +9,6 @@ import { LAST_RESULT_ONLY, recordsWhere, selectApartmentsById } from './where';
 export const selectTasksOfApartment = (state, apartmentId) =>
   selectRecordsBy(state, 'tasks', 'apartmentId', apartmentId);
 
-export const selectTasksOfBooking = (state, bookingId) =>
-  selectRecordsBy(state, 'tasks', 'bookingId', bookingId);
-
 /** A `memberId` of null selects the unassigned tasks. */
 export const selectTasksOfAssignee = (state, memberId) =>
   selectRecordsBy(state, 'tasks', 'assigneeId', memberId);

@@ -93,10 +93,10 @@ const sendBatch = (round, size, send) =>
 
 /** The first round kills both processes during a call, so that some outcome is certain to be unknown. */
 async function runRound(round, { processIndex, sendCount, delayMs }) {
-  const victims = round === 0 ? [...cluster.processes] : [cluster.processes[processIndex]];
+  const processesToKill = round === 0 ? [...cluster.processes] : [cluster.processes[processIndex]];
   const killed = runOnSend(sendCount, async () => {
     if (round > 0) await sleep(delayMs);
-    await Promise.all(victims.map((victim) => cluster.stopProcess(victim, 'SIGKILL')));
+    await Promise.all(processesToKill.map((serverProcess) => cluster.stopProcess(serverProcess, 'SIGKILL')));
     return performance.now();
   });
   const traffic = [
@@ -107,7 +107,7 @@ async function runRound(round, { processIndex, sendCount, delayMs }) {
   ];
   const killedAt = await killed;
   // At full size, the first round waits for the real heartbeat timeout.
-  if (!IS_FULL_SIZE || round > 0) await expireHeartbeats(victims);
+  if (!IS_FULL_SIZE || round > 0) await expireHeartbeats(processesToKill);
   // The survivor finishes the last round alone.
   while (cluster.processes.length < 2 && round < ROUND_COUNT - 1) await startProcess();
   await Promise.all(traffic);

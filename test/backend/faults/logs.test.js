@@ -16,11 +16,11 @@ const logStream = { write: (line) => logLines.push(line) };
 const server = await startTestServer({ settings: { LOG_LEVEL: 'debug' }, logStream });
 after(server.close);
 
-let stay, plantedValues;
+let stay, sentinelValues;
 
 before(async () => {
   stay = await newStay(server);
-  plantedValues = [
+  sentinelValues = [
     MESSAGE_TEXT,
     URL_TOKEN,
     LUCIA.guestPhone.slice(1),
@@ -34,11 +34,11 @@ before(async () => {
   ];
 });
 
-function assertNoPlantedValue() {
+function assertNoSentinelValue() {
   // A timestamp or process id could hold a code's digits by chance.
   const log = logLines.join('').replace(/"(time|pid)":\d+/g, '');
   assert.deepEqual(
-    plantedValues.filter((value) => log.includes(value)),
+    sentinelValues.filter((value) => log.includes(value)),
     [],
   );
 }
@@ -48,10 +48,10 @@ const waitForLogLine = (pattern) => waitUntil(() => logLines.find((line) => patt
 const sendMessage = (channel) =>
   stay.owner.post('/messages', { bookingId: stay.booking.id, channel, body: MESSAGE_TEXT });
 
-/** A real PostgreSQL error, whose message quotes every planted value. */
-const throwDatabaseError = () => server.db.owner.query('select $1::uuid', [plantedValues.join('\n  at ')]);
+/** A real PostgreSQL error, whose message quotes every sentinel value. */
+const throwDatabaseError = () => server.db.owner.query('select $1::uuid', [sentinelValues.join('\n  at ')]);
 
-test('sends, refusals and replies on every channel log no planted value', async () => {
+test('sends, refusals and replies on every channel log no sentinel value', async () => {
   for (const channel of ['messenger', 'sms', 'email']) {
     const from = channel === 'email' ? LUCIA.guestEmail : LUCIA.guestPhone;
     await stay[channel].guestWrites({ from, body: MESSAGE_TEXT });
@@ -61,30 +61,30 @@ test('sends, refusals and replies on every channel log no planted value', async 
     await sendMessage(channel);
   }
   await server.settle();
-  assertNoPlantedValue();
+  assertNoSentinelValue();
 });
 
-test('a refused platform message and a refused key log no planted value', async () => {
+test('a refused platform message and a refused key log no sentinel value', async () => {
   const { owner, account, booking, runPull } = await createPlatformStay(server, LUCIA);
-  plantedValues.push(...Object.values(account.credentials));
+  sentinelValues.push(...Object.values(account.credentials));
   account.revoke();
   await owner.post('/messages', { bookingId: booking.id, channel: 'platform', body: MESSAGE_TEXT });
   await runPull();
-  assertNoPlantedValue();
+  assertNoSentinelValue();
 });
 
 test('a token in a URL is not logged', async () => {
   await fetch(`${server.url}/stay/${URL_TOKEN}`);
   await once(new WebSocket(`${server.url.replace('http', 'ws')}/health?token=${URL_TOKEN}`), 'close');
   await waitForLogLine(/no websocket handler/);
-  assertNoPlantedValue();
+  assertNoSentinelValue();
 });
 
 test('a database error in a request is logged by its code and route', async (t) => {
   t.mock.method(server.adapters.sms, 'check', throwDatabaseError);
   await stay.owner.call('PUT', '/connections/sms', stay.sms.credentials);
   assert.match(await waitForLogLine(/A request failed/), /"code":"22P02".*"route":"\/connections\/sms"/);
-  assertNoPlantedValue();
+  assertNoSentinelValue();
 });
 
 test('an SMTP error is logged without the server’s response or the recipient', async (t) => {
@@ -97,18 +97,18 @@ test('an SMTP error is logged without the server’s response or the recipient',
   t.mock.method(server.adapters.email, 'send', () => Promise.reject(error));
   await sendMessage('email');
   await waitForLogLine(/EENVELOPE/);
-  assertNoPlantedValue();
+  assertNoSentinelValue();
 });
 
 test('an error that is logged without a text does not lend its message', () => {
   server.app.log.error(new RangeError(MESSAGE_TEXT));
   assert.match(logLines.at(-1), /RangeError.*logs\.test\.js/);
-  assertNoPlantedValue();
+  assertNoSentinelValue();
 });
 
 test('a failed job is logged by its name, without its error’s message', async (t) => {
   t.mock.method(server.adapters.sms, 'listReceived', throwDatabaseError);
   await server.db.owner.query(`select graphile_worker.add_job('poll_sms_lists')`);
   assert.match(await waitForLogLine(/A job failed/), /"task":"read_sms_list"/);
-  assertNoPlantedValue();
+  assertNoSentinelValue();
 });

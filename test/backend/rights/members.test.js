@@ -10,11 +10,11 @@ after(server.close);
 
 const { owner, apartment, booking, sms } = await newStay(server, { channels: ['sms'] });
 
-const newProvider = (permissions) =>
+const createProvider = (permissions) =>
   newMember(server, owner, { apartmentIds: [apartment.id], ...permissions });
 
 test('a provider may answer a guest whose number they never see', async () => {
-  const provider = await newProvider({ canSeeMessages: true });
+  const provider = await createProvider({ canSeeMessages: true });
   sms.failNext('refuse');
   const queued = await provider.post('/messages', {
     bookingId: booking.id,
@@ -46,7 +46,7 @@ test('a manager cannot reset the owner’s rights by inviting their address', as
 });
 
 test('an invite works only for its address, and revoking takes effect at once', async () => {
-  const provider = await newProvider({ canSeeMessages: true });
+  const provider = await createProvider({ canSeeMessages: true });
   await server.settle();
   assert.ok(
     server.standIns.mail.serverMail.some(

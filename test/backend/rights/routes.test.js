@@ -5,10 +5,10 @@ import { collectRoutes } from '../../../dev/route-list.js';
 import {
   assertRoutesHaveSamples,
   createRouteFixture,
-  findPlantedNames,
+  findSentinelNames,
   getAllowedNames,
   isInAudience,
-  PLANTED_RECORDS,
+  SENTINEL_RECORDS,
   ROUTE_SAMPLES,
 } from '../../support/routes/index.js';
 import { startTestServer } from '../../support/server.js';
@@ -27,7 +27,8 @@ const signedInEntries = actorEntries.filter(([, actor]) => isInAudience(actor, '
 
 const getNames = (records) => records.map(({ name }) => name);
 
-const getReadableRecords = (actor) => PLANTED_RECORDS.filter(({ audience }) => isInAudience(actor, audience));
+const getReadableRecords = (actor) =>
+  SENTINEL_RECORDS.filter(({ audience }) => isInAudience(actor, audience));
 
 /**
  * Sends `sample` as every actor, and returns `{ actorName, actor, status, headers, text }` for each. The allowed
@@ -67,14 +68,17 @@ test('a route without a sample is reported by name', () => {
   );
 });
 
-test('every record type has a planted record', () => {
-  assert.deepEqual(new Set(PLANTED_RECORDS.map(({ type }) => type.name)), new Set(Object.keys(RECORD_TYPES)));
+test('every record type has a sentinel record', () => {
+  assert.deepEqual(
+    new Set(SENTINEL_RECORDS.map(({ type }) => type.name)),
+    new Set(Object.keys(RECORD_TYPES)),
+  );
 });
 
 test('a first load holds exactly the records that its member may read', async () => {
   for (const [actorName, actor] of signedInEntries) {
     const loaded = await loadAll(actor);
-    const received = PLANTED_RECORDS.filter(({ name, type }) =>
+    const received = SENTINEL_RECORDS.filter(({ name, type }) =>
       loaded[type.name].some(({ id }) => id === fixture[name].id),
     );
     assert.deepEqual(
@@ -89,7 +93,7 @@ test('a socket announces exactly the records that its member may read', async ()
   await server.settle();
   // A stay's conversation has the id of its booking, so events are matched by version.
   const versionByName = {};
-  for (const { name, type } of PLANTED_RECORDS) {
+  for (const { name, type } of SENTINEL_RECORDS) {
     const text = `update ${type.table} set version = 0 where id = $1 returning version::float8`;
     versionByName[name] = (await server.db.owner.query(text, [fixture[name].id])).rows[0].version;
   }
@@ -97,7 +101,7 @@ test('a socket announces exactly the records that its member may read', async ()
   for (const [index, [actorName, actor]] of signedInEntries.entries()) {
     const { events, close } = await listenAs(server, actor, cursors[index]);
     close();
-    const announced = PLANTED_RECORDS.filter(({ name }) =>
+    const announced = SENTINEL_RECORDS.filter(({ name }) =>
       events.some(({ version }) => version === versionByName[name]),
     );
     assert.deepEqual(
@@ -107,7 +111,7 @@ test('a socket announces exactly the records that its member may read', async ()
   }
 });
 
-test('every route serves only its audience, and returns each planted value only where it is allowed', async (t) => {
+test('every route serves only its audience, and returns each sentinel value only where it is allowed', async (t) => {
   const foundNamesByActor = new Map(actorEntries.map(([, actor]) => [actor, new Set()]));
 
   for (const sample of ROUTE_SAMPLES) {
@@ -119,7 +123,7 @@ test('every route serves only its audience, and returns each planted value only 
         assert.ok(hasExpectedStatus, `${actorName} got status ${status}: ${text.slice(0, 200)}`);
 
         const allowedNames = getAllowedNames(fixture, actor);
-        for (const name of findPlantedNames(fixture, `${headers} ${text}`)) {
+        for (const name of findSentinelNames(fixture, `${headers} ${text}`)) {
           assert.ok(allowedNames.includes(name), `${actorName} received ${name}`);
           foundNamesByActor.get(actor).add(name);
         }
@@ -134,11 +138,11 @@ test('every route serves only its audience, and returns each planted value only 
   }
 });
 
-test('no sample’s write copies a planted value to a wider audience', async () => {
+test('no sample’s write copies a sentinel value to a wider audience', async () => {
   await server.settle();
   for (const [actorName, actor] of signedInEntries) {
     const allowedNames = getAllowedNames(fixture, actor);
-    const foundNames = findPlantedNames(fixture, JSON.stringify(await loadAll(actor)));
+    const foundNames = findSentinelNames(fixture, JSON.stringify(await loadAll(actor)));
     assert.deepEqual(
       foundNames.filter((name) => !allowedNames.includes(name)),
       [],

@@ -5,7 +5,7 @@ import { createDecoder } from 'fast-jwt';
 import { RECORD_TYPES } from '#domain/records/index.js';
 import {
   createRouteFixture,
-  findPlantedNames,
+  findSentinelNames,
   getAllowedNames,
   isInAudience,
 } from '../../support/routes/index.js';
@@ -22,7 +22,7 @@ const SELECT_TABLES = `
     exists (select from pg_attribute where attrelid = c.oid and attname = 'workspace_id') as "hasWorkspace"
   from pg_class c where relkind = 'r' and relnamespace = current_schema::regnamespace order by 1`;
 
-// These planted values are in files, so no query returns them.
+// These sentinel values are in files, so no query returns them.
 const FILE_CONTENT_NAMES = ['attachmentText', 'documentText', 'unmatchedFileText'];
 
 const SYSTEM_TABLES = [
@@ -153,12 +153,12 @@ test('a member selects only their own idempotency keys', async () => {
 });
 
 for (const [actorName, actor] of signedInEntries) {
-  test(`${actorName} selects exactly the allowed planted values`, async () => {
+  test(`${actorName} selects exactly the allowed sentinel values`, async () => {
     const text = JSON.stringify(await selectRows(actor, guardedTables));
     const expectedNames = getAllowedNames(fixture, actor).filter(
       (name) => !FILE_CONTENT_NAMES.includes(name),
     );
-    assert.deepEqual(findPlantedNames(fixture, text), expectedNames);
+    assert.deepEqual(findSentinelNames(fixture, text), expectedNames);
   });
 }
 

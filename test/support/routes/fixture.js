@@ -5,7 +5,7 @@ import { addPhoto, jpeg } from '../pictures.js';
 import { waitUntil } from '../wait-until.js';
 import { addApartment, addBooking } from '../workspace.js';
 import { createActors } from './actors.js';
-import { PLANTED } from './planted.js';
+import { SENTINELS } from './sentinels.js';
 
 export const MANAGER_PHONE = '+441134960996';
 
@@ -15,34 +15,34 @@ const getLastSegment = (url) => url.split('/').at(-1);
 export const waitForRow = (server, text, values) =>
   waitUntil(async () => (await server.db.owner.query(text, values)).rows[0], 120_000);
 
-/** A future stay without planted values. It has no email address, so a message by email fails at once. */
-export const createSpareBooking = ({ server, owner, apartment }, fields) =>
+/** A future stay without sentinel values. It has no email address, so a message by email fails at once. */
+export const createScratchBooking = ({ server, owner, apartment }, fields) =>
   addBooking(server, owner, { apartmentId: apartment.id, inDays: 20, guestEmail: null, ...fields });
 
 export const createTask = ({ server, owner, apartment }, fields) =>
   owner.post('/tasks', { apartmentId: apartment.id, dueAt: server.clock.now().toISOString(), ...fields });
 
-async function plantStay({ server, owner, apartment }) {
+async function seedStay({ server, owner, apartment }) {
   const booking = await addBooking(server, owner, {
     apartmentId: apartment.id,
     inDays: -1,
-    guestName: `Lucía ${PLANTED.guestSurname}`,
-    guestPhone: `+${PLANTED.guestPhone}`,
-    guestEmail: PLANTED.guestEmail,
-    price: PLANTED.price,
+    guestName: `Lucía ${SENTINELS.guestSurname}`,
+    guestPhone: `+${SENTINELS.guestPhone}`,
+    guestEmail: SENTINELS.guestEmail,
+    price: SENTINELS.price,
   });
   const bookingId = booking.id;
-  const passport = createTextPdf([[PLANTED.documentText]]);
+  const passport = createTextPdf([[SENTINELS.documentText]]);
   return {
     booking,
     sharedNote: await owner.post('/notes', {
       bookingId,
-      text: PLANTED.sharedNote,
+      text: SENTINELS.sharedNote,
       sharedWithProviders: true,
     }),
-    privateNote: await owner.post('/notes', { bookingId, text: PLANTED.privateNote }),
-    document: await owner.upload({ bookingId, kind: 'passport' }, passport, PLANTED.documentName),
-    callLog: await owner.post('/call-logs', { bookingId, number: `+${PLANTED.calledNumber}` }),
+    privateNote: await owner.post('/notes', { bookingId, text: SENTINELS.privateNote }),
+    document: await owner.upload({ bookingId, kind: 'passport' }, passport, SENTINELS.documentName),
+    callLog: await owner.post('/call-logs', { bookingId, number: `+${SENTINELS.calledNumber}` }),
     stayToken: getLastSegment(await linkTo(owner, 'bookings', booking)),
     listingToken: getLastSegment(await linkTo(owner, 'apartments', apartment)),
   };
@@ -65,23 +65,23 @@ async function receiveMessage({ server, owner, actors }, { phone, body, fileName
   };
 }
 
-async function plantMessages(base, { booking }) {
+async function seedMessages(base, { booking }) {
   const { owner } = base;
   const matched = await receiveMessage(base, {
-    phone: PLANTED.guestPhone,
-    body: PLANTED.guestMessage,
-    fileName: PLANTED.attachmentName,
-    fileText: PLANTED.attachmentText,
+    phone: SENTINELS.guestPhone,
+    body: SENTINELS.guestMessage,
+    fileName: SENTINELS.attachmentName,
+    fileText: SENTINELS.attachmentText,
   });
   const unmatched = await receiveMessage(base, {
-    phone: PLANTED.unmatchedPhone,
-    body: PLANTED.unmatchedMessage,
+    phone: SENTINELS.unmatchedPhone,
+    body: SENTINELS.unmatchedMessage,
     fileName: 'enquiry.pdf',
-    fileText: PLANTED.unmatchedFileText,
+    fileText: SENTINELS.unmatchedFileText,
   });
   // The stay link is pasted in, and its token must not reach the thread's readers.
-  const body = `${PLANTED.hostMessage} ${await linkTo(owner, 'bookings', booking)}`;
-  const wording = { name: 'Welcome', language: 'en', body: PLANTED.templateBody };
+  const body = `${SENTINELS.hostMessage} ${await linkTo(owner, 'bookings', booking)}`;
+  const wording = { name: 'Welcome', language: 'en', body: SENTINELS.templateBody };
   return {
     conversation: matched.conversation,
     guestMessage: matched.message,
@@ -95,30 +95,30 @@ async function plantMessages(base, { booking }) {
   };
 }
 
-async function plantOperations(base) {
+async function seedOperations(base) {
   const { owner, apartment, actors } = base;
   const apartmentId = apartment.id;
   const managerTask = await createTask(base, {
-    title: PLANTED.managerTaskTitle,
+    title: SENTINELS.managerTaskTitle,
     assigneeId: actors.manager.memberId,
   });
-  const proofFields = { kind: 'photo', taskId: managerTask.id, caption: PLANTED.proofCaption };
+  const proofFields = { kind: 'photo', taskId: managerTask.id, caption: SENTINELS.proofCaption };
   return {
     managerTask,
-    openTask: await createTask(base, { title: PLANTED.openTaskTitle }),
+    openTask: await createTask(base, { title: SENTINELS.openTaskTitle }),
     proofPhoto: await owner.upload(proofFields, await jpeg('teal')),
-    galleryPhoto: await addPhoto(owner, apartment, { caption: PLANTED.galleryCaption }),
-    teamPhoto: await addPhoto(owner, apartment, { caption: PLANTED.teamCaption, album: 'team' }),
-    stockItem: await owner.post('/stock-items', { apartmentId, name: PLANTED.stockName, quantity: 3 }),
-    shoppingItem: await owner.post('/shopping-items', { apartmentId, name: PLANTED.shoppingName }),
-    teamShoppingItem: await owner.post('/shopping-items', { name: PLANTED.teamShoppingName }),
+    galleryPhoto: await addPhoto(owner, apartment, { caption: SENTINELS.galleryCaption }),
+    teamPhoto: await addPhoto(owner, apartment, { caption: SENTINELS.teamCaption, album: 'team' }),
+    stockItem: await owner.post('/stock-items', { apartmentId, name: SENTINELS.stockName, quantity: 3 }),
+    shoppingItem: await owner.post('/shopping-items', { apartmentId, name: SENTINELS.shoppingName }),
+    teamShoppingItem: await owner.post('/shopping-items', { name: SENTINELS.teamShoppingName }),
   };
 }
 
-/** Records that samples change or copy, so that the planted ones keep their audiences. */
-async function createSpareRecords(base) {
+/** Records that samples change or copy, so that the sentinel ones keep their audiences. */
+async function createScratchRecords(base) {
   const { owner, apartment } = base;
-  const spareTemplate = await owner.post('/templates', {
+  const scratchTemplate = await owner.post('/templates', {
     name: 'Arrival',
     bodies: { en: 'See you tomorrow.' },
     channels: ['sms'],
@@ -126,32 +126,32 @@ async function createSpareRecords(base) {
     offsetHours: 24,
     apartmentIds: [apartment.id],
   });
-  const spareBooking = await createSpareBooking(base);
-  const attachmentFields = { kind: 'attachment', conversationId: spareBooking.id, channel: 'email' };
+  const scratchBooking = await createScratchBooking(base);
+  const attachmentFields = { kind: 'attachment', conversationId: scratchBooking.id, channel: 'email' };
   return {
-    spareTemplate,
-    spareBooking,
-    spareAttachment: await owner.upload(attachmentFields, await jpeg('teal')),
-    cancelledBooking: await createSpareBooking(base, { status: 'cancelled' }),
+    scratchTemplate,
+    scratchBooking,
+    scratchAttachment: await owner.upload(attachmentFields, await jpeg('teal')),
+    cancelledBooking: await createScratchBooking(base, { status: 'cancelled' }),
   };
 }
 
-/** Adds the actors, the planted records and the spare ones to `owner`'s workspace, and returns them by name. */
+/** Adds the actors, the sentinel records and the scratch ones to `owner`'s workspace, and returns them by name. */
 export async function createRouteFixture(server, owner) {
-  const { address, doorCode, teamNotes, propertyName } = PLANTED;
+  const { address, doorCode, teamNotes, propertyName } = SENTINELS;
   const apartment = await addApartment(owner, { address, doorCode, teamNotes });
   const otherApartment = await addApartment(owner, { name: 'Garden Studio' });
   const actors = await createActors(server, owner, { apartment, otherApartment, propertyName });
   await owner.patch(`/members/${actors.manager.memberId}`, { phone: MANAGER_PHONE });
 
   const base = { server, owner, actors, apartment, otherApartment };
-  const stay = await plantStay(base);
+  const stay = await seedStay(base);
   return {
     ...base,
     ...stay,
-    ...(await plantMessages(base, stay)),
-    ...(await plantOperations(base)),
-    ...(await createSpareRecords(base)),
+    ...(await seedMessages(base, stay)),
+    ...(await seedOperations(base)),
+    ...(await createScratchRecords(base)),
     workspace: await owner.get(`/workspaces/${owner.workspaceId}`),
     member: await owner.get(`/members/${owner.memberId}`),
     smsConnection: await owner.get('/connections/sms'),

@@ -7,7 +7,7 @@ import { STAY_SAMPLES } from './samples/stays.js';
 
 export { isInAudience } from './actors.js';
 export { createRouteFixture } from './fixture.js';
-export { findPlantedNames, getAllowedNames, PLANTED_RECORDS } from './planted.js';
+export { findSentinelNames, getAllowedNames, SENTINEL_RECORDS } from './sentinels.js';
 
 /** At least one valid request for every route. The rights test and the routes benchmark both send them. */
 export const ROUTE_SAMPLES = [

@@ -1,3 +1,4 @@
+import { getFirstName } from '#domain/rules/first-name.js';
 import SettingsRow from '@/components/settings/SettingsRow';
 import { useWorkspace } from '@/hooks/useRecords';
 import { t } from '@/locales';
@@ -10,7 +11,7 @@ function summaryOf({ alertsOn, alertAfterMinutes }, recipients) {
   if (told.length === 0) return t('Nobody is alerted');
   return t('After {{span}}, to {{names}}', {
     span: formatSpan(alertAfterMinutes * 60_000),
-    names: told.map(({ member }) => member.displayName.split(' ')[0]).join(', '),
+    names: told.map(({ member }) => getFirstName(member.displayName)).join(', '),
   });
 }
 

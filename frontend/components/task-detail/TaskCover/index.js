@@ -1,4 +1,4 @@
-import { hasSameDayArrival, isTaskOpen } from '#domain/rules/tasks.js';
+import { isSameDayTurnover } from '#domain/rules/tasks.js';
 import CoverPhoto from '@/components/photos/CoverPhoto';
 import PendingPill from '@/components/sync/PendingPill';
 import { Pill } from '@/components/ui';
@@ -7,7 +7,7 @@ import styles from './styles';
 
 /** The apartment's cover at the top of a task's card. Its pills are overlaid, so a pending tick shifts no row. */
 export default function TaskCover({ task, apartment }) {
-  const isTurnover = isTaskOpen(task) && task.type !== 'check_in' && hasSameDayArrival(task, apartment);
+  const isTurnover = isSameDayTurnover(task, apartment);
   return (
     <CoverPhoto apartment={apartment} style={styles.cover}>
       {isTurnover && <Pill onPhoto tone="amber" icon="flash" label={t('Same day')} style={styles.turnover} />}

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import { dateIn } from '#domain/rules/stays.js';
-import { hasSameDayArrival, isTaskOpen } from '#domain/rules/tasks.js';
+import { isSameDayTurnover, isTaskOpen } from '#domain/rules/tasks.js';
 import { zoneCity } from '@/components/forms/TimeZoneField';
 import { formatApartmentTime, formatRelativeDate } from '@/components/tasks/labels';
 import { Stack, Text } from '@/components/ui';
@@ -38,7 +38,7 @@ export default function TaskFacts({ task, apartment }) {
         {Boolean(task.nextArrivalAt) && !isCheckIn && (
           <Fact
             label={t('Ready by')}
-            tone={isTaskOpen(task) && hasSameDayArrival(task, apartment) ? 'amber' : undefined}
+            tone={isSameDayTurnover(task, apartment) ? 'amber' : undefined}
             {...formatInstant(task.nextArrivalAt)}
           />
         )}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { MAX_CHECKLIST_ITEMS } from '#domain/records/tasks.js';
+import { moved } from '#domain/rules/gallery.js';
 import { Button, Field, IconButton, Labelled, Stack } from '@/components/ui';
 import { useDevice } from '@/contexts/DeviceContext';
 import { t } from '@/locales';
@@ -25,8 +26,7 @@ export default function ChecklistField({ value: items, onChange, error, hint, su
   }
 
   const removeItem = (id) => onChange(items.filter((item) => item.id !== id));
-  const moveItemUp = (index) =>
-    onChange([...items.slice(0, index - 1), items[index], items[index - 1], ...items.slice(index + 1)]);
+  const moveItemUp = (index) => onChange(moved(items, index, index - 1));
   const applySuggestions = () => onChange(suggestions.map((text) => ({ id: newId(), text })));
 
   return (

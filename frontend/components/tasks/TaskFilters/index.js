@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { ChoiceSheet } from '@/components/modals';
+import FilterChip from '@/components/forms/FilterChip';
 import { Chip, ChipRow } from '@/components/ui';
 import { t } from '@/locales';
 import { selectApartmentsByName } from '@/store/selectors/apartments';
@@ -13,23 +12,23 @@ function useFilterMenus() {
   return [
     {
       field: 'assigneeId',
-      title: t('Person'),
+      label: t('Person'),
       icon: 'person-outline',
-      anyLabel: t('Everyone'),
+      allLabel: t('Everyone'),
       options: memberOptions,
     },
     {
       field: 'apartmentId',
-      title: t('Apartment'),
+      label: t('Apartment'),
       icon: 'home-outline',
-      anyLabel: t('All apartments'),
+      allLabel: t('All apartments'),
       options: apartments.map(({ id, name }) => ({ value: id, label: name })),
     },
     {
       field: 'status',
-      title: t('Status'),
+      label: t('Status'),
       icon: 'flag-outline',
-      anyLabel: t('Any status'),
+      allLabel: t('Any status'),
       options: Object.entries(TASK_STATUS_STYLES).map(([value, { label }]) => ({ value, label: t(label) })),
     },
   ];
@@ -38,7 +37,6 @@ function useFilterMenus() {
 /** The chips above the task list. `value` has the shape of DEFAULT_TASK_FILTERS. */
 export default function TaskFilters({ value, onChange, unassignedCount, overdueCount }) {
   const menus = useFilterMenus();
-  const [openField, setOpenField] = useState(null);
 
   const getViewProps = (view) => ({
     selected: value.view === view,
@@ -59,28 +57,15 @@ export default function TaskFilters({ value, onChange, unassignedCount, overdueC
         <Chip {...getViewProps('past')} label={t('Past')} />
       </ChipRow>
       <ChipRow>
-        {menus.map(({ field, title, options }) => (
-          <Chip
+        {menus.map(({ field, ...menu }) => (
+          <FilterChip
             key={field}
-            menu
-            selected={value[field] !== null}
-            label={options.find((option) => option.value === value[field])?.label ?? title}
-            onPress={() => setOpenField(field)}
+            {...menu}
+            value={value[field]}
+            onChange={(choice) => changeFilter(field, choice)}
           />
         ))}
       </ChipRow>
-      {menus.map(({ field, title, icon, anyLabel, options }) => (
-        <ChoiceSheet
-          key={field}
-          open={openField === field}
-          onClose={() => setOpenField(null)}
-          title={title}
-          icon={icon}
-          options={[{ value: null, label: anyLabel }, ...options]}
-          value={value[field]}
-          onChange={(choice) => changeFilter(field, choice)}
-        />
-      ))}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { getFirstName } from '#domain/rules/first-name.js';
 import { isTaskOpen } from '#domain/rules/tasks.js';
 import { Avatar, Icon, Tappable, Text } from '@/components/ui';
 import { useRecord } from '@/hooks/useRecords';
@@ -12,7 +13,7 @@ function MemberBadge({ member }) {
     <>
       <Avatar name={member.displayName} size={AVATAR_SIZE} />
       <Text variant="caption" lines={1}>
-        {member.displayName.split(/\s+/)[0]}
+        {getFirstName(member.displayName)}
       </Text>
     </>
   );

@@ -1,10 +1,4 @@
-import {
-  getChecklistProgress,
-  getDueDate,
-  hasSameDayArrival,
-  isTaskOpen,
-  isTaskOverdue,
-} from '#domain/rules/tasks.js';
+import { getChecklistProgress, getDueDate, isSameDayTurnover, isTaskOverdue } from '#domain/rules/tasks.js';
 import PendingPill from '@/components/sync/PendingPill';
 import { Pill, Row, Stack } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
@@ -28,7 +22,7 @@ function formatProgress(task) {
 function TaskPills({ task, apartment }) {
   const now = useNow();
   const showsStatus = task.status !== 'todo' || isTaskOverdue(task, apartment, now);
-  const showsArrival = isTaskOpen(task) && task.type !== 'check_in' && hasSameDayArrival(task, apartment);
+  const showsArrival = isSameDayTurnover(task, apartment);
   if (!showsStatus && !showsArrival && !task.waiting && !task.refusal) return null;
   return (
     <Stack row wrap gap="xs" style={styles.pills}>

@@ -23,7 +23,7 @@ function AssigneeField({ form, member, openTasks }) {
     (candidate) => candidate.id !== member.id && countAssignable(candidate) > 0,
   );
   const assignee = candidates.find(({ id }) => id === assigneeId);
-  const leftoverCount = assignee ? openTasks.length - countAssignable(assignee) : 0;
+  const unassignableCount = assignee ? openTasks.length - countAssignable(assignee) : 0;
   const options = [
     {
       value: NO_ASSIGNEE,
@@ -51,9 +51,9 @@ function AssigneeField({ form, member, openTasks }) {
       })}
       options={options}
       hint={
-        leftoverCount > 0
+        unassignableCount > 0
           ? t('{{count}} tasks are outside this person’s apartments, and will be unassigned.', {
-              count: leftoverCount,
+              count: unassignableCount,
               defaultValue_one: '1 task is outside this person’s apartments, and will be unassigned.',
             })
           : undefined

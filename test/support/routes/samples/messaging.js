@@ -1,7 +1,7 @@
 import { SENDER_KINDS } from '#domain/records/connections.js';
 import { uniqueName } from '../../server.js';
 import { newEmail } from '../../workspace.js';
-import { createSpareBooking, waitForRow } from '../fixture.js';
+import { createScratchBooking, waitForRow } from '../fixture.js';
 import { defineSample, toNewRecord, toRecord } from '../sample.js';
 
 const TEST_PHONE = '+441134960994';
@@ -11,13 +11,13 @@ const buildTemplate = () => ({ name: 'Parking', bodies: { en: 'Park in the yard.
 
 const createTemplate = ({ owner }) => owner.post('/templates', buildTemplate());
 
-const createFailedMessage = ({ owner, spareBooking }, author = owner) =>
-  author.post('/messages', { bookingId: spareBooking.id, channel: 'email', body: 'Hello' });
+const createFailedMessage = ({ owner, scratchBooking }, author = owner) =>
+  author.post('/messages', { bookingId: scratchBooking.id, channel: 'email', body: 'Hello' });
 
 async function createPlannedMessage(fixture) {
-  const booking = await createSpareBooking(fixture);
+  const booking = await createScratchBooking(fixture);
   const text = 'select id from messages where booking_id = $1 and template_id = $2';
-  return waitForRow(fixture.server, text, [booking.id, fixture.spareTemplate.id]);
+  return waitForRow(fixture.server, text, [booking.id, fixture.scratchTemplate.id]);
 }
 
 async function createUnmatchedConversation({ owner }) {
@@ -27,18 +27,18 @@ async function createUnmatchedConversation({ owner }) {
 }
 
 async function buildLink(fixture) {
-  const booking = await createSpareBooking(fixture);
+  const booking = await createScratchBooking(fixture);
   return toRecord(await createUnmatchedConversation(fixture), { bookingId: booking.id });
 }
 
 async function buildUnlink(fixture) {
-  const booking = await createSpareBooking(fixture);
+  const booking = await createScratchBooking(fixture);
   const { id, senderHandle } = await createUnmatchedConversation(fixture);
   await fixture.owner.post(`/conversations/${id}/link`, { bookingId: booking.id });
   return toRecord(booking, { senderHandle });
 }
 
-function buildWaiver({ spareBooking: { id, checkIn, checkOut, apartmentId } }) {
+function buildWaiver({ scratchBooking: { id, checkIn, checkOut, apartmentId } }) {
   return toRecord({ id }, { details: { checkIn, checkOut, apartment: apartmentId, doorCode: '' } });
 }
 
@@ -56,8 +56,8 @@ export const MESSAGING_SAMPLES = [
   defineSample('POST /messages', 'messages', ({ booking }) => ({
     body: { bookingId: booking.id, channel: 'sms', body: 'On my way' },
   })),
-  defineSample('POST /messages (template)', 'host', ({ spareBooking, spareTemplate }) => ({
-    body: { bookingId: spareBooking.id, templateId: spareTemplate.id },
+  defineSample('POST /messages (template)', 'host', ({ scratchBooking, scratchTemplate }) => ({
+    body: { bookingId: scratchBooking.id, templateId: scratchTemplate.id },
   })),
   defineSample('POST /messages (unmatched)', 'host', ({ unmatchedConversation }) => ({
     body: { conversationId: unmatchedConversation.id, channel: 'sms', body: 'Who is this?' },

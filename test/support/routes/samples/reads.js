@@ -1,14 +1,14 @@
 import { RECORD_TYPES } from '#domain/records/index.js';
 import { listenAs } from '../../socket.js';
 import { loadAll } from '../../workspace.js';
-import { PLANTED, PLANTED_RECORDS } from '../planted.js';
+import { SENTINELS, SENTINEL_RECORDS } from '../sentinels.js';
 import { defineSample, toRecord } from '../sample.js';
 
 const { attachments, connections, documents, externalProperties, photos } = RECORD_TYPES;
 
 const SOCKET_CLOSE_CODE_OFFSET = 4000;
 
-const filterByType = (...types) => PLANTED_RECORDS.filter(({ type }) => types.includes(type));
+const filterByType = (...types) => SENTINEL_RECORDS.filter(({ type }) => types.includes(type));
 
 const defineRecordRead = (url, { name, audience }, params) =>
   defineSample(`GET ${url} (${name})`, audience, (fixture) => ({
@@ -23,8 +23,8 @@ async function openSocket(server, { sender }) {
 
 export const READ_SAMPLES = [
   // Connections and external properties have no route by id.
-  ...PLANTED_RECORDS.filter(({ type }) => type !== connections && type !== externalProperties).map((record) =>
-    defineRecordRead(`/${record.type.path}/:id`, record),
+  ...SENTINEL_RECORDS.filter(({ type }) => type !== connections && type !== externalProperties).map(
+    (record) => defineRecordRead(`/${record.type.path}/:id`, record),
   ),
   ...filterByType(attachments, documents, photos).map((record) => defineRecordRead('/media/:id', record)),
   ...filterByType(attachments, documents).flatMap((record) => [
@@ -41,10 +41,10 @@ export const READ_SAMPLES = [
   })),
   defineSample('GET /events', 'signedIn', undefined, { transport: openSocket }),
   defineSample('GET /bookings', 'signedIn'),
-  defineSample('GET /bookings (search)', 'signedIn', () => ({ query: { q: PLANTED.guestSurname } })),
+  defineSample('GET /bookings (search)', 'signedIn', () => ({ query: { q: SENTINELS.guestSurname } })),
   defineSample('GET /bookings (apartment)', 'signedIn', ({ apartment }) => ({
     query: { apartmentId: apartment.id },
   })),
   defineSample('GET /bookings/:id/earlier-stays', 'stays', ({ booking }) => toRecord(booking)),
-  defineSample('GET /search/messages', 'signedIn', () => ({ query: { q: 'planted message' } })),
+  defineSample('GET /search/messages', 'signedIn', () => ({ query: { q: 'sentinel message' } })),
 ];

@@ -3,7 +3,7 @@ import { formWith } from '../../../../dev/api-client.js';
 import { addPhoto, jpeg } from '../../pictures.js';
 import { uniqueName } from '../../server.js';
 import { LUCIA } from '../../workspace.js';
-import { createSpareBooking, MANAGER_PHONE } from '../fixture.js';
+import { createScratchBooking, MANAGER_PHONE } from '../fixture.js';
 import { defineSample, toNewRecord, toRecord } from '../sample.js';
 
 const defineUpload = (variant, audience, getFields) =>
@@ -27,16 +27,16 @@ export const STAY_SAMPLES = [
   defineSample('DELETE /apartments/:id/link', 'host', ({ otherApartment }) => toRecord(otherApartment)),
 
   defineSample('POST /bookings', 'host', buildBooking),
-  defineSample('PATCH /bookings/:id', 'host', ({ spareBooking }) =>
-    toRecord(spareBooking, { guestName: uniqueName('Guest') }),
+  defineSample('PATCH /bookings/:id', 'host', ({ scratchBooking }) =>
+    toRecord(scratchBooking, { guestName: uniqueName('Guest') }),
   ),
-  defineSample('PATCH /bookings/:id (contact)', 'host', ({ spareBooking }) =>
-    toRecord(spareBooking, { guestPhone: '+441134960995' }),
+  defineSample('PATCH /bookings/:id (contact)', 'host', ({ scratchBooking }) =>
+    toRecord(scratchBooking, { guestPhone: '+441134960995' }),
   ),
-  defineSample('DELETE /bookings/:id', 'host', toNewRecord(createSpareBooking)),
+  defineSample('DELETE /bookings/:id', 'host', toNewRecord(createScratchBooking)),
   defineSample('GET /bookings/:id/link', 'host', ({ booking }) => toRecord(booking)),
   defineSample('PUT /bookings/:id/link', 'host', ({ booking }) => toRecord(booking)),
-  defineSample('POST /bookings/:id/link/replace', 'host', ({ spareBooking }) => toRecord(spareBooking)),
+  defineSample('POST /bookings/:id/link/replace', 'host', ({ scratchBooking }) => toRecord(scratchBooking)),
 
   defineSample('POST /notes', 'host', ({ booking }) => ({
     body: { bookingId: booking.id, text: 'Needs a cot', sharedWithProviders: true },
@@ -54,9 +54,9 @@ export const STAY_SAMPLES = [
   defineSample('POST /call-logs (member)', 'signedIn', () => ({ body: { number: MANAGER_PHONE } })),
 
   defineUpload('document', 'documents', ({ booking }) => ({ kind: 'id_card', bookingId: booking.id })),
-  defineUpload('attachment', 'messages', ({ spareBooking }) => ({
+  defineUpload('attachment', 'messages', ({ scratchBooking }) => ({
     kind: 'attachment',
-    conversationId: spareBooking.id,
+    conversationId: scratchBooking.id,
     channel: 'email',
   })),
   defineUpload('gallery photo', 'host', ({ apartment }) => ({
@@ -78,8 +78,8 @@ export const STAY_SAMPLES = [
     taskId: managerTask.id,
   })),
 
-  defineSample('POST /documents', 'documentsAndMessages', ({ spareAttachment }) => ({
-    body: { attachmentId: spareAttachment.id, kind: 'other' },
+  defineSample('POST /documents', 'documentsAndMessages', ({ scratchAttachment }) => ({
+    body: { attachmentId: scratchAttachment.id, kind: 'other' },
   })),
   defineSample('PATCH /documents/:id', 'host', ({ document }) => toRecord(document, { pinned: true })),
   defineSample('DELETE /documents/:id', 'host', async ({ owner, booking }) =>

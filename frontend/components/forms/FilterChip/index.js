@@ -3,7 +3,7 @@ import { ChoiceSheet } from '@/components/modals';
 import { Chip } from '@/components/ui';
 
 /** A chip that picks one of `options`, or null under `allLabel`. */
-export default function FilterChip({ label, allLabel, options, value, onChange }) {
+export default function FilterChip({ label, icon, allLabel, options, value, onChange }) {
   const [isOpen, setOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
   return (
@@ -18,6 +18,7 @@ export default function FilterChip({ label, allLabel, options, value, onChange }
         open={isOpen}
         onClose={() => setOpen(false)}
         title={label}
+        icon={icon}
         options={[{ value: null, label: allLabel }, ...options]}
         value={value}
         onChange={onChange}

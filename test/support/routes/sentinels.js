@@ -3,41 +3,41 @@ import { isInAudience } from './actors.js';
 
 /** Values that each occur in one field of the fixture, as `[value, audience]`. */
 const VALUES = {
-  address: ['Planted Street 7', ['apartment', 'guest']],
-  doorCode: ['PLANTED-4821', ['apartment', 'guest']],
-  teamNotes: ['Planted team notes', 'apartment'],
-  galleryCaption: ['Planted gallery caption', ['apartment', 'guest', 'visitor']],
-  teamCaption: ['Planted team caption', 'apartment'],
-  guestSurname: ['Plantedsurname', 'stays'],
+  address: ['Sentinel Street 7', ['apartment', 'guest']],
+  doorCode: ['SENTINEL-4821', ['apartment', 'guest']],
+  teamNotes: ['Sentinel team notes', 'apartment'],
+  galleryCaption: ['Sentinel gallery caption', ['apartment', 'guest', 'visitor']],
+  teamCaption: ['Sentinel team caption', 'apartment'],
+  guestSurname: ['Sentinelsurname', 'stays'],
   guestPhone: ['441134960999', 'contact'],
-  guestEmail: ['planted.guest@example.org', 'contact'],
+  guestEmail: ['sentinel.guest@example.org', 'contact'],
   price: ['7654.32', 'host'],
-  sharedNote: ['Planted shared note', 'apartment'],
-  privateNote: ['Planted private note', 'host'],
-  guestMessage: ['Planted guest message', 'messages'],
-  hostMessage: ['Planted host message', 'messages'],
-  attachmentName: ['planted-attachment.pdf', 'messages'],
-  attachmentText: ['Planted attachment text', 'messages'],
-  documentName: ['planted-passport.pdf', 'documents'],
-  documentText: ['Planted passport text', 'documents'],
+  sharedNote: ['Sentinel shared note', 'apartment'],
+  privateNote: ['Sentinel private note', 'host'],
+  guestMessage: ['Sentinel guest message', 'messages'],
+  hostMessage: ['Sentinel host message', 'messages'],
+  attachmentName: ['sentinel-attachment.pdf', 'messages'],
+  attachmentText: ['Sentinel attachment text', 'messages'],
+  documentName: ['sentinel-passport.pdf', 'documents'],
+  documentText: ['Sentinel passport text', 'documents'],
   unmatchedPhone: ['441134960998', 'host'],
-  unmatchedMessage: ['Planted unmatched message', 'host'],
-  unmatchedFileText: ['Planted unmatched file text', 'host'],
+  unmatchedMessage: ['Sentinel unmatched message', 'host'],
+  unmatchedFileText: ['Sentinel unmatched file text', 'host'],
   calledNumber: ['441134960997', 'host'],
-  templateBody: ['Planted template body', 'host'],
-  propertyName: ['Planted external property', 'host'],
-  openTaskTitle: ['Planted open task', 'apartment'],
-  managerTaskTitle: ['Planted task of the manager', 'host'],
-  proofCaption: ['Planted proof caption', 'host'],
-  stockName: ['Planted stock item', 'apartment'],
-  shoppingName: ['Planted shopping item', 'apartment'],
-  teamShoppingName: ['Planted item for no apartment', 'team'],
+  templateBody: ['Sentinel template body', 'host'],
+  propertyName: ['Sentinel external property', 'host'],
+  openTaskTitle: ['Sentinel open task', 'apartment'],
+  managerTaskTitle: ['Sentinel task of the manager', 'host'],
+  proofCaption: ['Sentinel proof caption', 'host'],
+  stockName: ['Sentinel stock item', 'apartment'],
+  shoppingName: ['Sentinel shopping item', 'apartment'],
+  teamShoppingName: ['Sentinel item for no apartment', 'team'],
 };
 
-export const PLANTED = Object.fromEntries(Object.entries(VALUES).map(([name, [value]]) => [name, value]));
+export const SENTINELS = Object.fromEntries(Object.entries(VALUES).map(([name, [value]]) => [name, value]));
 
 /** The fixture's records, with the audience that may read each. */
-export const PLANTED_RECORDS = [
+export const SENTINEL_RECORDS = [
   { name: 'apartment', type: RECORD_TYPES.apartments, audience: 'apartment' },
   { name: 'approval', type: RECORD_TYPES.approvals, audience: 'host' },
   { name: 'attachment', type: RECORD_TYPES.attachments, audience: 'messages' },
@@ -82,13 +82,13 @@ function listValues({ actors: { owner }, stayToken, listingToken }) {
   });
 }
 
-/** The names of the planted values that occur in `text`. */
-export const findPlantedNames = (fixture, text) =>
+/** The names of the sentinel values that occur in `text`. */
+export const findSentinelNames = (fixture, text) =>
   listValues(fixture)
     .filter(([, [value]]) => text.toLowerCase().includes(value.toLowerCase()))
     .map(([name]) => name);
 
-/** The names of the planted values that `actor` may read. */
+/** The names of the sentinel values that `actor` may read. */
 export const getAllowedNames = (fixture, actor) =>
   listValues(fixture)
     .filter(([, [, audience]]) => isInAudience(actor, audience))
