@@ -6,7 +6,7 @@ import StarterCard from '@/components/templates/StarterCard';
 import { Chip, ChipRow, EmptyState, Header, Screen, Skeleton, Text } from '@/components/ui';
 import { useBack } from '@/hooks/useOpen';
 import { usePhrases } from '@/hooks/usePhrases';
-import { t } from '@/locales';
+import { currentLanguage, t } from '@/locales';
 
 function Starters({ language }) {
   const { phrases, failed, retry } = usePhrases(PHRASE_LANGUAGES);
@@ -29,7 +29,7 @@ function Starters({ language }) {
 
 export default function TemplateLibraryScreen() {
   const back = useBack();
-  const [language, setLanguage] = useState('en');
+  const [language, setLanguage] = useState(currentLanguage);
 
   const header = (
     <Header title={t('Library')} subtitle={t('Nothing is sent until you add it')} onBack={back}>

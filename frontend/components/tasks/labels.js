@@ -37,13 +37,18 @@ export const EXTRA_CLEAN_REASONS = {
   extended: defineText('This clean is done, but the guests have not left yet.'),
 };
 
-export const getStandardCleaningSteps = () => [
-  t('Change the beds'),
-  t('Clean the bathroom'),
-  t('Put out fresh towels'),
-  t('Clean the kitchen'),
-  t('Vacuum and mop'),
-  t('Take out the rubbish'),
-  t('Count the supplies'),
-  t('Close windows and lock up'),
+const STANDARD_CLEANING_STEPS = [
+  defineText('Change the beds'),
+  defineText('Clean the bathroom'),
+  defineText('Put out fresh towels'),
+  defineText('Clean the kitchen'),
+  defineText('Vacuum and mop'),
+  defineText('Take out the rubbish'),
+  defineText('Count the supplies'),
+  defineText('Close windows and lock up'),
 ];
+
+export const getStandardCleaningSteps = () => STANDARD_CLEANING_STEPS.map((text) => t(text));
+
+/** Translates a standard step that was saved in English. Any other step is the team's own text. */
+export const translateChecklistStep = ({ text }) => (STANDARD_CLEANING_STEPS.includes(text) ? t(text) : text);

@@ -11,7 +11,7 @@ export default function BookingRow({ booking, ...rest }) {
   const now = useNow();
   return (
     <Row
-      lines={1}
+      lines={2}
       chevron={false}
       struck={isCancelled(booking)}
       leading={<Avatar name={booking.guestName} />}

@@ -7,8 +7,8 @@ export default function Toolbar({ onPressToday, refresh, children }) {
   const open = useOpen();
   return (
     <Stack row gap="sm">
-      <Chip label={t('Today')} onPress={onPressToday} />
-      <Chip label={t('Bookings')} onPress={() => open('bookings')} />
+      <Chip label={t('Today|short')} onPress={onPressToday} />
+      <Chip label={t('Bookings|short')} onPress={() => open('bookings')} />
       {children}
       <LastSync {...refresh} />
       <IconButton icon="add" label={t('Add booking')} onPress={() => open('booking-form')} />

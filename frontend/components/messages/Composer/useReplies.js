@@ -1,15 +1,21 @@
 import { useSelector } from 'react-redux';
+import { INTERFACE_LANGUAGES } from '#domain/locales/texts.js';
 import { PHRASE_LANGUAGES } from '#domain/phrases/index.js';
 import { chooseLanguage } from '#domain/rules/language.js';
 import { fillIn } from '#domain/rules/placeholders.js';
 import { useDevice } from '@/contexts/DeviceContext';
 import { usePhrases } from '@/hooks/usePhrases';
+import { currentLanguage } from '@/locales';
 
-/** The language that this member reads everyday replies in: the one that they chose, else their device's. */
+/** The language that this member reads everyday replies in: the one that they chose, else the interface's. */
 export function useReadingLanguage() {
   const device = useDevice();
   const chosen = useSelector((state) => state.drafts.readingLanguage);
-  return chooseLanguage(chosen ?? device.language, PHRASE_LANGUAGES);
+  // Replies exist in more languages than the interface, so a device in Dutch reads them in Dutch.
+  const isPhraseOnlyLanguage =
+    PHRASE_LANGUAGES.includes(device.language) && !INTERFACE_LANGUAGES.includes(device.language);
+  const defaultLanguage = isPhraseOnlyLanguage ? device.language : currentLanguage();
+  return chooseLanguage(chosen ?? defaultLanguage, PHRASE_LANGUAGES);
 }
 
 /**

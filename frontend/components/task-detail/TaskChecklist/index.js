@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { getChecklistProgress } from '#domain/rules/tasks.js';
+import { translateChecklistStep } from '@/components/tasks/labels';
 import { Button, Checkbox, ProgressBar, Stack, Text } from '@/components/ui';
 import { t } from '@/locales';
 import { useCanWorkOn, useTaskWrites } from '../useTaskWrites';
@@ -47,7 +48,7 @@ export default function TaskChecklist({ task, startsCollapsed }) {
         <Checkbox
           key={item.id}
           strike
-          label={item.text}
+          label={translateChecklistStep(item)}
           value={task.checklist[item.id]}
           disabled={!canTick}
           onChange={(isTicked) => changeItem(item.id, isTicked)}

@@ -8,6 +8,7 @@ import { useRecord, useRecordsBy } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { dotted } from '@/locales/format';
 import TaskRow from '../TaskRow';
+import { translateChecklistStep } from '../labels';
 
 const PAGE_SIZE = 5;
 
@@ -57,7 +58,8 @@ export default function CleaningPanel({ apartment }) {
             tone="cyan"
             title={t('Checklist')}
             detail={
-              dotted(...apartment.cleaningChecklist.map(({ text }) => text)) || t('Add the steps of a clean')
+              dotted(...apartment.cleaningChecklist.map(translateChecklistStep)) ||
+              t('Add the steps of a clean')
             }
             onPress={() => editPart('cleaning')}
           />
