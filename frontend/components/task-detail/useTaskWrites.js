@@ -1,8 +1,9 @@
-import { getChecklistProgress, getStatusStamps } from '#domain/rules/tasks.js';
+import { getChecklistProgress } from '#domain/rules/tasks.js';
 import { getTaskTitle } from '@/components/tasks/labels';
+import { useEditTask } from '@/components/tasks/useEditTask';
 import { useDevice } from '@/contexts/DeviceContext';
 import { useConfirm, useToast } from '@/contexts/FeedbackContext';
-import { useNow, useWrites } from '@/contexts/WorkspaceContext';
+import { useWrites } from '@/contexts/WorkspaceContext';
 import { useMe, useRecord, useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { dotted } from '@/locales/format';
@@ -17,7 +18,7 @@ export function useCanWorkOn(task) {
 export function useTaskWrites(task) {
   const writes = useWrites();
   const me = useMe();
-  const now = useNow();
+  const queueEdit = useEditTask();
   const toast = useToast();
   const confirm = useConfirm();
   const { hapticTick } = useDevice();
@@ -25,10 +26,7 @@ export function useTaskWrites(task) {
   // Identifies a refused write after its task has left the device.
   const subject = dotted(apartment?.name, getTaskTitle(task));
 
-  function editTask(values) {
-    const shown = values.status && getStatusStamps(task, values.status, me.id, new Date(now).toISOString());
-    return writes.edit('tasks', task.id, values, { shown, subject });
-  }
+  const editTask = (values) => queueEdit(task, values, { subject });
 
   function takeTask() {
     hapticTick();

@@ -34,7 +34,7 @@ export default function ChannelPicker({ composer, booking, pickTemplate, onClose
     const obstacle = obstacleOn(channel, reach, now, outgoing);
     if (obstacle === 'no_platform') return null;
     if (obstacle) {
-      // An approved template passes a shut window, but takes no file with it.
+      // An approved template can be sent outside the 24-hour window, but cannot carry a file.
       const remedy = outgoing.content && obstacle === 'window_shut' ? null : remedyFor(channel, obstacle);
       const action = remedy && (
         <Button variant="text" small label={remedy.label} onPress={closeAnd(remedy.onPress)} />

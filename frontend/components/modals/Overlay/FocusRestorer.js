@@ -1,15 +1,18 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import { focusElement, getFocusedElement } from '@/services/device/focus';
 
 /**
- * Browser only. Modal returns focus to its opener and scrolls there, but a virtualised list may have recycled
- * that row to another position by then. Rendered before Modal, this takes over and restores focus without scrolling.
+ * Returns focus to the control that opened an overlay, in a browser. Render it before Modal, which records that
+ * control too late for an `autoFocus` field, and scrolls to it even when a virtualised list has recycled its row.
  */
 export default function FocusRestorer() {
+  const [trigger] = useState(getFocusedElement);
   useEffect(() => {
-    const opener = document.activeElement;
-    if (opener.closest('[aria-modal]')) return undefined;
-    opener.blur();
-    return () => opener.focus({ preventScroll: true });
-  }, []);
+    // Leaves Modal no element to restore.
+    if (!trigger?.closest('[aria-modal]')) trigger?.blur();
+    return () => {
+      if (!getFocusedElement()) focusElement(trigger);
+    };
+  }, [trigger]);
   return null;
 }

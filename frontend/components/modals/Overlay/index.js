@@ -6,14 +6,12 @@ import Appear from '@/components/ui/Appear';
 import ToastOutlet from '../ToastOutlet';
 import FocusRestorer from './FocusRestorer';
 import styles from './styles';
-import { useFocusReturn } from './useFocusReturn';
 
 /**
  * The layer under a sheet or dialog. The scrim, Escape and Android's back button all call `onClose`.
  * Children stay in their own React tree, so they keep their contexts and lose no keystrokes.
  */
 export default function Overlay({ label, onClose, children }) {
-  useFocusReturn();
   useLayoutEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
   }, []);

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Button, IconButton, Stack, Text } from '@/components/ui';
 import { useConfirm } from '@/contexts/FeedbackContext';
-import { useWrites } from '@/contexts/WorkspaceContext';
 import { t } from '@/locales';
 import AssigneeSheet from '../AssigneeSheet';
+import { useEditTask } from '../useEditTask';
 
 /** The actions for a `selection` from `useTaskSelection`. */
 export default function SelectionBar({ selection: { tasks, endSelection } }) {
-  const writes = useWrites();
+  const queueEdit = useEditTask();
   const confirm = useConfirm();
   const [isAssigning, setIsAssigning] = useState(false);
   const count = tasks.length;
@@ -20,7 +20,7 @@ export default function SelectionBar({ selection: { tasks, endSelection } }) {
       icon: 'checkmark-done',
     });
     if (!isConfirmed) return;
-    for (const { id } of tasks) writes.edit('tasks', id, { status: 'done' });
+    for (const task of tasks) queueEdit(task, { status: 'done' });
     endSelection();
   }
 
