@@ -7,10 +7,12 @@ import { createDatabase, dropDatabase } from '../../dev/local-database.js';
 import { startStack } from '../../dev/stack.js';
 import { waitUntil } from './wait-until.js';
 
+// A job's `run_at` lags the server's clock by the latency of its transaction, so one that is nearly due runs now.
 const BRING_JOBS_FORWARD = `
-  select graphile_worker.reschedule_jobs(array[id], run_at => run_at - $1 * interval '1 millisecond'),
+  select graphile_worker.reschedule_jobs(array[id],
+      run_at => case when shifted between now() and now() + interval '500 ms' then now() else shifted end),
     pg_notify('jobs:insert', '{"count":100}')
-  from graphile_worker.jobs`;
+  from graphile_worker.jobs, lateral (select run_at - $1 * interval '1 millisecond' as shifted) shift`;
 
 const JOBS_AT_HAND =
   'select task_identifier, last_error from graphile_worker.jobs where run_at <= now() or last_error is not null';
