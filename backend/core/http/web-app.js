@@ -13,6 +13,8 @@ export function serveWebApp(app, root) {
       await scope.register(serveFiles, {
         root,
         redirect: true,
+        // Serves the files that backend/precompress.js wrote.
+        preCompressed: true,
         cacheControl: false,
         setHeaders: (reply, path) =>
           reply.header(
