@@ -11,8 +11,8 @@ const FLAG_EXPIRY_MS = 12 * 60 * MINUTE_MS;
 
 export const isTaskOpen = ({ status }) => status !== 'done' && status !== 'cancelled';
 
-/** Equivalent to `dateIn`, without building a moment: lists call it for thousands of tasks. */
-function getLocalDate(epochMs, timeZone) {
+/** Equivalent to `dateIn`, without building a moment: lists call it for thousands of records. */
+export function getLocalDate(epochMs, timeZone) {
   const offsetMs = moment.tz.zone(timeZone).utcOffset(epochMs) * MINUTE_MS;
   return new Date(epochMs - offsetMs).toISOString().slice(0, 10);
 }

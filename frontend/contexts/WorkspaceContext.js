@@ -23,6 +23,14 @@ function Clock({ children }) {
   return <NowContext value={deviceTime + offset}>{children}</NowContext>;
 }
 
+/** Stops `useNow` for its children while `isPaused`. */
+export function PausableClock({ isPaused, children }) {
+  const now = use(NowContext);
+  const [providedTime, setProvidedTime] = useState(now);
+  if (!isPaused && providedTime !== now) setProvidedTime(now);
+  return <NowContext value={providedTime}>{children}</NowContext>;
+}
+
 export function WorkspaceProvider({ workspace, children }) {
   return (
     <WorkspaceContext value={workspace}>

@@ -4,8 +4,9 @@ import { oneAtATime } from './one-at-a-time';
 
 // The format of the stored records. A cache in another format is erased, and loaded again from the server.
 const CACHE_VERSION = 1;
-// Few enough buckets at once that the screen never waits on them.
-const READ_AT_ONCE = 16;
+// The start waits for each round trip to storage, so reads are large.
+const READ_AT_ONCE = 64;
+// Few enough buckets at once that serialising them does not delay a frame for long.
 const WRITE_AT_ONCE = 8;
 const SAVE_AFTER_MS = 300;
 

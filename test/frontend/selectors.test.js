@@ -3,7 +3,7 @@ import { ascending, descending } from '#domain/rules/order.js';
 import { recordsReceived, recordsReducer } from '@/store/records';
 import { sortByField } from '@/store/selectors/arrays';
 import { selectRecord, selectRecords, selectRecordsBy } from '@/store/selectors/records';
-import { recordsWhere } from '@/store/selectors/where';
+import { filterByTime, recordsWhere } from '@/store/selectors/where';
 
 // Two ids in each of three buckets.
 const IDS = ['a00', 'b00', 'a01', 'b01', 'a02', 'b02'];
@@ -75,8 +75,8 @@ test('after a change, recordsWhere tests only the records in the changed bucket'
   expect(predicate.mock.calls.map(([note]) => note.id)).toEqual(['a01', 'b01']);
 });
 
-test('recordsWhere tests unchanged records again when the time changes', () => {
-  const select = recordsWhere('notes', (note, now) => note.version <= now);
+test('filterByTime tests unchanged records again when the time changes', () => {
+  const select = filterByTime(recordsWhere('notes', Boolean), (note, now) => note.version <= now);
   const state = createState([{ id: 'a00', version: 1 }]);
   expect([select(state, 0).length, select(state, 1).length]).toEqual([0, 1]);
 });

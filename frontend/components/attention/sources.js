@@ -11,7 +11,7 @@ import { TASK_ATTENTION_SOURCES } from '@/components/tasks/attention-sources';
 import { defineText, t } from '@/locales';
 import { formatStayDates } from '@/locales/format';
 import { selectOpenClashes } from '@/store/selectors/calendar';
-import { recordsWhere, whoseStay } from '@/store/selectors/where';
+import { filterByTime, recordsWhere, whoseStay } from '@/store/selectors/where';
 import { selectLowStock } from '@/store/selectors/supplies';
 import { selectReceivedInvites } from '@/store/selectors/team';
 
@@ -19,10 +19,9 @@ const DUE_SOON_MS = 48 * 60 * 60_000;
 
 const undismissed = (status) => recordsWhere('messages', (each) => each.status === status && !each.dismissed);
 
-const goesSoonWithGaps = (message, now) =>
-  isScheduled(message) &&
-  message.emptyPlaceholders?.length > 0 &&
-  Date.parse(message.scheduledAt) - now <= DUE_SOON_MS;
+const isScheduledWithGaps = (message) => isScheduled(message) && message.emptyPlaceholders?.length > 0;
+
+const isDueSoon = (message, now) => Date.parse(message.scheduledAt) - now <= DUE_SOON_MS;
 
 const holdsOldDetails = (conversation, stay, now) =>
   changedDetails({ conversation, ...stay }, now).length > 0;
@@ -174,7 +173,7 @@ export const SOURCES = [
     icon: 'create-outline',
     tone: 'blue',
     hostsOnly: true,
-    select: recordsWhere('messages', goesSoonWithGaps),
+    select: filterByTime(recordsWhere('messages', isScheduledWithGaps), isDueSoon),
     at: 'scheduledAt',
     describe: describeGaps,
   },

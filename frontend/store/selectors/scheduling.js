@@ -1,6 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { isOver, isScheduled, wasMissed } from '#domain/rules/schedule.js';
-import { dateIn } from '#domain/rules/stays.js';
+import { getLocalDate } from '#domain/rules/tasks.js';
 import { sortByField } from './arrays';
 import { recordsWhere, selectApartmentsById, selectBookingsById, whoseStay } from './where';
 
@@ -8,7 +8,7 @@ import { recordsWhere, selectApartmentsById, selectBookingsById, whoseStay } fro
 const entriesOf = (select) =>
   createSelector(select, selectBookingsById, selectApartmentsById, (messages, bookings, apartments) => {
     // Thousands of messages share a few hundred times.
-    const getDay = weakMapMemoize(dateIn);
+    const getDay = weakMapMemoize((timeZone, instant) => getLocalDate(Date.parse(instant), timeZone));
     const entries = [];
     for (const message of sortByField(messages, 'scheduledAt')) {
       const booking = bookings.get(message.bookingId);

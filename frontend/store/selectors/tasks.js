@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { ascending } from '#domain/rules/order.js';
-import { getDueDate, getReadiness, isArrivalImminent } from '#domain/rules/tasks.js';
+import { getDueDate, getReadiness, isArrivalImminent, isTaskOpen } from '#domain/rules/tasks.js';
 import { selectRecord, selectRecords, selectRecordsBy } from './records';
-import { LAST_RESULT_ONLY, recordsWhere, selectApartmentsById } from './where';
+import { filterByTime, LAST_RESULT_ONLY, recordsWhere, selectApartmentsById } from './where';
 
 // Every selector here includes cancelled tasks.
 
@@ -50,7 +50,7 @@ export function selectReadiness(state, apartmentId, instant) {
 
 /** For `(state, now)`, the open cleans of apartments that are not ready although guests are due within two hours. */
 export const selectUrgentCleans = createSelector(
-  recordsWhere('tasks', isArrivalImminent),
+  filterByTime(recordsWhere('tasks', isTaskOpen), isArrivalImminent),
   (state) => selectRecords(state, 'tasks'),
   (cleans, tasks) => {
     const apartmentIds = new Set(cleans.map(({ apartmentId }) => apartmentId));

@@ -9,18 +9,23 @@ const SAME_WHILE_EQUAL = { ...LAST_RESULT_ONLY, memoizeOptions: { resultEquality
 
 const selectNow = (_, now) => now;
 
-/** Gives `(state, now)` → the records of a type that pass `test(record, now)`: the same array while they are the same. */
-export function recordsWhere(name, test) {
-  const getPartitionFilter = lruMemoize((now) =>
-    weakMapMemoize((partition) => partition.filter((record) => test(record, now))),
-  );
+/** Returns a selector of the records of type `name` that pass `predicate`: the same array while they are the same. */
+export function recordsWhere(name, predicate) {
+  const filterPartition = weakMapMemoize((partition) => partition.filter((record) => predicate(record)));
   return createSelector(
     (state) => selectPartitions(state, name),
-    selectNow,
-    (partitions, now) => concatArrays(partitions.map((partition) => getPartitionFilter(now)(partition))),
+    (partitions) => concatArrays(partitions.map((partition) => filterPartition(partition))),
     SAME_WHILE_EQUAL,
   );
 }
+
+/** Returns `(state, now)` → the records of `select` that pass `predicate(record, now)`. It runs on every clock tick. */
+export const filterByTime = (select, predicate) =>
+  createSelector(
+    [select, selectNow],
+    (records, now) => records.filter((record) => predicate(record, now)),
+    SAME_WHILE_EQUAL,
+  );
 
 const byId = (name) =>
   createSelector(

@@ -7,6 +7,9 @@ import ToastOutlet from '../ToastOutlet';
 import FocusRestorer from './FocusRestorer';
 import styles from './styles';
 
+// Above 0, so that the very first frame responds to the tap, while a sheet is still measuring itself.
+const SCRIM_INITIAL_OPACITY = 0.3;
+
 /**
  * The layer under a sheet or dialog. The scrim, Escape and Android's back button all call `onClose`.
  * Children stay in their own React tree, so they keep their contexts and lose no keystrokes.
@@ -19,7 +22,7 @@ export default function Overlay({ label, onClose, children }) {
   const layer = (
     <GestureHandlerRootView style={styles.fill}>
       <View tabIndex={-1} accessibilityViewIsModal onAccessibilityEscape={onClose} style={styles.layer}>
-        <Appear testID="scrim" rise={0} style={styles.scrim}>
+        <Appear testID="scrim" rise={0} initialProgress={SCRIM_INITIAL_OPACITY} style={styles.scrim}>
           <Pressable accessible={false} tabIndex={-1} onPress={() => onClose()} style={styles.fill} />
         </Appear>
         {children}

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Provider } from 'react-redux';
-import { useServer } from '@/contexts/WorkspaceContext';
+import { PausableClock, useServer } from '@/contexts/WorkspaceContext';
 import styles from './styles';
 
 /** A view of `store` whose state advances only while the screen of `navigation` is focused. */
@@ -25,16 +25,19 @@ function createScreenStore(store, navigation) {
 }
 
 /**
- * Keeps a covered screen from running selectors and rendering on every write. It catches up when it is focused
- * again. Code that needs the current state on a covered screen reads `useServer().store`.
+ * Keeps a covered screen from running selectors and rendering on every write and clock tick. It catches up when it
+ * is focused again. Code that needs the current state on a covered screen reads `useServer().store`.
  */
 export default function PauseOnBlur({ children }) {
   const { store } = useServer();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const screenStore = useMemo(() => createScreenStore(store, navigation), [store, navigation]);
   return (
-    <View style={[styles.screen, !useIsFocused() && styles.coveredScreen]}>
-      <Provider store={screenStore}>{children}</Provider>
+    <View style={[styles.screen, !isFocused && styles.coveredScreen]}>
+      <Provider store={screenStore}>
+        <PausableClock isPaused={!isFocused}>{children}</PausableClock>
+      </Provider>
     </View>
   );
 }

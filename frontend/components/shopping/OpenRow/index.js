@@ -1,4 +1,5 @@
-import { useSelector } from 'react-redux';
+import { memo } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
 import { isLow } from '#domain/rules/supplies/levels.js';
 import Refusal from '@/components/stock/Refusal';
 import WaitingMark from '@/components/stock/WaitingMark';
@@ -27,7 +28,7 @@ function useDetail({ items }, stock, placeless) {
 }
 
 /** One thing to buy, for one apartment or several. `placeless` is for under an apartment's own heading. */
-export default function OpenRow({ line, placeless, onTick, onOpen }) {
+function OpenRow({ line, placeless, onTick, onOpen }) {
   const { items, urgent } = line;
   const stock = useRecord('stockItems', items[0].stockItemId);
   const detail = useDetail(line, stock, placeless);
@@ -68,3 +69,9 @@ export default function OpenRow({ line, placeless, onTick, onOpen }) {
     </>
   );
 }
+
+// Each tick regroups the list into new line objects, although only one line's items change.
+const arePropsEqual = ({ line: previousLine, ...previousProps }, { line, ...props }) =>
+  shallowEqual(previousLine.items, line.items) && shallowEqual(previousProps, props);
+
+export default memo(OpenRow, arePropsEqual);

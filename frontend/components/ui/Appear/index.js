@@ -3,8 +3,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { MOTION } from '@/styles/theme';
 
 /** Fades its content in while it travels `rise` points upward. Reduced motion shows it at once. */
-export default function Appear({ rise = 10, style, ...rest }) {
-  const shown = useSharedValue(0);
+export default function Appear({ rise = 10, initialProgress = 0, style, ...rest }) {
+  const shown = useSharedValue(initialProgress);
   useEffect(() => {
     shown.set(withTiming(1, { duration: MOTION.quick }));
   }, [shown]);
