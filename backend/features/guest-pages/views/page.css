@@ -283,7 +283,7 @@ summary::-webkit-details-marker {
 }
 .amenities {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(10rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(9.5rem, 1fr));
   gap: 0.75rem;
   font-size: 0.9375rem;
   line-height: 1.3;

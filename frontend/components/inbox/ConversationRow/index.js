@@ -5,7 +5,7 @@ import { useNow } from '@/contexts/WorkspaceContext';
 import { useOpen } from '@/hooks/useOpen';
 import { useStay } from '@/hooks/useStay';
 import { t } from '@/locales';
-import { dotted, formatSpan, formatWhen } from '@/locales/format';
+import { formatSpan, formatWhen } from '@/locales/format';
 import LastLine from './LastLine';
 import styles from './styles';
 
@@ -29,7 +29,6 @@ export default function ConversationRow({ conversation, words, timed, selected, 
   const name = partnerName(conversation, booking);
   const { icon, tone } = CHANNEL_LOOKS[(found ?? lastMessage)?.channel] ?? {};
   const at = found?.postedAt ?? conversation.lastMessageAt;
-  const stay = booking && dotted(apartment.name, stayTiming(booking, apartment, now));
 
   return (
     <Tappable
@@ -57,9 +56,18 @@ export default function ConversationRow({ conversation, words, timed, selected, 
           )}
         </Stack>
         <Stack row gap="sm" style={styles.foot}>
-          <Text variant="caption" lines={1} grow>
-            {bookingId ? stay : t('Not linked to a booking')}
-          </Text>
+          {/* Separate texts, so that a long apartment name is truncated and the timing is not. */}
+          <Stack row grow gap="none">
+            <Text variant="caption" lines={1} style={styles.name}>
+              {bookingId ? apartment?.name : t('Not linked to a booking')}
+            </Text>
+            {booking && (
+              <Text
+                variant="caption"
+                style={styles.timing}
+              >{` · ${stayTiming(booking, apartment, now)}`}</Text>
+            )}
+          </Stack>
           <Flag conversation={conversation} timed={timed} now={now} />
         </Stack>
       </Stack>

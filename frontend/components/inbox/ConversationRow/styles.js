@@ -13,6 +13,7 @@ export default StyleSheet.create({
   selected: { ...SURFACES.selected, borderRadius: 0 },
   name: { flexShrink: 1 },
   language: { flexGrow: 1, flexShrink: 0 },
+  timing: { flexShrink: 0, maxWidth: '80%' },
   middle: { minHeight: 20 },
   foot: { minHeight: SPACE.xl },
 });

@@ -10,6 +10,7 @@ import { t } from '@/locales';
 import { dotted } from '@/locales/format';
 import { selectApartmentNames } from '@/store/selectors/bookings';
 import { selectMemberNames } from '@/store/selectors/supplies';
+import styles from './styles';
 
 function useDetail({ items }, stock, placeless) {
   const apartmentNames = useSelector(selectApartmentNames);
@@ -51,11 +52,13 @@ function OpenRow({ line, placeless, onTick, onOpen }) {
         chevron={false}
         onPress={() => onOpen(line)}
         trailing={
-          <Stack row gap="sm">
+          <Stack row wrap gap="sm" rowGap="xs" justify="end" style={styles.trailing}>
             {items.some(({ waiting }) => waiting) && <WaitingMark />}
             {urgent && <Pill tone="red" label={t('Urgent')} />}
             {!urgent && stock && isLow(stock) && items.length === 1 && <Pill tone="amber" label={t('Low')} />}
-            <Text variant="strong">{amountOf(line)}</Text>
+            <Text variant="strong" align="right" style={styles.amount}>
+              {amountOf(line)}
+            </Text>
           </Stack>
         }
       >

@@ -89,7 +89,7 @@ export default function TimingSheet({ plan, onChange, ...sheet }) {
       footer={<Button label={t('Done')} onPress={sheet.onClose} />}
       {...sheet}
     >
-      <ChipRow columnCount={2}>
+      <ChipRow wrap>
         {TRIGGERS.map((trigger) => (
           <Chip
             key={trigger}
