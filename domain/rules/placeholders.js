@@ -46,7 +46,7 @@ export const PLACEHOLDERS = {
   host_name: { label: defineText('Your name'), value: ({ hostName }) => hostName },
 };
 
-export const PLACEHOLDER = /\{\s*(\w+)\s*\}/g;
+const PLACEHOLDER = /\{\s*(\w+)\s*\}/g;
 
 /** Fills a text in. Gives it with the placeholders that were `empty`, and the `unknown` ones, which stay as typed. */
 export function fillIn(text, stay, language) {

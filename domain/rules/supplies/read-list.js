@@ -2,7 +2,7 @@ import { defineText } from '../../locales/texts.js';
 import { shoppingItems } from '../../records/shopping-items.js';
 import { knownUnit, supplyNamed } from './catalogue.js';
 
-export const MAX_LINES = 100;
+const MAX_LINES = 100;
 const MAX_LINE_LENGTH = 1000;
 
 const NUMBER = String.raw`[-−]?(?:\d+(?:[.,/⁄']\d+| \d{3}\b)*|[.,]\d+)(?:e[-+]\d+)?`;
@@ -35,7 +35,7 @@ function withUnit(quantity, rest) {
 }
 
 /** One item's words as `{ name, quantity, unit }`, still unchecked. */
-export function splitAmount(words) {
+function splitAmount(words) {
   const alone = words.match(AMOUNT_ONLY);
   if (alone && !alone[2]) return { name: '', quantity: alone[1] };
 
