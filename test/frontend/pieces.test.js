@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { Button, CodeField, DateField, Screen, SelectField, Stepper, SwitchRow } from '@/components/ui';
+import ListCell from '@/components/ui/ListCell';
 import { FeedbackProvider, useConfirm, useToast } from '@/contexts/FeedbackContext';
 
 const press = (role, name) =>
@@ -94,4 +95,15 @@ test('a question can be declined or confirmed, and a toast offers its action onc
   await press('button', 'Undo');
   expect(onChange).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Deleted')).toBeNull();
+});
+
+test('a list cell drops a layout event for an index that it has left', async () => {
+  const onLayout = jest.fn();
+  const renderCell = (index) => <ListCell testID="cell" index={index} onLayout={onLayout} />;
+  await renderAsync(renderCell(5));
+  const staleHandler = screen.getByTestId('cell').props.onLayout;
+  await screen.rerenderAsync(renderCell(0));
+  staleHandler('stale event');
+  screen.getByTestId('cell').props.onLayout('current event');
+  expect(onLayout.mock.calls).toEqual([['current event']]);
 });

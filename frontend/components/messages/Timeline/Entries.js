@@ -4,6 +4,7 @@ import { useState } from 'react';
 import CallMarkers from '@/components/calls/CallMarkers';
 import { Appear, Stack, Text } from '@/components/ui';
 import { VIRTUALIZATION_PROPS } from '@/components/ui/List/virtualization';
+import ListCell from '@/components/ui/ListCell';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { formatDay, localDate } from '@/locales/format';
 import Bubble from '../Bubble';
@@ -43,6 +44,7 @@ export default function Entries({ messages, thread, foundAt, foot, ...rest }) {
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       {...VIRTUALIZATION_PROPS}
       role="log"
       data={[...messages, FOOT]}

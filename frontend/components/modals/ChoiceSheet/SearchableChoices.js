@@ -4,6 +4,7 @@ import { useDeferredValue, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { foldText } from '#domain/rules/text.js';
 import EmptyState from '@/components/ui/EmptyState';
+import ListCell from '@/components/ui/ListCell';
 import { VIRTUALIZATION_PROPS } from '@/components/ui/List/virtualization';
 import SearchField from '@/components/ui/SearchField';
 import { t } from '@/locales';
@@ -50,6 +51,7 @@ export default function SearchableChoices({ options, chosen, renderChoice }) {
       </View>
       {showsList && (
         <FlashList
+          CellRendererComponent={ListCell}
           {...VIRTUALIZATION_PROPS}
           ref={list}
           data={findMatches(options, foldText(search), pinned)}

@@ -3,6 +3,7 @@ import { use } from 'react';
 import { View } from 'react-native';
 import { LAYOUT, SPACE } from '@/styles/theme';
 import Divider from '../Divider';
+import ListCell from '../ListCell';
 import { ClearanceContext } from '../Screen/clearance';
 import { pullToRefresh } from '../Screen/pullToRefresh';
 import styles from './styles';
@@ -46,6 +47,7 @@ export default function List({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       {...VIRTUALIZATION_PROPS}
       data={data}
       renderItem={renderCell}
