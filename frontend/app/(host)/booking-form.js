@@ -5,7 +5,7 @@ import { plainDate } from '#domain/records/fields.js';
 import { addDays } from '#domain/rules/stays.js';
 import ExternalBookingForm from '@/components/bookings/ExternalBookingForm';
 import GuestFields from '@/components/bookings/GuestFields';
-import StayFields from '@/components/bookings/StayFields';
+import StayFields, { StayOverlapNotice } from '@/components/bookings/StayFields';
 import FormScreen from '@/components/forms/FormScreen';
 import Missing from '@/components/navigation/Missing';
 import { EmptyState, Header, Screen } from '@/components/ui';
@@ -73,10 +73,11 @@ function BookingForm({ navigation, booking, conversationId, apartments, offeredI
       form={form}
       title={booking ? t('Edit booking') : t('New booking')}
       subtitle={booking?.guestName}
+      notice={<StayOverlapNotice form={form} bookingId={booking?.id ?? id} />}
       onSaved={done}
     >
       <GuestFields form={form} />
-      <StayFields form={form} bookingId={booking?.id} apartments={apartments} />
+      <StayFields form={form} apartments={apartments} />
     </FormScreen>
   );
 }

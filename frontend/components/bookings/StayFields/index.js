@@ -6,12 +6,17 @@ import { Card, DateField, Notice, Section, SelectField, Stack, Stepper } from '@
 import { t } from '@/locales';
 import DoubleBookingNotice from '../DoubleBookingNotice';
 
-export default function StayFields({ form, bookingId, apartments }) {
+/** Warns of a double booking while the stay is being entered. */
+export function StayOverlapNotice({ form, bookingId }) {
   const [apartmentId, checkIn, checkOut] = useWatch({
     control: form.control,
     name: ['apartmentId', 'checkIn', 'checkOut'],
   });
-  const stay = { id: bookingId, apartmentId, checkIn, checkOut };
+  return <DoubleBookingNotice stay={{ id: bookingId, apartmentId, checkIn, checkOut }} />;
+}
+
+export default function StayFields({ form, apartments }) {
+  const [checkIn, checkOut] = useWatch({ control: form.control, name: ['checkIn', 'checkOut'] });
   const options = [...apartments].sort(ascending('name')).map(({ id, name }) => ({ value: id, label: name }));
 
   function keepCheckOutAfter(date) {
@@ -43,7 +48,6 @@ export default function StayFields({ form, bookingId, apartments }) {
           label={t('Check-out')}
           min={checkIn && addDays(checkIn, 1)}
         />
-        <DoubleBookingNotice stay={stay} />
         <FormField form={form} name="adults" as={Stepper} label={t('Adults')} min={1} max={100} />
         <FormField form={form} name="children" as={Stepper} label={t('Children')} min={0} max={100} />
         <Stack row align="start">

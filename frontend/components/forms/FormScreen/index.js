@@ -8,7 +8,7 @@ import FormProblem from '../FormProblem';
 /**
  * A screen that is one form, saved straight to the server. Save is in the header, clear of the keyboard, and
  * leads back unless `onSaved` leads elsewhere. Leaving with unsaved changes asks first.
- * `savesOffline` is for record types that queue, and omits the offline warning.
+ * `savesOffline` is for record types that queue, and omits the offline warning. A `notice` stays pinned below Save.
  */
 export default function FormScreen({
   form,
@@ -16,6 +16,7 @@ export default function FormScreen({
   subtitle,
   saveLabel,
   actions,
+  notice,
   onSaved,
   savesOffline,
   children,
@@ -38,6 +39,7 @@ export default function FormScreen({
       }
     >
       <FormProblem form={form} />
+      {notice}
       {offline && !savesOffline && !form.problem && (
         <Notice tone="amber" icon="cloud-offline-outline">
           {t('You’re offline. This can be saved once you’re connected.')}
