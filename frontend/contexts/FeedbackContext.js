@@ -10,7 +10,7 @@ const LONG_TOAST_MS = 7000;
 const ToastContext = createContext(null);
 const ConfirmContext = createContext(null);
 
-/** `toast(text, { tone, action: { label, onPress } })`. A new toast replaces the last. */
+/** `toast(text, { tone, action: { label, onPress } })`. A new toast replaces the last, and `toast(null)` dismisses it. */
 export const useToast = () => use(ToastContext);
 
 /** `await confirm({ title, body, confirmLabel, cancelLabel, tone, icon })` is true or false. */
@@ -20,7 +20,7 @@ export function FeedbackProvider({ children }) {
   const [notice, setNotice] = useState(null);
   const [question, setQuestion] = useState(null);
 
-  const toast = useCallback((text, options) => setNotice({ text, ...options }), []);
+  const toast = useCallback((text, options) => setNotice(text === null ? null : { text, ...options }), []);
   const confirm = useCallback((wording) => new Promise((resolve) => setQuestion({ wording, resolve })), []);
 
   useEffect(() => {

@@ -33,6 +33,15 @@ test('an amount is understood before or after the name', () => {
   assert.deepEqual(read('4 60W bulbs'), ['4|60W bulbs']);
 });
 
+test('a dictated number is a quantity before a known supply or unit', () => {
+  assert.deepEqual(read('Six sponges, duas esponjas, two rolls of tape, three bean salad'), [
+    '6|sponges',
+    '2|esponjas',
+    '2|rolls|tape',
+    '1|three bean salad',
+  ]);
+});
+
 test('a number that is part of the name stays there', () => {
   for (const name of [
     '7up',

@@ -1,4 +1,18 @@
 export default {
+  numbers: [
+    ['ein', 'eine', 'einen'],
+    'zwei',
+    'drei',
+    'vier',
+    'fünf',
+    'sechs',
+    'sieben',
+    'acht',
+    'neun',
+    'zehn',
+    'elf',
+    'zwölf',
+  ],
   units: {
     roll: ['Rolle', 'Rollen'],
     bottle: ['Flasche', 'Flaschen'],

@@ -1,4 +1,18 @@
 export default {
+  numbers: [
+    'one',
+    'two',
+    'three',
+    'four',
+    'five',
+    'six',
+    'seven',
+    'eight',
+    'nine',
+    'ten',
+    'eleven',
+    'twelve',
+  ],
   units: {
     roll: ['roll', 'rolls'],
     bottle: ['bottle', 'bottles'],

@@ -1,4 +1,18 @@
 export default {
+  numbers: [
+    ['un', 'una'],
+    'dos',
+    'tres',
+    'cuatro',
+    'cinco',
+    'seis',
+    'siete',
+    'ocho',
+    'nueve',
+    'diez',
+    'once',
+    'doce',
+  ],
   units: {
     roll: ['rollo', 'rollos'],
     bottle: ['botella', 'botellas'],

@@ -1,4 +1,18 @@
 export default {
+  numbers: [
+    ['un', 'une'],
+    'deux',
+    'trois',
+    'quatre',
+    'cinq',
+    'six',
+    'sept',
+    'huit',
+    'neuf',
+    'dix',
+    'onze',
+    'douze',
+  ],
   units: {
     roll: ['rouleau', 'rouleaux'],
     bottle: ['bouteille', 'bouteilles'],

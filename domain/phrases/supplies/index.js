@@ -7,7 +7,8 @@ import pt from './pt.js';
 
 /**
  * By language. A unit is its singular, its plural and any other spellings. A name may be a list, whose first is
- * shown and whose others are understood. The translations are model-written.
+ * shown and whose others are understood, and so may each of `numbers`, which count from 1.
+ * The translations are model-written.
  */
 export const SUPPLY_PHRASES = { en, es, fr, de, it, pt };
 

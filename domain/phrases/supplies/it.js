@@ -1,4 +1,18 @@
 export default {
+  numbers: [
+    ['un', 'uno', 'una'],
+    'due',
+    'tre',
+    'quattro',
+    'cinque',
+    'sei',
+    'sette',
+    'otto',
+    'nove',
+    'dieci',
+    'undici',
+    'dodici',
+  ],
   units: {
     roll: ['rotolo', 'rotoli'],
     bottle: ['bottiglia', 'bottiglie'],

@@ -1,4 +1,18 @@
 export default {
+  numbers: [
+    ['um', 'uma'],
+    ['dois', 'duas'],
+    'três',
+    'quatro',
+    'cinco',
+    'seis',
+    'sete',
+    'oito',
+    'nove',
+    'dez',
+    'onze',
+    'doze',
+  ],
   units: {
     roll: ['rolo', 'rolos'],
     bottle: ['garrafa', 'garrafas'],

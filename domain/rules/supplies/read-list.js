@@ -1,5 +1,7 @@
 import { defineText } from '../../locales/texts.js';
+import { SUPPLY_PHRASES } from '../../phrases/supplies/index.js';
 import { shoppingItems } from '../../records/shopping-items.js';
+import { foldText } from '../text.js';
 import { knownUnit, supplyNamed } from './catalogue.js';
 
 const MAX_LINES = 100;
@@ -27,11 +29,26 @@ const MEASURE_FIRST =
   /^[\d.,]+ (?:w|watts?|v|volts?|mm|cm|m|ml|cl|g|%|ply|up|(?:in|en|em) 1|[x×] \d+)(?: |$)/i;
 const OF = /^(?:(?:of|de|di) |d['’])/i;
 
+const NUMBER_BY_WORD = new Map(
+  Object.values(SUPPLY_PHRASES).flatMap(({ numbers }) =>
+    numbers.flatMap((spellings, index) => [spellings].flat().map((word) => [foldText(word), index + 1])),
+  ),
+);
+
 function withUnit(quantity, rest) {
   const [word, ...others] = rest.split(' ');
   // "Bolsas de basura" starts with a unit, and is a name all the same.
   if (others.length === 0 || !knownUnit(word) || supplyNamed(rest)) return { name: rest, quantity };
   return { name: others.join(' ').replace(OF, ''), quantity, unit: word };
+}
+
+/** Dictation spells out small numbers. One counts only before a known supply or unit: "three bean salad" is a name. */
+function splitNumberWord(words) {
+  const [firstWord, ...otherWords] = words.split(' ');
+  const quantity = NUMBER_BY_WORD.get(foldText(firstWord));
+  if (!quantity) return null;
+  const item = withUnit(quantity, otherWords.join(' '));
+  return item.unit || supplyNamed(item.name) ? item : null;
 }
 
 /** One item's words as `{ name, quantity, unit }`, still unchecked. */
@@ -43,7 +60,7 @@ function splitAmount(words) {
   if (first) return withUnit(first[1], first[2]);
 
   const [, name, mark, quantity, unit] = words.match(AMOUNT_LAST) ?? [];
-  if (!name) return { name: words };
+  if (!name) return splitNumberWord(words) ?? { name: words };
   if (unit) return knownUnit(unit) ? { name, quantity, unit } : { name: words };
   // A bare number may belong to the name, as in "WD 40" and "towels 40 x 60".
   const counts = mark === ' ' ? supplyNamed(name) : !(mark === ' x ' && / \d+$/.test(name));

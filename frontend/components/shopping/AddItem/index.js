@@ -36,6 +36,8 @@ export default function AddItem({ apartmentId, onApartment, children }) {
   function change(text) {
     setTyped(text);
     setError(null);
+    // The previous item's toast covers this field.
+    toast(null);
   }
   async function add(items) {
     change('');
