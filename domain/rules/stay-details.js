@@ -3,7 +3,7 @@ import { dateInLanguage } from './guest-dates.js';
 import { chooseLanguage } from './language.js';
 import { fillIn } from './placeholders.js';
 import { isOver } from './schedule.js';
-import { isCancelled } from './stays.js';
+import { dateIn, isCancelled } from './stays.js';
 
 /** What a guest must hear about again if it changes. */
 export const detailsOf = ({ booking, apartment }) => ({
@@ -23,8 +23,11 @@ const mentions = (text, words) =>
         index + 1 < parts.length && !/\w$/.test(before) && !/^\w/.test(parts[index + 1]),
     );
 
-/** Those of a stay's details that a text gives, whether a template filled them in or someone typed them. */
-export function detailsIn(text, stay, language) {
+/**
+ * Those of a stay's details that a text gives, whether a template filled them in or someone typed them.
+ * A door code among `emptyPlaceholders` is recorded as '', so that it counts as changed once it is set.
+ */
+export function detailsIn(text, stay, language, emptyPlaceholders = []) {
   const { booking, apartment } = stay;
   const spellings = {
     checkIn: [dateInLanguage(booking.checkIn, language)],
@@ -32,17 +35,18 @@ export function detailsIn(text, stay, language) {
     apartment: [apartment.name, apartment.address.split('\n')[0], apartment.doorCode, apartment.wifiPassword],
     doorCode: [apartment.doorCode],
   };
-  return Object.fromEntries(
+  const mentioned = Object.fromEntries(
     Object.entries(detailsOf(stay)).filter(([detail]) =>
       spellings[detail].some((words) => mentions(text, words)),
     ),
   );
+  return emptyPlaceholders.includes('door_code') ? { ...mentioned, doorCode: '' } : mentioned;
 }
 
 /** The names of those `given` details that no longer hold. */
 export const outdatedIn = (given, stay) =>
   Object.entries(detailsOf(stay))
-    .filter(([detail, value]) => value && given?.[detail] && given[detail] !== value)
+    .filter(([detail, value]) => value && given?.[detail] !== undefined && given[detail] !== value)
     .map(([detail]) => detail);
 
 /** The details that changed after the guest was given them, for as long as that matters. */
@@ -54,6 +58,13 @@ export function changedDetails({ conversation, booking, apartment }, now) {
   );
   return changed.length > 0 && isOver(stay, now) ? [] : changed;
 }
+
+/** Whether a guest who has yet to get in was sent an empty door code, and the apartment still has none. */
+export const isAwaitingDoorCode = (conversation, { booking, apartment }, now) =>
+  conversation.told?.doorCode === '' &&
+  !apartment.doorCode &&
+  booking.status === 'confirmed' &&
+  dateIn(apartment.timeZone, now) <= booking.checkIn;
 
 /** The message that tells a guest of `changed` details: `{ body, language }`. */
 export function updateFor(changed, stay) {

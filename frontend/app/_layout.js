@@ -38,12 +38,12 @@ function MemberLayout() {
   );
 }
 
-function Phase({ phase, standing, workspace }) {
+function Phase({ phase, standing, isSessionRefused, workspace }) {
   if (phase === 'elsewhere') return <OtherTabScreen />;
   if (phase === 'signedOut') {
     return (
       <LanguageBoundary>
-        <AuthLayout standing={standing} />
+        <AuthLayout standing={standing} isSessionRefused={isSessionRefused} />
       </LanguageBoundary>
     );
   }

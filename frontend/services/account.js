@@ -17,7 +17,8 @@ function throwStorageFull(cause) {
 
 /**
  * Who is signed in on this device. Its state's `phase` is 'starting', 'elsewhere' (open in another tab),
- * 'signedOut' (with the `standing` that shut the person out, if any) or 'signedIn' (with their `workspace`).
+ * 'signedOut' (with `isSessionRefused` and any `standing`, when the server ended the session)
+ * or 'signedIn' (with their `workspace`).
  */
 export function createAccount(device) {
   const { settings, keychain } = device;
@@ -37,7 +38,7 @@ export function createAccount(device) {
   async function leave(code) {
     const standing = STANDINGS.includes(code) ? code : undefined;
     await Promise.all([
-      become({ phase: 'signedOut', standing }, { erase: true }),
+      become({ phase: 'signedOut', standing, isSessionRefused: Boolean(code) }, { erase: true }),
       settings.removeItem(ACCOUNT_KEY),
     ]);
   }

@@ -46,6 +46,7 @@ test('a missing door code shows when its message is near, and a missed message a
   await addBooking(server, owner, {
     apartmentId: apartment.id,
     inDays: 0,
+    checkOut: '2027-07-17',
     guestName: 'Pablo Ruiz',
     guestPhone: '+447700900102',
   });
@@ -72,4 +73,23 @@ test('an alert’s link opens the thread, and Back leads to the inbox', async ({
   await expect(bubble(page, '¿Hay cuna?')).toBeVisible();
   await press(page, 'Back');
   await expect(page).toHaveURL('./inbox');
+});
+
+test('a door code that went empty is flagged until the guest has the real one', async ({
+  server,
+  device,
+}) => {
+  const { owner, apartment, sms } = await newStay(server, { channels: ['sms'], inDays: 10 });
+  await owner.patch(`/apartments/${apartment.id}`, { doorCode: '' });
+  await addTemplate(owner, { sendLate: true });
+  const guest = { guestName: 'Pablo Ruiz', guestPhone: '+447700900102' };
+  await addBooking(server, owner, { ...guest, apartmentId: apartment.id, inDays: 0 });
+  const page = await device({ as: owner, at: 'attention' });
+
+  await press(page, /Pablo Ruiz.*went with no door code/);
+  await field(page, 'Door code').fill('7310');
+  await press(page, 'Save');
+  await press(page, /Pablo Ruiz.*changed after you wrote/);
+  await press(page, 'Send update by SMS');
+  await expect.poll(() => sms.sent.at(-1).body).toContain('7310');
 });

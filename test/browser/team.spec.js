@@ -48,6 +48,7 @@ test('a provider is invited, signs in, gains a permission and is revoked', async
   await press(host, 'Revoke access');
   await host.getByRole('dialog').getByRole('button', { name: 'Revoke access' }).click();
   await expect(text(provider, 'Email me a code')).toBeVisible();
+  await expect(text(provider, 'your access has ended')).toBeVisible();
 
   await press(host, /Harbour Loft.*4821/);
   await field(host, 'Door code').fill('9055');

@@ -91,7 +91,9 @@ export async function queueMessage(tx, request) {
   const message = await tx.create(messages, {
     ...content,
     id: request.id,
-    carried: thread.booking ? detailsIn(content.body, thread, content.language) : {},
+    carried: thread.booking
+      ? detailsIn(content.body, thread, content.language, content.emptyPlaceholders)
+      : {},
     conversationId: conversation.id,
     bookingId: conversation.bookingId,
     direction: 'out',

@@ -5,7 +5,13 @@ import { detailsIn } from '#domain/rules/stay-details.js';
 /** A template's text for a stay, as a message's fields. */
 export function wordingOf(template, stay, wantedLanguage) {
   const { body, subject, language, empty } = renderTemplate(template, stay, wantedLanguage);
-  return { body, subject, language, emptyPlaceholders: empty, carried: detailsIn(body, stay, language) };
+  return {
+    body,
+    subject,
+    language,
+    emptyPlaceholders: empty,
+    carried: detailsIn(body, stay, language, empty),
+  };
 }
 
 /** What a template's message says today, for one that goes again. A host's own words stay as they are. */

@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import Navigation, { addressesOf } from '@/components/navigation/Navigation';
+import { useToast } from '@/contexts/FeedbackContext';
+import { t } from '@/locales';
 import EnterCodeScreen from './enter-code';
 import RequestAccessScreen from './request-access';
 import SignInScreen from './sign-in';
@@ -22,7 +25,13 @@ const ADDRESSES = addressesOf(
 );
 
 /** `standing` names the screen that says why a session has just ended. */
-export default function AuthLayout({ standing }) {
+export default function AuthLayout({ standing, isSessionRefused }) {
+  const toast = useToast();
+  useEffect(() => {
+    if (isSessionRefused && !standing)
+      toast(t('This device was signed out, or your access has ended.'), { tone: 'red' });
+  }, [isSessionRefused, standing, toast]);
+
   const initialState = standing && { routes: [{ name: 'sign-in' }, { name: standing }] };
   return (
     <Navigation addresses={ADDRESSES} initialState={initialState}>

@@ -1,7 +1,7 @@
 import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
 import { PLACEHOLDERS } from '#domain/rules/placeholders.js';
 import { isOver, isScheduled, SKIP_REASONS, wasMissed } from '#domain/rules/schedule.js';
-import { changedDetails } from '#domain/rules/stay-details.js';
+import { changedDetails, isAwaitingDoorCode } from '#domain/rules/stay-details.js';
 import { CHANNEL_MANAGER_SOURCES } from '@/components/channel-manager/attention-sources';
 import { channelName, CHANNEL_LOOKS, previewOf } from '@/components/messages/words';
 import { SCHEDULE_ATTENTION_SOURCES } from '@/components/schedule/attention-sources';
@@ -57,6 +57,12 @@ const describeWait = ({ id, lastMessage }) => ({
 
 const describeOldDetails = ({ id }) =>
   inThread({ conversationId: id }, t('The dates, apartment or door code changed after you wrote.'));
+
+const describeMissingDoorCode = ({ id, apartmentId }) => ({
+  conversationId: id,
+  detail: t('Their message went with no door code. Fill it in, then send the update.'),
+  to: ['apartment-form', { id: apartmentId, part: 'codes' }],
+});
 
 const describeClash = (clash) => ({
   title: t('{{first}} and {{second}}', { first: clash.first.guestName, second: clash.second.guestName }),
@@ -119,6 +125,17 @@ export const SOURCES = [
     select: undismissed('failed'),
     at: 'postedAt',
     describe: describeFailure,
+  },
+  {
+    heading: defineText('Guests without a door code'),
+    icon: 'keypad-outline',
+    tone: 'red',
+    hostsOnly: true,
+    select: whoseStay(
+      recordsWhere('conversations', ({ told }) => told?.doorCode === ''),
+      isAwaitingDoorCode,
+    ),
+    describe: describeMissingDoorCode,
   },
   ...TASK_ATTENTION_SOURCES,
   {
