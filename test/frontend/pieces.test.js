@@ -1,4 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useFlashListContext } from '@shopify/flash-list';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { Button, CodeField, DateField, Screen, SelectField, Stepper, SwitchRow } from '@/components/ui';
@@ -97,13 +98,14 @@ test('a question can be declined or confirmed, and a toast offers its action onc
   expect(screen.queryByText('Deleted')).toBeNull();
 });
 
-test('a list cell drops a layout event for an index that it has left', async () => {
+test.each([
+  [0, 1],
+  [5, 0],
+])('a list cell at index %i of a one-row list forwards %i layout events', async (index, expectedCount) => {
+  const layouts = [{ width: 390, height: 60 }];
+  useFlashListContext.mockReturnValueOnce({ getRef: () => ({ getLayout: (rowIndex) => layouts[rowIndex] }) });
   const onLayout = jest.fn();
-  const renderCell = (index) => <ListCell testID="cell" index={index} onLayout={onLayout} />;
-  await renderAsync(renderCell(5));
-  const staleHandler = screen.getByTestId('cell').props.onLayout;
-  await screen.rerenderAsync(renderCell(0));
-  staleHandler('stale event');
-  screen.getByTestId('cell').props.onLayout('current event');
-  expect(onLayout.mock.calls).toEqual([['current event']]);
+  await renderAsync(<ListCell testID="cell" index={index} onLayout={onLayout} />);
+  fireEvent(screen.getByTestId('cell'), 'layout', {});
+  expect(onLayout).toHaveBeenCalledTimes(expectedCount);
 });

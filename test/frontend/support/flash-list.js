@@ -5,3 +5,5 @@ export class FlashList extends FlatList {
     this.scrollToOffset({ offset: 0, animated: false });
   }
 }
+
+export const useFlashListContext = jest.fn(() => ({ getRef: () => null }));

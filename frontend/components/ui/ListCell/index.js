@@ -1,18 +1,12 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useFlashListContext } from '@shopify/flash-list';
 import { View } from 'react-native';
 
 /**
- * The `CellRendererComponent` of every FlashList. It drops a layout event that arrives after the cell has left
- * its `index`, because FlashList throws on one once the list has shrunk, as it does during a search.
+ * The `CellRendererComponent` of every FlashList. It drops a layout event whose `index` the list no longer has,
+ * as happens when a search shrinks it, because FlashList throws on one.
  * https://github.com/Shopify/flash-list/issues/2291
  */
 export default function ListCell({ index, onLayout, ...rest }) {
-  const mountedIndex = useRef(null);
-  useLayoutEffect(() => {
-    mountedIndex.current = index;
-    return () => {
-      mountedIndex.current = null;
-    };
-  }, [index]);
-  return <View {...rest} onLayout={(event) => mountedIndex.current === index && onLayout(event)} />;
+  const list = useFlashListContext();
+  return <View {...rest} onLayout={(event) => list.getRef()?.getLayout(index) && onLayout(event)} />;
 }
