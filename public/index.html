@@ -36,6 +36,17 @@
         outline: 2px solid #a7f3d0;
         outline-offset: -2px;
       }
+      /* Children such as a gradient or a photo paint over an inset outline, so it is repeated above them. */
+      button:not([tabindex='-1']):focus-visible::after {
+        content: '';
+        position: absolute;
+        inset: 0;
+        border-radius: inherit;
+        box-shadow:
+          inset 0 0 0 2px #a7f3d0,
+          inset 0 0 0 4px #0b0f19;
+        pointer-events: none;
+      }
       /* A field's box shows its focus, and what Tab cannot reach needs no ring. */
       :is(input, textarea, [tabindex='-1']):focus-visible {
         outline: none;

@@ -91,6 +91,15 @@ test('the wide layout works by keyboard alone', async ({ server, device }) => {
     await expect(page.getByRole('main').locator(':focus')).toBeVisible();
   });
 
+  await test.step('a filled button draws its focus ring above the fill', async () => {
+    const messageButton = getButton(page, /^Message$/);
+    await tabTo(page, messageButton);
+    const ring = await messageButton.evaluate(
+      (button) => globalThis.getComputedStyle(button, '::after').boxShadow,
+    );
+    expect(ring).toContain('inset');
+  });
+
   await test.step('a sheet keeps focus in both directions', async () => {
     await tabTo(page, addNoteButton);
     await page.keyboard.press('Enter');

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { LAYOUT, SPACE, SURFACES } from '@/styles/theme';
+import { LAYOUT, RADII, SPACE, SURFACES } from '@/styles/theme';
 
 export default StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
@@ -13,8 +13,13 @@ export default StyleSheet.create({
     paddingHorizontal: LAYOUT.gutter,
     paddingVertical: SPACE.md,
   },
-  afterControl: { paddingLeft: SPACE.xs },
-  beforeAction: { paddingRight: SPACE.md },
+  // The radius shapes the focus ring, which a card's corners would otherwise clip.
+  afterControl: {
+    paddingLeft: SPACE.xs,
+    borderTopRightRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
+  beforeAction: { paddingRight: SPACE.md, borderRadius: RADII.card },
   value: { maxWidth: '50%' },
   control: { paddingLeft: 7 },
   action: { paddingRight: SPACE.md },
