@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { addCatalogue, hasCatalogue, INTERFACE_LANGUAGES, SOURCE_LANGUAGE } from '#domain/locales/texts.js';
 import { defineText, setCurrentLanguage } from '@/locales';
-import { addDisplayNames } from '@/locales/display-name-registry';
+import { addDisplayNames } from '@/locales/names';
 
 const LANGUAGE_KEY = 'innlet.language';
 

@@ -1,6 +1,6 @@
 import { currencies } from 'countries-list/currencies';
 import { SelectField } from '@/components/ui';
-import { getCurrencyName } from '@/locales/names';
+import { getCurrencyName } from '@/locales/country-names';
 import { sortByLabel } from '../sortByLabel';
 
 const getCurrencyOptions = () =>

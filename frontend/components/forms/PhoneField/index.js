@@ -6,7 +6,7 @@ import { ChoiceSheet } from '@/components/modals';
 import { Field, Icon, Tappable, Text } from '@/components/ui';
 import { useDevice } from '@/contexts/DeviceContext';
 import { t } from '@/locales';
-import { getCountryName } from '@/locales/names';
+import { getCountryName } from '@/locales/country-names';
 import { sortByLabel } from '../sortByLabel';
 import styles from './styles';
 

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import { SelectField } from '@/components/ui';
-import { getCountryName } from '@/locales/names';
+import { getCountryName } from '@/locales/country-names';
 
 /** "Lisbon", for Europe/Lisbon. */
 export const zoneCity = (zone) => zone.split('/').pop().replaceAll('_', ' ');
