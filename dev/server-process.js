@@ -3,6 +3,9 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { setTimeout as pause } from 'node:timers/promises';
 
+// As in `npm start`. Under a lower limit, V8 collects garbage before the heap has grown fourfold.
+const HEAP_LIMIT_OPTION = '--max-old-space-size=1024';
+
 export async function freePort() {
   const probe = createServer().listen(0);
   await once(probe, 'listening');
@@ -15,7 +18,7 @@ export async function freePort() {
 export async function startServerProcess(script, settings, output = 'inherit') {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, [script], {
+  const child = spawn(process.execPath, [HEAP_LIMIT_OPTION, script], {
     env: { ...process.env, PORT: port, PUBLIC_URL: url, ...settings },
     stdio: ['ignore', output, output],
   });

@@ -1,7 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { Logger, runMigrations as migrateJobQueue } from 'graphile-worker';
 import { runner as migrateTables } from 'node-pg-migrate';
-import { BatchingSocket } from './batching-socket.js';
 import { readCatalogue } from './catalogue.js';
 import { createPool } from './connections.js';
 
@@ -62,7 +61,6 @@ export async function openDatabase(connectionString) {
     max: 10,
     idleTimeoutMillis: 10 * 60_000,
     pipeline: true,
-    stream: () => new BatchingSocket(),
     onConnect: (client) =>
       client.query(`select set_config('role', session_user || '_innlet', false),
         set_config('timezone', 'UTC', false), set_config('jit', 'off', false)`),

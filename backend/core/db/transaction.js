@@ -41,8 +41,8 @@ export class Transaction {
     this.memberId = actor.memberId;
     this.now = now;
     this.#entered = this.#isSystem
-      ? this.query('select enter_as_system($1, $2)', [actor.workspaceId, now])
-      : this.query('select * from enter_as_member($1, $2)', [actor.sessionId, now]);
+      ? this.query('select enter_as_system($1, $2)', [actor.workspaceId, now.toISOString()])
+      : this.query('select * from enter_as_member($1, $2)', [actor.sessionId, now.toISOString()]);
   }
 
   /** Runs `work`, and waits for every statement. The first failure is the cause of all that follow it. */

@@ -1,10 +1,10 @@
 import { constants as zlib } from 'node:zlib';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
+import helmet from 'helmet';
 import { createLoggerOptions, RouteLogController } from '../logging.js';
 import { notFound, tooMany } from '../refusals.js';
 import { answerError } from './errors.js';
@@ -36,7 +36,8 @@ export function createHttpServer({ logLevel, trustedProxies }, logStream) {
 /** What every route gets: safe headers, compression and cookies. */
 export async function addCommonPlugins(app, { publicUrl }) {
   const secure = publicUrl.startsWith('https:');
-  await app.register(helmet, {
+  // Not @fastify/helmet, which rebuilds this middleware for every request.
+  const setSecurityHeaders = helmet({
     strictTransportSecurity: secure,
     contentSecurityPolicy: {
       directives: {
@@ -46,6 +47,7 @@ export async function addCommonPlugins(app, { publicUrl }) {
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, done));
   await app.register(compress, {
     globalDecompression: false,
     brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 2 } },

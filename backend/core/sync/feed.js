@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { RECORD_TYPES } from '#domain/records/index.js';
 import { addDays, WORKING_SET_DAYS } from '#domain/rules/stays.js';
 import { writeCursor } from './cursor.js';
@@ -8,6 +9,7 @@ export const PAGE_SIZE = 2500;
 
 // Writing JSON keeps a PostgreSQL backend busy, so a full page is read on this many connections at once.
 const PARALLEL_READ_COUNT = 3;
+const RECORDS_PER_CHUNK = 100;
 
 /** The SQL condition and values for the rows of a table that a cursor has yet to get. */
 function unseenBy(cursor, table, catalogue) {
@@ -78,19 +80,30 @@ async function readRemoved(tx, filters, range) {
   };
 }
 
-/** Returns, for each of TYPES, its records in `range` as comma-separated JSON, or null if there are none. */
+/** Returns, for each of TYPES, its records in `range` as JSON texts. */
 function readRecordsAsJson(tx, catalogue, filters, range) {
   async function readType({ name, table }) {
-    if (!filters[table]) return null;
+    if (!filters[table]) return [];
     const { condition, values } = limitToRange(filters[table], range);
-    const text = `select string_agg(row_to_json(r)::text, ',') as json
+    const text = `select row_to_json(r)::text as json
       from (select ${catalogue[name].fields} from ${catalogue[name].from} where ${condition} order by version) r`;
-    return (await tx.query(text, values))[0].json;
+    return (await tx.query(text, values)).map((row) => row.json);
   }
   return Promise.all(TYPES.map(readType));
 }
 
-/** One page of what changed after `given`, as JSON text: PostgreSQL writes the records and nothing parses them. */
+function* serializePage(envelope, parts) {
+  yield `${JSON.stringify(envelope).slice(0, -1)},"changes":{`;
+  for (const [typeIndex, { name }] of TYPES.entries()) {
+    const records = parts.flatMap((part) => part[typeIndex]);
+    yield `${typeIndex > 0 ? '],' : ''}"${name}":[`;
+    for (let offset = 0; offset < records.length; offset += RECORDS_PER_CHUNK)
+      yield `${offset > 0 ? ',' : ''}${records.slice(offset, offset + RECORDS_PER_CHUNK).join(',')}`;
+  }
+  yield ']}}';
+}
+
+/** One page of what changed after `given`, as JSON text or a stream of it: PostgreSQL writes the records and nothing parses them. */
 export async function readPage({ store, db: { catalogue } }, actor, given) {
   const { envelope, filters, range, removed, lastPageRecords } = await store.read(actor, async (tx) => {
     const plan = await planPage(tx, catalogue, given);
@@ -107,6 +120,7 @@ export async function readPage({ store, db: { catalogue } }, actor, given) {
     ? await Promise.all(splitRange(range, PARALLEL_READ_COUNT).map(readPart))
     : [lastPageRecords];
 
-  const changes = TYPES.map(({ name }, index) => `"${name}":[${parts.flatMap((part) => part[index] ?? [])}]`);
-  return `${JSON.stringify({ ...envelope, removed }).slice(0, -1)},"changes":{${changes}}}`;
+  const chunks = serializePage({ ...envelope, removed }, parts);
+  // Joining a full page would copy megabytes.
+  return envelope.more ? Readable.from(chunks) : [...chunks].join('');
 }
