@@ -13,26 +13,31 @@ export function databaseUrl(name) {
   return `postgres:///${name}?${new URLSearchParams({ host, port: PGPORT, user: PGUSER })}`;
 }
 
-async function onServer(statement) {
+export async function connectToServer() {
   const client = new pg.Client(process.env.DATABASE_URL || databaseUrl('postgres'));
   await client.connect().catch((error) => {
     throw new Error(
       `PostgreSQL can't be used (${error.message || error.code}): start it, or set DATABASE_URL to a server where you may create databases and roles.`,
     );
   });
+  return client;
+}
+
+async function runOnServer(statement) {
+  const client = await connectToServer();
   return client.query(statement).finally(() => client.end());
 }
 
 const ALREADY_EXISTS = '42P04';
 
-export async function createDatabase(name) {
-  await onServer(`create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`).catch(
-    (error) => {
-      if (error.code !== ALREADY_EXISTS) throw error;
-    },
-  );
+export async function createDatabase(name, templateName = 'template0') {
+  await runOnServer(
+    `create database ${pg.escapeIdentifier(name)} template ${templateName} encoding 'UTF8'`,
+  ).catch((error) => {
+    if (error.code !== ALREADY_EXISTS) throw error;
+  });
   return databaseUrl(name);
 }
 
 export const dropDatabase = (name) =>
-  onServer(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+  runOnServer(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);

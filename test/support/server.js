@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { apiClient } from '../../dev/api-client.js';
 import { createDatabase, dropDatabase } from '../../dev/local-database.js';
 import { startStack } from '../../dev/stack.js';
+import { ensureTemplateDatabase } from './template-database.js';
 import { waitUntil } from './wait-until.js';
 
 // A job's `run_at` lags the server's clock by the latency of its transaction, so one that is nearly due runs now.
@@ -32,7 +33,11 @@ export async function startTestServer({
   const stack = await startStack({
     clock,
     ...stackOptions,
-    settings: { DATABASE_URL: await createDatabase(database), MEDIA_DIR: mediaDir, ...settings },
+    settings: {
+      DATABASE_URL: await createDatabase(database, await ensureTemplateDatabase()),
+      MEDIA_DIR: mediaDir,
+      ...settings,
+    },
   });
 
   /** Waits until every job that is due has run. A job that threw fails the test. */
