@@ -44,12 +44,13 @@ function ArchivedNotice({ apartment }) {
 export default function ApartmentScreen({ navigation, route }) {
   const rights = useRights();
   // A provider comes here to get in.
-  const { id, tab: wanted = rights.host ? 'listing' : 'access' } = route.params;
+  const defaultTab = rights.host ? 'listing' : 'access';
+  const { id, tab: requestedTab = defaultTab } = route.params;
   const apartment = useRecord('apartments', id);
   if (!apartment) return <Missing title={t('Apartment')} />;
 
   const panels = PANELS.filter(({ needs }) => !needs || rights[needs]);
-  const shown = panels.find(({ tab }) => tab === wanted) ?? panels[0];
+  const shown = panels.find(({ tab }) => tab === requestedTab) ?? panels[0];
 
   return (
     <CoverScreen

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { recentlyBought } from '#domain/rules/supplies/grouping.js';
 import SectionHeader from '@/components/navigation/SectionHeader';
@@ -40,6 +40,13 @@ export default function ShoppingScreen() {
     items.filter(({ done }) => !done),
     byApartment,
   );
+  // A tapped chip or checkbox is drawn first, and the rows move in the frame after it.
+  const listProps = useDeferredValue({
+    sections,
+    bought: recentlyBought(items, now),
+    byApartment,
+    isFiltered: run.length > 0,
+  });
 
   function chooseRun(apartmentIds) {
     setRun(apartmentIds);
@@ -70,12 +77,7 @@ export default function ShoppingScreen() {
   return (
     <SplitView aside={<LowStock />}>
       <Screen scroll={false} header={header}>
-        <ShoppingList
-          sections={sections}
-          bought={recentlyBought(items, now)}
-          byApartment={byApartment}
-          isFiltered={run.length > 0}
-        />
+        <ShoppingList {...listProps} />
       </Screen>
     </SplitView>
   );

@@ -49,16 +49,16 @@ export function useTaskWrites(task) {
       icon: 'list',
     });
 
+  function reopenTask() {
+    editTask({ status: task.startedAt ? 'in_progress' : 'todo' });
+  }
+
   async function finishTask() {
     const { tickedCount, itemCount } = getChecklistProgress(task);
     if (tickedCount < itemCount && !(await confirmUntickedItems(itemCount - tickedCount))) return;
     hapticTick();
     editTask({ status: 'done' });
     toast(t('Marked done'), { action: { label: t('Undo'), onPress: reopenTask } });
-  }
-
-  function reopenTask() {
-    editTask({ status: task.startedAt ? 'in_progress' : 'todo' });
   }
 
   return { editTask, takeTask, tickItem, finishTask, reopenTask };

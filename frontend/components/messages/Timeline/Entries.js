@@ -20,7 +20,7 @@ function Entry({ message, previous, thread, isNew, found }) {
   const now = useNow();
   const startsDay = !previous || localDate(placeOf(previous)) !== localDate(placeOf(message));
   const previousAt = previous && placeOf(previous);
-  const dayStart = moment(placeOf(message)).startOf('day').toISOString();
+  const dayStart = startsDay && moment(placeOf(message)).startOf('day').toISOString();
   const bubble = <Bubble message={message} thread={thread} found={found} />;
   return (
     <Stack gap="sm" style={styles.entry}>

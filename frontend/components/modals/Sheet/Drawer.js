@@ -28,6 +28,7 @@ export default function Drawer({ head, room, tall, onClose, children }) {
     if (timesDraggedShut > 0) sheet.current.expand();
   }, [timesDraggedShut]);
 
+  const maxHeight = room - handleHeight;
   const handle = (
     <View onLayout={(event) => setHandleHeight(event.nativeEvent.layout.height)}>
       <View style={styles.grip} />
@@ -54,7 +55,7 @@ export default function Drawer({ head, room, tall, onClose, children }) {
         }}
       >
         <BottomSheetView>
-          <View style={{ [tall ? 'height' : 'maxHeight']: room - handleHeight }}>{children}</View>
+          <View style={tall ? { height: maxHeight } : { maxHeight }}>{children}</View>
         </BottomSheetView>
       </BottomSheet>
     </HandleContext>

@@ -1,25 +1,32 @@
-import { createContext, use, useEffect, useId, useState } from 'react';
+import { createContext, use, useEffect, useLayoutEffect, useState } from 'react';
 
-const OutletContext = createContext({});
+// The value never changes, because React searches every mounted screen for the consumers of a changed context.
+const SetOutletsContext = createContext(null);
 
 /** An overlay covers the whole app, so each has an outlet, and the newest one draws the toast. */
 export default function ToastOutlet() {
-  const id = useId();
-  const { toast, newest, setOutlets } = use(OutletContext);
+  const setOutlets = use(SetOutletsContext);
+  const [toast, setToast] = useState(null);
   useEffect(() => {
-    setOutlets?.((outlets) => [...outlets, id]);
-    return () => setOutlets?.((outlets) => outlets.filter((other) => other !== id));
-  }, [id, setOutlets]);
-  return newest === id ? toast : null;
+    const outlet = { setToast };
+    setOutlets?.((outlets) => [...outlets, outlet]);
+    return () => setOutlets?.((outlets) => outlets.filter((other) => other !== outlet));
+  }, [setOutlets]);
+  return toast;
 }
 
 /** Draws `toast` over its children, or hands it to the overlay on top. */
 export function ToastHost({ toast, children }) {
   const [outlets, setOutlets] = useState([]);
+  const newestOutlet = outlets.at(-1);
+  useLayoutEffect(() => {
+    newestOutlet?.setToast(toast);
+    return () => newestOutlet?.setToast(null);
+  }, [newestOutlet, toast]);
   return (
-    <OutletContext value={{ toast, newest: outlets.at(-1), setOutlets }}>
+    <SetOutletsContext value={setOutlets}>
       {children}
-      {outlets.length === 0 && toast}
-    </OutletContext>
+      {!newestOutlet && toast}
+    </SetOutletsContext>
   );
 }

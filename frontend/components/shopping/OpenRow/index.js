@@ -9,6 +9,7 @@ import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { dotted } from '@/locales/format';
 import { selectApartmentNames } from '@/store/selectors/bookings';
+import { selectRecord } from '@/store/selectors/records';
 import { selectMemberNames } from '@/store/selectors/supplies';
 import styles from './styles';
 
@@ -32,6 +33,10 @@ function useDetail({ items }, stock, placeless) {
 function OpenRow({ line, placeless, onTick, onOpen }) {
   const { items, urgent } = line;
   const stock = useRecord('stockItems', items[0].stockItemId);
+  // `line` is deferred, so it is still open in the frame that follows its tick.
+  const isTicked = useSelector((state) =>
+    items.every(({ id }) => selectRecord(state, 'shoppingItems', id)?.done),
+  );
   const detail = useDetail(line, stock, placeless);
   const notes = dotted(...new Set(items.map(({ note }) => note)));
   const refused = items.find(({ refusal }) => refusal);
@@ -42,9 +47,9 @@ function OpenRow({ line, placeless, onTick, onOpen }) {
           <Checkbox
             compact
             label={supplyName(line)}
-            value={false}
+            value={isTicked}
             hitSlop={8}
-            onChange={() => onTick(items)}
+            onChange={(isChecked) => isChecked && onTick(items)}
           />
         }
         title={supplyName(line)}

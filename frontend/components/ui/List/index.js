@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { use } from 'react';
+import { use, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { LAYOUT, SPACE } from '@/styles/theme';
 import Divider from '../Divider';
@@ -13,6 +13,8 @@ const byId = (item) => item.id;
 const never = () => false;
 // FlashList would otherwise hold the old first row in place and hide a new one above it.
 const SHOW_NEW_FIRST_ROWS = { disabled: true };
+// FlashList computes a layout for each item before it draws any, so the rest of a long list follows its first frame.
+const INITIAL_ITEM_COUNT = 100;
 
 /**
  * A virtualised list for `<Screen scroll={false}>`; other props go to FlashList. Items stand apart, or
@@ -31,6 +33,8 @@ export default function List({
   ...rest
 }) {
   const clearance = use(ClearanceContext);
+  const hasMounted = useDeferredValue(true, false);
+  const items = hasMounted || data.length <= INITIAL_ITEM_COUNT ? data : data.slice(0, INITIAL_ITEM_COUNT);
   const isRow = (index) => index >= 0 && index < data.length && !isHeading(data[index]);
 
   const renderCell = (cell) => {
@@ -49,7 +53,7 @@ export default function List({
     <FlashList
       CellRendererComponent={ListCell}
       {...VIRTUALIZATION_PROPS}
-      data={data}
+      data={items}
       renderItem={renderCell}
       keyExtractor={byId}
       getItemType={(item) => (isHeading(item) ? 'heading' : 'row')}
