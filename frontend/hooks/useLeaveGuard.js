@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useDevice } from '@/contexts/DeviceContext';
 import { useConfirm } from '@/contexts/FeedbackContext';
 import { t } from '@/locales';
+import { useUnsavedInput } from './useUnsavedInput';
 
 /** Gives `await mayDiscard()`, the one question before typed text is lost. */
 export function useMayDiscard() {
@@ -24,6 +25,7 @@ export function useLeaveGuard(unsaved) {
   const { warnOnClose } = useDevice();
   const mayDiscard = useMayDiscard();
   const saved = useRef(false);
+  useUnsavedInput(unsaved);
 
   usePreventRemove(unsaved, async ({ data }) => {
     if (saved.current || (await mayDiscard())) navigation.dispatch(data.action);

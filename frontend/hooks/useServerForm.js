@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { get, useForm } from 'react-hook-form';
+import { useUnsavedInput } from './useUnsavedInput';
 
 /**
  * A form that is checked by the server's own `schema`. `onSubmit(values, changed)` gets the clean values, and those
@@ -8,6 +9,7 @@ import { get, useForm } from 'react-hook-form';
 export function useServerForm({ schema, initial, onSubmit }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues: initial });
   const { dirtyFields, isDirty, isSubmitting, errors } = form.formState;
+  useUnsavedInput(isDirty);
 
   function showRefusal({ fields = {}, message }) {
     const onForm = Object.keys(fields).filter((name) => get(form.getValues(), name) !== undefined);

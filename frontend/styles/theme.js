@@ -34,7 +34,8 @@ export const COLORS = {
   lineStrong: 'rgba(255, 255, 255, 0.15)',
 };
 
-const toneOf = (ink) => ({ ink, fill: `${ink}24`, rim: `${ink}4D` });
+// A more opaque `fill` takes the contrast of `ink` below 4.5 on a hovered row.
+const toneOf = (ink) => ({ ink, fill: `${ink}1A`, rim: `${ink}4D` });
 
 /** What every `tone` prop names: `ink` for text and icons, `fill` behind them, `rim` around them. */
 export const TONES = {

@@ -33,3 +33,24 @@ test('a cleaner’s device is in Portuguese from sign-in, until they choose Germ
   await page.reload();
   await expect(text(page, 'Hallo, Inês')).toBeVisible();
 });
+
+test('a language change from another device is deferred until an open form is saved', async ({
+  server,
+  device,
+}) => {
+  const owner = await newOwner(server);
+  const formPage = await device({ as: owner, at: 'calendar' });
+  await press(formPage, 'Add apartment');
+  await field(formPage, 'Name').fill('Harbour Loft');
+
+  const settingsPage = await device({ as: owner, at: 'settings' });
+  const catalogueResponse = formPage.waitForResponse(/\/de-\w+\.js$/);
+  await choose(settingsPage, /^Language/, 'Deutsch');
+  await (await catalogueResponse).finished();
+  await expect(text(settingsPage, 'Verknüpfte Geräte')).toBeVisible();
+  await expect(field(formPage, 'Name')).toHaveValue('Harbour Loft');
+
+  await press(formPage, 'Save');
+  await expect(formPage.locator('html')).toHaveAttribute('lang', 'de');
+  await expect(formPage.getByRole('button', { name: 'Harbour Loft', exact: true })).toBeVisible();
+});

@@ -47,6 +47,19 @@ test('a message written offline waits, survives a restart, and goes once', async
   expect(changes.messages.map(({ body }) => body)).toEqual(['Ya voy', 'Hola']);
 });
 
+test('a thread shows a notice while the device is offline', async () => {
+  const stay = await newStay({ channels: ['sms'] });
+  await stay.guestWrites('sms', 'Hola');
+  const phone = await launch();
+  await signIn(stay.email);
+  await press(/^Inbox/, 'tab');
+  await press(/Hola/);
+  await screen.findByLabelText('Message');
+
+  phone.setOnline(false);
+  await see('Offline · showing what is on this device');
+});
+
 /** Opens the thread of a guest who wrote by SMS, and attaches a PDF in its composer. */
 async function attachPdf() {
   const stay = await newStay({ channels: ['sms'] });

@@ -86,7 +86,7 @@ function submissionFailure(answer) {
   const error = answer.json?.error;
   const general =
     failure.outcome === 'refused'
-      ? `WhatsApp refused it (${failure.detail}).`
+      ? defineText('WhatsApp refused this template. Check its text and your WhatsApp connection.')
       : defineText('WhatsApp is not answering. Try again in a few minutes.');
   return { ...failure, detail: SUBMISSION_FAULTS[error?.error_subcode] ?? error?.error_user_msg ?? general };
 }

@@ -129,6 +129,15 @@ test('a refused or rejected template is explained to the host', async (t) => {
   assert.match(detail, /Door codes/);
 });
 
+test('a refusal with no specific explanation has a fixed, translatable detail', async (t) => {
+  const { credentials } = await open(t);
+  const { detail } = await messenger.submitTemplate(
+    { ...credentials, accessToken: 'expired' },
+    { name: 'welcome', language: 'en', text: 'Welcome.' },
+  );
+  assert.equal(detail, 'WhatsApp refused this template. Check its text and your WhatsApp connection.');
+});
+
 test('templates are listed across pages, in ISO languages', async (t) => {
   const { account, credentials } = await open(t);
   for (let n = 0; n < 120; n += 1)

@@ -11,6 +11,7 @@ import { inkOf } from '@/styles/theme';
 import { COMPACT_LANE_HEIGHT, LANE_HEIGHT, measureStay } from '../geometry';
 import GridText from '../GridText';
 import { PinnedLabel } from '../TimelineScroller';
+import FittedLabel from './FittedLabel';
 import styles from './styles';
 
 // A narrower bar shows the guest's initials, or its icon alone.
@@ -64,8 +65,10 @@ export default memo(function StayBar({
       <View testID="stay-bar" style={[styles.bar, isCompact && styles.compact, style]}>
         {fitsName ? (
           <PinnedLabel {...span} nameWidth={axis.nameWidth}>
-            {iconElement}
-            {textElement}
+            <FittedLabel {...span}>
+              {iconElement}
+              {textElement}
+            </FittedLabel>
           </PinnedLabel>
         ) : (
           (iconElement ?? textElement)

@@ -13,6 +13,8 @@ export default StyleSheet.create({
     marginHorizontal: SPACE.xxs,
     borderRadius: RADII.row,
   },
+  label: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACE.xs },
+  hiddenLabel: { opacity: 0 },
   name: { flexShrink: 1 },
   compact: { marginTop: 1, marginBottom: 3 },
   cancelled: { borderWidth: 1, borderStyle: 'dashed', borderColor: COLORS.faint },

@@ -11,6 +11,7 @@ import FreeDays from './FreeDays';
 import MonthButton from './MonthButton';
 import OlderStays from './OlderStays';
 import TimelineRow from './TimelineRow';
+import { IdleScrollXContext, useIdleScrollX } from './useIdleScrollX';
 import { useVisibleRange } from './useVisibleRange';
 
 const SCROLL_END_DELAY_MS = 200;
@@ -44,15 +45,22 @@ export default function Timeline({ ref, rows, anchorDate, today, widths, footer,
   const deferredDates = useDeferredValue(useDebouncedValue(dates, SCROLL_END_DELAY_MS), []);
   const deferredFrames = useDeferredValue(useDebouncedValue(visibleFrames, SCROLL_END_DELAY_MS));
 
+  const [idleScrollX, reportScrollX] = useIdleScrollX(anchorX, SCROLL_END_DELAY_MS);
+
+  function handleScrollX(x) {
+    onScrollX(x);
+    reportScrollX(x);
+  }
+
   return (
-    <>
+    <IdleScrollXContext value={idleScrollX}>
       <TimelineScroller
         ref={scroller}
         nameWidth={nameWidth}
         bodyWidth={DAY_COUNT * dayWidth}
         bodyHeight={totalHeight}
         initialX={anchorX}
-        onScrollX={onScrollX}
+        onScrollX={handleScrollX}
         onScrollY={onScrollY}
         corner={<MonthButton month={month} onPress={onPressMonth} />}
         dates={dates.map((date) => (
@@ -81,6 +89,6 @@ export default function Timeline({ ref, rows, anchorDate, today, widths, footer,
         ))}
       </TimelineScroller>
       <OlderStays firstDate={firstDate} lastDate={lastDate} today={today} />
-    </>
+    </IdleScrollXContext>
   );
 }

@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { nativeLanguageName } from '#domain/rules/language.js';
 import { Row } from '@/components/ui';
+import { useDevice } from '@/contexts/DeviceContext';
 import { useWrites } from '@/contexts/WorkspaceContext';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useMe } from '@/hooks/useRecords';
 import { currentLanguage, t } from '@/locales';
-import { loadLanguage } from '@/services/language';
+import { changeLanguage, loadLanguage } from '@/services/language';
 import LanguageSheet from '../LanguageSheet';
 
-/** Edits the member's language, which `useMemberLanguage` then applies on each of their devices. */
+/** Edits the member's language and applies it at once. `useMemberLanguage` applies it on their other devices. */
 export default function LanguageRow() {
+  const device = useDevice();
   const me = useMe();
   const writes = useWrites();
   const attempt = useAttempt();
@@ -18,6 +20,7 @@ export default function LanguageRow() {
   async function saveLanguage(language) {
     await loadLanguage(language);
     await writes.edit('members', me.id, { language }, { queues: true, quiet: true });
+    await changeLanguage(device, language);
   }
 
   return (

@@ -4,18 +4,22 @@ import CallButton from '@/components/calls/CallButton';
 import ConversationMenu from '@/components/inbox/ConversationMenu';
 import { Avatar, Header, IconButton } from '@/components/ui';
 import { useBack, useOpen } from '@/hooks/useOpen';
+import { useIsOffline } from '@/hooks/useRecords';
 import { useWide } from '@/hooks/useWide';
 import { t } from '@/locales';
 import { dotted, formatStayDates } from '@/locales/format';
 import { LAYOUT } from '@/styles/theme';
 import UnmatchedNotice from '../UnmatchedNotice';
 import { partnerName, senderAddress } from '../words';
+import OfflineNotice from './OfflineNotice';
 import ReturningGuest from './ReturningGuest';
 
 export default function ThreadHeader({ thread: { id, conversation, booking, apartment }, earlierStays }) {
   const navigation = useNavigation();
   const open = useOpen();
   const back = useBack();
+  const isOffline = useIsOffline();
+  const isWide = useWide();
   const hasAside = useWide(LAYOUT.threePanesFrom);
   const [menuOpen, setMenuOpen] = useState(false);
   const name = partnerName(conversation, booking);
@@ -26,7 +30,7 @@ export default function ThreadHeader({ thread: { id, conversation, booking, apar
   const openBooking = booking && (() => open('booking', { id }));
   const hasMenu = conversation?.messageCount > 0;
   // A phone has room for two buttons beside the title. There the title and the menu open the booking.
-  const hasBookingButton = useWide() || !hasMenu;
+  const hasBookingButton = isWide || !hasMenu;
 
   const actions = (
     <>
@@ -49,6 +53,8 @@ export default function ThreadHeader({ thread: { id, conversation, booking, apar
         titleAction={booking && { accessibilityHint: t('Open booking'), onPress: openBooking }}
         actions={actions}
       >
+        {/* The wide layout shows this notice in the inbox pane. */}
+        {isOffline && !isWide && <OfflineNotice />}
         {!booking && <UnmatchedNotice conversation={conversation} />}
         {earlierStays.length > 0 && !hasAside && <ReturningGuest name={name} stays={earlierStays} />}
       </Header>

@@ -20,15 +20,23 @@ export default function Timeline({ thread, foundAt }) {
       </Stack>
     );
   }
-  if (messages.length === 0 && !hasOlder) {
+  if (messages.length === 0 && (!hasOlder || offline)) {
+    const emptyState = hasOlder
+      ? {
+          icon: 'cloud-offline-outline',
+          tone: 'amber',
+          title: t('Waiting for a connection'),
+          body: t('Earlier messages need a connection.'),
+        }
+      : {
+          icon: 'chatbubble-ellipses-outline',
+          title: t('No messages yet'),
+          body: t('Write below to start the conversation.'),
+        };
     return (
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, styles.fills]}>
         <Stack justify="center" style={styles.fills}>
-          <EmptyState
-            icon="chatbubble-ellipses-outline"
-            title={t('No messages yet')}
-            body={t('Write below to start the conversation.')}
-          />
+          <EmptyState {...emptyState} />
         </Stack>
         <ScheduledMessages thread={thread} />
       </ScrollView>

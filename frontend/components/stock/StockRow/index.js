@@ -34,14 +34,6 @@ export default function StockRow({ item, onEdit, onCount }) {
             </Text>
             {item.waiting && <WaitingMark />}
           </Stack>
-          <Text variant="detail" tone={low ? 'amber' : undefined} lines={1} style={styles.detail}>
-            {dotted(low && t('Low'), comingText(coming), floor)}
-          </Text>
-          <ProgressBar
-            value={quantity / fullLevel(item)}
-            tone={low ? 'amber' : 'emerald'}
-            label={t('Shelf')}
-          />
         </Tappable>
         {low && !coming && <ListAgain item={item} variant="plain" />}
         <IconButton
@@ -66,6 +58,18 @@ export default function StockRow({ item, onEdit, onCount }) {
           disabled={quantity === MAX_QUANTITY}
           onPress={() => step(item, 1)}
         />
+      </Stack>
+      <Stack row gap="sm" style={styles.detailRow}>
+        <Text variant="detail" tone={low ? 'amber' : undefined} lines={1} grow>
+          {dotted(low && t('Low'), comingText(coming), floor)}
+        </Text>
+        <View style={styles.level}>
+          <ProgressBar
+            value={quantity / fullLevel(item)}
+            tone={low ? 'amber' : 'emerald'}
+            label={t('Shelf')}
+          />
+        </View>
       </Stack>
       <Refusal record={item} />
     </View>

@@ -2,16 +2,17 @@ import { StyleSheet } from 'react-native';
 import { LAYOUT, RADII, SPACE, TYPE } from '@/styles/theme';
 
 export default StyleSheet.create({
-  row: { paddingRight: SPACE.md },
+  row: { paddingTop: SPACE.sm, paddingRight: SPACE.md },
   about: {
     flex: 1,
     paddingLeft: LAYOUT.gutter,
     paddingRight: SPACE.sm,
-    paddingTop: SPACE.md,
-    paddingBottom: 14,
+    minHeight: LAYOUT.touch,
+    justifyContent: 'center',
   },
   name: { flexShrink: 1 },
-  detail: { marginTop: SPACE.xxs, marginBottom: 6 },
+  detailRow: { paddingHorizontal: LAYOUT.gutter, paddingTop: SPACE.xxs, paddingBottom: SPACE.md },
+  level: { width: 56 },
   figure: {
     minWidth: LAYOUT.touch,
     minHeight: LAYOUT.touch,

@@ -1,5 +1,6 @@
 import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { Platform, TextInput } from 'react-native';
+import { useUnsavedInput } from '@/hooks/useUnsavedInput';
 import { COLORS } from '@/styles/theme';
 import styles from './styles';
 
@@ -14,6 +15,7 @@ function fitToText(textarea) {
 export default function TextBox({ ref, label, value, onChange, multiline, style, ...rest }) {
   const input = useRef(null);
   const fitted = multiline && Platform.OS === 'web';
+  useUnsavedInput(Boolean(value));
   useImperativeHandle(ref, () => input.current, []);
   useLayoutEffect(() => {
     if (fitted) fitToText(input.current);
