@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isHeading } from '@/components/stock/rows';
@@ -34,7 +34,8 @@ export default function ShoppingList({ sections, bought, byApartment, isFiltered
   function tick(items) {
     shopping.tick(items);
     const action = { label: t('Undo'), onPress: () => shopping.untick(items) };
-    toast(t('Bought {{name}}', { name: supplyName(items[0]) }), { action });
+    // Drawn with the deferred rows, after the checkbox.
+    startTransition(() => toast(t('Bought {{name}}', { name: supplyName(items[0]) }), { action }));
   }
   function renderRow({ item: row }) {
     if (row.heading) return <Section {...row.heading} />;
