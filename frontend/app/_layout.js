@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -24,8 +24,10 @@ import { DeferredScreensProvider } from './defer-screen';
 import FirstLoadScreen from './first-load';
 import OtherTabScreen from './other-tab';
 
+const FIRST_TAB_STATE = { routes: [{ name: 'tabs' }] };
+
 /** Mounts only the screens that the member may use. */
-function MemberLayout() {
+function MemberLayout({ initialState }) {
   useStorageWarningToast();
   useMemberLanguage();
   const me = useSelector((state) => state.records.loaded && selectMe(state));
@@ -33,8 +35,20 @@ function MemberLayout() {
   // The key keeps one layout from restoring the other's navigation state.
   return (
     <DeferredScreensProvider>
-      <LanguageBoundary key={isHost(me)}>{isHost(me) ? <HostLayout /> : <ProviderLayout />}</LanguageBoundary>
+      <LanguageBoundary key={isHost(me)} initialState={initialState}>
+        {isHost(me) ? <HostLayout /> : <ProviderLayout />}
+      </LanguageBoundary>
     </DeferredScreensProvider>
+  );
+}
+
+/** After a crash, restarts on the first tab, because the URL still names the screen that crashed. */
+function RecoverableMemberLayout() {
+  const [initialState, setInitialState] = useState();
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen} onError={() => setInitialState(FIRST_TAB_STATE)}>
+      <MemberLayout initialState={initialState} />
+    </ErrorBoundary>
   );
 }
 
@@ -50,9 +64,7 @@ function Phase({ phase, standing, isSessionRefused, workspace }) {
   if (phase !== 'signedIn') return null;
   return (
     <WorkspaceProvider workspace={workspace}>
-      <ErrorBoundary FallbackComponent={CrashScreen}>
-        <MemberLayout />
-      </ErrorBoundary>
+      <RecoverableMemberLayout />
     </WorkspaceProvider>
   );
 }

@@ -14,7 +14,7 @@ export default function FirstLoadScreen() {
           tone="amber"
           title={t('Waiting for a connection')}
           body={t('Your workspace opens by itself as soon as Innlet can be reached.')}
-          action={{ label: t('Sign out'), onPress: signOut }}
+          action={{ label: t('Sign out'), variant: 'secondary', onPress: signOut }}
         />
       </Screen>
     );

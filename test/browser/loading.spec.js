@@ -1,5 +1,5 @@
 import { expect, field, press, test, text } from '../support/browser.js';
-import { newOwner } from '../support/workspace.js';
+import { newOwner, newStay } from '../support/workspace.js';
 
 const DEFERRED_BUNDLE = /deferred-screens.*\.js$/;
 
@@ -29,4 +29,15 @@ test('the calendar needs no other bundle, and a failed download can be retried',
   await page.unroute(DEFERRED_BUNDLE);
   await press(page, 'Try again');
   await expect(field(page, 'Add an item')).toBeVisible();
+});
+
+test('“Back to the start” leaves a screen that crashes on every render', async ({ server, device }) => {
+  const { owner, booking } = await newStay(server, { channels: [], price: 100, currency: 'EUR' });
+  const page = await device({ as: owner, at: 'metadata.json' });
+  // The booking screen formats its price with Intl.NumberFormat, and the calendar does not.
+  await page.addInitScript('Intl.NumberFormat = undefined; console.error = () => {};');
+  await page.goto(`./bookings/${booking.id}`);
+
+  await press(page, 'Back to the start');
+  await expect(page.getByRole('heading', { name: 'Calendar' })).toBeVisible();
 });

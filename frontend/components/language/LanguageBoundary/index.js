@@ -5,12 +5,13 @@ import { currentLanguage, subscribeToLanguage } from '@/locales';
 
 /**
  * Remounts `children` on the same screen when the language changes. A re-render would not be enough, because
- * the React Compiler memoises the result of every `t` call.
+ * the React Compiler memoises the result of every `t` call. `initialState` is a navigation state that overrides the
+ * initial URL.
  */
-export default function LanguageBoundary({ children }) {
+export default function LanguageBoundary({ initialState, children }) {
   const navigationRef = useNavigationContainerRef();
   const [language, setLanguage] = useState(currentLanguage);
-  const [restoredState, setRestoredState] = useState();
+  const [restoredState, setRestoredState] = useState(initialState);
 
   useLayoutEffect(
     () =>

@@ -2,7 +2,7 @@ import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
 import { CHANNELS, isWindowOpen, obstacleOn } from '#domain/rules/fallback.js';
 import { formatPhone } from '#domain/rules/phone.js';
 import { Sheet } from '@/components/modals';
-import { Button, Icon, Row, RowGroup } from '@/components/ui';
+import { Button, Icon, Row, RowGroup, Stack } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { t } from '@/locales';
 import { formatSpan } from '@/locales/format';
@@ -44,12 +44,14 @@ export default function ChannelPicker({ composer, booking, pickTemplate, onClose
           key={channel}
           icon={icon}
           tone="grey"
-          lines={3}
+          lines={5}
           title={title}
           detail={t(FAILURE_REASONS[obstacle])}
           detailTone="amber"
-          action={action}
-        />
+        >
+          {/* Below the reason, which would be truncated beside it at a width of 360. */}
+          {action && <Stack row>{action}</Stack>}
+        </Row>
       );
     }
     const chosen = channel === composer.channel;

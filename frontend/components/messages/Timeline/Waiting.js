@@ -12,7 +12,7 @@ export default function Waiting({ conversation }) {
   return (
     <Stack row wrap gap="xs" rowGap="none" style={styles.waiting}>
       <Icon name="time-outline" tone="muted" size={14} />
-      <Text variant="detail">{`${t('Waiting {{time}}', { time })} ·`}</Text>
+      <Text variant="detail">{t('Waiting {{time}}', { time })}</Text>
       <Button variant="text" small label={t('No reply needed')} onPress={markHandled} />
     </Stack>
   );

@@ -29,7 +29,7 @@ function OpenSheet({ onClose, icon, tone, title, subtitle, footer, scroll = true
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="detail" lines={2}>
+          <Text variant="detail" lines={4}>
             {subtitle}
           </Text>
         )}
