@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { isLow } from '#domain/rules/supplies/levels.js';
 import Refusal from '@/components/stock/Refusal';
@@ -12,6 +12,8 @@ import { selectApartmentNames } from '@/store/selectors/bookings';
 import { selectRecord } from '@/store/selectors/records';
 import { selectMemberNames } from '@/store/selectors/supplies';
 import styles from './styles';
+
+const runAfterNextPaint = (callback) => requestAnimationFrame(() => setTimeout(callback));
 
 function useDetail({ items }, stock, placeless) {
   const apartmentNames = useSelector(selectApartmentNames);
@@ -37,9 +39,21 @@ function OpenRow({ line, placeless, onTick, onOpen }) {
   const isTicked = useSelector((state) =>
     items.every(({ id }) => selectRecord(state, 'shoppingItems', id)?.done),
   );
+  // Holds `items` and not a boolean, because the list recycles this component for other lines.
+  const [pendingItems, setPendingItems] = useState(null);
   const detail = useDetail(line, stock, placeless);
   const notes = dotted(...new Set(items.map(({ note }) => note)));
   const refused = items.find(({ refusal }) => refusal);
+
+  // The write runs every store selector, so the checkbox is drawn one frame before it.
+  function tickItems() {
+    setPendingItems(items);
+    runAfterNextPaint(() => {
+      onTick(items);
+      setPendingItems(null);
+    });
+  }
+
   return (
     <>
       <Row
@@ -47,9 +61,9 @@ function OpenRow({ line, placeless, onTick, onOpen }) {
           <Checkbox
             compact
             label={supplyName(line)}
-            value={isTicked}
+            value={isTicked || pendingItems === items}
             hitSlop={8}
-            onChange={(isChecked) => isChecked && onTick(items)}
+            onChange={(isChecked) => isChecked && tickItems()}
           />
         }
         title={supplyName(line)}
