@@ -1,4 +1,4 @@
-import { addDays, dateIn } from '#domain/rules/stays.js';
+import { addDays, getDateInZone } from '#domain/rules/stays.js';
 
 // Every number is from a range that its regulator keeps for fiction.
 // Guest, language, phone, mailbox, apartment, days until check-in, nights, adults, children, price.
@@ -19,7 +19,7 @@ const BOOKINGS = [
 ];
 
 export async function seedBookings({ clock }, { owner, apartments }) {
-  const today = dateIn('Europe/Lisbon', clock.now());
+  const today = getDateInZone('Europe/Lisbon', clock.now());
   const bookings = {};
   for (const [
     guestName,

@@ -1,4 +1,4 @@
-import { addDays, dateIn, nightsOf } from '#domain/rules/stays.js';
+import { addDays, getDateInZone, nightsOf } from '#domain/rules/stays.js';
 
 // Apartment, guest, language, source, days until check-in, nights, status.
 const SPECIAL_STAYS = [
@@ -67,7 +67,7 @@ function createSurroundingStays(existingStays, firstGuestIndex) {
 
 /** Fills the weeks around the named guests, and adds cancellations and one double booking. */
 export async function seedCalendar({ clock }, { owner, apartments, bookings }) {
-  const today = dateIn('Europe/Lisbon', clock.now());
+  const today = getDateInZone('Europe/Lisbon', clock.now());
   const specialStays = SPECIAL_STAYS.map(
     ([apartment, guestName, guestLanguage, source, inDays, nights, status]) => ({
       apartmentId: apartments[apartment].id,

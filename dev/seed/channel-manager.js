@@ -1,7 +1,7 @@
 import { apartments } from '#domain/records/apartments.js';
 import { bookings } from '#domain/records/bookings.js';
 import { externalProperties } from '#domain/records/external-properties.js';
-import { addDays, dateIn } from '#domain/rules/stays.js';
+import { addDays, getDateInZone } from '#domain/rules/stays.js';
 import { systemOf } from '../../backend/core/db/transaction.js';
 import { storePlatformMessage } from '../../backend/features/messages/index.js';
 import { digitsFor, hexFor } from '../stand-ins/accounts.js';
@@ -55,7 +55,7 @@ async function linkBooking(tx, { id, guestName, guestPhone, guestEmail, guestLan
 /** Links the seeded apartments and platform stays to the channel manager, as an import would have. */
 export async function seedChannelManager({ store, clock }, world) {
   const write = (work) => store.write(systemOf(world.owner.workspaceId), work);
-  const today = dateIn('Europe/Lisbon', clock.now());
+  const today = getDateInZone('Europe/Lisbon', clock.now());
 
   await write(async (tx) => {
     for (const { id, name } of Object.values(world.apartments)) {

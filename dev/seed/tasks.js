@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { addDays, dateIn } from '#domain/rules/stays.js';
+import { addDays, getDateInZone } from '#domain/rules/stays.js';
 
 const TIME_ZONE = 'Europe/Lisbon';
 
@@ -87,7 +87,7 @@ const getTicks = (items) => Object.fromEntries(items.map(({ id }) => [id, true])
 
 export async function seedTasks({ clock, db }, world) {
   const { owner, provider, apartments, bookings } = world;
-  const today = dateIn(TIME_ZONE, clock.now());
+  const today = getDateInZone(TIME_ZONE, clock.now());
 
   for (const [name, { id }] of Object.entries(apartments)) {
     const defaultCleanerId = world[DEFAULT_CLEANERS[name]]?.memberId ?? null;

@@ -1,5 +1,5 @@
 import { ascending } from './order.js';
-import { dateIn } from './stays.js';
+import { getDateInZone } from './stays.js';
 import { isTaskOpen, isTaskOverdue } from './tasks.js';
 
 /** A task that is due within this time counts as ready to start, which allows for the journey. */
@@ -43,7 +43,8 @@ export function buildDayPlan({ tasksByDate, apartmentsById, date, today, now }) 
   // A carried-over task is ranked with today's tasks only while it is urgent, so that an old one cannot displace them.
   function isUrgent(task) {
     const apartment = apartmentsById.get(task.apartmentId);
-    const hasArrivalToday = task.nextArrivalAt && dateIn(apartment.timeZone, task.nextArrivalAt) === today;
+    const hasArrivalToday =
+      task.nextArrivalAt && getDateInZone(apartment.timeZone, task.nextArrivalAt) === today;
     return task.status === 'in_progress' || hasArrivalToday || !isTaskOverdue(task, apartment, now);
   }
 

@@ -15,6 +15,11 @@ const HOST_FIELDS = [...Object.keys(EXTERNAL_CONTACT_FIELDS), 'status'];
 /** Whether the channel manager owns the booking. */
 export const isExternal = (booking) => Boolean(booking.externalBookingId) && !booking.syncSuspended;
 
+/** The English `guestName` that is stored while the channel manager gives none. */
+export const getFallbackName = ({ blocked }) => (blocked ? defineText('Blocked') : defineText('Guest'));
+
+export const hasFallbackName = (booking) => booking.guestName === getFallbackName(booking);
+
 /** Whether a host may write `field`. On an external booking, `status` covers only check-in and check-out. */
 const canEditField = (booking, field) =>
   !isExternal(booking) || (!booking.blocked && HOST_FIELDS.includes(field));

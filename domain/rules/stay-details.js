@@ -3,7 +3,7 @@ import { dateInLanguage } from './guest-dates.js';
 import { chooseLanguage } from './language.js';
 import { fillIn } from './placeholders.js';
 import { isOver } from './schedule.js';
-import { dateIn, isCancelled } from './stays.js';
+import { getDateInZone, isCancelled } from './stays.js';
 
 /** What a guest must hear about again if it changes. */
 export const detailsOf = ({ booking, apartment }) => ({
@@ -64,7 +64,7 @@ export const isAwaitingDoorCode = (conversation, { booking, apartment }, now) =>
   conversation.told?.doorCode === '' &&
   !apartment.doorCode &&
   booking.status === 'confirmed' &&
-  dateIn(apartment.timeZone, now) <= booking.checkIn;
+  getDateInZone(apartment.timeZone, now) <= booking.checkIn;
 
 /** The message that tells a guest of `changed` details: `{ body, language }`. */
 export function updateFor(changed, stay) {

@@ -5,8 +5,12 @@ export const DATE_FORMAT = 'YYYY-MM-DD';
 /** Stays that ended longer ago than this are fetched on demand, not kept on the device. */
 export const WORKING_SET_DAYS = 60;
 
-/** The plain date that it is at `instant` in a time zone. */
-export const dateIn = (timeZone, instant) => moment.tz(instant, timeZone).format(DATE_FORMAT);
+/** The plain date in `timeZone` at `instant`. It builds no moment, because lists call it for thousands of records. */
+export function getDateInZone(timeZone, instant) {
+  const epochMs = +new Date(instant);
+  const offsetMs = moment.tz.zone(timeZone).utcOffset(epochMs) * 60_000;
+  return new Date(epochMs - offsetMs).toISOString().slice(0, DATE_FORMAT.length);
+}
 
 export const addDays = (date, days) => moment.utc(new Date(date)).add(days, 'days').format(DATE_FORMAT);
 
@@ -54,7 +58,7 @@ export function stayForMessage(stays, instant) {
   const standing = stays.filter((stay) => !isCancelled(stay));
   const [nearest, next] = (standing.length > 0 ? standing : stays)
     .map((stay) => {
-      const today = dateIn(stay.timeZone, instant);
+      const today = getDateInZone(stay.timeZone, instant);
       return { stay, days: Math.max(0, daysBetween(today, stay.checkIn), daysBetween(stay.checkOut, today)) };
     })
     .sort((a, b) => a.days - b.days);

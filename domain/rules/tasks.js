@@ -1,5 +1,5 @@
-import moment from 'moment-timezone';
 import { isHost } from '../records/members.js';
+import { getDateInZone } from './stays.js';
 
 const MINUTE_MS = 60_000;
 
@@ -11,14 +11,8 @@ const FLAG_EXPIRY_MS = 12 * 60 * MINUTE_MS;
 
 export const isTaskOpen = ({ status }) => status !== 'done' && status !== 'cancelled';
 
-/** Equivalent to `dateIn`, without building a moment: lists call it for thousands of records. */
-export function getLocalDate(epochMs, timeZone) {
-  const offsetMs = moment.tz.zone(timeZone).utcOffset(epochMs) * MINUTE_MS;
-  return new Date(epochMs - offsetMs).toISOString().slice(0, 10);
-}
-
 /** The plain date on which `task` is due in its apartment's time zone. */
-export const getDueDate = (task, apartment) => getLocalDate(Date.parse(task.dueAt), apartment.timeZone);
+export const getDueDate = (task, apartment) => getDateInZone(apartment.timeZone, task.dueAt);
 
 /**
  * `dueAt` is when the work can start, so an open task is overdue once its day is over or the next guests
@@ -26,7 +20,7 @@ export const getDueDate = (task, apartment) => getLocalDate(Date.parse(task.dueA
  */
 export function isTaskOverdue(task, apartment, now) {
   if (!isTaskOpen(task) || Date.parse(task.dueAt) > now) return false;
-  if (getDueDate(task, apartment) < getLocalDate(+now, apartment.timeZone)) return true;
+  if (getDueDate(task, apartment) < getDateInZone(apartment.timeZone, now)) return true;
   if (task.type === 'check_in') return task.status === 'todo';
   return Boolean(task.nextArrivalAt) && Date.parse(task.nextArrivalAt) <= now;
 }
@@ -36,7 +30,7 @@ export const isSameDayTurnover = (task, apartment) =>
   isTaskOpen(task) &&
   task.type !== 'check_in' &&
   Boolean(task.nextArrivalAt) &&
-  getLocalDate(Date.parse(task.nextArrivalAt), apartment.timeZone) === getDueDate(task, apartment);
+  getDateInZone(apartment.timeZone, task.nextArrivalAt) === getDueDate(task, apartment);
 
 export const getChecklistProgress = ({ checklistItems, checklist }) => ({
   tickedCount: checklistItems.filter((item) => checklist[item.id]).length,

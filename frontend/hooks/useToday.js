@@ -1,6 +1,6 @@
-import { dateIn } from '#domain/rules/stays.js';
+import { getDateInZone } from '#domain/rules/stays.js';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { useWorkspace } from './useRecords';
 
 /** Today's plain date in the workspace's zone. */
-export const useToday = () => dateIn(useWorkspace().timeZone, useNow());
+export const useToday = () => getDateInZone(useWorkspace().timeZone, useNow());

@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import moment from 'moment-timezone';
 import {
   getArrivalMessageState,
   getColumnSpan,
   isNightFree,
   layOutBookings,
 } from '#domain/rules/calendar.js';
-import { addDays, nightsOf } from '#domain/rules/stays.js';
+import { addDays, DATE_FORMAT, getDateInZone, nightsOf } from '#domain/rules/stays.js';
 
 const ORIGIN_DATE = '2027-10-15';
 
@@ -123,3 +124,19 @@ for (const [description, messages, expectedState] of [
     assert.equal(getArrivalMessageState(messages, ARRIVAL_INSTANT), expectedState);
   });
 }
+
+test('getDateInZone agrees with moment-timezone in any time zone', () => {
+  const zones = fc.constantFrom(
+    'UTC',
+    'Europe/Lisbon',
+    'Pacific/Kiritimati',
+    'America/St_Johns',
+    'Pacific/Pago_Pago',
+  );
+  const instants = fc.date({ min: new Date('2026-01-01'), max: new Date('2030-01-01'), noInvalidDate: true });
+  const property = fc.property(zones, instants, (timeZone, instant) => {
+    const expected = moment.tz(instant, timeZone).format(DATE_FORMAT);
+    assert.equal(getDateInZone(timeZone, instant.toISOString()), expected);
+  });
+  fc.assert(property, { seed: 715 });
+});

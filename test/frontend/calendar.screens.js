@@ -1,5 +1,5 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { addDays, dateIn } from '#domain/rules/stays.js';
+import { addDays, getDateInZone } from '#domain/rules/stays.js';
 import { PHONE_WIDTHS } from '@/components/calendar/geometry';
 import { formatDate } from '@/locales/format';
 import { launch, press, see, signIn, type } from './support/app';
@@ -7,7 +7,7 @@ import { newStay } from './support/server';
 
 const TIME_ZONE = 'Europe/Lisbon';
 
-const getDate = (inDays) => addDays(dateIn(TIME_ZONE, Date.now()), inDays);
+const getDate = (inDays) => addDays(getDateInZone(TIME_ZONE, Date.now()), inDays);
 
 /** Signs in to a workspace where Lucía arrives today, with `otherStays` of three nights in the same apartment. */
 async function openCalendar(...otherStays) {

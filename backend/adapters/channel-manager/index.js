@@ -1,5 +1,5 @@
 import { defineText } from '#domain/locales/texts.js';
-import { addDays, dateIn } from '#domain/rules/stays.js';
+import { addDays, getDateInZone } from '#domain/rules/stays.js';
 import { listOf } from '../http-client.js';
 import { failedCheck } from '../outcomes.js';
 import { createClient, parseResponse } from './client.js';
@@ -95,7 +95,7 @@ export function createChannelManager({ apiUrl, http }) {
 
     // The filter works by day in an undocumented time zone, so it starts one day early.
     listChangedBookings: (credentials, since) =>
-      listBookings(credentials, { modifiedFrom: addDays(dateIn(SERVICE_TIME_ZONE, since), -1) }),
+      listBookings(credentials, { modifiedFrom: addDays(getDateInZone(SERVICE_TIME_ZONE, since), -1) }),
 
     /** Null when the booking was deleted. */
     async getBooking(credentials, externalBookingId) {

@@ -7,8 +7,8 @@ export { composeDeletionEmail, composeInviteEmail, composeOwnershipEmail } from 
 export { createOperator } from './operator.js';
 export { createThrottle } from './throttle.js';
 
-/** Mails a member once the transaction has committed: `{ to, subject, body, action }`. */
-export const sendLetter = (tx, letter) => tx.enqueue('send_letter', letter);
+/** Sends `email` (`{ to, subject, body, action }`) from the server's address once `tx` has committed. */
+export const enqueueEmail = (tx, email) => tx.enqueue('send_letter', email);
 
 export function accessFeature(context) {
   const { db, clock, adapters, log } = context;
@@ -17,10 +17,10 @@ export function accessFeature(context) {
     routes: (app) => addDeviceRoutes(app, context),
 
     outsideJobs: {
-      async send_letter(letter) {
-        const { outcome, reason } = await adapters.serverMail.send({ ...letter, branded: true });
-        if (outcome === 'retry') throw new Error(`The mail server can't take a letter now: ${reason}`);
-        if (outcome !== 'accepted') log.warn({ reason }, 'A letter was not sent');
+      async send_letter(email) {
+        const { outcome, reason } = await adapters.serverMail.send({ ...email, branded: true });
+        if (outcome === 'retry') throw new Error(`The SMTP server deferred the email: reason=${reason}`);
+        if (outcome !== 'accepted') log.warn({ reason }, 'The SMTP server did not accept the email');
       },
     },
 

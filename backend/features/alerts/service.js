@@ -5,7 +5,7 @@ import { getMemberLanguage, members } from '#domain/records/members.js';
 import { workspaces } from '#domain/records/workspaces.js';
 import { alertChannelsOf, mayHearOf } from '#domain/rules/alerts.js';
 import { systemOf } from '../../core/db/transaction.js';
-import { sendLetter } from '../access/index.js';
+import { enqueueEmail } from '../access/index.js';
 import { noteHealth, openConnection } from '../connections/index.js';
 import { formatAlert } from './wording.js';
 
@@ -51,7 +51,7 @@ export function notifyMember(tx, member, channels, { text, letter }) {
   const mail = { ...letter, to: member.email };
   const bySms = channels.includes('sms') && Boolean(member.phone);
   const byEmail = channels.includes('email') || (channels.includes('sms') && !member.phone);
-  if (byEmail) sendLetter(tx, mail);
+  if (byEmail) enqueueEmail(tx, mail);
   if (!bySms) return;
   const alert = { to: member.phone, body: text, fallback: byEmail ? null : mail };
   tx.enqueue('text_alert', alert, { queue: `text alerts ${tx.workspaceId}` });
@@ -65,7 +65,7 @@ export async function textAlert(context, { workspaceId, to, body, fallback }) {
   const result = connection && (await adapters.sms.send(connection.credentials, { to, body }));
   if (result?.outcome === 'accepted') return;
   await store.write(system, async (tx) => {
-    if (fallback) sendLetter(tx, fallback);
+    if (fallback) enqueueEmail(tx, fallback);
     if (result) await noteHealth(tx, 'sms', 'sending', result.reason);
   });
 }

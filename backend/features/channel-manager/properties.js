@@ -1,5 +1,5 @@
 import { externalProperties } from '#domain/records/external-properties.js';
-import { dateIn } from '#domain/rules/stays.js';
+import { getDateInZone } from '#domain/rules/stays.js';
 
 export async function saveProperties(tx, listed) {
   const unlisted = new Map((await tx.select(externalProperties)).map((row) => [row.externalId, row]));
@@ -23,7 +23,7 @@ export async function refreshProperties({ adapter, credentials, write }) {
 export async function trackPendingBooking(tx, propertyId, { externalId, cancelled, fields }) {
   const property = await tx.get(externalProperties, propertyId);
   if (property.importStatus === 'ignored' || property.dismissedBookingIds.includes(externalId)) return;
-  const isUpcomingStay = !cancelled && !fields.blocked && fields.checkOut >= dateIn('UTC', tx.now);
+  const isUpcomingStay = !cancelled && !fields.blocked && fields.checkOut >= getDateInZone('UTC', tx.now);
   const ids = new Set(property.pendingBookingIds);
   if (isUpcomingStay) ids.add(externalId);
   else ids.delete(externalId);

@@ -1,7 +1,7 @@
 import { apartments } from '#domain/records/apartments.js';
 import { bookings } from '#domain/records/bookings.js';
 import { externalProperties } from '#domain/records/external-properties.js';
-import { mergeExternalBooking } from '#domain/rules/external-bookings.js';
+import { getFallbackName, mergeExternalBooking } from '#domain/rules/external-bookings.js';
 import { foldText } from '#domain/rules/text.js';
 import { addBooking } from '../bookings/index.js';
 import { trackPendingBooking } from './properties.js';
@@ -48,7 +48,7 @@ function createBooking(tx, external, { apartment, property, isImport }) {
   return addBooking(tx, {
     apartmentId: apartment.id,
     source: 'other',
-    guestName: external.fields.blocked ? 'Blocked' : 'Guest',
+    guestName: getFallbackName(external.fields),
     ...(property?.currency && { currency: property.currency }),
     ...getOrigin(tx, external, property, isImport),
     ...mergeExternalBooking(undefined, external),

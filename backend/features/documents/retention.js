@@ -1,5 +1,5 @@
 import { workspaces } from '#domain/records/workspaces.js';
-import { dateIn } from '#domain/rules/stays.js';
+import { getDateInZone } from '#domain/rules/stays.js';
 import { systemOf } from '../../core/db/transaction.js';
 
 // Bounds how long one transaction holds the workspace's write lock.
@@ -22,7 +22,7 @@ async function deleteExpiredBatch(tx, table) {
   if (!workspace) return 0;
   const rows = await tx.query(
     `delete from ${table} where id in (${SELECT_EXPIRED_IDS[table]} limit ${BATCH_SIZE}) returning id`,
-    [workspace.documentRetentionMonths, dateIn(workspace.timeZone, tx.now)],
+    [workspace.documentRetentionMonths, getDateInZone(workspace.timeZone, tx.now)],
   );
   return rows.length;
 }

@@ -2,7 +2,7 @@ import { apartments } from '#domain/records/apartments.js';
 import { bookings } from '#domain/records/bookings.js';
 import { workspaces } from '#domain/records/workspaces.js';
 import { codeWindow } from '#domain/rules/guest-page.js';
-import { dateIn } from '#domain/rules/stays.js';
+import { getDateInZone } from '#domain/rules/stays.js';
 import { galleryOf } from '../photos/index.js';
 
 async function loadHome(tx, apartmentId) {
@@ -27,7 +27,7 @@ export async function loadStay(tx, bookingId) {
   const { apartment } = home;
   const stays = await tx.select(bookings, 'apartment_id = $1 and check_out >= $2 and check_in <= $3', [
     apartment.id,
-    dateIn(apartment.timeZone, tx.now),
+    getDateInZone(apartment.timeZone, tx.now),
     booking.checkIn,
   ]);
   const codes = codeWindow({ booking, apartment, stays }, tx.now);

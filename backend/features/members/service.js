@@ -2,7 +2,7 @@ import { defineText } from '#domain/locales/texts.js';
 import { getMemberLanguage, getResendDelay, members, NO_ACCESS } from '#domain/records/members.js';
 import { workspaces } from '#domain/records/workspaces.js';
 import { conflict, invalid, tooMany } from '../../core/refusals.js';
-import { composeInviteEmail, sendLetter } from '../access/index.js';
+import { composeInviteEmail, enqueueEmail } from '../access/index.js';
 import { reassignOpenTasks } from '../tasks/index.js';
 
 async function checkApartments(tx, { apartmentIds = [] }) {
@@ -16,7 +16,7 @@ async function sendInvite(tx, member, publicUrl) {
     tx.get(members, tx.memberId),
     tx.get(workspaces, tx.workspaceId),
   ]);
-  sendLetter(tx, {
+  enqueueEmail(tx, {
     to: member.email,
     ...composeInviteEmail(getMemberLanguage(member), {
       inviter: inviter.displayName,

@@ -1,5 +1,5 @@
 import { tasks } from '#domain/records/tasks.js';
-import { checkInInstant, dateIn, isActiveStay } from '#domain/rules/stays.js';
+import { checkInInstant, getDateInZone, isActiveStay } from '#domain/rules/stays.js';
 import { isTaskOpen } from '#domain/rules/tasks.js';
 import { changesFields } from '../../core/db/changed-fields.js';
 import { isAssignable } from './assignment.js';
@@ -50,7 +50,7 @@ async function planCheckOutClean(tx, stay) {
   const [clean] = await tx.select(tasks, 'booking_id = $1 and automatic', [stay.booking.id]);
   if (clean?.status === 'done') await flagOutdatedClean(tx, clean, stay);
   else if (clean) await moveCheckOutClean(tx, clean, stay);
-  else if (stay.booking.checkOut >= dateIn(stay.apartment.timeZone, tx.now))
+  else if (stay.booking.checkOut >= getDateInZone(stay.apartment.timeZone, tx.now))
     await createCheckOutClean(tx, stay);
 }
 

@@ -1,7 +1,7 @@
 import { apartments } from '#domain/records/apartments.js';
 import { bookings } from '#domain/records/bookings.js';
 import { tasks } from '#domain/records/tasks.js';
-import { checkOutInstant, dateIn, isActiveStay } from '#domain/rules/stays.js';
+import { checkOutInstant, getDateInZone, isActiveStay } from '#domain/rules/stays.js';
 import { isTaskOpen } from '#domain/rules/tasks.js';
 import { isAssignable } from './assignment.js';
 
@@ -53,7 +53,7 @@ export async function moveCheckOutClean(tx, clean, stay) {
   const changesApartment = clean.apartmentId !== apartment.id;
   if (checkOutAt === clean.checkOutAt && !changesApartment) return;
 
-  const isInFuture = booking.checkOut > dateIn(apartment.timeZone, tx.now);
+  const isInFuture = booking.checkOut > getDateInZone(apartment.timeZone, tx.now);
   const mustRestart = isTaskOpen(clean) && (changesApartment || isInFuture);
   await tx.update(tasks, clean.id, {
     checkOutAt,
@@ -66,7 +66,8 @@ export async function moveCheckOutClean(tx, clean, stay) {
 /** A done clean never moves. It is flagged when its guests now leave on a later day, or from another apartment. */
 export function flagOutdatedClean(tx, clean, { booking, apartment }) {
   const isOutdated =
-    clean.apartmentId !== apartment.id || dateIn(apartment.timeZone, clean.finishedAt) < booking.checkOut;
+    clean.apartmentId !== apartment.id ||
+    getDateInZone(apartment.timeZone, clean.finishedAt) < booking.checkOut;
   return tx.update(tasks, clean.id, { extraCleanReason: isOutdated ? 'extended' : null });
 }
 

@@ -1,5 +1,5 @@
 import { tasks } from '#domain/records/tasks.js';
-import { addDays, checkInInstant, dateIn } from '#domain/rules/stays.js';
+import { addDays, checkInInstant, getDateInZone } from '#domain/rules/stays.js';
 import { selectOpenTasks } from './assignment.js';
 
 const ARRIVALS_SINCE = `
@@ -12,7 +12,7 @@ const getReferenceInstant = (task) => task.checkOutAt ?? task.dueAt;
 /** A check-out clean or a check-in belongs to that day's arrival whatever its time. Other tasks precede theirs. */
 function findNextArrival(task, arrivals, apartment) {
   if (!task.automatic && task.type !== 'check_in') return arrivals.find(({ at }) => at >= task.dueAt);
-  const date = dateIn(apartment.timeZone, Date.parse(getReferenceInstant(task)));
+  const date = getDateInZone(apartment.timeZone, Date.parse(getReferenceInstant(task)));
   return arrivals.find(({ checkIn }) => checkIn >= date);
 }
 

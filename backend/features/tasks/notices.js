@@ -3,7 +3,7 @@ import { getMemberLanguage, isHost, members } from '#domain/records/members.js';
 import { tasks } from '#domain/records/tasks.js';
 import { workspaces } from '#domain/records/workspaces.js';
 import { ascending } from '#domain/rules/order.js';
-import { dateIn, daysBetween } from '#domain/rules/stays.js';
+import { getDateInZone, daysBetween } from '#domain/rules/stays.js';
 import { getDueDate } from '#domain/rules/tasks.js';
 import { notifyMember } from '../alerts/index.js';
 import { formatTaskNotice } from './notice-text.js';
@@ -57,7 +57,10 @@ async function claimChanges(tx, memberId) {
   function describeAssignment(assignment) {
     if (!assignment) return null;
     const apartment = apartmentList.find(({ id }) => id === assignment.apartmentId);
-    const dayOffset = daysBetween(dateIn(apartment.timeZone, tx.now), getDueDate(assignment, apartment));
+    const dayOffset = daysBetween(
+      getDateInZone(apartment.timeZone, tx.now),
+      getDueDate(assignment, apartment),
+    );
     return { ...assignment, apartment, dayOffset };
   }
 

@@ -3,7 +3,7 @@ import { canBecomeOwner, getMemberLanguage, members } from '#domain/records/memb
 import { createDeletionSchema, workspaces } from '#domain/records/workspaces.js';
 import { parse } from '../../core/http/validation.js';
 import { forbidden, invalid } from '../../core/refusals.js';
-import { composeDeletionEmail, composeOwnershipEmail, sendLetter } from '../access/index.js';
+import { composeDeletionEmail, composeOwnershipEmail, enqueueEmail } from '../access/index.js';
 
 // Spread into the payload of a job that has to outlive its workspace.
 const WITHOUT_WORKSPACE = { workspaceId: null };
@@ -25,7 +25,10 @@ export async function transferOwnership(tx, id, memberId, publicUrl) {
     const previous = await tx.update(members, workspace.ownerId, { role: 'manager' });
     await tx.update(members, memberId, { role: 'owner' });
     const details = { ownerName: previous.displayName, workspaceName: workspace.name, publicUrl };
-    sendLetter(tx, { to: successor.email, ...composeOwnershipEmail(getMemberLanguage(successor), details) });
+    enqueueEmail(tx, {
+      to: successor.email,
+      ...composeOwnershipEmail(getMemberLanguage(successor), details),
+    });
     return tx.update(workspaces, id, { ownerId: memberId });
   });
 }
@@ -44,7 +47,7 @@ export async function deleteWorkspace(tx, id, confirmation) {
   const details = { ownerName: owner.displayName, workspaceName: workspace.name };
   for (const member of team) {
     const content = composeDeletionEmail(getMemberLanguage(member), details);
-    sendLetter(tx, { to: member.email, ...content, ...WITHOUT_WORKSPACE });
+    enqueueEmail(tx, { to: member.email, ...content, ...WITHOUT_WORKSPACE });
   }
   return { status: 'deleted' };
 }

@@ -1,4 +1,5 @@
-import { dateIn, daysBetween, isCancelled } from '#domain/rules/stays.js';
+import { hasFallbackName } from '#domain/rules/external-bookings.js';
+import { getDateInZone, daysBetween, isCancelled } from '#domain/rules/stays.js';
 import { defineText, t } from '@/locales';
 
 export const SOURCES = {
@@ -28,10 +29,14 @@ export const STAY_PHASES = {
   past: { label: defineText('Past') },
 };
 
+/** The name to show for `booking`. Unlike a real `guestName`, a fallback name is translated. */
+export const getGuestName = (booking) =>
+  hasFallbackName(booking) ? t(booking.guestName) : booking.guestName;
+
 /** Where a stay stands on the apartment's today: "arrives today", "staying", "left 3 days ago". */
 export function stayTiming(booking, apartment, now) {
   if (isCancelled(booking)) return t('cancelled');
-  const today = dateIn(apartment.timeZone, now);
+  const today = getDateInZone(apartment.timeZone, now);
   const [toArrival, toDeparture] = [
     daysBetween(today, booking.checkIn),
     daysBetween(today, booking.checkOut),

@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { dateIn, daysBetween } from '#domain/rules/stays.js';
+import { getDateInZone, daysBetween } from '#domain/rules/stays.js';
 import { defineText, t } from '@/locales';
 import { formatDate } from '@/locales/format';
 
@@ -30,9 +30,9 @@ export function sendClock({ scheduledAt }, { timeZone }) {
 
 /** "Queued for 13:00", "Queued for Thu 15 Jul, 13:00", "Paused" or "Skipped". */
 export function standingOf(message, apartment, { now, paused }) {
-  const day = dateIn(apartment.timeZone, message.scheduledAt);
+  const day = getDateInZone(apartment.timeZone, message.scheduledAt);
   const clock = sendClock(message, apartment);
-  const when = day === dateIn(apartment.timeZone, now) ? clock : `${formatDate(day)}, ${clock}`;
+  const when = day === getDateInZone(apartment.timeZone, now) ? clock : `${formatDate(day)}, ${clock}`;
   if (message.status === 'skipped') return t('Skipped, was due {{when}}', { when });
   return paused ? t('Paused, due {{when}}', { when }) : t('Queued for {{when}}', { when });
 }

@@ -2,7 +2,7 @@ import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { getArrivalMessageState, isActiveClean, layOutBookings } from '#domain/rules/calendar.js';
 import { ascending } from '#domain/rules/order.js';
-import { checkInInstant, dateIn, isActiveStay } from '#domain/rules/stays.js';
+import { checkInInstant, getDateInZone, isActiveStay } from '#domain/rules/stays.js';
 import { getReadiness } from '#domain/rules/tasks.js';
 import { selectApartmentsByName } from './apartments';
 import { findRecordsBy, selectPartitions, selectRecordGroups, selectRecords } from './records';
@@ -30,7 +30,7 @@ export const selectOpenClashes = createSelector(
   (_, now) => now,
   (rows, now) =>
     rows.flatMap(({ apartment, clashes }) =>
-      clashes.filter((clash) => clash.checkOut > dateIn(apartment.timeZone, now)),
+      clashes.filter((clash) => clash.checkOut > getDateInZone(apartment.timeZone, now)),
     ),
   LAST_RESULT_ONLY,
 );

@@ -1,6 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { isOver, isScheduled, wasMissed } from '#domain/rules/schedule.js';
-import { getLocalDate } from '#domain/rules/tasks.js';
+import { getDateInZone } from '#domain/rules/stays.js';
 import { sortByField } from './arrays';
 import { recordsWhere, selectApartmentsById, selectBookingsById, whoseStay } from './where';
 
@@ -8,7 +8,7 @@ import { recordsWhere, selectApartmentsById, selectBookingsById, whoseStay } fro
 const entriesOf = (select) =>
   createSelector(select, selectBookingsById, selectApartmentsById, (messages, bookings, apartments) => {
     // Thousands of messages share a few hundred times.
-    const getDay = weakMapMemoize((timeZone, instant) => getLocalDate(Date.parse(instant), timeZone));
+    const getDay = weakMapMemoize(getDateInZone);
     const entries = [];
     for (const message of sortByField(messages, 'scheduledAt')) {
       const booking = bookings.get(message.bookingId);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { isExternal } from '#domain/rules/external-bookings.js';
-import { dateIn } from '#domain/rules/stays.js';
+import { getDateInZone } from '#domain/rules/stays.js';
 import { ChoiceSheet } from '@/components/modals';
 import { IconButton } from '@/components/ui';
 import { useConfirm } from '@/contexts/FeedbackContext';
@@ -59,7 +59,7 @@ export default function BookingMenu({ booking, apartment }) {
   const setStatus = useSetStatus(booking);
   const confirm = useConfirm();
   const open = useOpen();
-  const today = dateIn(apartment.timeZone, useNow());
+  const today = getDateInZone(apartment.timeZone, useNow());
 
   const confirmCancellation = () =>
     confirm({

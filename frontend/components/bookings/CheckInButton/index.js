@@ -1,5 +1,5 @@
 import { useTransition } from 'react';
-import { dateIn, getDueStatus } from '#domain/rules/stays.js';
+import { getDateInZone, getDueStatus } from '#domain/rules/stays.js';
 import { Button } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { t } from '@/locales';
@@ -10,7 +10,7 @@ import { STATUS_ACTIONS } from '../words';
 export default function CheckInButton({ booking, apartment }) {
   const setStatus = useSetStatus(booking);
   const [isSaving, startSaving] = useTransition();
-  const dueStatus = getDueStatus(booking, dateIn(apartment.timeZone, useNow()));
+  const dueStatus = getDueStatus(booking, getDateInZone(apartment.timeZone, useNow()));
   if (!dueStatus) return null;
 
   const { label, icon } = STATUS_ACTIONS[dueStatus];

@@ -1,4 +1,4 @@
-import { dateIn } from '#domain/rules/stays.js';
+import { getDateInZone } from '#domain/rules/stays.js';
 import StuckWrite from '@/components/sync/StuckWrite';
 import TaskActions from '@/components/task-detail/TaskActions';
 import TaskChecklist from '@/components/task-detail/TaskChecklist';
@@ -20,7 +20,7 @@ function ReadyBy({ task, apartment, date }) {
   if (!task.nextArrivalAt) return null;
   if (task.type === 'check_in') return <Text variant="detail">{formatPartySize(task)}</Text>;
   const time = formatApartmentTime(task.nextArrivalAt, apartment);
-  const arrivalDate = dateIn(apartment.timeZone, task.nextArrivalAt);
+  const arrivalDate = getDateInZone(apartment.timeZone, task.nextArrivalAt);
   const deadline =
     arrivalDate === date
       ? t('Ready by {{time}}', { time })

@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { dateIn } from '#domain/rules/stays.js';
+import { getDateInZone } from '#domain/rules/stays.js';
 import { isSameDayTurnover, isTaskOpen } from '#domain/rules/tasks.js';
 import { zoneCity } from '@/components/forms/TimeZoneField';
 import { formatApartmentTime, formatRelativeDate } from '@/components/tasks/labels';
@@ -29,7 +29,7 @@ export default function TaskFacts({ task, apartment }) {
     moment.tz(task.dueAt, apartment.timeZone).utcOffset() !== moment(task.dueAt).utcOffset();
   const formatInstant = (instant) => ({
     value: formatApartmentTime(instant, apartment),
-    detail: formatRelativeDate(dateIn(apartment.timeZone, instant), today),
+    detail: formatRelativeDate(getDateInZone(apartment.timeZone, instant), today),
   });
   return (
     <>

@@ -1,4 +1,4 @@
-import { dateIn } from '#domain/rules/stays.js';
+import { getDateInZone } from '#domain/rules/stays.js';
 import { isTaskStarted } from '#domain/rules/day-plan.js';
 import StuckWrite from '@/components/sync/StuckWrite';
 import { formatApartmentTime, formatRelativeDate, getTaskTitle } from '@/components/tasks/labels';
@@ -23,7 +23,7 @@ function useProgressText(task, apartment) {
   if (task.status !== 'done') return null;
   return dotted(
     finisher?.displayName,
-    formatRelativeDate(dateIn(apartment.timeZone, task.finishedAt), today),
+    formatRelativeDate(getDateInZone(apartment.timeZone, task.finishedAt), today),
     formatApartmentTime(task.finishedAt, apartment),
   );
 }
