@@ -1,4 +1,4 @@
-import { addDays, getDateInZone, nightsOf } from '#domain/rules/stays.js';
+import { addDays, getDateInZone, countNights } from '#domain/rules/stays.js';
 
 // Apartment, guest, language, source, days until check-in, nights, status.
 const SPECIAL_STAYS = [
@@ -93,7 +93,7 @@ export async function seedCalendar({ clock }, { owner, apartments, bookings }) {
       ...stay,
       guestEmail: `guest${index + 1}@example.org`,
       adults: 2,
-      price: nightsOf(stay) * NIGHTLY_PRICE,
+      price: countNights(stay) * NIGHTLY_PRICE,
     });
   }
 }

@@ -1,5 +1,5 @@
 import { defineText } from '../locales/texts.js';
-import { nightsOf } from '../rules/stays.js';
+import { countNights } from '../rules/stays.js';
 import { defineRecord } from './define.js';
 import {
   currency,
@@ -43,9 +43,9 @@ export const bookings = defineRecord({
     ...(guestEmail !== undefined && { hasEmail: guestEmail !== null }),
   }),
   check(booking) {
-    if (nightsOf(booking) < 1) return { checkOut: defineText('Check-out must be after check-in.') };
+    if (countNights(booking) < 1) return { checkOut: defineText('Check-out must be after check-in.') };
     // The limit catches typing errors. A longer booking from the channel manager is real.
-    if (nightsOf(booking) > MAX_NIGHTS && !booking.externalBookingId)
+    if (countNights(booking) > MAX_NIGHTS && !booking.externalBookingId)
       return { checkOut: defineText('A stay can last two years at most.') };
   },
   event: 'booking.upserted',

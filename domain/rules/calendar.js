@@ -1,7 +1,7 @@
 import { canRetry } from './message-status.js';
 import { ascending } from './order.js';
 import { isPlanned, wasMissed } from './schedule.js';
-import { daysBetween, isCancelled, nightsOf, shareNight, staysClash } from './stays.js';
+import { daysBetween, isCancelled, countNights, hasSharedNight, isDoubleBooking } from './stays.js';
 
 /** Gives each of `sortedBookings` (ascending `checkIn`) the lowest lane index that is free for all its nights. */
 function assignLanes(sortedBookings) {
@@ -21,7 +21,7 @@ function findClashes(sortedBookings) {
   let ongoing = [];
   for (const second of sortedBookings) {
     ongoing = ongoing.filter((booking) => booking.checkOut > second.checkIn);
-    for (const first of ongoing.filter((booking) => staysClash(booking, second))) {
+    for (const first of ongoing.filter((booking) => isDoubleBooking(booking, second))) {
       clashes.push({
         id: `${first.id} ${second.id}`,
         apartmentId: second.apartmentId,
@@ -47,7 +47,7 @@ export function layOutBookings(bookings) {
 
   const replaced = [];
   for (const booking of sorted.filter(isCancelled)) {
-    if (fullBars.some((bar) => shareNight(bar.booking, booking))) replaced.push(booking);
+    if (fullBars.some((bar) => hasSharedNight(bar.booking, booking))) replaced.push(booking);
     else fullBars.push({ booking, lane: 0 });
   }
   const { bars: compactBars, laneCount: compactLaneCount } = assignLanes(replaced);
@@ -68,7 +68,7 @@ export function layOutBookings(bookings) {
 /** A stay's `start` and `length` in day columns, from midday to midday. Column 0 is `originDate`. */
 export const getColumnSpan = (stay, originDate) => ({
   start: daysBetween(originDate, stay.checkIn) + 0.5,
-  length: nightsOf(stay),
+  length: countNights(stay),
 });
 
 /** Whether any part of the stay's bar lies in the columns from `firstDate` through `lastDate`. */

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import { isOver } from './schedule.js';
-import { checkInInstant, checkOutInstant, DATE_FORMAT, isActiveStay } from './stays.js';
+import { getCheckInInstant, getCheckOutInstant, DATE_FORMAT, isActiveStay } from './stays.js';
 
 const HOUR_MS = 3_600_000;
 
@@ -19,10 +19,10 @@ export function codeWindow({ booking, apartment, stays }, now) {
   const hasEnded = (stay) => !isActiveStay(stay) || isOver({ booking: stay, apartment }, now);
   if (hasEnded(booking)) return { state: 'over' };
 
-  const checkIn = checkInInstant(booking, apartment);
+  const checkIn = getCheckInInstant(booking, apartment);
   const departures = stays
     .filter((other) => arrivalOrder(other) < arrivalOrder(booking) && !hasEnded(other))
-    .map((other) => checkOutInstant(other, apartment));
+    .map((other) => getCheckOutInstant(other, apartment));
   const usual = checkIn - apartment.codeLeadHours * HOUR_MS;
   // A stay that runs past this check-in is a clash for the host to settle, so its end is no promise to this guest.
   const opensAt = moment.tz(Math.max(usual, ...departures.filter((at) => at <= checkIn)), apartment.timeZone);

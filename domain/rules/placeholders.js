@@ -4,7 +4,7 @@ import { dateInLanguage, timeInLanguage } from './guest-dates.js';
 import { STAY_LINK_MARK } from './guest-page.js';
 import { chooseLanguage } from './language.js';
 import { listingText } from './listing-texts.js';
-import { nightsOf } from './stays.js';
+import { countNights } from './stays.js';
 import { isolatedIn } from './text.js';
 
 /** Each placeholder's label, and its value for a stay: `{ booking, apartment, hostName }`. */
@@ -41,7 +41,7 @@ export const PLACEHOLDERS = {
     label: defineText('Access instructions'),
     value: ({ apartment }, language) => listingText(apartment, 'accessInstructions', language).text,
   },
-  nights: { label: defineText('Nights'), value: ({ booking }) => String(nightsOf(booking)) },
+  nights: { label: defineText('Nights'), value: ({ booking }) => String(countNights(booking)) },
   guest_name: { label: defineText('Full name'), value: ({ booking }) => booking.guestName },
   host_name: { label: defineText('Your name'), value: ({ hostName }) => hostName },
 };

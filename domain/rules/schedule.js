@@ -1,5 +1,5 @@
 import { defineText } from '../locales/texts.js';
-import { checkInInstant, checkOutInstant, isActiveStay } from './stays.js';
+import { getCheckInInstant, getCheckOutInstant, isActiveStay } from './stays.js';
 
 const HOUR_MS = 3_600_000;
 
@@ -10,10 +10,10 @@ export const MAX_OFFSET_HOURS = 720;
 
 const ANCHORS = {
   booking_confirmed: (booking) => new Date(booking.bookedAt),
-  before_checkin: checkInInstant,
-  after_checkin: checkInInstant,
-  before_checkout: checkOutInstant,
-  after_checkout: checkOutInstant,
+  before_checkin: getCheckInInstant,
+  after_checkin: getCheckInInstant,
+  before_checkout: getCheckOutInstant,
+  after_checkout: getCheckOutInstant,
 };
 
 export const TRIGGERS = ['manual', ...Object.keys(ANCHORS)];
@@ -36,7 +36,8 @@ export function sendTimeOf({ trigger, offsetHours }, { booking, apartment }) {
 
 /** Nobody is greeted for a booking older than the template or the channel manager's `connectedAt`, or for a past stay. */
 function isNewTo(template, { booking, apartment, connectedAt }) {
-  if (booking.imported || Date.parse(booking.bookedAt) >= checkOutInstant(booking, apartment)) return false;
+  if (booking.imported || Date.parse(booking.bookedAt) >= getCheckOutInstant(booking, apartment))
+    return false;
   const starts = [template.createdAt, booking.externalBookingId && connectedAt].filter(Boolean);
   return starts.every((start) => booking.bookedAt >= start);
 }
@@ -49,7 +50,7 @@ export const appliesTo = (template, stay) =>
   (template.trigger !== 'booking_confirmed' || isNewTo(template, stay));
 
 export const isOver = ({ booking, apartment }, now) =>
-  booking.status === 'checked_out' || now >= checkOutInstant(booking, apartment);
+  booking.status === 'checked_out' || now >= getCheckOutInstant(booking, apartment);
 
 /** Whether a message that was due `at` may go now. */
 export const mayStillGo = (template, stay, at, now) =>

@@ -16,15 +16,15 @@ export const addDays = (date, days) => moment.utc(new Date(date)).add(days, 'day
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / 86_400_000;
 
-export const nightsOf = ({ checkIn, checkOut }) => daysBetween(checkIn, checkOut);
+export const countNights = ({ checkIn, checkOut }) => daysBetween(checkIn, checkOut);
 
-const instantOf = (date, time, timeZone) => moment.tz(`${date} ${time}`, timeZone).toDate();
+const toInstant = (date, time, timeZone) => moment.tz(`${date} ${time}`, timeZone).toDate();
 
-export const checkInInstant = (booking, apartment) =>
-  instantOf(booking.checkIn, apartment.checkInTime, apartment.timeZone);
+export const getCheckInInstant = (booking, apartment) =>
+  toInstant(booking.checkIn, apartment.checkInTime, apartment.timeZone);
 
-export const checkOutInstant = (booking, apartment) =>
-  instantOf(booking.checkOut, apartment.checkOutTime, apartment.timeZone);
+export const getCheckOutInstant = (booking, apartment) =>
+  toInstant(booking.checkOut, apartment.checkOutTime, apartment.timeZone);
 
 export const isCancelled = (booking) => booking.status === 'cancelled';
 
@@ -32,7 +32,7 @@ export const isCancelled = (booking) => booking.status === 'cancelled';
 export const isActiveStay = (booking) => !isCancelled(booking) && !booking.blocked;
 
 /** 'upcoming', 'current' (from the day of arrival through the day of departure) or 'past'. */
-export function stayPhase({ checkIn, checkOut }, today) {
+export function getStayPhase({ checkIn, checkOut }, today) {
   if (today < checkIn) return 'upcoming';
   return today > checkOut ? 'past' : 'current';
 }
@@ -44,19 +44,23 @@ export function getDueStatus({ status, checkIn, checkOut }, today) {
   return today === checkOut ? 'checked_out' : 'checked_in';
 }
 
-export const shareNight = (a, b) => a.checkIn < b.checkOut && b.checkIn < a.checkOut;
+export const hasSharedNight = (a, b) => a.checkIn < b.checkOut && b.checkIn < a.checkOut;
 
-/** Two stays clash when they share a night. A same-day turnover is no clash. */
-export const staysClash = (a, b) =>
-  a.id !== b.id && a.apartmentId === b.apartmentId && isActiveStay(a) && isActiveStay(b) && shareNight(a, b);
+/** Whether two active stays share a night in one apartment. A same-day turnover shares none. */
+export const isDoubleBooking = (a, b) =>
+  a.id !== b.id &&
+  a.apartmentId === b.apartmentId &&
+  isActiveStay(a) &&
+  isActiveStay(b) &&
+  hasSharedNight(a, b);
 
 /**
  * Which of one guest's stays a message is about: the current one, else the nearest, and null for a tie.
  * Cancelled stays count only when the guest has no other. Each stay brings its apartment's `timeZone`.
  */
-export function stayForMessage(stays, instant) {
-  const standing = stays.filter((stay) => !isCancelled(stay));
-  const [nearest, next] = (standing.length > 0 ? standing : stays)
+export function findStayForMessage(stays, instant) {
+  const uncancelled = stays.filter((stay) => !isCancelled(stay));
+  const [nearest, next] = (uncancelled.length > 0 ? uncancelled : stays)
     .map((stay) => {
       const today = getDateInZone(stay.timeZone, instant);
       return { stay, days: Math.max(0, daysBetween(today, stay.checkIn), daysBetween(stay.checkOut, today)) };

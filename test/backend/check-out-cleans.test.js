@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
 import { ascending } from '#domain/rules/order.js';
-import { addDays, checkInInstant, checkOutInstant, isActiveStay } from '#domain/rules/stays.js';
+import { addDays, getCheckInInstant, getCheckOutInstant, isActiveStay } from '#domain/rules/stays.js';
 import { startTestServer } from '../support/server.js';
 import { createTaskFixture, listTasks } from '../support/tasks.js';
 import { addApartment, loadAll } from '../support/workspace.js';
@@ -220,8 +220,8 @@ function assertCleanMatchesBooking(clean, booking, records) {
     ...clean,
     status: 'todo',
     apartmentId: apartment.id,
-    dueAt: checkOutInstant(booking, apartment).toISOString(),
-    nextArrivalAt: nextStay ? checkInInstant(nextStay, apartment).toISOString() : null,
+    dueAt: getCheckOutInstant(booking, apartment).toISOString(),
+    nextArrivalAt: nextStay ? getCheckInInstant(nextStay, apartment).toISOString() : null,
     nextGuestCount: nextStay ? nextStay.adults : null,
   });
 }

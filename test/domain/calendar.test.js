@@ -8,7 +8,7 @@ import {
   isNightFree,
   layOutBookings,
 } from '#domain/rules/calendar.js';
-import { addDays, DATE_FORMAT, getDateInZone, nightsOf } from '#domain/rules/stays.js';
+import { addDays, DATE_FORMAT, getDateInZone, countNights } from '#domain/rules/stays.js';
 
 const ORIGIN_DATE = '2027-10-15';
 
@@ -33,7 +33,7 @@ const checkProperty = (assertion) =>
   fc.assert(fc.property(bookingLists, assertion), { seed: 6, numRuns: 200 });
 
 const listNights = (stay) =>
-  Array.from({ length: nightsOf(stay) }, (_, index) => addDays(stay.checkIn, index));
+  Array.from({ length: countNights(stay) }, (_, index) => addDays(stay.checkIn, index));
 const listSharedNights = (a, b) => listNights(a).filter((night) => night >= b.checkIn && night < b.checkOut);
 const listPairs = (items) =>
   items.flatMap((first, index) => items.slice(index + 1).map((second) => [first, second]));

@@ -7,7 +7,7 @@ import { chooseLanguage } from '#domain/rules/language.js';
 import { applyEdit, keepLatest } from '#domain/rules/merge.js';
 import { movesForward } from '#domain/rules/message-status.js';
 import { fillIn } from '#domain/rules/placeholders.js';
-import { stayForMessage } from '#domain/rules/stays.js';
+import { findStayForMessage } from '#domain/rules/stays.js';
 
 const SEEDED = { seed: 2027, numRuns: 200 };
 const withShuffle = (items) =>
@@ -79,7 +79,7 @@ test('edits end in the same record in any order of arrival', () => {
 test('a message goes to the current stay, else the nearest, and to none on a tie', () => {
   const stay = (id, checkIn, checkOut, status) => ({ id, checkIn, checkOut, status, timeZone: 'Asia/Tokyo' });
   // Already the 10th in Tokyo.
-  const pick = (...stays) => stayForMessage(stays, new Date('2027-05-09T20:00:00Z'))?.id;
+  const pick = (...stays) => findStayForMessage(stays, new Date('2027-05-09T20:00:00Z'))?.id;
   const [past, next] = [stay('past', '2027-05-01', '2027-05-07'), stay('next', '2027-05-12', '2027-05-15')];
   assert.equal(pick(past, next), 'next');
   assert.equal(pick(past, next, stay('now', '2027-05-08', '2027-05-10')), 'now');

@@ -4,7 +4,7 @@ import { conversations } from '#domain/records/conversations.js';
 import { messages } from '#domain/records/messages.js';
 import { describeFiles } from '#domain/rules/attachments.js';
 import { MESSENGER_WINDOW_MS } from '#domain/rules/fallback.js';
-import { stayForMessage } from '#domain/rules/stays.js';
+import { findStayForMessage } from '#domain/rules/stays.js';
 import { receiveVerdict } from '../approvals/index.js';
 import { addIncomingAttachments } from '../attachments/index.js';
 import { advanceAttempt } from './attempts.js';
@@ -49,7 +49,7 @@ async function placeMessage(tx, event, handle, stays) {
     if (!event.automatic) await advanceAttempt(tx, answered.id, { status: 'delivered' });
     return tx.get(conversations, answered.conversation_id);
   }
-  const stay = stayForMessage(stays, tx.now);
+  const stay = findStayForMessage(stays, tx.now);
   return stay ? conversationOfStay(tx, stay.id) : unmatchedConversation(tx, handle, event.senderName);
 }
 

@@ -2,7 +2,7 @@ import { defineText } from '#domain/locales/texts.js';
 import { bookings } from '#domain/records/bookings.js';
 import { conversations } from '#domain/records/conversations.js';
 import { messages } from '#domain/records/messages.js';
-import { stayForMessage } from '#domain/rules/stays.js';
+import { findStayForMessage } from '#domain/rules/stays.js';
 import { conflict } from '../../core/refusals.js';
 import { editBooking } from '../bookings/index.js';
 import { handleOf, kindOfHandle, senderOf, staysOf } from './handles.js';
@@ -105,7 +105,7 @@ export async function followGuestContact(tx, { before, after }) {
   for (const field of changed) if (before?.[field]) dropLink(tx, after.id, handleOf(before[field]));
   for (const handle of changed.filter((field) => after[field]).map((field) => handleOf(after[field]))) {
     const unmatched = await findUnmatched(tx, handle);
-    if (unmatched && stayForMessage(await staysOf(tx, handle), tx.now)?.id === after.id) {
+    if (unmatched && findStayForMessage(await staysOf(tx, handle), tx.now)?.id === after.id) {
       await joinStay(tx, unmatched, after.id);
     }
   }

@@ -1,5 +1,5 @@
 import { tasks } from '#domain/records/tasks.js';
-import { checkInInstant, getDateInZone, isActiveStay } from '#domain/rules/stays.js';
+import { getCheckInInstant, getDateInZone, isActiveStay } from '#domain/rules/stays.js';
 import { isTaskOpen } from '#domain/rules/tasks.js';
 import { changesFields } from '../../core/db/changed-fields.js';
 import { isAssignable } from './assignment.js';
@@ -7,7 +7,7 @@ import { createCheckOutClean, flagOutdatedClean, loadStay, moveCheckOutClean } f
 import { updateApartmentNextArrivals } from './next-arrivals.js';
 
 const hasBegun = ({ booking, apartment }, now) =>
-  booking.status !== 'confirmed' || checkInInstant(booking, apartment) <= now;
+  booking.status !== 'confirmed' || getCheckInInstant(booking, apartment) <= now;
 
 async function cancelFutureTasks(tx, previousStay) {
   const extraCleanReason = hasBegun(previousStay, tx.now) ? 'cancelled' : null;
@@ -34,7 +34,7 @@ async function restoreTasks(tx, booking) {
 /** A check-in task keeps its offset from the arrival. */
 async function moveCheckInTasks(tx, previousStay, { booking, apartment }) {
   const shiftMs =
-    checkInInstant(booking, apartment) - checkInInstant(previousStay.booking, previousStay.apartment);
+    getCheckInInstant(booking, apartment) - getCheckInInstant(previousStay.booking, previousStay.apartment);
   const condition = `booking_id = $1 and type = 'check_in' and status <> 'done'`;
   for (const task of await tx.select(tasks, condition, [booking.id])) {
     await tx.update(tasks, task.id, {

@@ -1,7 +1,7 @@
 import { apartments } from '#domain/records/apartments.js';
 import { bookings } from '#domain/records/bookings.js';
 import { tasks } from '#domain/records/tasks.js';
-import { checkOutInstant, getDateInZone, isActiveStay } from '#domain/rules/stays.js';
+import { getCheckOutInstant, getDateInZone, isActiveStay } from '#domain/rules/stays.js';
 import { isTaskOpen } from '#domain/rules/tasks.js';
 import { isAssignable } from './assignment.js';
 
@@ -14,7 +14,7 @@ export const loadStay = async (tx, booking) => ({
 
 export const loadStayById = async (tx, bookingId) => loadStay(tx, await tx.get(bookings, bookingId));
 
-const getCheckOutAt = ({ booking, apartment }) => checkOutInstant(booking, apartment).toISOString();
+const getCheckOutAt = ({ booking, apartment }) => getCheckOutInstant(booking, apartment).toISOString();
 
 const createClean = (tx, { booking, apartment }, fields) =>
   tx.create(tasks, {

@@ -1,5 +1,5 @@
 import { tasks } from '#domain/records/tasks.js';
-import { addDays, checkInInstant, getDateInZone } from '#domain/rules/stays.js';
+import { addDays, getCheckInInstant, getDateInZone } from '#domain/rules/stays.js';
 import { selectOpenTasks } from './assignment.js';
 
 const ARRIVALS_SINCE = `
@@ -22,7 +22,7 @@ export async function updateNextArrivals(tx, apartment, taskList) {
   const [earliestInstant] = taskList.map(getReferenceInstant).sort();
   // A day earlier covers every time zone.
   const rows = await tx.query(ARRIVALS_SINCE, [apartment.id, addDays(earliestInstant, -1)]);
-  const arrivals = rows.map((row) => ({ ...row, at: checkInInstant(row, apartment).toISOString() }));
+  const arrivals = rows.map((row) => ({ ...row, at: getCheckInInstant(row, apartment).toISOString() }));
 
   for (const task of taskList) {
     const arrival = findNextArrival(task, arrivals, apartment);

@@ -33,26 +33,24 @@ export const STAY_PHASES = {
 export const getGuestName = (booking) =>
   hasFallbackName(booking) ? t(booking.guestName) : booking.guestName;
 
-/** Where a stay stands on the apartment's today: "arrives today", "staying", "left 3 days ago". */
-export function stayTiming(booking, apartment, now) {
+/** A stay relative to the date in its apartment's time zone: "arrives today", "staying", "left 3 days ago". */
+export function formatStayTiming(booking, apartment, now) {
   if (isCancelled(booking)) return t('cancelled');
   const today = getDateInZone(apartment.timeZone, now);
-  const [toArrival, toDeparture] = [
-    daysBetween(today, booking.checkIn),
-    daysBetween(today, booking.checkOut),
-  ];
-  if (toArrival > 1) return t('in {{count}} days', { count: toArrival });
-  if (toArrival >= 0) return toArrival === 0 ? t('arrives today') : t('arrives tomorrow');
-  if (toDeparture > 1) return t('staying');
-  if (toDeparture >= 0) return toDeparture === 0 ? t('leaves today') : t('leaves tomorrow');
-  return t('left {{count}} days ago', { count: -toDeparture, defaultValue_one: 'left yesterday' });
+  const daysToArrival = daysBetween(today, booking.checkIn);
+  const daysToDeparture = daysBetween(today, booking.checkOut);
+  if (daysToArrival > 1) return t('in {{count}} days', { count: daysToArrival });
+  if (daysToArrival >= 0) return daysToArrival === 0 ? t('arrives today') : t('arrives tomorrow');
+  if (daysToDeparture > 1) return t('staying');
+  if (daysToDeparture >= 0) return daysToDeparture === 0 ? t('leaves today') : t('leaves tomorrow');
+  return t('left {{count}} days ago', { count: -daysToDeparture, defaultValue_one: 'left yesterday' });
 }
 
-export const nightsText = (count) => t('{{count}} nights', { count, defaultValue_one: '1 night' });
+export const formatNights = (count) => t('{{count}} nights', { count, defaultValue_one: '1 night' });
 
-export function partyText({ adults, children }) {
-  const grownUps = t('{{count}} adults', { count: adults, defaultValue_one: '1 adult' });
+export function formatParty({ adults, children }) {
+  const adultsText = t('{{count}} adults', { count: adults, defaultValue_one: '1 adult' });
   return children > 0
-    ? `${grownUps}, ${t('{{count}} children', { count: children, defaultValue_one: '1 child' })}`
-    : grownUps;
+    ? `${adultsText}, ${t('{{count}} children', { count: children, defaultValue_one: '1 child' })}`
+    : adultsText;
 }

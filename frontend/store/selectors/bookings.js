@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { stayPhase } from '#domain/rules/stays.js';
+import { getStayPhase } from '#domain/rules/stays.js';
 import { sortByField } from './arrays';
 import { selectRecords } from './records';
 
@@ -20,7 +20,7 @@ export const selectBookingsByPhase = createSelector(
   (_, today) => today,
   (bookings, today) => {
     const phases = { current: [], upcoming: [], past: [] };
-    for (const booking of bookings) phases[stayPhase(booking, today)].push(booking);
+    for (const booking of bookings) phases[getStayPhase(booking, today)].push(booking);
     return {
       current: sortByField(phases.current, 'checkOut'),
       upcoming: sortByField(phases.upcoming, 'checkIn'),

@@ -2,7 +2,7 @@ import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { getArrivalMessageState, isActiveClean, layOutBookings } from '#domain/rules/calendar.js';
 import { ascending } from '#domain/rules/order.js';
-import { checkInInstant, getDateInZone, isActiveStay } from '#domain/rules/stays.js';
+import { getCheckInInstant, getDateInZone, isActiveStay } from '#domain/rules/stays.js';
 import { getReadiness } from '#domain/rules/tasks.js';
 import { selectApartmentsByName } from './apartments';
 import { findRecordsBy, selectPartitions, selectRecordGroups, selectRecords } from './records';
@@ -62,7 +62,7 @@ export const selectArrivalStatuses = createSelector(
   ({ arrivals }, apartments, taskPartitions, messagePartitions) => {
     const statuses = new Map();
     for (const booking of arrivals.filter(({ apartmentId }) => apartments.has(apartmentId))) {
-      const arrivalInstant = checkInInstant(booking, apartments.get(booking.apartmentId));
+      const arrivalInstant = getCheckInInstant(booking, apartments.get(booking.apartmentId));
       const tasks = findRecordsBy(taskPartitions, 'apartmentId', booking.apartmentId);
       const messages = findRecordsBy(messagePartitions, 'conversationId', booking.id);
       statuses.set(booking.id, {

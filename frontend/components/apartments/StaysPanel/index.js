@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { ascending, descending } from '#domain/rules/order.js';
-import { nightsOf, stayPhase } from '#domain/rules/stays.js';
+import { countNights, getStayPhase } from '#domain/rules/stays.js';
 import BookingRow from '@/components/bookings/BookingRow';
-import { nightsText } from '@/components/bookings/words';
+import { formatNights } from '@/components/bookings/words';
 import { Button, EmptyState, RowGroup, Section } from '@/components/ui';
 import { useOccupancy } from '@/hooks/useOccupancy';
 import { useOpen } from '@/hooks/useOpen';
@@ -22,7 +22,7 @@ function Stays({ stays, ...section }) {
           <BookingRow
             key={stay.id}
             booking={stay}
-            detail={dotted(formatStayDates(stay), nightsText(nightsOf(stay)))}
+            detail={dotted(formatStayDates(stay), formatNights(countNights(stay)))}
             onPress={() => open('booking', { id: stay.id })}
           />
         ))}
@@ -39,8 +39,8 @@ export default function StaysPanel({ apartment }) {
   const { host } = useRights();
   const { today } = useOccupancy(apartment);
   const bookings = useRecordsBy('bookings', 'apartmentId', apartment.id).filter((stay) => !stay.blocked);
-  const coming = bookings.filter((stay) => stayPhase(stay, today) !== 'past').sort(ascending('checkIn'));
-  const past = bookings.filter((stay) => stayPhase(stay, today) === 'past').sort(descending('checkOut'));
+  const coming = bookings.filter((stay) => getStayPhase(stay, today) !== 'past').sort(ascending('checkIn'));
+  const past = bookings.filter((stay) => getStayPhase(stay, today) === 'past').sort(descending('checkOut'));
   const add =
     host && !apartment.archived
       ? { label: t('Add booking'), onPress: () => open('booking-form', { apartmentId: apartment.id }) }

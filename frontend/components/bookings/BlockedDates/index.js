@@ -1,8 +1,8 @@
-import { isCancelled, nightsOf } from '#domain/rules/stays.js';
+import { isCancelled, countNights } from '#domain/rules/stays.js';
 import { Card, Notice, Pill } from '@/components/ui';
 import { t } from '@/locales';
 import StayDates from '../StayDates';
-import { nightsText } from '../words';
+import { formatNights } from '../words';
 
 /** The detail of a `blocked` booking, which has no guest. */
 export default function BlockedDates({ booking }) {
@@ -16,7 +16,7 @@ export default function BlockedDates({ booking }) {
           end={{ label: t('Free again'), date: booking.checkOut }}
           struck={isLifted}
         >
-          <Pill icon="moon" label={nightsText(nightsOf(booking))} />
+          <Pill icon="moon" label={formatNights(countNights(booking))} />
         </StayDates>
       </Card>
       {!isLifted && (

@@ -4,7 +4,7 @@ import { useNow } from '@/contexts/WorkspaceContext';
 import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { dotted, formatStayDates } from '@/locales/format';
-import { SOURCES, stayTiming } from '../words';
+import { SOURCES, formatStayTiming } from '../words';
 
 export default function BookingRow({ booking, ...rest }) {
   const apartment = useRecord('apartments', booking.apartmentId);
@@ -23,7 +23,7 @@ export default function BookingRow({ booking, ...rest }) {
             <Text variant="tag" tone={SOURCES[booking.source].tone}>
               {t(SOURCES[booking.source].label)}
             </Text>
-            <Text variant="caption">{stayTiming(booking, apartment, now)}</Text>
+            <Text variant="caption">{formatStayTiming(booking, apartment, now)}</Text>
           </Stack>
         )
       }

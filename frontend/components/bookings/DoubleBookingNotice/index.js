@@ -1,4 +1,4 @@
-import { staysClash } from '#domain/rules/stays.js';
+import { isDoubleBooking } from '#domain/rules/stays.js';
 import { Notice } from '@/components/ui';
 import { useRecordsBy } from '@/hooks/useRecords';
 import { t } from '@/locales';
@@ -7,7 +7,7 @@ import { formatStayDates } from '@/locales/format';
 /** Names a booking that shares a night with `stay`, if there is one. `onOpen(booking)` adds a button to it. */
 export default function DoubleBookingNotice({ stay, onOpen }) {
   const bookings = useRecordsBy('bookings', 'apartmentId', stay.apartmentId);
-  const overlapping = bookings.find((booking) => staysClash(stay, booking));
+  const overlapping = bookings.find((booking) => isDoubleBooking(stay, booking));
   if (!overlapping) return null;
   return (
     <Notice

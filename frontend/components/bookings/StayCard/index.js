@@ -1,16 +1,16 @@
 import { nativeLanguageName } from '#domain/rules/language.js';
-import { isCancelled, nightsOf } from '#domain/rules/stays.js';
+import { isCancelled, countNights } from '#domain/rules/stays.js';
 import { Card, Divider, Icon, Pill, Stack, Text } from '@/components/ui';
 import { t } from '@/locales';
 import { formatMoney } from '@/locales/format';
 import StayDates from '../StayDates';
-import { nightsText, partyText, SOURCES, STAY_STATUSES } from '../words';
+import { formatNights, formatParty, SOURCES, STAY_STATUSES } from '../words';
 
 /** A stay at a glance. `narrow` suits a side pane. */
 export default function StayCard({ booking, apartment, narrow, children }) {
   const source = SOURCES[booking.source];
   const status = STAY_STATUSES[booking.status];
-  const nights = <Pill icon="moon" tone="grey" label={nightsText(nightsOf(booking))} />;
+  const nights = <Pill icon="moon" tone="grey" label={formatNights(countNights(booking))} />;
   return (
     <Card>
       <Stack row wrap gap="sm">
@@ -29,7 +29,7 @@ export default function StayCard({ booking, apartment, narrow, children }) {
       <Divider />
       <Stack row gap="sm">
         <Icon name="people-outline" tone="muted" />
-        <Text grow>{partyText(booking)}</Text>
+        <Text grow>{formatParty(booking)}</Text>
         {booking.price !== null && (
           <Text variant="subheading">{formatMoney(booking.price, booking.currency)}</Text>
         )}

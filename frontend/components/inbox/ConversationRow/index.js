@@ -1,4 +1,4 @@
-import { stayTiming } from '@/components/bookings/words';
+import { formatStayTiming } from '@/components/bookings/words';
 import { CHANNEL_LOOKS, partnerName } from '@/components/messages/words';
 import { Avatar, Count, Icon, Pill, Stack, Tappable, Text } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
@@ -65,7 +65,7 @@ export default function ConversationRow({ conversation, words, timed, selected, 
               <Text
                 variant="caption"
                 style={styles.timing}
-              >{` · ${stayTiming(booking, apartment, now)}`}</Text>
+              >{` · ${formatStayTiming(booking, apartment, now)}`}</Text>
             )}
           </Stack>
           <Flag conversation={conversation} timed={timed} now={now} />

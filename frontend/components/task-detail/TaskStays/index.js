@@ -1,5 +1,5 @@
 import BookingRow from '@/components/bookings/BookingRow';
-import { partyText } from '@/components/bookings/words';
+import { formatParty } from '@/components/bookings/words';
 import { RowGroup, Section } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
 import { useStay } from '@/hooks/useStay';
@@ -21,7 +21,7 @@ export default function TaskStays({ task }) {
             key={booking.id}
             booking={booking}
             lines={2}
-            detail={dotted(formatStayDates(booking), partyText(booking))}
+            detail={dotted(formatStayDates(booking), formatParty(booking))}
             onPress={() => open('booking', { id: booking.id })}
           />
         ))}
