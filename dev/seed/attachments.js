@@ -4,7 +4,7 @@ import { attachments } from '#domain/records/attachments.js';
 import { messages } from '#domain/records/messages.js';
 import { ATTACHMENT_TYPES } from '#domain/rules/attachments.js';
 import { systemOf } from '../../backend/core/db/transaction.js';
-import { keepFile } from '../../backend/features/media/index.js';
+import { storeFile } from '../../backend/features/media/index.js';
 import { drawRoom, PALETTES } from './rooms/index.js';
 import { createTextPdf } from './specimens.js';
 
@@ -29,7 +29,7 @@ const FILE_FACTORIES = {
 export async function attachSampleFile(stack, booking, fileName) {
   const system = systemOf(booking.workspaceId);
   const bytes = await FILE_FACTORIES[fileName]();
-  await keepFile(stack, system, Readable.from([bytes]), async (prepare) => {
+  await storeFile(stack, system, Readable.from([bytes]), async (prepare) => {
     const file = await prepare(fileName, ATTACHMENT_TYPES);
     return stack.store.write(system, async (tx) => {
       const [message] = await tx.select(

@@ -1,4 +1,4 @@
-import { standardKit } from '#domain/rules/supplies/catalogue.js';
+import { getStandardKit } from '#domain/rules/supplies/catalogue.js';
 
 const HOUR_MS = 60 * 60_000;
 
@@ -21,7 +21,7 @@ export async function seedSupplies({ clock }, { owner, manager, provider, greete
   const suggestions = {};
   for (const [apartment, counts] of Object.entries(LOW_COUNTS)) {
     const counter = apartment === 'Tile House' ? greeter : provider;
-    for (const [index, item] of standardKit('en').entries()) {
+    for (const [index, item] of getStandardKit('en').entries()) {
       const quantity = item.minimum + ((index * 3 + apartment.length) % (item.minimum + 1));
       const { id } = await owner.post('/stock-items', {
         ...item,

@@ -2,7 +2,7 @@ import { defineText } from '../locales/texts.js';
 import { defineRecord } from './define.js';
 import { id, oneOf, text } from './fields.js';
 
-export const LONGEST_CAPTION = 200;
+export const MAX_CAPTION_LENGTH = 200;
 
 /**
  * A photo is in its apartment's `gallery`, which guests see, among the `team` photos, or proof of the `task`
@@ -13,7 +13,7 @@ export const photos = defineRecord({
   fields: {
     apartmentId: id,
     album: oneOf(['gallery', 'team', 'task', 'bin']),
-    caption: text(LONGEST_CAPTION),
+    caption: text(MAX_CAPTION_LENGTH),
   },
   required: ['apartmentId'],
   fixed: ['apartmentId'],

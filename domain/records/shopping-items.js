@@ -4,9 +4,9 @@ import { MAX_QUANTITY } from '../rules/supplies/levels.js';
 import { defineRecord } from './define.js';
 import { flag, id, orBlank, requiredText, text, wholeNumber } from './fields.js';
 
-export const MAX_NOTE = 500;
+export const MAX_NOTE_LENGTH = 500;
 
-const WHAT_TO_BUY = {
+const PURCHASE_FIELDS = {
   name: requiredText(120, defineText('Say what to buy, like “6 sponges”.')),
   quantity: wholeNumber(1, MAX_QUANTITY),
   unit: text(30),
@@ -14,9 +14,9 @@ const WHAT_TO_BUY = {
 };
 
 /** Not stored: the item as a write's author saw it, and an id for what a tick of that much leaves open. */
-const seen = z.object({ ...WHAT_TO_BUY, restId: id });
+const seen = z.object({ ...PURCHASE_FIELDS, restId: id });
 
-export const asSeen = ({ name, quantity, unit, apartmentId }, restId) => ({
+export const createItemSnapshot = ({ name, quantity, unit, apartmentId }, restId) => ({
   name,
   quantity,
   unit,
@@ -25,7 +25,7 @@ export const asSeen = ({ name, quantity, unit, apartmentId }, restId) => ({
 });
 
 export const BUY_PART_FIELDS = {
-  quantity: WHAT_TO_BUY.quantity,
+  quantity: PURCHASE_FIELDS.quantity,
   partId: id.optional(),
   seen: seen.optional(),
 };
@@ -33,9 +33,9 @@ export const BUY_PART_FIELDS = {
 export const shoppingItems = defineRecord({
   name: 'shoppingItems',
   fields: {
-    ...WHAT_TO_BUY,
+    ...PURCHASE_FIELDS,
     stockItemId: orBlank(id),
-    note: text(MAX_NOTE),
+    note: text(MAX_NOTE_LENGTH),
     urgent: flag,
     done: flag,
     stocked: flag,

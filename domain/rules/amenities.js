@@ -29,5 +29,5 @@ export const AMENITIES = {
 };
 
 /** An apartment's amenities as `{ key, label, icon }`, in the table's order. */
-export const amenitiesOf = ({ amenities }) =>
+export const listAmenities = ({ amenities }) =>
   Object.entries(AMENITIES).flatMap(([key, amenity]) => (amenities.includes(key) ? { key, ...amenity } : []));

@@ -12,13 +12,13 @@ export const PDF = 'application/pdf';
 export const TOO_LARGE = defineText('This file is larger than 20 MB. Choose a smaller one.');
 
 /** What an image must shrink to for storing, or null when it is small enough. */
-export function shrunkSize({ width, height }) {
+export function getDownscaledSize({ width, height }) {
   const scale = IMAGE_SIZES.full / Math.max(width, height);
-  const scaled = (side) => Math.max(1, Math.round(side * scale));
-  return scale < 1 ? { width: scaled(width), height: scaled(height) } : null;
+  const scaleSide = (side) => Math.max(1, Math.round(side * scale));
+  return scale < 1 ? { width: scaleSide(width), height: scaleSide(height) } : null;
 }
 
-const LONGEST_NAME = 120;
+const MAX_NAME_LENGTH = 120;
 
 /** `name` without directories or unprintable characters, cut to a bounded length. */
 export function sanitizeFileName(name) {
@@ -27,11 +27,11 @@ export function sanitizeFileName(name) {
     .replace(/^.*[/\\]/s, '')
     .replace(/[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu, '')
     .trim();
-  return [...baseName].slice(0, LONGEST_NAME).join('');
+  return [...baseName].slice(0, MAX_NAME_LENGTH).join('');
 }
 
 /** The name that a file is stored under: its sanitized name, with the extension of its stored type. */
-export function storedName(name, mimeType) {
+export function getStoredFileName(name, mimeType) {
   const stem = sanitizeFileName(name).replace(/\.(jpe?g|png|hei[cf]|pdf)$/i, '');
   return `${stem || 'file'}.${mimeType === PDF ? 'pdf' : 'jpg'}`;
 }

@@ -16,16 +16,16 @@ export const TASK_PHOTO_LIMIT = 20;
 export const TASK_PHOTOS_FULL = defineText('A task holds at most 20 photos. Delete one to add another.');
 
 /** Photos in the order of `ids`. Those that it leaves out, such as another device's new ones, follow as they were. */
-export function arranged(photos, ids) {
-  const place = ({ id }) => (ids.includes(id) ? ids.indexOf(id) : ids.length);
-  return [...photos].sort((a, b) => place(a) - place(b));
+export function sortByIds(photos, ids) {
+  const getIndex = ({ id }) => (ids.includes(id) ? ids.indexOf(id) : ids.length);
+  return [...photos].sort((a, b) => getIndex(a) - getIndex(b));
 }
 
-export function moved(items, from, to) {
-  const others = items.filter((_, index) => index !== from);
-  return [...others.slice(0, to), items[from], ...others.slice(to)];
+export function moveItem(items, fromIndex, toIndex) {
+  const others = items.filter((_, index) => index !== fromIndex);
+  return [...others.slice(0, toIndex), items[fromIndex], ...others.slice(toIndex)];
 }
 
 /** A provider changes only their own photos, outside the gallery. The database holds them to it. */
-export const mayChangePhoto = (member, photo) =>
+export const canChangePhoto = (member, photo) =>
   rightsOf(member).host || (photo.album !== 'gallery' && photo.uploadedBy === member?.id);

@@ -4,26 +4,28 @@ import { chooseLanguage } from './language.js';
 export const LISTING_TEXTS = ['title', 'description', 'houseRules', 'accessInstructions'];
 
 /** One of those texts by language. Access instructions are a string with its translations beside it. */
-export function textsOf(apartment, field) {
+export function getListingTexts(apartment, field) {
   if (field !== 'accessInstructions') return apartment[field];
   const { accessInstructions, accessLanguage = 'en', accessTranslations } = apartment;
   return { ...(accessInstructions && { [accessLanguage]: accessInstructions }), ...accessTranslations };
 }
 
 /** `{ text, language }` in the wanted language, else English, else any. The text is '' if none is written. */
-export function listingText(apartment, field, wanted) {
-  const texts = textsOf(apartment, field);
-  const language = chooseLanguage(wanted, Object.keys(texts));
+export function chooseListingText(apartment, field, preferredLanguage) {
+  const texts = getListingTexts(apartment, field);
+  const language = chooseLanguage(preferredLanguage, Object.keys(texts));
   return { text: texts[language] ?? '', language };
 }
 
 /** The languages in which any of `fields` is written, with the host's own first. */
-export function listingLanguages(apartment, fields = LISTING_TEXTS) {
-  const written = fields.flatMap((field) => Object.keys(textsOf(apartment, field))).sort();
-  return [...new Set([apartment.accessLanguage, 'en', ...written])].filter((code) => written.includes(code));
+export function getListingLanguages(apartment, fields = LISTING_TEXTS) {
+  const usedLanguages = fields.flatMap((field) => Object.keys(getListingTexts(apartment, field))).sort();
+  return [...new Set([apartment.accessLanguage, 'en', ...usedLanguages])].filter((code) =>
+    usedLanguages.includes(code),
+  );
 }
 
-function changedLanguages(before, after) {
+function diffTexts(before, after) {
   const codes = Object.keys({ ...before, ...after });
   const changed = codes.filter((code) => (before[code] || null) !== (after[code] || null));
   return Object.fromEntries(changed.map((code) => [code, after[code] || null]));
@@ -33,10 +35,10 @@ function changedLanguages(before, after) {
  * The edit that gives an apartment these `texts` (`{ field: { language: text } }`). It names only what
  * differs, so that it leaves alone what someone else has saved since.
  */
-export function editForTexts(apartment, texts) {
+export function buildTextsEdit(apartment, texts) {
   const edit = {};
   for (const [field, byLanguage] of Object.entries(texts)) {
-    const changes = changedLanguages(textsOf(apartment, field), byLanguage);
+    const changes = diffTexts(getListingTexts(apartment, field), byLanguage);
     if (Object.keys(changes).length === 0) continue;
     edit[field === 'accessInstructions' ? 'accessTranslations' : field] = changes;
   }

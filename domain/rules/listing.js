@@ -1,5 +1,5 @@
 import { defineText } from '../locales/texts.js';
-import { LISTING_TEXTS, textsOf } from './listing-texts.js';
+import { LISTING_TEXTS, getListingTexts } from './listing-texts.js';
 
 /** What tells apartments apart at a glance. New ones take these in turn. */
 export const APARTMENT_COLOURS = [
@@ -12,42 +12,44 @@ export const APARTMENT_COLOURS = [
   { hex: '#84CC16', label: defineText('Lime') },
 ];
 
-export const ENOUGH_PHOTOS = 5;
+export const RECOMMENDED_PHOTO_COUNT = 5;
 
 // Nothing that leads to a door or opens it: a copy must never send a guest to the wrong apartment.
-const COPIED = [
+const COPIED_FIELDS = [
   ...['title', 'description', 'houseRules', 'amenities', 'capacity', 'bedrooms', 'beds', 'baths'],
   ...['timeZone', 'checkInTime', 'checkOutTime', 'accessLanguage', 'codeLeadHours', 'cleaningChecklist'],
 ];
 
 /** What a new apartment takes from the one that it starts as a copy of. */
-export const listingCopyOf = (apartment) =>
-  Object.fromEntries(COPIED.map((field) => [field, apartment[field]]));
+export const copyListingFields = (apartment) =>
+  Object.fromEntries(COPIED_FIELDS.map((field) => [field, apartment[field]]));
 
 /**
  * What a listing still lacks: the `missing` essentials, and the `languages` that guests of
  * `stays` speak and some written `fields` are not in.
  */
-export function listingGaps(apartment, { photoCount, stays }) {
-  const written = LISTING_TEXTS.filter((field) => Object.keys(textsOf(apartment, field)).length > 0);
+export function findListingGaps(apartment, { photoCount, stays }) {
+  const filledFields = LISTING_TEXTS.filter(
+    (field) => Object.keys(getListingTexts(apartment, field)).length > 0,
+  );
   const essentials = Object.entries({
     address: apartment.address,
-    accessInstructions: written.includes('accessInstructions'),
+    accessInstructions: filledFields.includes('accessInstructions'),
     wifi: apartment.wifiName || (apartment.amenities.length > 0 && !apartment.amenities.includes('wifi')),
-    photos: photoCount >= ENOUGH_PHOTOS,
-    description: written.includes('description'),
+    photos: photoCount >= RECOMMENDED_PHOTO_COUNT,
+    description: filledFields.includes('description'),
     rooms: apartment.bedrooms !== null && apartment.amenities.length > 0,
-    houseRules: written.includes('houseRules'),
+    houseRules: filledFields.includes('houseRules'),
   });
   const languages = [...new Set(stays.map((stay) => stay.guestLanguage).filter(Boolean))]
     .map((language) => ({
       language,
       firstStay: stays.find((stay) => stay.guestLanguage === language),
-      fields: written.filter((field) => !textsOf(apartment, field)[language]),
+      fields: filledFields.filter((field) => !getListingTexts(apartment, field)[language]),
     }))
     .filter(({ fields }) => fields.length > 0);
   return {
-    missing: essentials.filter(([, given]) => !given).map(([key]) => key),
+    missing: essentials.filter(([, isPresent]) => !isPresent).map(([key]) => key),
     languages,
   };
 }

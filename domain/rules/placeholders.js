@@ -3,7 +3,7 @@ import { getFirstName } from './first-name.js';
 import { dateInLanguage, timeInLanguage } from './guest-dates.js';
 import { STAY_LINK_MARK } from './guest-page.js';
 import { chooseLanguage } from './language.js';
-import { listingText } from './listing-texts.js';
+import { chooseListingText } from './listing-texts.js';
 import { countNights } from './stays.js';
 import { isolatedIn } from './text.js';
 
@@ -39,7 +39,7 @@ export const PLACEHOLDERS = {
   address: { label: defineText('Address'), value: ({ apartment }) => apartment.address },
   access_instructions: {
     label: defineText('Access instructions'),
-    value: ({ apartment }, language) => listingText(apartment, 'accessInstructions', language).text,
+    value: ({ apartment }, language) => chooseListingText(apartment, 'accessInstructions', language).text,
   },
   nights: { label: defineText('Nights'), value: ({ booking }) => String(countNights(booking)) },
   guest_name: { label: defineText('Full name'), value: ({ booking }) => booking.guestName },

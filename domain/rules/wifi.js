@@ -2,18 +2,20 @@ import { encode } from 'uqr';
 
 const QUIET_ZONE = 4;
 
-const escaped = (text) => text.replace(/[\\;,:"]/g, '\\$&');
+const escapeField = (text) => text.replace(/[\\;,:"]/g, '\\$&');
 
 /** The text that makes a phone's camera offer to join the network. */
-export function wifiPayload({ wifiName, wifiPassword }) {
-  const network = `S:${escaped(wifiName)}`;
-  return wifiPassword ? `WIFI:T:WPA;${network};P:${escaped(wifiPassword)};;` : `WIFI:T:nopass;${network};;`;
+export function buildWifiPayload({ wifiName, wifiPassword }) {
+  const network = `S:${escapeField(wifiName)}`;
+  return wifiPassword
+    ? `WIFI:T:WPA;${network};P:${escapeField(wifiPassword)};;`
+    : `WIFI:T:nopass;${network};;`;
 }
 
 /** The QR code as an SVG `path`, to draw dark on a light square of `size` units. Null without a network. */
-export function wifiQr(apartment) {
+export function buildWifiQr(apartment) {
   if (!apartment.wifiName) return null;
-  const { size, data } = encode(wifiPayload(apartment), { ecc: 'M', border: QUIET_ZONE });
+  const { size, data } = encode(buildWifiPayload(apartment), { ecc: 'M', border: QUIET_ZONE });
   const squares = data.flatMap((row, y) => row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')));
   return { size, path: squares.join('') };
 }

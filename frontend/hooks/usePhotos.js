@@ -26,5 +26,5 @@ export function usePhotoUri(id, size) {
     };
     // Coming back online is the time to try again.
   }, [photoCache, id, size, offline]);
-  return loaded.id === id ? loaded.uri : photoCache.atHand(id, size);
+  return loaded.id === id ? loaded.uri : photoCache.getLoadedUri(id, size);
 }

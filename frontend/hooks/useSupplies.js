@@ -1,5 +1,5 @@
-import { asSeen } from '#domain/records/shopping-items.js';
-import { capped, fullLevel } from '#domain/rules/supplies/levels.js';
+import { createItemSnapshot } from '#domain/records/shopping-items.js';
+import { capQuantity, getTargetQuantity } from '#domain/rules/supplies/levels.js';
 import { useDevice } from '@/contexts/DeviceContext';
 import { useServer, useWrites } from '@/contexts/WorkspaceContext';
 import { selectRecord } from '@/store/selectors/records';
@@ -12,7 +12,7 @@ export function useShopping() {
   const writes = useWrites();
   const { newId, hapticTick } = useDevice();
   const edit = (item, values) => writes.edit('shoppingItems', item.id, values, named(item));
-  const seen = (item) => asSeen(item, newId());
+  const seen = (item) => createItemSnapshot(item, newId());
   return {
     add: ({ name, quantity, unit, apartmentId, note, urgent }) =>
       writes.create('shoppingItems', { name, quantity, unit, apartmentId, note, urgent }),
@@ -55,7 +55,7 @@ export function useStock() {
       items.forEach(({ name, unit, minimum, target, category }) =>
         writes.create('stockItems', {
           ...{ apartmentId, name, unit, minimum, target, category },
-          quantity: fullLevel({ minimum, target }),
+          quantity: getTargetQuantity({ minimum, target }),
           assumed: true,
         }),
       ),
@@ -64,7 +64,7 @@ export function useStock() {
     count,
     step(item, by) {
       hapticTick();
-      count(item, capped(Math.max(0, latest(item).quantity + by)));
+      count(item, capQuantity(Math.max(0, latest(item).quantity + by)));
     },
     suggest: (item) => writes.act('stockItems', item.id, 'suggest', {}, named(item)),
   };

@@ -26,6 +26,6 @@ export const useUploadProgress = (id) =>
 export function useUploadUri(id) {
   const { uploads } = useServer();
   const [uri, setUri] = useState(null);
-  useEffect(() => void uploads.uriOf(id).then(setUri), [uploads, id]);
+  useEffect(() => void uploads.getUri(id).then(setUri), [uploads, id]);
   return uri;
 }

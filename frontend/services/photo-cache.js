@@ -13,7 +13,7 @@ const idOf = (key) => key.split('.')[0];
 
 /** Keeps the photos that were seen, for use offline, for as long as the device holds their records. */
 export function createPhotoCache({ device, session, store, signal }) {
-  const folder = device.openFolder(`photos.${store.getState().account.memberId}`);
+  const folder = device.openDirectory(`photos.${store.getState().account.memberId}`);
   const uris = new Map();
   const loading = new Map();
   let erased = false;
@@ -25,7 +25,7 @@ export function createPhotoCache({ device, session, store, signal }) {
   }
 
   async function find(key) {
-    const uri = await folder.uriOf(key);
+    const uri = await folder.getUri(key);
     if (uri) uris.set(key, uri);
     return uri;
   }
@@ -55,7 +55,8 @@ export function createPhotoCache({ device, session, store, signal }) {
 
   return {
     /** What can be drawn at once: this size if it was loaded before, or else another. */
-    atHand: (id, size) => [size, ...LARGEST_FIRST].map((other) => uris.get(keyOf(id, other))).find(Boolean),
+    getLoadedUri: (id, size) =>
+      [size, ...LARGEST_FIRST].map((other) => uris.get(keyOf(id, other))).find(Boolean),
 
     /** The photo's address on this device. If this size can't be fetched, the best that is here, or nothing. */
     load(id, size) {

@@ -21,7 +21,7 @@ const keyOf = (id) => `${id}.upload`;
 
 /** The uploads' own lane beside the outbox, so that a photo never holds up an edit. Files go one at a time, in order. */
 export function createUploads({ device, session, store, persistor, cache, pull, signal }) {
-  const folder = device.openFolder(`uploads.${store.getState().account.memberId}`, { lasting: true });
+  const folder = device.openDirectory(`uploads.${store.getState().account.memberId}`, { isPersistent: true });
   const nextEntry = () => store.getState().uploads.entries.find((entry) => !entry.refusal && !entry.isDraft);
   const isOnline = () => store.getState().connection.status === 'online';
   const failures = new Map();
@@ -35,11 +35,11 @@ export function createUploads({ device, session, store, persistor, cache, pull, 
 
   async function post({ id, fields, name, mimeType }, stopper) {
     const key = keyOf(id);
-    if (!(await folder.uriOf(key))) throw new ApiError({ status: 410, message: LOST });
+    if (!(await folder.getUri(key))) throw new ApiError({ status: 410, message: LOST });
     // What this device can't decode goes as it is, for the server to judge.
     if (IMAGE_TYPES.includes(mimeType)) await folder.shrink(key, mimeType).catch(() => {});
     return session.request({
-      ...(await folder.asUpload(key, { ...fields, id, fileName: name })),
+      ...(await folder.buildUploadRequest(key, { ...fields, id, fileName: name })),
       method: 'post',
       url: '/media',
       timeout: TIMEOUT_MS,
@@ -150,6 +150,6 @@ export function createUploads({ device, session, store, persistor, cache, pull, 
       return forget(id);
     },
 
-    uriOf: (id) => folder.uriOf(keyOf(id)),
+    getUri: (id) => folder.getUri(keyOf(id)),
   };
 }

@@ -8,7 +8,7 @@ import sharp from 'sharp';
 import { photos } from '#domain/records/photos.js';
 import { IMAGE_TYPES, MAX_FILE_BYTES, PDF } from '#domain/rules/files.js';
 import { systemOf } from '../../backend/core/db/transaction.js';
-import { keepFile } from '../../backend/features/media/index.js';
+import { storeFile } from '../../backend/features/media/index.js';
 import { askForCode } from '../../dev/accounts.js';
 import { formWith } from '../../dev/api-client.js';
 import { waitUntil } from '../support/wait-until.js';
@@ -197,7 +197,7 @@ test('an upload that breaks off leaves nothing behind', async () => {
 test('a PDF is kept as it is, under its own name in any script', async () => {
   const { owner, apartment, fields } = await start();
   const actor = systemOf(owner.workspaceId);
-  const record = await keepFile(server, actor, Readable.from(A_PDF), async (prepare) => {
+  const record = await storeFile(server, actor, Readable.from(A_PDF), async (prepare) => {
     const values = {
       apartmentId: apartment.id,
       album: 'team',
@@ -214,7 +214,7 @@ test('a PDF is kept as it is, under its own name in any script', async () => {
   assert.match(answer.headers.get('content-disposition'), /filename\*=UTF-8''%E6%8A%A4%E7%85%A7\.pdf/i);
   assert.equal((await owner.upload(fields, await jpeg('teal'), '客厅 é.PNG')).fileName, '客厅 é.jpg');
 
-  const cutShort = keepFile(server, actor, Readable.from(A_PDF.subarray(0, 30)), (prepare) =>
+  const cutShort = storeFile(server, actor, Readable.from(A_PDF.subarray(0, 30)), (prepare) =>
     prepare('a', [PDF]),
   );
   await assert.rejects(cutShort, { code: 'damaged' });
@@ -262,7 +262,7 @@ test('files go with their record, also by a cascade, and one that a crash left g
   const [deleted, kept] = [await addPhoto(owner, apartment), await addPhoto(owner, apartment)];
   const stream = Readable.from(await jpeg('teal'));
   await new Promise((crashed) =>
-    keepFile(server, systemOf(owner.workspaceId), stream, async (prepare) => {
+    storeFile(server, systemOf(owner.workspaceId), stream, async (prepare) => {
       await prepare('lost.jpg', IMAGE_TYPES);
       return new Promise(() => crashed());
     }),

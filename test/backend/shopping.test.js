@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { asSeen } from '#domain/records/shopping-items.js';
+import { createItemSnapshot } from '#domain/records/shopping-items.js';
 import { startTestServer } from '../support/server.js';
 import { newShop } from '../support/supplies.js';
 import { addApartment, loadAll, newOwner } from '../support/workspace.js';
@@ -9,7 +9,7 @@ import { addApartment, loadAll, newOwner } from '../support/workspace.js';
 const server = await startTestServer();
 after(server.close);
 
-const tickOf = (item) => ({ done: true, seen: asSeen(item, randomUUID()) });
+const tickOf = (item) => ({ done: true, seen: createItemSnapshot(item, randomUUID()) });
 
 test('adding what is open for that apartment raises it once, in any spelling or language', async () => {
   const { shelve, add, list } = await newShop(server);

@@ -5,7 +5,7 @@ import { PAGE_WORDS } from '#domain/phrases/guest-pages/index.js';
 import { PHRASE_LANGUAGES } from '#domain/phrases/index.js';
 import { BOOKING_STATUSES } from '#domain/records/bookings.js';
 import { AMENITIES } from '#domain/rules/amenities.js';
-import { codeWindow } from '#domain/rules/guest-page.js';
+import { getCodeWindow } from '#domain/rules/guest-page.js';
 import { addDays } from '#domain/rules/stays.js';
 
 const MADRID = { timeZone: 'Europe/Madrid', checkInTime: '15:00', checkOutTime: '11:00', codeLeadHours: 3 };
@@ -20,7 +20,10 @@ const stay = (id, checkIn, nights, status = 'confirmed') => ({
 test('the hours before check-in are elapsed time, also on the night that the clocks change', () => {
   const booking = stay('a', '2027-10-31', 2);
   const at = (instant) =>
-    codeWindow({ booking, apartment: { ...MADRID, codeLeadHours: 24 }, stays: [booking] }, new Date(instant));
+    getCodeWindow(
+      { booking, apartment: { ...MADRID, codeLeadHours: 24 }, stays: [booking] },
+      new Date(instant),
+    );
   assert.deepEqual(at('2027-10-30T13:59:59Z'), { state: 'early', date: '2027-10-30', time: '16:00' });
   assert.equal(at('2027-10-30T14:00:00Z').state, 'open');
   assert.equal(at('2027-11-02T09:59:59Z').state, 'open');
@@ -38,7 +41,9 @@ test('two guests of one apartment never see the codes at once, and in the night 
       const today = addDays('2027-10-26', day);
       const now = Date.parse(today) + hour * 3_600_000;
       const apartment = { ...MADRID, codeLeadHours };
-      const open = stays.filter((booking) => codeWindow({ booking, apartment, stays }, now).state === 'open');
+      const open = stays.filter(
+        (booking) => getCodeWindow({ booking, apartment, stays }, now).state === 'open',
+      );
       const isSleeping = ({ checkIn, checkOut, status }) =>
         hour < 6 && checkIn < today && today <= checkOut && ['confirmed', 'checked_in'].includes(status);
       assert.ok(open.length <= 1);

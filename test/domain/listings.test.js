@@ -2,11 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { apartments } from '#domain/records/apartments.js';
-import { editForTexts, LISTING_TEXTS, listingText, textsOf } from '#domain/rules/listing-texts.js';
-import { listingGaps } from '#domain/rules/listing.js';
+import {
+  buildTextsEdit,
+  LISTING_TEXTS,
+  chooseListingText,
+  getListingTexts,
+} from '#domain/rules/listing-texts.js';
+import { findListingGaps } from '#domain/rules/listing.js';
 import { applyEdit } from '#domain/rules/merge.js';
-import { occupancyOf } from '#domain/rules/occupancy.js';
-import { wifiPayload, wifiQr } from '#domain/rules/wifi.js';
+import { getOccupancy } from '#domain/rules/occupancy.js';
+import { buildWifiPayload, buildWifiQr } from '#domain/rules/wifi.js';
 
 const BARE = {
   ...{ timeZone: 'Asia/Tokyo', checkInTime: '15:00', checkOutTime: '11:00' },
@@ -15,9 +20,9 @@ const BARE = {
 };
 
 const withTexts = (apartment, texts, opened = apartment) =>
-  applyEdit(apartments, apartment, editForTexts(opened, texts));
+  applyEdit(apartments, apartment, buildTextsEdit(opened, texts));
 const allTexts = (apartment) =>
-  Object.fromEntries(LISTING_TEXTS.map((field) => [field, { ...textsOf(apartment, field) }]));
+  Object.fromEntries(LISTING_TEXTS.map((field) => [field, { ...getListingTexts(apartment, field) }]));
 
 test('two people who opened the same listing and changed different texts both keep their work', () => {
   const change = fc.record({
@@ -55,7 +60,7 @@ test('two people who opened the same listing and changed different texts both ke
 
 test('a guest reads access instructions in their language, else English, else as the host wrote them', () => {
   const apartment = { ...BARE, accessInstructions: 'Porta azul', accessTranslations: { de: 'Blaue Tür' } };
-  const read = (from, language) => listingText(from, 'accessInstructions', language).text;
+  const read = (from, language) => chooseListingText(from, 'accessInstructions', language).text;
   assert.deepEqual(
     [read(apartment, 'de-AT'), read(apartment, 'ja'), read(BARE, 'ja')],
     ['Blaue Tür', 'Porta azul', ''],
@@ -68,7 +73,7 @@ test('today’s state follows the apartment’s own clock', () => {
   const anna = { id: 'a', checkIn: '2027-05-08', checkOut: '2027-05-11', status: 'confirmed' };
   const lucia = { id: 'l', checkIn: '2027-05-11', checkOut: '2027-05-13', status: 'confirmed' };
   const at = (time, stays = [lucia, anna]) => {
-    const { state, next, bookedTonight } = occupancyOf(BARE, stays, Date.parse(`2027-05-${time}+09:00`));
+    const { state, next, bookedTonight } = getOccupancy(BARE, stays, Date.parse(`2027-05-${time}+09:00`));
     return [state, next?.id, bookedTonight];
   };
   assert.deepEqual(at('07T23:59'), ['free', 'a', false]);
@@ -87,7 +92,7 @@ test('today’s state follows the apartment’s own clock', () => {
 
 test('the checklist names what is missing, and the languages of coming guests', () => {
   const stays = ['ja', 'pt', 'ja', 'en'].map((guestLanguage) => ({ guestLanguage }));
-  assert.deepEqual(listingGaps(BARE, { photoCount: 4, stays }), {
+  assert.deepEqual(findListingGaps(BARE, { photoCount: 4, stays }), {
     missing: ['address', 'accessInstructions', 'wifi', 'photos', 'description', 'rooms', 'houseRules'],
     languages: [],
   });
@@ -97,7 +102,7 @@ test('the checklist names what is missing, and the languages of coming guests', 
     description: { pt: 'Luz', en: 'Light' },
     accessInstructions: { pt: 'Porta' },
   });
-  const { missing, languages } = listingGaps(written, { photoCount: 5, stays });
+  const { missing, languages } = findListingGaps(written, { photoCount: 5, stays });
   assert.deepEqual(missing, ['houseRules']);
   assert.deepEqual(
     languages.map(({ language, fields }) => [language, fields]),
@@ -110,10 +115,10 @@ test('the checklist names what is missing, and the languages of coming guests', 
 
 test('a wifi code escapes the signs that divide its fields', () => {
   assert.equal(
-    wifiPayload({ wifiName: 'Café; "3,º"', wifiPassword: 'a:b\\c' }),
+    buildWifiPayload({ wifiName: 'Café; "3,º"', wifiPassword: 'a:b\\c' }),
     String.raw`WIFI:T:WPA;S:Café\; \"3\,º\";P:a\:b\\c;;`,
   );
-  assert.equal(wifiPayload({ wifiName: 'Open', wifiPassword: '' }), 'WIFI:T:nopass;S:Open;;');
-  assert.equal(wifiQr({ wifiName: '', wifiPassword: 'x' }), null);
-  assert.match(wifiQr({ wifiName: '网'.repeat(100), wifiPassword: '密'.repeat(100) }).path, /^M4 4h1/);
+  assert.equal(buildWifiPayload({ wifiName: 'Open', wifiPassword: '' }), 'WIFI:T:nopass;S:Open;;');
+  assert.equal(buildWifiQr({ wifiName: '', wifiPassword: 'x' }), null);
+  assert.match(buildWifiQr({ wifiName: '网'.repeat(100), wifiPassword: '密'.repeat(100) }).path, /^M4 4h1/);
 });

@@ -1,12 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { SUPPLY_PHRASES } from '#domain/phrases/supplies/index.js';
-import { CATALOGUE, nameIn, nameKey, supplyNamed, unitIn } from '#domain/rules/supplies/catalogue.js';
-import { completionsFor } from '#domain/rules/supplies/completions.js';
-import { readList } from '#domain/rules/supplies/read-list.js';
+import {
+  CATALOGUE,
+  translateSupplyName,
+  getNameKey,
+  findSupply,
+  translateUnit,
+} from '#domain/rules/supplies/catalogue.js';
+import { getCompletions } from '#domain/rules/supplies/completions.js';
+import { parseShoppingList } from '#domain/rules/supplies/parse-list.js';
 
 const read = (text) =>
-  readList(text).items?.map(({ quantity, unit, name }) => [quantity, unit, name].filter(Boolean).join('|'));
+  parseShoppingList(text).items?.map(({ quantity, unit, name }) =>
+    [quantity, unit, name].filter(Boolean).join('|'),
+  );
 
 test('an amount is understood before or after the name', () => {
   const spellings = [
@@ -96,33 +104,37 @@ test('a negative, fractional or absurd quantity, or no name, is named with its l
     '1,000 sponges',
     '10 000 sponges',
   ]) {
-    assert.deepEqual(readList(`milk\n${line}`), { fault: 'Enter a whole number from 1 to 9999.', line });
+    assert.deepEqual(parseShoppingList(`milk\n${line}`), {
+      fault: 'Enter a whole number from 1 to 9999.',
+      line,
+    });
   }
-  assert.match(readList('½ kg sugar').fault, /whole number/);
-  for (const typed of ['', '  ', '6', 'x6']) assert.match(readList(typed).fault, /Say what to buy/);
-  assert.match(readList('milk\n'.repeat(101)).fault, /at most 100/);
+  assert.match(parseShoppingList('½ kg sugar').fault, /whole number/);
+  for (const typed of ['', '  ', '6', 'x6']) assert.match(parseShoppingList(typed).fault, /Say what to buy/);
+  assert.match(parseShoppingList('milk\n'.repeat(101)).fault, /at most 100/);
 });
 
 test('each catalogue supply has a name in every language, which is read back as that supply alone', () => {
   for (const { id, names } of CATALOGUE) {
     for (const phrases of Object.values(SUPPLY_PHRASES)) assert.ok(phrases.names[id], id);
-    for (const name of names) assert.equal(supplyNamed(readList(`2 ${name}`).items[0].name)?.id, id, name);
+    for (const name of names)
+      assert.equal(findSupply(parseShoppingList(`2 ${name}`).items[0].name)?.id, id, name);
   }
 });
 
 test('members read catalogue names and units in their own language, and other names as typed', () => {
-  assert.equal(nameIn('en', ' PAPEL  higienico'), 'Toilet paper');
-  assert.equal(nameIn('de', 'sponge'), 'Schwämme');
-  assert.equal(nameIn('ja', 'lejía'), 'Bleach');
-  assert.equal(nameIn('fr', 'Pastéis de nata'), 'Pastéis de nata');
-  assert.equal(nameKey('Pastéis de nata'), nameKey('pasteis  denata'));
+  assert.equal(translateSupplyName('en', ' PAPEL  higienico'), 'Toilet paper');
+  assert.equal(translateSupplyName('de', 'sponge'), 'Schwämme');
+  assert.equal(translateSupplyName('ja', 'lejía'), 'Bleach');
+  assert.equal(translateSupplyName('fr', 'Pastéis de nata'), 'Pastéis de nata');
+  assert.equal(getNameKey('Pastéis de nata'), getNameKey('pasteis  denata'));
   assert.deepEqual(
-    [unitIn('en', 'rollos', 1), unitIn('pt', 'box', 2), unitIn('en', 'crates', 1)],
+    [translateUnit('en', 'rollos', 1), translateUnit('pt', 'box', 2), translateUnit('en', 'crates', 1)],
     ['roll', 'caixas', 'crates'],
   );
 });
 
 test('completions put the team’s own names first, and find the catalogue in any language', () => {
-  assert.deepEqual(completionsFor('toi', ['Toile cirée'], 'en').slice(0, 2), ['Toile cirée', 'Toilet paper']);
-  assert.deepEqual(completionsFor('papel hig', [], 'en'), ['Toilet paper']);
+  assert.deepEqual(getCompletions('toi', ['Toile cirée'], 'en').slice(0, 2), ['Toile cirée', 'Toilet paper']);
+  assert.deepEqual(getCompletions('papel hig', [], 'en'), ['Toilet paper']);
 });

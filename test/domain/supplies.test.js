@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { asSeen } from '#domain/records/shopping-items.js';
+import { createItemSnapshot } from '#domain/records/shopping-items.js';
 import { applySupplyWrite } from '#domain/rules/supplies/index.js';
-import { indexRecords, openLedger, SupplyFault } from '#domain/rules/supplies/ledger.js';
+import { indexRecords, openLedger, SupplyError } from '#domain/rules/supplies/ledger.js';
 
 const NAMES = ['Sponges', 'esponjas', 'Bleach', 'Fuses'];
 const apartmentId = 'loft';
 const idFrom = (number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
-const everything = (book) => book.inApartment(apartmentId, Boolean);
+const everything = (book) => book.filterByApartment(apartmentId, Boolean);
 
 /** Each gives a write's type, verb, id and values, from records that may be long out of date. */
 const MOVES = [
@@ -20,13 +20,21 @@ const MOVES = [
   ({ stock }) => stock && ['stockItems', 'suggest', stock.id, {}],
   ({ stock }) => stock && ['stockItems', 'remove', stock.id],
   ({ id, name, n }) => ['shoppingItems', 'create', id, { apartmentId, name, quantity: n }],
-  ({ item, id }) => item && ['shoppingItems', 'edit', item.id, { done: true, seen: asSeen(item, id) }],
+  ({ item, id }) =>
+    item && ['shoppingItems', 'edit', item.id, { done: true, seen: createItemSnapshot(item, id) }],
   ({ item }) => item && ['shoppingItems', 'edit', item.id, { done: false }],
-  ({ item, id }) => item && ['shoppingItems', 'edit', item.id, { stocked: true, seen: asSeen(item, id) }],
-  ({ item, id, n }) => item && ['shoppingItems', 'edit', item.id, { quantity: n, seen: asSeen(item, id) }],
+  ({ item, id }) =>
+    item && ['shoppingItems', 'edit', item.id, { stocked: true, seen: createItemSnapshot(item, id) }],
+  ({ item, id, n }) =>
+    item && ['shoppingItems', 'edit', item.id, { quantity: n, seen: createItemSnapshot(item, id) }],
   ({ item, name }) => item && ['shoppingItems', 'edit', item.id, { name }],
   ({ item, id, n }) =>
-    item && ['shoppingItems', 'buy-part', item.id, { quantity: n, partId: id, seen: asSeen(item) }],
+    item && [
+      'shoppingItems',
+      'buy-part',
+      item.id,
+      { quantity: n, partId: id, seen: createItemSnapshot(item) },
+    ],
   ({ item }) => item && ['shoppingItems', 'remove', item.id],
 ];
 
@@ -36,7 +44,7 @@ function attempt(ledger, write) {
   try {
     applySupplyWrite(ledger, write);
   } catch (error) {
-    if (!(error instanceof SupplyFault)) throw error;
+    if (!(error instanceof SupplyError)) throw error;
     assert.deepEqual(snapshot(), before);
   }
   return snapshot();

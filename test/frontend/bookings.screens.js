@@ -149,7 +149,7 @@ describe('documents', () => {
     await press('Passport');
     await see('Waiting for connection');
     const [owner] = await getRecords(stay, 'members');
-    const uploadDirectory = phone.openFolder(`uploads.${owner.id}`);
+    const uploadDirectory = phone.openDirectory(`uploads.${owner.id}`);
     expect(await uploadDirectory.keys()).toHaveLength(1);
 
     phone.setOnline(true);
@@ -160,7 +160,7 @@ describe('documents', () => {
   test('an upload file that a crash left behind is removed at the next start', async () => {
     const [stay, phone] = [await newStay(), createPhone()];
     const [owner] = await getRecords(stay, 'members');
-    const uploadDirectory = phone.openFolder(`uploads.${owner.id}`);
+    const uploadDirectory = phone.openDirectory(`uploads.${owner.id}`);
     await uploadDirectory.take('orphan.upload', PICKED_FILE);
     await openBooking(stay, stay.email, phone);
     expect(await uploadDirectory.keys()).toEqual([]);

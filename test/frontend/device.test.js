@@ -82,18 +82,18 @@ describe('pickers', () => {
 });
 
 describe('files', () => {
-  const uploadDirectory = device.openFolder('uploads', { lasting: true });
+  const uploadDirectory = device.openDirectory('uploads', { isPersistent: true });
 
   test('a waiting upload moves out of the cache, which the system may purge', async () => {
     await uploadDirectory.take('1.upload', await takePhoto());
     expect(listFiles(Paths.cache)).toEqual([]);
-    expect(listFiles(Paths.document)).toEqual([await uploadDirectory.uriOf('1.upload')]);
+    expect(listFiles(Paths.document)).toEqual([await uploadDirectory.getUri('1.upload')]);
   });
 
   test('a large photo is replaced by its resized copy', async () => {
     await uploadDirectory.take('1.upload', await takePhoto({ width: 3000, height: 4000 }));
     await uploadDirectory.shrink('1.upload', 'image/jpeg');
-    expect(await new File(await uploadDirectory.uriOf('1.upload')).json()).toEqual({
+    expect(await new File(await uploadDirectory.getUri('1.upload')).json()).toEqual({
       width: 1500,
       height: 2000,
     });
@@ -103,7 +103,7 @@ describe('files', () => {
   /** Uploads a photo through axios and XMLHttpRequest, and returns what the native networking module receives. */
   async function captureNativeUpload() {
     await uploadDirectory.take('1.upload', await takePhoto());
-    const upload = await uploadDirectory.asUpload('1.upload', { kind: 'photo' });
+    const upload = await uploadDirectory.buildUploadRequest('1.upload', { kind: 'photo' });
     const nativeArguments = await new Promise((resolve, reject) => {
       NativeModules.Networking.sendRequest.mockImplementationOnce((...received) => resolve(received));
       createHttp(device)({ ...upload, method: 'post', url: '/media' }).catch(reject);
@@ -118,7 +118,7 @@ describe('files', () => {
     expect(url).toBe('https://innlet.example/media');
     expect(data.formData).toMatchObject([
       { fieldName: 'kind', string: 'photo' },
-      { fieldName: 'file', uri: await uploadDirectory.uriOf('1.upload'), type: 'application/octet-stream' },
+      { fieldName: 'file', uri: await uploadDirectory.getUri('1.upload'), type: 'application/octet-stream' },
     ]);
   });
 
@@ -131,14 +131,14 @@ describe('files', () => {
       destination.write('partial');
       throw new Error('unexpected end of stream');
     });
-    const photoDirectory = device.openFolder('photos');
+    const photoDirectory = device.openDirectory('photos');
     await expect(photoDirectory.download('1.jpg', `${device.apiUrl}/media/1`, {})).rejects.toThrow();
-    expect(await photoDirectory.uriOf('1.jpg')).toBeNull();
+    expect(await photoDirectory.getUri('1.jpg')).toBeNull();
   });
 
   test('a photo is downloaded with its authorization header', async () => {
     const downloadFile = jest.spyOn(File, 'downloadFileAsync');
-    const photoDirectory = device.openFolder('photos');
+    const photoDirectory = device.openDirectory('photos');
     await photoDirectory.download('1.jpg', `${device.apiUrl}/media/1`, { Authorization: 'Bearer token' });
     expect(downloadFile.mock.lastCall[2].headers).toEqual({ Authorization: 'Bearer token' });
     expect(await photoDirectory.keys()).toEqual(['1.jpg']);

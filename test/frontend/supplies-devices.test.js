@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import { asSeen } from '#domain/records/shopping-items.js';
+import { createItemSnapshot } from '#domain/records/shopping-items.js';
 import { ascending } from '#domain/rules/order.js';
 import { isOnItsWay } from '#domain/rules/supplies/levels.js';
 import { createAccount } from '@/services/account';
@@ -55,7 +55,8 @@ async function play(device, { move, name, n }, apartmentId, model) {
   const items = device.view('shoppingItems', apartmentId).filter((each) => each.name === name);
   const [open, bought] = [items.find(({ done }) => !done), items.find(isOnItsWay)];
   const change = (item, values) =>
-    item && writes.edit('shoppingItems', item.id, { ...values, seen: asSeen(item, randomUUID()) });
+    item &&
+    writes.edit('shoppingItems', item.id, { ...values, seen: createItemSnapshot(item, randomUUID()) });
   await {
     count() {
       writes.edit('stockItems', stock.id, { quantity: n, seenDelivered: stock.delivered });
@@ -74,7 +75,7 @@ async function play(device, { move, name, n }, apartmentId, model) {
       writes.act('shoppingItems', open.id, 'buy-part', {
         quantity: 1,
         partId: randomUUID(),
-        seen: asSeen(open, randomUUID()),
+        seen: createItemSnapshot(open, randomUUID()),
       }),
     putInStock: () => change(bought, { stocked: true }),
     lose: () => device.mishaps.push('lose'),

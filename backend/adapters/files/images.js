@@ -6,7 +6,7 @@ const QUALITY = { thumb: 70, medium: 74, full: 84 };
 
 sharp.cache(false);
 
-const within = (side) => ({ width: side, height: side, fit: 'inside', withoutEnlargement: true });
+const getResizeOptions = (side) => ({ width: side, height: side, fit: 'inside', withoutEnlargement: true });
 
 /** The builds of sharp on npm can't decode the HEVC inside a phone's HEIC. libheif gives it upright. */
 async function openHeic(buffer) {
@@ -28,8 +28,11 @@ async function openPlain(bytes) {
   return width * height > MAX_PIXELS ? null : image;
 }
 
-async function blurhashOf(image) {
-  const { data, info } = await image.resize(within(32)).ensureAlpha().toBuffer({ resolveWithObject: true });
+async function encodeBlurhash(image) {
+  const { data, info } = await image
+    .resize(getResizeOptions(32))
+    .ensureAlpha()
+    .toBuffer({ resolveWithObject: true });
   return encode(new Uint8ClampedArray(data), info.width, info.height, 4, 3);
 }
 
@@ -38,19 +41,22 @@ export async function renderImage(bytes, mimeType) {
   const image = await (mimeType.startsWith('image/hei') ? openHeic(bytes) : openPlain(bytes));
   if (!image) return { fault: 'too_many_pixels' };
   const { data, info } = await image
-    .resize(within(IMAGE_SIZES.full))
+    .resize(getResizeOptions(IMAGE_SIZES.full))
     .flatten({ background: 'white' })
     .toColourspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true });
   const { width, height, channels } = info;
-  const pixels = () => sharp(data, { raw: { width, height, channels } });
+  const openPixels = () => sharp(data, { raw: { width, height, channels } });
   const sizes = await Promise.all(
     Object.entries(IMAGE_SIZES).map(async ([size, side]) => [
       size,
-      await pixels().resize(within(side)).jpeg({ quality: QUALITY[size], progressive: true }).toBuffer(),
+      await openPixels()
+        .resize(getResizeOptions(side))
+        .jpeg({ quality: QUALITY[size], progressive: true })
+        .toBuffer(),
     ]),
   );
-  const blurhash = await blurhashOf(pixels());
+  const blurhash = await encodeBlurhash(openPixels());
   return { mimeType: 'image/jpeg', width, height, blurhash, sizes: Object.fromEntries(sizes) };
 }

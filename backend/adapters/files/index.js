@@ -6,7 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import Tinypool from 'tinypool';
 
 // Processes, not threads: a decoder's crash spares the server, and an idle one gives all its memory back.
-const DECODERS = {
+const DECODER_POOL_OPTIONS = {
   filename: new URL('./prepare.js', import.meta.url).href,
   runtime: 'child_process',
   execArgv: [],
@@ -20,29 +20,29 @@ const PDF_TIMEOUT_MS = 15_000;
 
 /** Files on disk. Each `storagePath` is a folder under `mediaDir`, with a file for each size. */
 export function createFiles({ mediaDir }) {
-  const folderOf = (storagePath) => resolve(mediaDir, storagePath);
-  const uploadIn = (storagePath) => join(folderOf(storagePath), 'upload');
-  const decoders = new Tinypool(DECODERS);
+  const getDirectory = (storagePath) => resolve(mediaDir, storagePath);
+  const getUploadPath = (storagePath) => join(getDirectory(storagePath), 'upload');
+  const decoders = new Tinypool(DECODER_POOL_OPTIONS);
 
   // The timeout ends the decoder process, so one slow PDF cannot block uploads.
   const runPdfTask = (name, storagePath, pageIndex) =>
     decoders.run(
-      { path: join(folderOf(storagePath), 'full'), pageIndex },
+      { path: join(getDirectory(storagePath), 'full'), pageIndex },
       { filename: PDF_PAGES_MODULE, name, signal: AbortSignal.timeout(PDF_TIMEOUT_MS) },
     );
 
   return {
     async receive(storagePath, stream) {
-      await mkdir(folderOf(storagePath), { recursive: true, mode: 0o700 });
-      await pipeline(stream, createWriteStream(uploadIn(storagePath)));
+      await mkdir(getDirectory(storagePath), { recursive: true, mode: 0o700 });
+      await pipeline(stream, createWriteStream(getUploadPath(storagePath)));
     },
 
     /** Turns what was received into its stored sizes. Gives its facts, or `{ fault }` when it is no good. */
     prepare: (storagePath, types) =>
-      decoders.run({ upload: uploadIn(storagePath), folder: folderOf(storagePath), types }),
+      decoders.run({ uploadPath: getUploadPath(storagePath), directory: getDirectory(storagePath), types }),
 
     async read(storagePath, size) {
-      const file = await open(join(folderOf(storagePath), size));
+      const file = await open(join(getDirectory(storagePath), size));
       return { length: (await file.stat()).size, stream: file.createReadStream() };
     },
 
@@ -54,7 +54,7 @@ export function createFiles({ mediaDir }) {
       return base64 && Buffer.from(base64, 'base64');
     },
 
-    remove: (storagePath) => rm(folderOf(storagePath), { recursive: true, force: true }),
+    remove: (storagePath) => rm(getDirectory(storagePath), { recursive: true, force: true }),
 
     close: () => decoders.destroy(),
   };

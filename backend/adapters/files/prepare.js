@@ -10,19 +10,19 @@ setPriority(constants.priority.PRIORITY_LOW);
 
 const DAMAGED = { fault: 'damaged' };
 
-async function render(bytes, types) {
+async function renderFile(bytes, types) {
   const mimeType = (await fileTypeFromBuffer(bytes))?.mime;
   if (!types.includes(mimeType)) return { fault: 'wrong_type' };
   if (mimeType !== PDF) return renderImage(bytes, mimeType);
   return bytes.includes('%%EOF') ? { mimeType, sizes: { full: bytes } } : DAMAGED;
 }
 
-export default async function prepare({ upload, folder, types }) {
-  const { sizes, ...facts } = await render(await readFile(upload), types).catch(() => DAMAGED);
-  if (facts.fault) return facts;
-  await rm(upload);
+export default async function prepareFile({ uploadPath, directory, types }) {
+  const { sizes, ...metadata } = await renderFile(await readFile(uploadPath), types).catch(() => DAMAGED);
+  if (metadata.fault) return metadata;
+  await rm(uploadPath);
   await Promise.all(
-    Object.entries(sizes).map(([size, bytes]) => writeFile(join(folder, size), bytes, { flush: true })),
+    Object.entries(sizes).map(([size, bytes]) => writeFile(join(directory, size), bytes, { flush: true })),
   );
-  return { ...facts, sizeBytes: sizes.full.length };
+  return { ...metadata, sizeBytes: sizes.full.length };
 }

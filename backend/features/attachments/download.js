@@ -4,7 +4,7 @@ import { ATTACHMENT_TYPES } from '#domain/rules/attachments.js';
 import { systemOf } from '../../core/db/transaction.js';
 import { Refusal } from '../../core/refusals.js';
 import { openConnection } from '../connections/index.js';
-import { keepFile } from '../media/index.js';
+import { storeFile } from '../media/index.js';
 import { queueDownload } from './service.js';
 
 const RETRY_DELAYS_MS = [5000, 30_000, 120_000];
@@ -28,7 +28,7 @@ async function fetchAndStore(context, system, { attachment, channel, source, con
   const { bytes, fault } = await context.adapters[channel].downloadFile(connection.credentials, source);
   if (fault) return fault;
   try {
-    await keepFile(context, system, Readable.from([bytes]), async (prepare) => {
+    await storeFile(context, system, Readable.from([bytes]), async (prepare) => {
       const file = await prepare(attachment.fileName ?? '', ATTACHMENT_TYPES);
       return context.store.write(system, (tx) => {
         tx.query('delete from attachment_sources where id = $1', [attachment.id]);

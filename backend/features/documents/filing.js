@@ -6,7 +6,7 @@ import { DOCUMENT_KINDS, DOCUMENT_MIME_TYPES, documents } from '#domain/records/
 import { id, oneOf } from '#domain/records/fields.js';
 import { writeOnce } from '../../core/http/write-once.js';
 import { conflict } from '../../core/refusals.js';
-import { keepFile } from '../media/index.js';
+import { storeFile } from '../media/index.js';
 
 const body = z.object({ attachmentId: id, kind: oneOf(DOCUMENT_KINDS), id: id.optional() });
 
@@ -41,7 +41,7 @@ export function registerFilingRoute(app, context) {
       );
     }
 
-    const document = await keepFile(context, request.actor, stream, createDocument).finally(() =>
+    const document = await storeFile(context, request.actor, stream, createDocument).finally(() =>
       stream.destroy(),
     );
     reply.code(201);

@@ -1,9 +1,9 @@
-import { linkRoutes } from './link-routes.js';
-import { pageRoutes } from './page-routes.js';
+import { registerLinkRoutes } from './link-routes.js';
+import { registerPageRoutes } from './page-routes.js';
 
 export { hideStayLinks, withStayLinks } from './in-messages.js';
 
 export const guestPagesFeature = (context) => ({
-  routes: (app) => linkRoutes(app, context),
-  publicRoutes: (app) => pageRoutes(app, context),
+  routes: (app) => registerLinkRoutes(app, context),
+  publicRoutes: (app) => registerPageRoutes(app, context),
 });

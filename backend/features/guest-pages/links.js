@@ -8,9 +8,9 @@ export const STAY_LINK = { type: bookings, table: 'stay_links', path: '/stay' };
 
 // Hexadecimal, because chat apps take an underscore for italics and leave a last hyphen out of a link.
 export const TOKEN = '[0-9a-f]{32}';
-const newToken = () => randomBytes(16).toString('hex');
+const generateToken = () => randomBytes(16).toString('hex');
 
-export const addressOf = ({ publicUrl }, kind, token) => `${publicUrl}${kind.path}/${token}`;
+export const getLinkUrl = ({ publicUrl }, kind, token) => `${publicUrl}${kind.path}/${token}`;
 
 export async function findToken(tx, kind, id) {
   const [link] = await tx.query(`select token from ${kind.table} where id = $1`, [id]);
@@ -18,7 +18,7 @@ export async function findToken(tx, kind, id) {
 }
 
 export async function replaceToken(tx, kind, id) {
-  const token = newToken();
+  const token = generateToken();
   await tx.query(
     `insert into ${kind.table} (id, token) values ($1, $2) on conflict (id) do update set token = $2`,
     [id, token],
@@ -30,7 +30,7 @@ export async function replaceToken(tx, kind, id) {
 export async function ensureToken(tx, kind, id) {
   tx.query(`insert into ${kind.table} (id, token) values ($1, $2) on conflict (id) do nothing`, [
     id,
-    newToken(),
+    generateToken(),
   ]);
   return findToken(tx, kind, id);
 }
@@ -40,8 +40,8 @@ export const revokeToken = (tx, kind, id) => tx.query(`delete from ${kind.table}
 const LEADING_TOKEN = new RegExp(`^${TOKEN}(?!\\w)`);
 
 /** `{ id, workspaceId, token }` for a visited link, which may have brought a sentence's full stop along. */
-export async function resolveToken(db, kind, visited) {
-  const [token] = visited.toLowerCase().match(LEADING_TOKEN) ?? [];
+export async function resolveToken(db, kind, pathSegment) {
+  const [token] = pathSegment.toLowerCase().match(LEADING_TOKEN) ?? [];
   if (!token) return undefined;
   const { rows } = await db.owner.query(
     `select link.id, link.workspace_id as "workspaceId", token

@@ -1,6 +1,6 @@
 import { PAGE_WORDS } from '#domain/phrases/guest-pages/index.js';
 import { parseAcceptLanguage, readLanguage } from '#domain/rules/language.js';
-import { LISTING_TEXTS, textsOf } from '#domain/rules/listing-texts.js';
+import { LISTING_TEXTS, getListingTexts } from '#domain/rules/listing-texts.js';
 
 const MAPS_LINKS = [
   [/iPhone|iPad|Macintosh/, 'maps:?q='],
@@ -11,8 +11,10 @@ const MAPS_LINKS = [
  * Who is reading. Their `language` is the one picked on the page, else the guest's, else the browser's. A host
  * may have written in one that the page has no `words` for, and those then stay English.
  */
-export function readerOf({ query, headers }, { apartment, guestLanguage } = {}) {
-  const written = apartment ? LISTING_TEXTS.flatMap((field) => Object.keys(textsOf(apartment, field))) : [];
+export function getReader({ query, headers }, { apartment, guestLanguage } = {}) {
+  const written = apartment
+    ? LISTING_TEXTS.flatMap((field) => Object.keys(getListingTexts(apartment, field)))
+    : [];
   const languages = [...new Set([...Object.keys(PAGE_WORDS), ...written])];
   const accepted = parseAcceptLanguage(headers['accept-language']);
   const language = [query.lang, guestLanguage, ...accepted, 'en']

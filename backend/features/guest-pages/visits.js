@@ -1,14 +1,14 @@
 import { apartments } from '#domain/records/apartments.js';
 import { bookings } from '#domain/records/bookings.js';
 import { workspaces } from '#domain/records/workspaces.js';
-import { codeWindow } from '#domain/rules/guest-page.js';
+import { getCodeWindow } from '#domain/rules/guest-page.js';
 import { getDateInZone } from '#domain/rules/stays.js';
-import { galleryOf } from '../photos/index.js';
+import { selectGallery } from '../photos/index.js';
 
 async function loadHome(tx, apartmentId) {
   const [apartment, photos, workspace] = await Promise.all([
     tx.get(apartments, apartmentId),
-    galleryOf(tx, apartmentId),
+    selectGallery(tx, apartmentId),
     tx.get(workspaces, tx.workspaceId),
   ]);
   return { apartment, photos, hostName: workspace.name };
@@ -30,7 +30,7 @@ export async function loadStay(tx, bookingId) {
     getDateInZone(apartment.timeZone, tx.now),
     booking.checkIn,
   ]);
-  const codes = codeWindow({ booking, apartment, stays }, tx.now);
+  const codes = getCodeWindow({ booking, apartment, stays }, tx.now);
   const { guestLanguage } = booking;
   return codes.state === 'over' ? { ended: true, guestLanguage } : { ...home, booking, codes, guestLanguage };
 }

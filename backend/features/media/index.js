@@ -1,8 +1,8 @@
 import { registerPdfPageRoutes } from './pdf-pages.js';
-import { downloadRoute } from './serving.js';
-import { uploadRoute } from './uploading.js';
+import { registerDownloadRoute } from './serving.js';
+import { registerUploadRoute } from './uploading.js';
 
-export { keepFile } from './keeping.js';
+export { storeFile } from './storing.js';
 export { sendFile } from './serving.js';
 
 /**
@@ -13,8 +13,8 @@ export { sendFile } from './serving.js';
 export const mediaFeature = (context, kinds) => ({
   async routes(app) {
     registerPdfPageRoutes(app, context, kinds);
-    await uploadRoute(app, context, kinds);
+    await registerUploadRoute(app, context, kinds);
   },
-  publicRoutes: (app) => downloadRoute(app, context, kinds),
+  publicRoutes: (app) => registerDownloadRoute(app, context, kinds),
   jobs: { remove_file: ({ storagePath }) => context.adapters.files.remove(storagePath) },
 });

@@ -8,7 +8,7 @@ import { MEDIA_TOKENS } from '../../core/http/tokens.js';
 import { notFound } from '../../core/refusals.js';
 
 /** The query of a route that serves a file. */
-const withSize = z.object({ size: oneOf(Object.keys(IMAGE_SIZES)).default('full') });
+const sizeQuery = z.object({ size: oneOf(Object.keys(IMAGE_SIZES)).default('full') });
 
 /** Answers with a record's file. Who may see it, and for how long they may keep it, is the caller's to say. */
 export async function sendFile(reply, files, { storagePath, mimeType }, size = 'full') {
@@ -29,16 +29,16 @@ export async function getFileRecord(store, actor, kinds, id) {
 }
 
 /** `GET /media/:id`, for whoever may read the file's record. */
-export function downloadRoute(app, { store, tokens, mediaTokens, adapters }, kinds) {
-  const actorOf = (request) =>
+export function registerDownloadRoute(app, { store, tokens, mediaTokens, adapters }, kinds) {
+  const getActor = (request) =>
     bearerOf(request)
       ? tokens.read(bearerOf(request))
       : mediaTokens.read(request.cookies[MEDIA_TOKENS.cookie]);
 
-  app.get('/media/:id', { schema: { params: withId, querystring: withSize } }, async (request, reply) => {
+  app.get('/media/:id', { schema: { params: withId, querystring: sizeQuery } }, async (request, reply) => {
     // The app keeps photos itself, where it can erase them. A browser's cache would outlast signing out.
     reply.header('cache-control', 'no-store');
-    const record = await getFileRecord(store, actorOf(request), kinds, request.params.id);
+    const record = await getFileRecord(store, getActor(request), kinds, request.params.id);
     reply.header('content-disposition', contentDisposition(record.fileName, { type: 'inline' }));
     return sendFile(reply, adapters.files, record, request.query.size);
   });

@@ -7,7 +7,7 @@ import { MAX_FILE_BYTES } from '#domain/rules/files.js';
 import { parse } from '../../core/http/validation.js';
 import { writeOnce } from '../../core/http/write-once.js';
 import { invalid } from '../../core/refusals.js';
-import { brokenOff, keepFile, tooLarge } from './keeping.js';
+import { createTruncatedError, storeFile, createTooLargeError } from './storing.js';
 
 // One byte over, so that a file which the parser cut short is still seen to be too large.
 const LIMITS = { fileSize: MAX_FILE_BYTES + 1, fields: 12, fieldSize: 4096 };
@@ -15,7 +15,7 @@ const MAX_REQUEST_BYTES = MAX_FILE_BYTES + 64 * 1024;
 
 /** Reads a form's text into `fields` as far as its next file, and gives that file. */
 async function readUpToFile(parts, fields) {
-  const next = () => parts.next().catch(() => Promise.reject(brokenOff()));
+  const next = () => parts.next().catch(() => Promise.reject(createTruncatedError()));
   for (let step = await next(); !step.done; step = await next()) {
     if (step.value.type === 'file') return step.value;
     fields[step.value.fieldname] = step.value.value;
@@ -24,7 +24,7 @@ async function readUpToFile(parts, fields) {
 }
 
 /** `POST /media`. Its fields may come before or after the file. */
-export async function uploadRoute(app, context, kinds) {
+export async function registerUploadRoute(app, context, kinds) {
   const { store } = context;
   const envelope = z.object({
     kind: oneOf([...new Set(kinds.flatMap(({ names }) => names))]),
@@ -32,34 +32,35 @@ export async function uploadRoute(app, context, kinds) {
     fileName: z.string().optional(),
   });
 
-  async function makeRecord(request, fields, prepare) {
-    const { kind: name, id: ownId = randomUUID(), fileName = '' } = parse(envelope, fields);
-    const named = kinds.filter(({ names }) => names.includes(name));
-    const { type, schema, types, create } = named.find(({ parent }) => fields[parent]) ?? named[0];
-    const values = { ...parse(schema, fields), id: ownId };
+  async function createRecord(request, fields, prepare) {
+    const { kind: name, id: recordId = randomUUID(), fileName = '' } = parse(envelope, fields);
+    const matchingKinds = kinds.filter(({ names }) => names.includes(name));
+    const { type, schema, types, create } =
+      matchingKinds.find(({ parent }) => fields[parent]) ?? matchingKinds[0];
+    const values = { ...parse(schema, fields), id: recordId };
 
     const file = await prepare(fileName, types);
     return writeOnce(
       store,
       request,
-      { type, id: ownId },
-      async (tx) => (await tx.find(type, ownId)) ?? create(tx, { ...values, ...file }),
+      { type, id: recordId },
+      async (tx) => (await tx.find(type, recordId)) ?? create(tx, { ...values, ...file }),
     );
   }
 
   await app.register(multipart, { limits: LIMITS, throwFileSizeLimit: false });
 
   app.post('/media', async (request, reply) => {
-    if (request.headers['content-length'] > MAX_REQUEST_BYTES) throw tooLarge();
+    if (request.headers['content-length'] > MAX_REQUEST_BYTES) throw createTooLargeError();
     const parts = request.parts();
     const fields = {};
     const part = request.isMultipart() && (await readUpToFile(parts, fields));
     if (!part) throw invalid({ file: defineText('Choose a file.') });
     try {
-      const record = await keepFile(context, request.actor, part.file, async (prepare) => {
+      const record = await storeFile(context, request.actor, part.file, async (prepare) => {
         if (await readUpToFile(parts, fields))
           throw invalid({ file: defineText('Send one file at a time.') });
-        return makeRecord(request, { fileName: part.filename, ...fields }, prepare);
+        return createRecord(request, { fileName: part.filename, ...fields }, prepare);
       });
       reply.code(201);
       return record;

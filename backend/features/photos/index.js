@@ -8,7 +8,7 @@ import { registerTaskSyncRoute } from './proof.js';
 import { addPhoto, arrangeGallery, editPhoto, removeIfInBin } from './service.js';
 
 export { taskPhotos, updateTaskPhotoPaths } from './proof.js';
-export { galleryOf } from './service.js';
+export { selectGallery } from './service.js';
 
 export const apartmentPhotos = {
   type: photos,

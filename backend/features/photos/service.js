@@ -1,6 +1,6 @@
 import { photos } from '#domain/records/photos.js';
 import {
-  arranged,
+  sortByIds,
   GALLERY_FULL,
   GALLERY_LIMIT,
   TASK_PHOTO_LIMIT,
@@ -11,14 +11,14 @@ import {
 import { limitReached, Refusal } from '../../core/refusals.js';
 
 // Time for an Undo to arrive over a poor connection.
-const BIN_MS = 10 * 60_000;
+const BIN_RETENTION_MS = 10 * 60_000;
 
 const RENUMBER = `
   update photos set "order" = place - 1 from unnest($1::uuid[]) with ordinality as given (id, place)
   where photos.id = given.id and "order" <> place - 1`;
 
 /** The photos that guests may see, cover first. */
-export const galleryOf = (tx, apartmentId) =>
+export const selectGallery = (tx, apartmentId) =>
   tx.select(photos, `apartment_id = $1 and album = 'gallery' order by "order", id`, [apartmentId]);
 
 /** The `order` at the end of `album`. Writes are serialised, so the limits hold for concurrent uploads. */
@@ -46,7 +46,11 @@ export const editPhoto = (tx, id, edit, { changedAt }) =>
     async alongside({ album }, before) {
       if (!album || album === before.album) return null;
       if (album === 'bin') {
-        tx.enqueue('empty_bin', { id }, { at: new Date(tx.now.getTime() + BIN_MS), key: `bin ${id}` });
+        tx.enqueue(
+          'empty_bin',
+          { id },
+          { at: new Date(tx.now.getTime() + BIN_RETENTION_MS), key: `bin ${id}` },
+        );
         return null;
       }
       const order = await getNextOrder(tx, before, album);
@@ -57,8 +61,8 @@ export const editPhoto = (tx, id, edit, { changedAt }) =>
 
 export async function arrangeGallery(tx, id, { ids }) {
   await tx.require('host');
-  const gallery = await galleryOf(tx, (await tx.get(photos, id)).apartmentId);
-  tx.query(RENUMBER, [arranged(gallery, ids).map((photo) => photo.id)]);
+  const gallery = await selectGallery(tx, (await tx.get(photos, id)).apartmentId);
+  tx.query(RENUMBER, [sortByIds(gallery, ids).map((photo) => photo.id)]);
   return tx.get(photos, id);
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { instant } from '#domain/records/fields.js';
 import { BUY_PART_FIELDS, shoppingItems } from '#domain/records/shopping-items.js';
 import { actionRoute, editTime, recordRoutes } from '../../core/http/record-routes.js';
-import { supplyVerbs, writeSupplies } from '../stock/index.js';
+import { createSupplyHandlers, writeSupplies } from '../stock/index.js';
 
 /** Answers with the bought row. */
 const buyPart = (tx, id, { changedAt, partId = randomUUID(), ...values }) =>
@@ -16,7 +16,7 @@ const buyPart = (tx, id, { changedAt, partId = randomUUID(), ...values }) =>
 
 export const shoppingFeature = ({ store }) => ({
   routes(app) {
-    recordRoutes(app, store, shoppingItems, supplyVerbs(shoppingItems));
+    recordRoutes(app, store, shoppingItems, createSupplyHandlers(shoppingItems));
     actionRoute(app, store, shoppingItems, 'buy-part', buyPart, {
       ...BUY_PART_FIELDS,
       changedAt: instant.optional(),

@@ -7,22 +7,27 @@ const UNFINISHED = `
   and not stocked and (not done or stock_item_id is not null)`;
 
 /** The record with this id, or the one that it was merged into. */
-export async function resolve(tx, type, id) {
+export async function resolveRecord(tx, type, id) {
   if (!id) return undefined;
   return (await tx.find(type, id)) ?? (await tx.select(type, `merged <> '{}' and merged ? $1`, [id]))[0];
 }
 
 /** All that a write can reach: the stock and unfinished shopping of the apartments that it names. */
 export async function loadLedger(tx, type, target, { apartmentId, stockItemId, partId, seen }) {
-  const [shelf, part] = await Promise.all([
-    resolve(tx, stockItems, stockItemId),
-    resolve(tx, shoppingItems, partId),
+  const [stockItem, part] = await Promise.all([
+    resolveRecord(tx, stockItems, stockItemId),
+    resolveRecord(tx, shoppingItems, partId),
   ]);
-  const places = [target?.apartmentId ?? null, apartmentId, shelf?.apartmentId, seen?.apartmentId];
-  const apartmentIds = places.filter(Boolean);
+  const targetApartmentIds = [
+    target?.apartmentId ?? null,
+    apartmentId,
+    stockItem?.apartmentId,
+    seen?.apartmentId,
+  ];
+  const apartmentIds = targetApartmentIds.filter(Boolean);
   const [stock, unfinished] = await Promise.all([
     tx.select(stockItems, 'apartment_id = any ($1)', [apartmentIds]),
-    tx.select(shoppingItems, UNFINISHED, [apartmentIds, places.includes(null)]),
+    tx.select(shoppingItems, UNFINISHED, [apartmentIds, targetApartmentIds.includes(null)]),
   ]);
   const listed = [...unfinished, type === shoppingItems && target, part].filter(Boolean);
   return openLedger(
@@ -36,11 +41,11 @@ export async function saveLedger(tx, ledger) {
   const changes = { stockItems: [], shoppingItems: [] };
   const dropped = { stockItems: [], shoppingItems: [] };
 
-  async function save(type, isDue) {
-    const book = ledger[type.name];
-    for (const [id, record] of book.changes) {
-      if (!isDue(record)) continue;
-      const original = book.original(id);
+  async function saveChanges(type, predicate) {
+    const overlay = ledger[type.name];
+    for (const [id, record] of overlay.changes) {
+      if (!predicate(record)) continue;
+      const original = overlay.original(id);
       if (record) {
         const { version, updatedAt, ...fields } = record;
         changes[type.name].push(await (original ? tx.update(type, id, fields) : tx.create(type, fields)));
@@ -53,9 +58,9 @@ export async function saveLedger(tx, ledger) {
 
   // A suggestion makes way before the next one opens, and a stock item outlasts the links to it.
   const isOpenSuggestion = (item) => Boolean(item?.suggested && !item.done);
-  await save(stockItems, Boolean);
-  await save(shoppingItems, (item) => !isOpenSuggestion(item));
-  await save(shoppingItems, isOpenSuggestion);
-  await save(stockItems, (stock) => !stock);
+  await saveChanges(stockItems, Boolean);
+  await saveChanges(shoppingItems, (item) => !isOpenSuggestion(item));
+  await saveChanges(shoppingItems, isOpenSuggestion);
+  await saveChanges(stockItems, (stock) => !stock);
   return { changes, dropped };
 }

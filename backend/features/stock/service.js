@@ -1,12 +1,12 @@
 import { stockItems } from '#domain/records/stock-items.js';
 import { keepLatest } from '#domain/rules/merge.js';
 import { applySupplyWrite } from '#domain/rules/supplies/index.js';
-import { SupplyFault } from '#domain/rules/supplies/ledger.js';
+import { SupplyError } from '#domain/rules/supplies/ledger.js';
 import { conflict, notFound } from '../../core/refusals.js';
-import { loadLedger, resolve, saveLedger } from './ledger.js';
+import { loadLedger, resolveRecord, saveLedger } from './ledger.js';
 
 /** The part of an edit that no later one has overtaken. */
-async function latestOf(tx, type, id, values, changedAt) {
+async function keepLatestFields(tx, type, id, values, changedAt) {
   const [row] = await tx.query(`select edit_times from ${type.table} where id = $1`, [id]);
   const { seen, seenDelivered, ...fields } = values;
   const { edit, editTimes } = keepLatest(type, row.edit_times, fields, changedAt);
@@ -19,16 +19,16 @@ async function latestOf(tx, type, id, values, changedAt) {
  * `effects` all that changed with it, so that a device can swap its own working for the result in one step.
  */
 export async function writeSupplies(tx, type, { verb, id, values = {}, changedAt = tx.now, answerId = id }) {
-  const target = await resolve(tx, type, id);
+  const target = await resolveRecord(tx, type, id);
   // An edit to a share of a merged item competes with nobody's.
   const competes = verb === 'edit' && target && (target.id === id || type === stockItems);
-  const latest = competes ? await latestOf(tx, type, target.id, values, changedAt) : values;
+  const latest = competes ? await keepLatestFields(tx, type, target.id, values, changedAt) : values;
   const ledger = await loadLedger(tx, type, target, values);
   const at = new Date(changedAt).toISOString();
   try {
     applySupplyWrite(ledger, { type: type.name, verb, id, values: latest, memberId: tx.memberId, at });
   } catch (error) {
-    if (!(error instanceof SupplyFault)) throw error;
+    if (!(error instanceof SupplyError)) throw error;
     throw error.kind === 'missing' ? notFound() : conflict(error.message);
   }
   const effects = await saveLedger(tx, ledger);
@@ -37,7 +37,7 @@ export async function writeSupplies(tx, type, { verb, id, values = {}, changedAt
 }
 
 /** The verbs of `recordRoutes`, for either type. */
-export const supplyVerbs = (type) => ({
+export const createSupplyHandlers = (type) => ({
   create: (tx, { id, ...values }) => writeSupplies(tx, type, { verb: 'create', id, values }),
   edit: (tx, id, values, { changedAt }) => writeSupplies(tx, type, { verb: 'edit', id, values, changedAt }),
   remove: (tx, id) => writeSupplies(tx, type, { verb: 'remove', id }),

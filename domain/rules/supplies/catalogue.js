@@ -3,13 +3,13 @@ import { foldText } from '../text.js';
 
 export const CATEGORIES = [...Object.keys(SUPPLY_ICONS), 'other'];
 
-const MAX_REMEMBERED = 20_000;
+const MAX_CACHE_SIZE = 20_000;
 
 const LANGUAGES = Object.values(SUPPLY_PHRASES);
-const phrasesIn = (language) => SUPPLY_PHRASES[language] ?? SUPPLY_PHRASES.en;
+const getPhrases = (language) => SUPPLY_PHRASES[language] ?? SUPPLY_PHRASES.en;
 
 /** A name without its case, accents, spaces, hyphens and plural s. */
-const spellingOf = (name) =>
+const normalizeName = (name) =>
   foldText(name)
     .replace(/([a-z]{3})s\b/g, '$1')
     .replace(/[ -]/g, '');
@@ -23,61 +23,62 @@ export const CATALOGUE = Object.entries(SUPPLY_ICONS).flatMap(([category, icons]
   })),
 );
 
-const SUPPLIES = new Map(
-  CATALOGUE.flatMap((supply) => supply.names.map((name) => [spellingOf(name), supply])),
+const SUPPLY_BY_NAME = new Map(
+  CATALOGUE.flatMap((supply) => supply.names.map((name) => [normalizeName(name), supply])),
 );
 
-const UNITS = new Map(
+const UNIT_ID_BY_WORD = new Map(
   LANGUAGES.flatMap(({ units }) =>
     Object.entries(units).flatMap(([id, words]) => words.map((word) => [foldText(word), id])),
   ),
 );
 
 // Every tick regroups the whole list, and folding its names would be most of that work.
-const readings = new Map();
+const parsedNames = new Map();
 
-function read(name) {
-  if (!readings.has(name)) {
-    if (readings.size >= MAX_REMEMBERED) readings.clear();
-    const spelling = spellingOf(name);
-    const supply = SUPPLIES.get(spelling);
-    readings.set(name, {
+function parseName(name) {
+  if (!parsedNames.has(name)) {
+    if (parsedNames.size >= MAX_CACHE_SIZE) parsedNames.clear();
+    const normalizedName = normalizeName(name);
+    const supply = SUPPLY_BY_NAME.get(normalizedName);
+    parsedNames.set(name, {
       supply,
       folded: foldText(name),
-      key: supply ? spellingOf(supply.names[0]) : spelling,
+      key: supply ? normalizeName(supply.names[0]) : normalizedName,
     });
   }
-  return readings.get(name);
+  return parsedNames.get(name);
 }
 
 /** The catalogue's supply of that name, in any of its languages. */
-export const supplyNamed = (name) => read(name).supply;
+export const findSupply = (name) => parseName(name).supply;
 
 /** The same for all names of one thing. */
-export const nameKey = (name) => read(name).key;
+export const getNameKey = (name) => parseName(name).key;
 
-export const sortKey = (name) => read(name).folded;
+export const getSortKey = (name) => parseName(name).folded;
 
-const catalogueName = (id, language) => [phrasesIn(language).names[id]].flat()[0];
+const getCatalogueName = (id, language) => [getPhrases(language).names[id]].flat()[0];
 
 /** A catalogue supply's name in the reader's language. Any other stays as it was typed. */
-export function nameIn(language, name) {
-  const supply = supplyNamed(name);
-  return supply ? catalogueName(supply.id, language) : name;
+export function translateSupplyName(language, name) {
+  const supply = findSupply(name);
+  return supply ? getCatalogueName(supply.id, language) : name;
 }
 
-export const categoryOf = ({ name, category }) => category ?? supplyNamed(name)?.category ?? 'other';
+export const getCategory = ({ name, category }) => category ?? findSupply(name)?.category ?? 'other';
 
-export const knownUnit = (word) => UNITS.get(foldText(word).replace(/\.$/, ''));
+export const findUnitId = (word) => UNIT_ID_BY_WORD.get(foldText(word).replace(/\.$/, ''));
 
-export const unitKey = (unit) => unit && (knownUnit(unit) ?? spellingOf(unit));
+export const getUnitKey = (unit) => unit && (findUnitId(unit) ?? normalizeName(unit));
 
-export const unitIn = (language, unit, quantity) =>
-  phrasesIn(language).units[knownUnit(unit)]?.[quantity === 1 ? 0 : 1] ?? unit;
+export const translateUnit = (language, unit, quantity) =>
+  getPhrases(language).units[findUnitId(unit)]?.[quantity === 1 ? 0 : 1] ?? unit;
 
 /** Whether two items' quantities can be added up: boxes and rolls of one thing can't. */
 export const isSameSupply = (a, b) =>
-  nameKey(a.name) === nameKey(b.name) && (!a.unit || !b.unit || unitKey(a.unit) === unitKey(b.unit));
+  getNameKey(a.name) === getNameKey(b.name) &&
+  (!a.unit || !b.unit || getUnitKey(a.unit) === getUnitKey(b.unit));
 
 const STANDARD_KIT = [
   ['toiletPaper', 4, 'roll'],
@@ -98,9 +99,9 @@ const STANDARD_KIT = [
 ];
 
 /** What most apartments keep, as a start for a new one's stock. */
-export const standardKit = (language) =>
+export const getStandardKit = (language) =>
   STANDARD_KIT.map(([id, minimum, unit = '']) => ({
-    name: catalogueName(id, language),
-    unit: unitIn(language, unit),
+    name: getCatalogueName(id, language),
+    unit: translateUnit(language, unit),
     minimum,
   }));

@@ -1,19 +1,27 @@
 import { descending } from '../order.js';
-import { CATEGORIES, categoryOf, nameIn, nameKey, sortKey, unitKey } from './catalogue.js';
+import {
+  CATEGORIES,
+  getCategory,
+  translateSupplyName,
+  getNameKey,
+  getSortKey,
+  getUnitKey,
+} from './catalogue.js';
 import { isOnItsWay } from './levels.js';
 
-const BOUGHT_SHOWN_MS = 24 * 60 * 60_000;
+const RECENT_PURCHASE_MS = 24 * 60 * 60_000;
 
-const compareText = (a, b) => Number(sortKey(a) > sortKey(b)) - Number(sortKey(a) < sortKey(b));
+const compareText = (a, b) => Number(getSortKey(a) > getSortKey(b)) - Number(getSortKey(a) < getSortKey(b));
 
 /** Compares stock or shopping items by the name that the reader sees. */
-export const byNameIn = (language) => (a, b) =>
-  compareText(nameIn(language, a.name), nameIn(language, b.name)) || (a.id < b.id ? -1 : 1);
+export const createNameComparator = (language) => (a, b) =>
+  compareText(translateSupplyName(language, a.name), translateSupplyName(language, b.name)) ||
+  (a.id < b.id ? -1 : 1);
 
-function groupBy(items, keyOf) {
+function groupBy(items, getKey) {
   const groups = new Map();
   for (const item of items) {
-    const key = keyOf(item);
+    const key = getKey(item);
     if (!groups.has(key)) groups.set(key, []);
     groups.get(key).push(item);
   }
@@ -21,12 +29,12 @@ function groupBy(items, keyOf) {
 }
 
 // What is for the whole team comes last.
-const byPlace = (apartmentNames) => (a, b) =>
+const createApartmentComparator = (apartmentNames) => (a, b) =>
   !a.apartmentId - !b.apartmentId ||
   compareText(apartmentNames[a.apartmentId] ?? '', apartmentNames[b.apartmentId] ?? '');
 
 /** One thing to pick off a shelf: the open `items` for it, and their total. */
-const lineOf = (id, items) => ({
+const createLine = (id, items) => ({
   id,
   items,
   name: items[0].name,
@@ -35,43 +43,47 @@ const lineOf = (id, items) => ({
   urgent: items.some(({ urgent }) => urgent),
 });
 
-const inOrder = (lines, language) => lines.sort((a, b) => b.urgent - a.urgent || byNameIn(language)(a, b));
+const sortLines = (lines, language) =>
+  lines.sort((a, b) => b.urgent - a.urgent || createNameComparator(language)(a, b));
 
-const lineKey = ({ name, unit }) => `${nameKey(name)} ${unitKey(unit)}`;
+const getLineKey = ({ name, unit }) => `${getNameKey(name)} ${getUnitKey(unit)}`;
 
 /** `{ category, lines }` in the shop's order, with each thing totalled across apartments. */
-export function linesByCategory(items, { language, apartmentNames, shelfCategories }) {
-  const lines = [...groupBy(items, lineKey)].map(([id, same]) =>
-    lineOf(id, same.sort(byPlace(apartmentNames))),
+export function groupLinesByCategory(items, { language, apartmentNames, stockCategories }) {
+  const lines = [...groupBy(items, getLineKey)].map(([id, lineItems]) =>
+    createLine(id, lineItems.sort(createApartmentComparator(apartmentNames))),
   );
-  const sections = groupBy(lines, ({ name, items: same }) =>
-    categoryOf({ name, category: same.map(({ stockItemId }) => shelfCategories[stockItemId]).find(Boolean) }),
+  const sections = groupBy(lines, ({ name, items: lineItems }) =>
+    getCategory({
+      name,
+      category: lineItems.map(({ stockItemId }) => stockCategories[stockItemId]).find(Boolean),
+    }),
   );
   return CATEGORIES.filter((category) => sections.has(category)).map((category) => ({
     category,
-    lines: inOrder(sections.get(category), language),
+    lines: sortLines(sections.get(category), language),
   }));
 }
 
 /** `{ apartmentId, items }` by the apartments' names. */
-export const itemsByApartment = (items, apartmentNames) =>
+export const groupItemsByApartment = (items, apartmentNames) =>
   [...groupBy(items, ({ apartmentId }) => apartmentId)]
-    .map(([apartmentId, own]) => ({ apartmentId, items: own }))
-    .sort(byPlace(apartmentNames));
+    .map(([apartmentId, apartmentItems]) => ({ apartmentId, items: apartmentItems }))
+    .sort(createApartmentComparator(apartmentNames));
 
 /** `{ apartmentId, lines }`, with a line for each item. */
-export const linesByApartment = (items, { language, apartmentNames }) =>
-  itemsByApartment(items, apartmentNames).map(({ apartmentId, items: own }) => ({
+export const groupLinesByApartment = (items, { language, apartmentNames }) =>
+  groupItemsByApartment(items, apartmentNames).map(({ apartmentId, items: apartmentItems }) => ({
     apartmentId,
-    lines: inOrder(
-      own.map((item) => lineOf(item.id, [item])),
+    lines: sortLines(
+      apartmentItems.map((item) => createLine(item.id, [item])),
       language,
     ),
   }));
 
 /** What stays under Bought, newest first: all that has yet to be put in stock, and the last day's other purchases. */
-export function recentlyBought(items, now) {
-  const since = new Date(now - BOUGHT_SHOWN_MS).toISOString();
+export function getRecentPurchases(items, now) {
+  const since = new Date(now - RECENT_PURCHASE_MS).toISOString();
   const isRecent = ({ done, cleared, doneAt, updatedAt, stocked, waiting }) =>
     done && !cleared && (waiting || (stocked ? updatedAt : doneAt) > since);
   return items.filter((item) => isOnItsWay(item) || isRecent(item)).sort(descending('doneAt'));

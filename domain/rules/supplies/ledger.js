@@ -1,7 +1,7 @@
 import { ascending } from '../order.js';
 
 /** A write that the rules turn down: `kind` is missing or conflict. It is thrown before anything changes. */
-export class SupplyFault extends Error {
+export class SupplyError extends Error {
   constructor(kind, message) {
     super(message);
     this.kind = kind;
@@ -20,23 +20,23 @@ export function indexRecords(records) {
 }
 
 /** One type's records, which stay as they are, under the `changes` made since: a record by id, or null. */
-function openBook({ byId, byMergedId, byApartment }) {
+function createOverlay({ byId, byMergedId, byApartment }) {
   const changes = new Map();
   const get = (id) => (changes.has(id) ? changes.get(id) : byId.get(id)) ?? undefined;
-  const current = (stored, test) => [
+  const applyChanges = (stored, predicate) => [
     ...stored.filter((record) => record && !changes.has(record.id)),
-    ...[...changes.values()].filter((record) => record && test(record)),
+    ...[...changes.values()].filter((record) => record && predicate(record)),
   ];
   return {
     changes,
     get,
     original: (id) => byId.get(id),
     /** The record with this id, or the one that it was merged into. */
-    resolve: (id) => get(id) ?? current([byMergedId.get(id)], ({ merged }) => id in merged)[0],
+    resolve: (id) => get(id) ?? applyChanges([byMergedId.get(id)], ({ merged }) => id in merged)[0],
     /** In the order of their ids, so that the server and every device pick the same one. */
-    inApartment: (id, test) =>
-      current(byApartment.get(id) ?? [], ({ apartmentId }) => apartmentId === id)
-        .filter(test)
+    filterByApartment: (id, predicate) =>
+      applyChanges(byApartment.get(id) ?? [], ({ apartmentId }) => apartmentId === id)
+        .filter(predicate)
         .sort(ascending('id')),
     put(record) {
       changes.set(record.id, record);
@@ -48,12 +48,12 @@ function openBook({ byId, byMergedId, byApartment }) {
 
 /** The stock and the shopping list that writes are worked out on, from an `indexRecords` of each. */
 export const openLedger = (stock, shopping) => ({
-  stockItems: openBook(stock),
-  shoppingItems: openBook(shopping),
+  stockItems: createOverlay(stock),
+  shoppingItems: createOverlay(shopping),
 });
 
-export function mustResolve(book, id) {
-  const record = book.resolve(id);
-  if (!record) throw new SupplyFault('missing');
+export function resolveOrThrow(overlay, id) {
+  const record = overlay.resolve(id);
+  if (!record) throw new SupplyError('missing');
   return record;
 }

@@ -1,8 +1,8 @@
-import { MAX_NOTE, shoppingItems } from '../../records/shopping-items.js';
+import { MAX_NOTE_LENGTH, shoppingItems } from '../../records/shopping-items.js';
 import { isSameSupply } from './catalogue.js';
-import { capped } from './levels.js';
+import { capQuantity } from './levels.js';
 
-export const newItem = (values, { memberId, at }) => ({
+export const createItem = (values, { memberId, at }) => ({
   ...shoppingItems.defaults,
   createdBy: memberId,
   createdAt: at,
@@ -10,8 +10,8 @@ export const newItem = (values, { memberId, at }) => ({
 });
 
 /** The item, tied to its apartment's stock of the same name if there is any. */
-export function linked(ledger, item) {
-  const [stock] = ledger.stockItems.inApartment(item.apartmentId, (other) => isSameSupply(other, item));
+export function linkToStock(ledger, item) {
+  const [stock] = ledger.stockItems.filterByApartment(item.apartmentId, (other) => isSameSupply(other, item));
   return {
     ...item,
     stockItemId: stock?.id ?? null,
@@ -20,7 +20,7 @@ export function linked(ledger, item) {
   };
 }
 
-const areTwins = (a, b) =>
+const canMerge = (a, b) =>
   isSameSupply(a, b) ||
   (a.suggested && b.suggested && Boolean(a.stockItemId) && a.stockItemId === b.stockItemId);
 
@@ -28,20 +28,22 @@ const areTwins = (a, b) =>
  * Puts an item on the open list. Where the same thing is open for that apartment already, that one is raised, and
  * remembers in `merged` what share this id brought: a device may still hold edits addressed to it.
  */
-export function putOpen({ shoppingItems: list }, item) {
-  const [twin] = list.inApartment(
+export function putOpenItem({ shoppingItems: list }, item) {
+  const [duplicate] = list.filterByApartment(
     item.apartmentId,
-    (other) => !other.done && other.id !== item.id && areTwins(other, item),
+    (other) => !other.done && other.id !== item.id && canMerge(other, item),
   );
-  if (!twin) return list.put(item);
+  if (!duplicate) return list.put(item);
   if (list.get(item.id)) list.drop(item);
   return list.put({
-    ...twin,
-    quantity: capped(twin.quantity + item.quantity),
-    unit: twin.unit || item.unit,
-    note: [...[...new Set([twin.note, item.note])].filter(Boolean).join('\n')].slice(0, MAX_NOTE).join(''),
-    urgent: twin.urgent || item.urgent,
+    ...duplicate,
+    quantity: capQuantity(duplicate.quantity + item.quantity),
+    unit: duplicate.unit || item.unit,
+    note: [...[...new Set([duplicate.note, item.note])].filter(Boolean).join('\n')]
+      .slice(0, MAX_NOTE_LENGTH)
+      .join(''),
+    urgent: duplicate.urgent || item.urgent,
     touched: true,
-    merged: { ...twin.merged, ...item.merged, [item.id]: item.quantity },
+    merged: { ...duplicate.merged, ...item.merged, [item.id]: item.quantity },
   });
 }

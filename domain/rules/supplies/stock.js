@@ -1,93 +1,101 @@
 import { defineText } from '../../locales/texts.js';
 import { stockItems } from '../../records/stock-items.js';
-import { isSameSupply, nameKey } from './catalogue.js';
-import { mustResolve, SupplyFault } from './ledger.js';
-import { capped } from './levels.js';
-import { putOpen } from './open-items.js';
-import { followLevel, isUntouched, pendingFor, putAwayIfRecovered, suggest } from './suggestions.js';
+import { isSameSupply, getNameKey } from './catalogue.js';
+import { resolveOrThrow, SupplyError } from './ledger.js';
+import { capQuantity } from './levels.js';
+import { putOpenItem } from './open-items.js';
+import {
+  updateSuggestions,
+  isUntouched,
+  getPendingItems,
+  markStockedIfRecovered,
+  suggestRefill,
+} from './suggestions.js';
 
 export const NAME_TAKEN = defineText('This apartment has that in its stock already.');
 
 const HISTORY_LENGTH = 10;
 // One person's taps within this time are one count.
-const ONE_COUNT_MS = 5 * 60_000;
+const COUNT_SESSION_MS = 5 * 60_000;
 
-function withQuantity(stock, to, kind, { memberId, at }) {
+function setQuantity(stock, to, kind, { memberId, at }) {
   const [last, ...earlier] = stock.history;
-  const goesOn =
+  const continuesCount =
     kind === 'count' &&
     last?.kind === kind &&
     last.memberId === memberId &&
-    Date.parse(at) - Date.parse(last.at) < ONE_COUNT_MS;
-  const line = { kind, memberId, at, from: goesOn ? last.from : stock.quantity, to };
-  const history = [line, ...(goesOn ? earlier : stock.history)].slice(0, HISTORY_LENGTH);
-  const counter = kind !== 'delivery' && { countedBy: memberId, countedAt: at };
-  return { ...stock, quantity: to, history, updatedBy: memberId, ...counter };
+    Date.parse(at) - Date.parse(last.at) < COUNT_SESSION_MS;
+  const entry = { kind, memberId, at, from: continuesCount ? last.from : stock.quantity, to };
+  const history = [entry, ...(continuesCount ? earlier : stock.history)].slice(0, HISTORY_LENGTH);
+  const countStamps = kind !== 'delivery' && { countedBy: memberId, countedAt: at };
+  return { ...stock, quantity: to, history, updatedBy: memberId, ...countStamps };
 }
 
 /** How much was put in stock that a count's author had not seen. If they don't say, the times decide. */
-function unseenDeliveries(stock, { values: { seenDelivered }, at }) {
+function getUnseenQuantity(stock, { values: { seenDelivered }, at }) {
   if (seenDelivered !== undefined) return Math.max(0, stock.delivered - seenDelivered);
-  const later = stock.history.filter((line) => line.kind === 'delivery' && line.at > at);
+  const later = stock.history.filter((entry) => entry.kind === 'delivery' && entry.at > at);
   return later.reduce((sum, { from, to }) => sum + to - from, 0);
 }
 
-const namesake = (ledger, { id, apartmentId, name }) =>
-  ledger.stockItems.inApartment(
+const findDuplicate = (ledger, { id, apartmentId, name }) =>
+  ledger.stockItems.filterByApartment(
     apartmentId,
-    (other) => other.id !== id && nameKey(other.name) === nameKey(name),
+    (other) => other.id !== id && getNameKey(other.name) === getNameKey(name),
   )[0];
 
 /** What is listed for a stock item takes its name and unit, and what is open under that name is tied to it. */
-function gatherItems(ledger, stock) {
+function relinkShoppingItems(ledger, stock) {
   const { id: stockItemId, name, unit } = stock;
-  const strays = ledger.shoppingItems.inApartment(
+  const unlinkedItems = ledger.shoppingItems.filterByApartment(
     stock.apartmentId,
     (item) => !item.done && !item.stockItemId && isSameSupply(item, stock),
   );
-  for (const { id } of [...strays, ...pendingFor(ledger, stock)]) {
+  for (const { id } of [...unlinkedItems, ...getPendingItems(ledger, stock)]) {
     const item = ledger.shoppingItems.get(id);
-    const tied = { ...item, stockItemId, name, unit: item.suggested ? unit : item.unit || unit };
-    if (item.done) ledger.shoppingItems.put(tied);
-    else putOpen(ledger, tied);
+    const linkedItem = { ...item, stockItemId, name, unit: item.suggested ? unit : item.unit || unit };
+    if (item.done) ledger.shoppingItems.put(linkedItem);
+    else putOpenItem(ledger, linkedItem);
   }
 }
 
-function edit(ledger, write) {
-  const before = mustResolve(ledger.stockItems, write.id);
+function editStock(ledger, write) {
+  const before = resolveOrThrow(ledger.stockItems, write.id);
   const { quantity, seenDelivered, ...fields } = write.values;
   let stock = { ...before, ...fields, updatedBy: write.memberId };
-  if (fields.name && namesake(ledger, stock)) throw new SupplyFault('conflict', NAME_TAKEN);
+  if (fields.name && findDuplicate(ledger, stock)) throw new SupplyError('conflict', NAME_TAKEN);
   if (quantity !== undefined) {
-    stock = withQuantity(stock, capped(quantity + unseenDeliveries(before, write)), 'count', write);
+    stock = setQuantity(stock, capQuantity(quantity + getUnseenQuantity(before, write)), 'count', write);
   }
   ledger.stockItems.put(stock);
-  if (stock.name !== before.name || stock.unit !== before.unit) gatherItems(ledger, stock);
-  putAwayIfRecovered(ledger, before, stock);
-  followLevel(ledger, before, stock, write);
+  if (stock.name !== before.name || stock.unit !== before.unit) relinkShoppingItems(ledger, stock);
+  markStockedIfRecovered(ledger, before, stock);
+  updateSuggestions(ledger, before, stock, write);
 }
 
-function create(ledger, write) {
+function addStock(ledger, write) {
   const { id, memberId, at } = write;
   if (ledger.stockItems.resolve(id)) return;
   const { assumed, ...values } = write.values;
-  const fresh = { ...stockItems.defaults, ...values, id, createdAt: at, updatedBy: memberId };
+  const newStock = { ...stockItems.defaults, ...values, id, createdAt: at, updatedBy: memberId };
 
   // Two people set up the same shelf, each without seeing the other's.
-  const twin = namesake(ledger, fresh);
-  if (twin) {
-    ledger.stockItems.put({ ...twin, merged: { ...twin.merged, [id]: fresh.quantity } });
-    if (!assumed) edit(ledger, { ...write, values: { ...values, name: twin.name } });
+  const duplicate = findDuplicate(ledger, newStock);
+  if (duplicate) {
+    ledger.stockItems.put({ ...duplicate, merged: { ...duplicate.merged, [id]: newStock.quantity } });
+    if (!assumed) editStock(ledger, { ...write, values: { ...values, name: duplicate.name } });
     return;
   }
-  const stock = ledger.stockItems.put(assumed ? fresh : withQuantity(fresh, fresh.quantity, 'start', write));
-  gatherItems(ledger, stock);
-  followLevel(ledger, null, stock, write);
+  const stock = ledger.stockItems.put(
+    assumed ? newStock : setQuantity(newStock, newStock.quantity, 'start', write),
+  );
+  relinkShoppingItems(ledger, stock);
+  updateSuggestions(ledger, null, stock, write);
 }
 
-function remove(ledger, { id }) {
-  const stock = mustResolve(ledger.stockItems, id);
-  for (const item of pendingFor(ledger, stock)) {
+function removeStock(ledger, { id }) {
+  const stock = resolveOrThrow(ledger.stockItems, id);
+  for (const item of getPendingItems(ledger, stock)) {
     if (isUntouched(item)) ledger.shoppingItems.drop(item);
     else ledger.shoppingItems.put({ ...item, stockItemId: null, suggested: false });
   }
@@ -95,19 +103,19 @@ function remove(ledger, { id }) {
 }
 
 /** Adds a purchase to its shelf. If that is still low, the rest is suggested. */
-export function deliver(ledger, item, write) {
+export function deliverPurchase(ledger, item, write) {
   const before = ledger.stockItems.get(item.stockItemId);
   ledger.shoppingItems.put({ ...item, stocked: true });
   const stock = ledger.stockItems.put({
-    ...withQuantity(before, capped(before.quantity + item.quantity), 'delivery', write),
+    ...setQuantity(before, capQuantity(before.quantity + item.quantity), 'delivery', write),
     delivered: before.delivered + item.quantity,
   });
-  followLevel(ledger, null, stock, write);
+  updateSuggestions(ledger, null, stock, write);
 }
 
 export const STOCK_WRITES = {
-  create,
-  edit,
-  remove,
-  suggest: (ledger, write) => suggest(ledger, mustResolve(ledger.stockItems, write.id), write),
+  create: addStock,
+  edit: editStock,
+  remove: removeStock,
+  suggest: (ledger, write) => suggestRefill(ledger, resolveOrThrow(ledger.stockItems, write.id), write),
 };

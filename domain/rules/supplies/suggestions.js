@@ -1,23 +1,26 @@
-import { isLow, isOnItsWay, refillFor } from './levels.js';
-import { newItem } from './open-items.js';
+import { isLow, isOnItsWay, getRefillQuantity } from './levels.js';
+import { createItem } from './open-items.js';
 
 // A suggestion's id follows from its stock item's and from how many that has had. So a device can tick one that it
 // worked out offline, and the server knows which is meant.
-const HEAD = 8;
-const headOf = (id) => parseInt(id.slice(0, HEAD), 16);
-const suggestionId = (stockId, number) =>
-  ((headOf(stockId) + number) >>> 0).toString(16).padStart(HEAD, '0') + stockId.slice(HEAD);
+const ID_PREFIX_LENGTH = 8;
+const parseIdPrefix = (id) => parseInt(id.slice(0, ID_PREFIX_LENGTH), 16);
+const getSuggestionId = (stockId, number) =>
+  ((parseIdPrefix(stockId) + number) >>> 0).toString(16).padStart(ID_PREFIX_LENGTH, '0') +
+  stockId.slice(ID_PREFIX_LENGTH);
 
 /** Keeps a later suggestion from taking the id of one that only a device had made. */
-export function reserveId({ stockItems }, item) {
-  const [stock] = stockItems.inApartment(item.apartmentId, ({ id }) => id.endsWith(item.id.slice(HEAD)));
-  const number = stock && (headOf(item.id) - headOf(stock.id)) | 0;
+export function reserveSuggestionId({ stockItems }, item) {
+  const [stock] = stockItems.filterByApartment(item.apartmentId, ({ id }) =>
+    id.endsWith(item.id.slice(ID_PREFIX_LENGTH)),
+  );
+  const number = stock && (parseIdPrefix(item.id) - parseIdPrefix(stock.id)) | 0;
   if (number > stock?.suggestionCount) stockItems.put({ ...stock, suggestionCount: number });
 }
 
 /** What is open or on its way for a stock item. */
-export const pendingFor = (ledger, stock) =>
-  ledger.shoppingItems.inApartment(
+export const getPendingItems = (ledger, stock) =>
+  ledger.shoppingItems.filterByApartment(
     stock.apartmentId,
     (item) => item.stockItemId === stock.id && !item.stocked,
   );
@@ -25,31 +28,34 @@ export const pendingFor = (ledger, stock) =>
 export const isUntouched = (item) => item.suggested && !item.touched && !item.done;
 
 /** Lists a low item, unless it is open or on its way already. */
-export function suggest(ledger, stock, write) {
-  if (!isLow(stock) || pendingFor(ledger, stock).length > 0) return;
+export function suggestRefill(ledger, stock, write) {
+  if (!isLow(stock) || getPendingItems(ledger, stock).length > 0) return;
   const { id: stockItemId, apartmentId, name, unit } = stock;
   const suggestionCount = stock.suggestionCount + 1;
-  const id = suggestionId(stockItemId, suggestionCount);
+  const id = getSuggestionId(stockItemId, suggestionCount);
   ledger.stockItems.put({ ...stock, suggestionCount });
   ledger.shoppingItems.put(
-    newItem({ id, stockItemId, apartmentId, name, unit, quantity: refillFor(stock), suggested: true }, write),
+    createItem(
+      { id, stockItemId, apartmentId, name, unit, quantity: getRefillQuantity(stock), suggested: true },
+      write,
+    ),
   );
 }
 
 /** Brings the list in line with a stock item's new level. One that was low already is not suggested again. */
-export function followLevel(ledger, before, stock, write) {
-  for (const item of pendingFor(ledger, stock).filter(isUntouched)) {
+export function updateSuggestions(ledger, before, stock, write) {
+  for (const item of getPendingItems(ledger, stock).filter(isUntouched)) {
     if (!isLow(stock)) ledger.shoppingItems.drop(item);
-    else if (item.quantity !== refillFor(stock))
-      ledger.shoppingItems.put({ ...item, quantity: refillFor(stock) });
+    else if (item.quantity !== getRefillQuantity(stock))
+      ledger.shoppingItems.put({ ...item, quantity: getRefillQuantity(stock) });
   }
-  if (!before || !isLow(before) || stock.minimum > before.minimum) suggest(ledger, stock, write);
+  if (!before || !isLow(before) || stock.minimum > before.minimum) suggestRefill(ledger, stock, write);
 }
 
 /** A count that recovers has the bought suggestion in it, which must not be added on top. */
-export function putAwayIfRecovered(ledger, before, stock) {
+export function markStockedIfRecovered(ledger, before, stock) {
   if (!isLow(before) || isLow(stock) || stock.quantity <= before.quantity) return;
-  for (const item of pendingFor(ledger, stock)) {
+  for (const item of getPendingItems(ledger, stock)) {
     if (item.suggested && isOnItsWay(item)) ledger.shoppingItems.put({ ...item, stocked: true });
   }
 }

@@ -5,7 +5,7 @@ import CoverScreen from '@/components/apartments/CoverScreen';
 import ListingPanel from '@/components/apartments/ListingPanel';
 import StaysPanel from '@/components/apartments/StaysPanel';
 import { useArchive } from '@/components/apartments/useArchive';
-import { roomsText } from '@/components/apartments/words';
+import { formatRooms } from '@/components/apartments/labels';
 import ShareListing from '@/components/guest-pages/ShareListing';
 import Missing from '@/components/navigation/Missing';
 import StockSummary from '@/components/stock/StockSummary';
@@ -55,7 +55,7 @@ export default function ApartmentScreen({ navigation, route }) {
   return (
     <CoverScreen
       apartment={apartment}
-      subtitle={roomsText(apartment)}
+      subtitle={formatRooms(apartment)}
       actions={
         rights.host && (
           <>

@@ -1,12 +1,12 @@
 import { useDeferredValue, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { recentlyBought } from '#domain/rules/supplies/grouping.js';
+import { getRecentPurchases } from '#domain/rules/supplies/grouping.js';
 import SectionHeader from '@/components/navigation/SectionHeader';
 import AddItem from '@/components/shopping/AddItem';
 import ShoppingList from '@/components/shopping/ShoppingList';
 import { useSections } from '@/components/shopping/ShoppingList/useSections';
 import ViewChips from '@/components/shopping/ViewChips';
-import { tallyText } from '@/components/shopping/words';
+import { formatTally } from '@/components/shopping/labels';
 import LowStock from '@/components/stock/LowStock';
 import { IconButton, Screen, SplitView } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
@@ -43,7 +43,7 @@ export default function ShoppingScreen() {
   // A tapped chip or checkbox is drawn first, and the rows move in the frame after it.
   const listProps = useDeferredValue({
     sections,
-    bought: recentlyBought(items, now),
+    bought: getRecentPurchases(items, now),
     byApartment,
     isFiltered: run.length > 0,
   });
@@ -60,7 +60,7 @@ export default function ShoppingScreen() {
   const header = (
     <SectionHeader
       title={t('Shopping')}
-      subtitle={tallyText(sections, items, now)}
+      subtitle={formatTally(sections, items, now)}
       actions={<LowStockButton />}
     >
       <AddItem apartmentId={addingFor} onApartment={addFor}>

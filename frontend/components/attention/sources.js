@@ -6,7 +6,7 @@ import { CHANNEL_MANAGER_SOURCES } from '@/components/channel-manager/attention-
 import { channelName, CHANNEL_LOOKS, previewOf } from '@/components/messages/words';
 import { SCHEDULE_ATTENTION_SOURCES } from '@/components/schedule/attention-sources';
 import { shownSender, troubleWith } from '@/components/senders/words';
-import { supplyName } from '@/components/stock/words';
+import { getSupplyName } from '@/components/stock/labels';
 import { TASK_ATTENTION_SOURCES } from '@/components/tasks/attention-sources';
 import { defineText, t } from '@/locales';
 import { formatStayDates } from '@/locales/format';
@@ -85,7 +85,7 @@ const describeSender = (connection) => ({
 
 const describeLowStock = ({ id, apartment, items }) => ({
   title: apartment.name,
-  detail: items.map(supplyName).sort().join(', '),
+  detail: items.map(getSupplyName).sort().join(', '),
   to: ['stock', { id }],
 });
 

@@ -1,4 +1,4 @@
-import { moved } from '#domain/rules/gallery.js';
+import { moveItem } from '#domain/rules/gallery.js';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useWrites } from '@/contexts/WorkspaceContext';
 import { t } from '@/locales';
@@ -11,7 +11,7 @@ export function usePhotoWrites(photos) {
   const arrange = (id, order) => writes.act('photos', id, 'arrange', { ids: order }, { changesOthers: true });
 
   return {
-    move: (from, to) => arrange(ids[from], moved(ids, from, to)),
+    move: (from, to) => arrange(ids[from], moveItem(ids, from, to)),
 
     /** Puts a photo at the end of another album, says so, and offers Undo. */
     putIn({ id, album: before }, album, doneText) {

@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import { openDialer } from './dialer';
 import { openPage, shareText } from './links';
 import { openMaps } from './maps';
-import { openFolder } from './files';
+import { openDirectory } from './files';
 import { hapticTick } from './haptics';
 import { watchNetwork } from './network';
 import { rememberOpeningPath, setPageLanguage, warnOnClose } from './page';
@@ -40,7 +40,7 @@ export const createDevice = ({ apiUrl }) => ({
   shareText,
   sharePdf,
   hapticTick,
-  openFolder,
+  openDirectory,
   pickFiles,
   deletePickedFile,
   deleteTemporaryFiles,

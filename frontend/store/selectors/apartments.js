@@ -1,15 +1,15 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { occupancyOf } from '#domain/rules/occupancy.js';
+import { getOccupancy } from '#domain/rules/occupancy.js';
 import { ascending } from '#domain/rules/order.js';
 import { foldText } from '#domain/rules/text.js';
 import { selectRecords } from './records';
 
 // "Flat 2" comes before "Flat 10".
-const sortKeyOf = (name) => foldText(name).replace(/\d+/g, (digits) => digits.padStart(8, '0'));
+const getSortKey = (name) => foldText(name).replace(/\d+/g, (digits) => digits.padStart(8, '0'));
 
 const sortByName = (records) =>
   records
-    .map((record) => ({ record, id: record.id, key: sortKeyOf(record.name) }))
+    .map((record) => ({ record, id: record.id, key: getSortKey(record.name) }))
     .sort(ascending('key'))
     .map(({ record }) => record);
 
@@ -31,7 +31,7 @@ export const selectOccupancies = createSelector(
   (apartments, bookings, now) => {
     const stays = {};
     for (const booking of bookings) (stays[booking.apartmentId] ??= []).push(booking);
-    return Object.fromEntries(apartments.map((one) => [one.id, occupancyOf(one, stays[one.id] ?? [], now)]));
+    return Object.fromEntries(apartments.map((one) => [one.id, getOccupancy(one, stays[one.id] ?? [], now)]));
   },
   // The default would keep a result for every tick of the clock.
   { memoize: lruMemoize, argsMemoize: lruMemoize },

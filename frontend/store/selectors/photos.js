@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { arranged } from '#domain/rules/gallery.js';
+import { sortByIds } from '#domain/rules/gallery.js';
 import { ascending } from '#domain/rules/order.js';
 import { selectRecordsBy } from './records';
 
@@ -12,7 +12,7 @@ export const selectAlbum = createSelector(
     entries
       .filter(({ type, verb, refusal }) => type === 'photos' && verb === 'arrange' && !refusal)
       .reduce(
-        (inOrder, { values }) => arranged(inOrder, values.ids),
+        (inOrder, { values }) => sortByIds(inOrder, values.ids),
         photos.filter((photo) => photo.album === album).sort(ascending('order')),
       ),
 );

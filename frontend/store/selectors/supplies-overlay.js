@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { applySupplyWrite, isSupplyType } from '#domain/rules/supplies/index.js';
-import { indexRecords, openLedger, SupplyFault } from '#domain/rules/supplies/ledger.js';
+import { indexRecords, openLedger, SupplyError } from '#domain/rules/supplies/ledger.js';
 
 const indexOf = (name) =>
   createSelector(
@@ -8,7 +8,7 @@ const indexOf = (name) =>
     (buckets) => indexRecords(Object.values(buckets).flatMap((bucket) => Object.values(bucket))),
   );
 
-const asWaiting = ({ changes }) =>
+const markWaiting = ({ changes }) =>
   new Map([...changes].map(([id, record]) => [id, record && { ...record, waiting: true }]));
 
 /**
@@ -29,10 +29,10 @@ export const selectSuppliesOverlay = createSelector(
         applySupplyWrite(ledger, { ...entry, memberId, at: entry.changedAt });
       } catch (error) {
         // The server will refuse it too, and its reason is shown then.
-        if (!(error instanceof SupplyFault)) throw error;
+        if (!(error instanceof SupplyError)) throw error;
       }
     }
-    const changed = Object.entries(ledger).filter(([, book]) => book.changes.size > 0);
-    return Object.fromEntries(changed.map(([name, book]) => [name, asWaiting(book)]));
+    const changed = Object.entries(ledger).filter(([, overlay]) => overlay.changes.size > 0);
+    return Object.fromEntries(changed.map(([name, overlay]) => [name, markWaiting(overlay)]));
   },
 );

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getFirstName } from '#domain/rules/first-name.js';
 import { descending } from '#domain/rules/order.js';
-import { nameKey } from '#domain/rules/supplies/catalogue.js';
+import { getNameKey } from '#domain/rules/supplies/catalogue.js';
 import { isLow } from '#domain/rules/supplies/levels.js';
 import { selectApartmentsByName } from './apartments';
 import { selectRecords } from './records';
@@ -12,13 +12,13 @@ export const selectMemberNames = createSelector(
 );
 
 /** The apartments that are shopped for, by name. */
-export const selectSuppliedApartments = createSelector(selectApartmentsByName, (apartments) =>
+export const selectActiveApartments = createSelector(selectApartmentsByName, (apartments) =>
   apartments.filter(({ archived }) => !archived),
 );
 
 /** `{ id, apartment, items }` for each apartment that is low on something. */
 export const selectLowStock = createSelector(
-  selectSuppliedApartments,
+  selectActiveApartments,
   (state) => selectRecords(state, 'stockItems'),
   (apartments, stock) => {
     const groups = new Map(
@@ -30,16 +30,16 @@ export const selectLowStock = createSelector(
 );
 
 /** By stock item, how many are `listed` and how many are `bought` and on their way. */
-export const selectComing = createSelector(
+export const selectRefills = createSelector(
   (state) => selectRecords(state, 'shoppingItems'),
   (items) => {
-    const coming = {};
+    const refills = {};
     for (const { stockItemId, stocked, done, quantity } of items) {
       if (!stockItemId || stocked) continue;
-      coming[stockItemId] ??= { listed: 0, bought: 0 };
-      coming[stockItemId][done ? 'bought' : 'listed'] += quantity;
+      refills[stockItemId] ??= { listed: 0, bought: 0 };
+      refills[stockItemId][done ? 'bought' : 'listed'] += quantity;
     }
-    return coming;
+    return refills;
   },
 );
 
@@ -47,11 +47,11 @@ export const selectComing = createSelector(
 export const selectPastPurchases = createSelector(
   (state) => selectRecords(state, 'shoppingItems'),
   (items) => {
-    const keyOf = ({ apartmentId, name }) => `${apartmentId} ${nameKey(name)}`;
-    const listed = new Set(items.filter(({ done }) => !done).map(keyOf));
+    const getKey = ({ apartmentId, name }) => `${apartmentId} ${getNameKey(name)}`;
+    const listed = new Set(items.filter(({ done }) => !done).map(getKey));
     const latest = new Map();
     for (const item of items.filter(({ done }) => done).sort(descending('doneAt'))) {
-      const key = keyOf(item);
+      const key = getKey(item);
       if (!latest.has(key)) latest.set(key, { ...item, isListed: listed.has(key) });
     }
     return [...latest.values()];
@@ -66,7 +66,7 @@ export const selectKnownNames = createSelector(
 );
 
 /** By stock item, the category that someone chose for it. */
-export const selectShelfCategories = createSelector(
+export const selectStockCategories = createSelector(
   (state) => selectRecords(state, 'stockItems'),
   (stock) =>
     Object.fromEntries(stock.filter(({ category }) => category).map(({ id, category }) => [id, category])),

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import WebSocket from 'ws';
-import { createFolders } from './folders';
+import { createDirectories } from './directories';
 
 export const SERVER_URL = process.env.TEST_SERVER_URL;
 
@@ -68,7 +68,7 @@ export function createPhone() {
     sharePdf: jest.fn(async () => {}),
     copy: jest.fn(async () => true),
     openMaps: jest.fn(async () => true),
-    openFolder: createFolders(() => online),
+    openDirectory: createDirectories(() => online),
     pickFiles: jest.fn(async () => ({ files: [] })),
     deletePickedFile: jest.fn(),
     deleteTemporaryFiles: jest.fn(),

@@ -1,25 +1,25 @@
 import { dateInLanguage, timeInLanguage } from '#domain/rules/guest-dates.js';
-import { listingText } from '#domain/rules/listing-texts.js';
-import { wifiQr } from '#domain/rules/wifi.js';
-import { html, icon } from './html.js';
-import { cardHeading, copyButton, prose } from './parts.js';
+import { chooseListingText } from '#domain/rules/listing-texts.js';
+import { buildWifiQr } from '#domain/rules/wifi.js';
+import { html, renderIcon } from './html.js';
+import { renderCardHeading, renderCopyButton, renderProse } from './parts.js';
 
-function shown({ apartment, language, words }) {
-  const instructions = listingText(apartment, 'accessInstructions', language);
-  const qr = wifiQr(apartment);
-  const secret = (label, value, size) =>
+function renderCodes({ apartment, language, words }) {
+  const instructions = chooseListingText(apartment, 'accessInstructions', language);
+  const qr = buildWifiQr(apartment);
+  const renderSecret = (label, value, size) =>
     value &&
     html`<div class="secret" role="group" aria-label="${label}">
       <p><small>${label}</small><code class="${size}" dir="ltr" translate="no">${value}</code></p>
-      ${copyButton(value, words)}
+      ${renderCopyButton(value, words)}
     </div>`;
 
   return [
-    secret(words.doorCode, apartment.doorCode, 'large'),
-    instructions.text && html`<div><small>${words.gettingIn}</small>${prose(instructions)}</div>`,
+    renderSecret(words.doorCode, apartment.doorCode, 'large'),
+    instructions.text && html`<div><small>${words.gettingIn}</small>${renderProse(instructions)}</div>`,
     !apartment.doorCode && !instructions.text && html`<p>${words.noCodes}</p>`,
-    secret(words.network, apartment.wifiName),
-    secret(words.password, apartment.wifiPassword),
+    renderSecret(words.network, apartment.wifiName),
+    renderSecret(words.password, apartment.wifiPassword),
     qr &&
       html`<figure class="qr">
         <svg viewBox="0 0 ${qr.size} ${qr.size}" aria-hidden="true"><path d="${qr.path}" /></svg>
@@ -28,14 +28,14 @@ function shown({ apartment, language, words }) {
   ];
 }
 
-const askButton = ({ language }, look, name, label) =>
+const renderSubmitButton = ({ language }, className, name, label) =>
   html`<form method="post" action="?lang=${language}#codes">
-    <button class="${look}">${icon(name)}${label}</button>
+    <button class="${className}">${renderIcon(name)}${label}</button>
   </form>`;
 
-const checkAgain = (page) => askButton(page, 'quiet', 'refresh', page.words.checkAgain);
+const renderRefreshButton = (page) => renderSubmitButton(page, 'quiet', 'refresh', page.words.checkAgain);
 
-const BY_STATE = {
+const RENDERERS_BY_STATE = {
   early(page) {
     const { codes, words, wordsLanguage } = page;
     return html`<p>${words.codesEarly}</p>
@@ -43,22 +43,22 @@ const BY_STATE = {
         <b>${dateInLanguage(codes.date, wordsLanguage)} · ${timeInLanguage(codes.time, wordsLanguage)}</b>
         <small>${words.localTime}</small>
       </p>
-      ${checkAgain(page)}`;
+      ${renderRefreshButton(page)}`;
   },
   occupied: (page) =>
     html`<p class="wait">${page.words.codesOccupied}</p>
-      ${checkAgain(page)}`,
+      ${renderRefreshButton(page)}`,
   open: (page) =>
-    page.tapped
-      ? shown(page)
+    page.revealsCodes
+      ? renderCodes(page)
       : [
-          askButton(page, 'primary', 'eye', page.words.showCodes),
+          renderSubmitButton(page, 'primary', 'eye', page.words.showCodes),
           html`<small>${page.words.keepPrivate}</small>`,
         ],
 };
 
 /** The only part of any page that reads the door code, the access instructions or the wifi. */
-export const codesCard = (page) =>
+export const renderCodesCard = (page) =>
   html`<section id="codes" class="card">
-    ${cardHeading('key', page.words.codes)} ${BY_STATE[page.codes.state](page)}
+    ${renderCardHeading('key', page.words.codes)} ${RENDERERS_BY_STATE[page.codes.state](page)}
   </section>`;

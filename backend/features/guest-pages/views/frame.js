@@ -1,35 +1,37 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { nativeLanguageName } from '#domain/rules/language.js';
-import { html, icon, trusted } from './html.js';
+import { html, renderIcon, markTrusted } from './html.js';
 
-const read = (name) => readFileSync(new URL(name, import.meta.url), 'utf8');
-const hashOf = (text) => `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
+const readAsset = (name) => readFileSync(new URL(name, import.meta.url), 'utf8');
+const hashSource = (text) => `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
 
 // Both go inside the page, so that one request brings a guest on a weak signal everything but the photos.
-const STYLE = read('page.css');
-const SCRIPT = read('copy-buttons.js');
+const STYLE = readAsset('page.css');
+const SCRIPT = readAsset('copy-buttons.js');
 
 export const CONTENT_POLICY = [
   `default-src 'none'`,
   `img-src 'self' data:`,
-  `style-src ${hashOf(STYLE)}`,
-  `script-src ${hashOf(SCRIPT)}`,
+  `style-src ${hashSource(STYLE)}`,
+  `script-src ${hashSource(SCRIPT)}`,
   `form-action 'self'`,
   `base-uri 'none'`,
   `frame-ancestors 'none'`,
 ].join('; ');
 
-const languageMenu = ({ language, languages, words }) =>
+const renderLanguageMenu = ({ language, languages, words }) =>
   html`<details class="languages">
-    <summary>${icon('language')}<span lang="${language}">${nativeLanguageName(language)}</span></summary>
+    <summary>
+      ${renderIcon('language')}<span lang="${language}">${nativeLanguageName(language)}</span>
+    </summary>
     <nav aria-label="${words.language}">
       ${languages.map((code) => html`<a href="?lang=${code}" lang="${code}" aria-current="${String(code === language)}">${nativeLanguageName(code)}</a>`)}
     </nav>
   </details>`;
 
 /** A whole document. The `preview` (`title`, `description`, `image`) is what a chat app shows beside the link. */
-export const frame = (reader, preview, body) =>
+export const renderDocument = (reader, preview, body) =>
   html`<!doctype html>
     <html lang="${reader.wordsLanguage}" dir="${reader.wordsLanguage === 'ar' ? 'rtl' : 'ltr'}">
       <head>
@@ -40,23 +42,23 @@ export const frame = (reader, preview, body) =>
         <title>${preview.title}</title>
         ${Object.entries(preview).map(([name, value]) => value && html`<meta property="og:${name}" content="${value}" />`)}
         <link rel="icon" href="data:," />
-        ${trusted(`<style>${STYLE}</style>`)}
+        ${markTrusted(`<style>${STYLE}</style>`)}
       </head>
       <body>
-        ${languageMenu(reader)} ${body} ${trusted(`<script>${SCRIPT}</script>`)}
+        ${renderLanguageMenu(reader)} ${body} ${markTrusted(`<script>${SCRIPT}</script>`)}
       </body>
     </html>`;
 
 const NOTICE_ICONS = { ended: 'moon', missing: 'unlink', failed: 'cloud-offline' };
 
 /** A page that only says why there is nothing to see: 'ended', 'missing' or 'failed'. */
-export function noticePage(cause, reader) {
+export function renderNoticePage(cause, reader) {
   const title = reader.words[`${cause}Title`];
-  return frame(
+  return renderDocument(
     reader,
     { title },
     html`<main class="notice">
-      <span class="tile">${icon(NOTICE_ICONS[cause])}</span>
+      <span class="tile">${renderIcon(NOTICE_ICONS[cause])}</span>
       <h1>${title}</h1>
       <p>${reader.words[`${cause}Body`]}</p>
     </main>`,

@@ -11,20 +11,21 @@ class Markup {
   }
 }
 
-function write(value) {
+function serializeValue(value) {
   if (value instanceof Markup) return value.text;
-  if (Array.isArray(value)) return value.map(write).join('');
+  if (Array.isArray(value)) return value.map(serializeValue).join('');
   return value == null || value === false ? '' : escapeHtml(value);
 }
 
 /** A template in which every value is escaped, unless it is itself made by `html`. */
-export const html = (parts, ...values) => new Markup(String.raw({ raw: parts }, ...values.map(write)));
+export const html = (parts, ...values) =>
+  new Markup(String.raw({ raw: parts }, ...values.map(serializeValue)));
 
 /** For the server's own files only. */
-export const trusted = (text) => new Markup(text);
+export const markTrusted = (text) => new Markup(text);
 
 /** The outline of an Ionicon, as in the app. */
-export const icon = (name) =>
+export const renderIcon = (name) =>
   html`<svg class="icon" viewBox="0 0 512 512" aria-hidden="true">
-    ${trusted(icons.icons[`${name}-outline`].body)}
+    ${markTrusted(icons.icons[`${name}-outline`].body)}
   </svg>`;

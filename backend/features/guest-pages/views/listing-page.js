@@ -1,15 +1,22 @@
-import { publicListing } from '#domain/rules/public-listing.js';
-import { amenities, facts, footer, heading, homePage, textSection } from './parts.js';
+import { getPublicListing } from '#domain/rules/public-listing.js';
+import {
+  renderAmenities,
+  renderFacts,
+  renderFooter,
+  renderHeading,
+  renderHomePage,
+  renderTextSection,
+} from './parts.js';
 
-export function listingPage(page) {
+export function renderListingPage(page) {
   const { words } = page;
-  const listing = publicListing(page, page.language);
-  return homePage(page, listing, listing.description.text.split('\n')[0], [
-    heading(page.hostName, listing.title),
-    facts(listing, words),
-    textSection(words.about, listing.description),
-    amenities(listing, words),
-    textSection(words.houseRules, listing.houseRules),
-    footer(listing, page),
+  const listing = getPublicListing(page, page.language);
+  return renderHomePage(page, listing, listing.description.text.split('\n')[0], [
+    renderHeading(page.hostName, listing.title),
+    renderFacts(listing, words),
+    renderTextSection(words.about, listing.description),
+    renderAmenities(listing, words),
+    renderTextSection(words.houseRules, listing.houseRules),
+    renderFooter(listing, page),
   ]);
 }

@@ -1,22 +1,22 @@
-import { amenitiesOf } from '#domain/rules/amenities.js';
-import { frame } from './frame.js';
-import { html, icon } from './html.js';
+import { listAmenities } from '#domain/rules/amenities.js';
+import { renderDocument } from './frame.js';
+import { html, renderIcon } from './html.js';
 
 /** A host's text, a paragraph to a line, each in its own direction. */
-export const prose = ({ text, language = '' }) =>
+export const renderProse = ({ text, language = '' }) =>
   html`<div class="prose" lang="${language}">
     ${text.split(/\s*\n\s*/).map((line) => html`<p dir="auto">${line}</p>`)}
   </div>`;
 
-export const textSection = (heading, written) =>
+export const renderTextSection = (title, written) =>
   written.text &&
   html`<section>
-    <h2>${heading}</h2>
-    ${prose(written)}
+    <h2>${title}</h2>
+    ${renderProse(written)}
   </section>`;
 
-function gallery({ photos }, { path, words }) {
-  const slide = ({ id, caption }, index) =>
+function renderGallery({ photos }, { path, words }) {
+  const renderSlide = ({ id, caption }, index) =>
     html`<figure>
       <a href="${path}/photos/${id}?size=full">
         <img
@@ -31,17 +31,17 @@ function gallery({ photos }, { path, words }) {
     </figure>`;
   return (
     photos.length > 0 &&
-    html`<div class="gallery" role="group" aria-label="${words.photos}">${photos.map(slide)}</div>`
+    html`<div class="gallery" role="group" aria-label="${words.photos}">${photos.map(renderSlide)}</div>`
   );
 }
 
-export const heading = (above, title) =>
+export const renderHeading = (above, title) =>
   html`<header>
     <p class="above">${above}</p>
     <h1><bdi lang="${title.language}">${title.text}</bdi></h1>
   </header>`;
 
-export function facts({ capacity, bedrooms, beds, baths }, words) {
+export function renderFacts({ capacity, bedrooms, beds, baths }, words) {
   const known = [
     ['people', capacity, words.guests],
     bedrooms === 0 ? ['home', 1, words.studio] : ['home', bedrooms, words.bedrooms],
@@ -49,20 +49,20 @@ export function facts({ capacity, bedrooms, beds, baths }, words) {
     ['water', baths, words.baths],
   ].filter(([, count]) => count);
   return html`<ul class="facts card">
-    ${known.map(([name, count, label]) => html`<li><b>${icon(name)}${count}</b><small>${label}</small></li>`)}
+    ${known.map(([name, count, label]) => html`<li><b>${renderIcon(name)}${count}</b><small>${label}</small></li>`)}
   </ul>`;
 }
 
-export const amenities = (listing, words) =>
+export const renderAmenities = (listing, words) =>
   listing.amenities.length > 0 &&
   html`<section>
     <h2>${words.amenitiesTitle}</h2>
     <ul class="amenities">
-      ${amenitiesOf(listing).map((amenity) => html`<li>${icon(amenity.icon)}${words.amenities[amenity.key]}</li>`)}
+      ${listAmenities(listing).map((amenity) => html`<li>${renderIcon(amenity.icon)}${words.amenities[amenity.key]}</li>`)}
     </ul>
   </section>`;
 
-export const footer = ({ licenceNumber }, { hostName, words }, note) =>
+export const renderFooter = ({ licenceNumber }, { hostName, words }, note) =>
   html`<footer>
     <p>
       <small>${words.host}</small><b><bdi>${hostName}</bdi></b>
@@ -71,20 +71,21 @@ export const footer = ({ licenceNumber }, { hostName, words }, note) =>
     ${licenceNumber && html`<small>${words.licence} · <bdi>${licenceNumber}</bdi></small>`}
   </footer>`;
 
-export const cardHeading = (name, text) => html`<h2><span class="tile">${icon(name)}</span>${text}</h2>`;
+export const renderCardHeading = (name, text) =>
+  html`<h2><span class="tile">${renderIcon(name)}</span>${text}</h2>`;
 
-export const copyButton = (value, words) =>
+export const renderCopyButton = (value, words) =>
   html`<button type="button" class="quiet" data-copy="${value}" data-done="${words.copied}" hidden>
-    ${icon('copy')}<span aria-live="polite">${words.copy}</span>
+    ${renderIcon('copy')}<span aria-live="polite">${words.copy}</span>
   </button>`;
 
 /** A page about a home: its photos over `sections`, and a `summary` for the link's preview. */
-export function homePage(page, listing, summary, sections) {
+export function renderHomePage(page, listing, summary, sections) {
   const [cover] = listing.photos;
   const preview = {
     title: listing.title.text,
     description: summary,
     image: cover && `${page.url}/photos/${cover.id}`,
   };
-  return frame(page, preview, [gallery(listing, page), html`<main>${sections}</main>`]);
+  return renderDocument(page, preview, [renderGallery(listing, page), html`<main>${sections}</main>`]);
 }

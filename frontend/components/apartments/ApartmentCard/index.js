@@ -4,15 +4,15 @@ import ReadinessPill from '@/components/tasks/ReadinessPill';
 import { Card, Pill, Stack, Text } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
 import { dotted } from '@/locales/format';
-import { nextArrivalText, sleepsText, todayPill } from '../words';
+import { formatNextArrival, formatCapacity, getOccupancyPill } from '../labels';
 import styles from './styles';
 
 /** Without an `occupancy`, for those who may not see stays, it shows the address instead. */
 export default function ApartmentCard({ apartment, occupancy, selected }) {
   const open = useOpen();
   const detail = occupancy
-    ? dotted(sleepsText(apartment), nextArrivalText(apartment, occupancy))
-    : apartment.address || sleepsText(apartment);
+    ? dotted(formatCapacity(apartment), formatNextArrival(apartment, occupancy))
+    : apartment.address || formatCapacity(apartment);
   return (
     <Card
       flush
@@ -32,7 +32,7 @@ export default function ApartmentCard({ apartment, occupancy, selected }) {
         <LowPill apartmentId={apartment.id} />
       </Stack>
       <Stack row wrap gap="xs" justify="between" style={styles.state}>
-        {occupancy && <Pill dot onPhoto {...todayPill(occupancy)} />}
+        {occupancy && <Pill dot onPhoto {...getOccupancyPill(occupancy)} />}
         <ReadinessPill onPhoto apartmentId={apartment.id} isOccupied={Boolean(occupancy?.staying)} />
       </Stack>
     </Card>

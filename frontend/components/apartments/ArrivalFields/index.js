@@ -4,7 +4,7 @@ import { languageOptions } from '@/components/forms/languages';
 import TimeZoneField from '@/components/forms/TimeZoneField';
 import { Card, Section, SelectField, Stack, TimeField } from '@/components/ui';
 import { t } from '@/locales';
-import { staleTranslationsText } from '../words';
+import { formatStaleTranslations } from '../labels';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' };
 
@@ -72,7 +72,7 @@ function InstructionFields({ form, apartment }) {
         form={form}
         name="accessInstructions"
         label={t('Access instructions')}
-        hint={changed ? staleTranslationsText(Object.keys(apartment.accessTranslations)) : undefined}
+        hint={changed ? formatStaleTranslations(Object.keys(apartment.accessTranslations)) : undefined}
         multiline
       />
       {Boolean(typed) && !apartment && (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ENOUGH_PHOTOS, listingGaps } from '#domain/rules/listing.js';
+import { RECOMMENDED_PHOTO_COUNT, findListingGaps } from '#domain/rules/listing.js';
 import { Icon, Row, RowGroup } from '@/components/ui';
 import { useOccupancy } from '@/hooks/useOccupancy';
 import { useOpen } from '@/hooks/useOpen';
@@ -26,13 +26,13 @@ export default function ListingChecklist({ apartment }) {
   const edit = useEditPart(apartment);
   const { stays } = useOccupancy(apartment);
   const { gallery } = usePhotos(apartment.id);
-  const { missing, languages } = listingGaps(apartment, { photoCount: gallery.length, stays });
+  const { missing, languages } = findListingGaps(apartment, { photoCount: gallery.length, stays });
 
   const rows = [
     ...missing.map((key) => {
       const { title, icon, part } = ESSENTIALS[key];
       const onPress = () => (part ? edit(part) : open('photos', { id: apartment.id }));
-      return { title: t(title, { photos: ENOUGH_PHOTOS }), icon, onPress };
+      return { title: t(title, { photos: RECOMMENDED_PHOTO_COUNT }), icon, onPress };
     }),
     ...languages.map(({ language, firstStay }) => ({
       title: t('Texts in {{language}}', { language: getLanguageName(language) }),

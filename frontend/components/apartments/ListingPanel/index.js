@@ -1,4 +1,4 @@
-import { amenitiesOf } from '#domain/rules/amenities.js';
+import { listAmenities } from '#domain/rules/amenities.js';
 import CopyRow from '@/components/forms/CopyRow';
 import PhotoSection from '@/components/photos/PhotoSection';
 import { Card, Icon, RowGroup, Stack, Text } from '@/components/ui';
@@ -14,7 +14,7 @@ import styles from './styles';
 export default function ListingPanel({ apartment }) {
   const { host } = useRights();
   const roomy = useWide(LAYOUT.threePanesFrom);
-  const amenities = amenitiesOf(apartment);
+  const amenities = listAmenities(apartment);
   return (
     <>
       {host && <ListingChecklist apartment={apartment} />}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { apartments } from '#domain/records/apartments.js';
-import { listingCopyOf } from '#domain/rules/listing.js';
+import { copyListingFields } from '#domain/rules/listing.js';
 import FormField from '@/components/forms/FormField';
 import FormScreen from '@/components/forms/FormScreen';
 import { Card, SelectField } from '@/components/ui';
@@ -45,7 +45,7 @@ export default function NewApartmentForm({ original: firstOriginal, opensListing
     schema: apartments.createSchema,
     initial: { ...BLANK, ...offeredBy(firstOriginal ?? workspace) },
     onSubmit: (values) =>
-      writes.create('apartments', { ...(original && listingCopyOf(original)), ...values, id }),
+      writes.create('apartments', { ...(original && copyListingFields(original)), ...values, id }),
   });
 
   function startFrom(originalId) {

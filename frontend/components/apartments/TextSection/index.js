@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { listingLanguages, textsOf } from '#domain/rules/listing-texts.js';
+import { getListingLanguages, getListingTexts } from '#domain/rules/listing-texts.js';
 import { Card, Text } from '@/components/ui';
 import LanguageTabs from '../LanguageTabs';
 import { PARTS } from '../parts';
@@ -11,7 +11,7 @@ const LOOKS = { title: { variant: 'subheading', tone: 'text' } };
 export default function TextSection({ apartment, part, ...rest }) {
   const [wanted, setWanted] = useState();
   const { texts } = PARTS[part];
-  const languages = listingLanguages(apartment, texts);
+  const languages = getListingLanguages(apartment, texts);
   const language = languages.includes(wanted) ? wanted : languages[0];
 
   return (
@@ -19,10 +19,10 @@ export default function TextSection({ apartment, part, ...rest }) {
       <Card>
         <LanguageTabs languages={languages} value={language} onChange={setWanted} />
         {texts
-          .filter((field) => textsOf(apartment, field)[language])
+          .filter((field) => getListingTexts(apartment, field)[language])
           .map((field) => (
             <Text key={field} userText selectable tone="soft" {...LOOKS[field]}>
-              {textsOf(apartment, field)[language]}
+              {getListingTexts(apartment, field)[language]}
             </Text>
           ))}
       </Card>

@@ -4,7 +4,7 @@ import { Field, Labelled, Notice, Stack, Text } from '@/components/ui';
 import { useWide } from '@/hooks/useWide';
 import { t } from '@/locales';
 import { LAYOUT } from '@/styles/theme';
-import { staleTranslationsText, TEXT_LABELS } from '../words';
+import { formatStaleTranslations, TEXT_LABELS } from '../labels';
 import styles from './styles';
 
 export const withText = (texts, language, text) =>
@@ -43,7 +43,7 @@ export default function TranslatedField({ form, name, language, source, opened, 
           placeholder={nativeLanguageName(language)}
           value={texts[language]}
           error={faulty && `${nativeLanguageName(faulty)}: ${t(error[faulty].message)}`}
-          hint={reworded ? staleTranslationsText(untouched) : undefined}
+          hint={reworded ? formatStaleTranslations(untouched) : undefined}
           onChange={(text) => onChange(withText(texts, language, text))}
         />
       </Stack>

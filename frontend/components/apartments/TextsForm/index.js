@@ -2,7 +2,7 @@ import { useState } from 'react';
 import * as z from 'zod';
 import { apartments } from '#domain/records/apartments.js';
 import { nativeLanguageName, readLanguage } from '#domain/rules/language.js';
-import { editForTexts, listingLanguages, textsOf } from '#domain/rules/listing-texts.js';
+import { buildTextsEdit, getListingLanguages, getListingTexts } from '#domain/rules/listing-texts.js';
 import FormScreen from '@/components/forms/FormScreen';
 import { Button, Card } from '@/components/ui';
 import { useConfirm } from '@/contexts/FeedbackContext';
@@ -21,15 +21,15 @@ export default function TextsForm({ apartment, part, language: asked = '' }) {
   const confirm = useConfirm();
   // Changes are measured against the apartment as it was opened, not against what others have saved since.
   const [opened] = useState(apartment);
-  const written = listingLanguages(opened, part.texts);
+  const written = getListingLanguages(opened, part.texts);
   const [language, setLanguage] = useState(readLanguage(asked) ?? written[0] ?? opened.accessLanguage);
-  const [languages, setLanguages] = useState([...new Set([...listingLanguages(opened), language])]);
+  const [languages, setLanguages] = useState([...new Set([...getListingLanguages(opened), language])]);
   const [source, setSource] = useState(written[0] ?? language);
 
   const form = useServerForm({
     schema,
-    initial: Object.fromEntries(part.texts.map((field) => [field, textsOf(opened, field)])),
-    onSubmit: (texts) => writes.edit('apartments', opened.id, editForTexts(opened, texts)),
+    initial: Object.fromEntries(part.texts.map((field) => [field, getListingTexts(opened, field)])),
+    onSubmit: (texts) => writes.edit('apartments', opened.id, buildTextsEdit(opened, texts)),
   });
 
   function show(code) {
@@ -72,8 +72,8 @@ export default function TextsForm({ apartment, part, language: asked = '' }) {
             name={field}
             language={language}
             source={inView}
-            opened={textsOf(opened, field)}
-            saved={textsOf(apartment, field)}
+            opened={getListingTexts(opened, field)}
+            saved={getListingTexts(apartment, field)}
           />
         </Card>
       ))}

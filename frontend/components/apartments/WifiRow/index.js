@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { wifiQr } from '#domain/rules/wifi.js';
+import { buildWifiQr } from '#domain/rules/wifi.js';
 import { Sheet } from '@/components/modals';
 import { Icon, Row, Text } from '@/components/ui';
 import { t } from '@/locales';
@@ -10,7 +10,7 @@ import CopyButton from '../CopyButton';
 import styles from './styles';
 
 function QrCode({ apartment }) {
-  const { size, path } = wifiQr(apartment);
+  const { size, path } = buildWifiQr(apartment);
   return (
     <View accessible role="img" aria-label={t('Wifi QR code')} style={styles.code}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${size} ${size}`}>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { codeWindow } from '#domain/rules/guest-page.js';
+import { getCodeWindow } from '#domain/rules/guest-page.js';
 import { Sheet } from '@/components/modals';
 import { Row, RowGroup, Text } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
@@ -34,7 +34,7 @@ function StayLink({ booking, onClose }) {
 export default function GuestPageRow({ booking, apartment }) {
   const [open, setOpen] = useState(false);
   const stays = useRecordsBy('bookings', 'apartmentId', apartment.id);
-  const codes = codeWindow({ booking, apartment, stays }, useNow());
+  const codes = getCodeWindow({ booking, apartment, stays }, useNow());
   if (codes.state === 'over') return null;
 
   const close = () => setOpen(false);

@@ -5,7 +5,7 @@ import { Card, Icon, IconButton, Stack, Tappable, Text } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import Photo from '../Photo';
-import { photoLabel } from '../words';
+import { getPhotoLabel } from '../labels';
 import styles from './styles';
 
 function Handle({ number }) {
@@ -35,7 +35,7 @@ export default function ArrangeRow({ photo, index, onView, onCaption, onMenu }) 
       <Card flush role="listitem" tone={lifted ? 'emerald' : undefined} style={styles.card}>
         <Stack row gap="none">
           <Handle number={number} />
-          <Tappable label={photoLabel(photo, index)} onPress={() => onView(photo.id)} style={styles.thumb}>
+          <Tappable label={getPhotoLabel(photo, index)} onPress={() => onView(photo.id)} style={styles.thumb}>
             <Photo photo={photo} />
           </Tappable>
           <Tappable

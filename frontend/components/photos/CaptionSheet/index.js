@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { LONGEST_CAPTION } from '#domain/records/photos.js';
+import { MAX_CAPTION_LENGTH } from '#domain/records/photos.js';
 import { Sheet } from '@/components/modals';
 import { Button, Chip, ChipRow, Field, Stack } from '@/components/ui';
 import { useWrites } from '@/contexts/WorkspaceContext';
@@ -50,7 +50,7 @@ export default function CaptionSheet({ photo, onClose }) {
           placeholder={t('Caption')}
           value={typed}
           onChange={setTyped}
-          maxLength={LONGEST_CAPTION}
+          maxLength={MAX_CAPTION_LENGTH}
           returnKeyType="done"
           onSubmitEditing={save}
         />

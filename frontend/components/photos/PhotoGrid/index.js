@@ -6,14 +6,14 @@ import { useWide } from '@/hooks/useWide';
 import { t } from '@/locales';
 import { LAYOUT } from '@/styles/theme';
 import Photo from '../Photo';
-import { photoLabel } from '../words';
+import { getPhotoLabel } from '../labels';
 import styles from './styles';
 
 const FOLDED_ROWS = 2;
 
 function PhotoTile({ photo, index, onPress }) {
   return (
-    <Tappable label={photoLabel(photo, index)} onPress={onPress} style={styles.tile}>
+    <Tappable label={getPhotoLabel(photo, index)} onPress={onPress} style={styles.tile}>
       <Photo photo={photo} />
       {index === 0 && photo.album === 'gallery' && <Pill onPhoto label={t('Cover')} style={styles.cover} />}
       {photo.refusal && <Pill onPhoto tone="red" label={t('Not saved')} style={styles.trouble} />}

@@ -6,7 +6,7 @@ import { useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import CaptionSheet from '../CaptionSheet';
 import { usePhotoWrites } from '../usePhotoWrites';
-import { photoLabel } from '../words';
+import { getPhotoLabel } from '../labels';
 
 function Options({ photos, index, onCaption, onClose }) {
   const photo = photos[index];
@@ -53,7 +53,7 @@ function Options({ photos, index, onCaption, onClose }) {
   return (
     <ChoiceSheet
       open
-      title={photoLabel(photo, index)}
+      title={getPhotoLabel(photo, index)}
       options={options.map((option, value) => ({ ...option, value }))}
       onChange={(value) => options[value].run()}
       onClose={onClose}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { mayChangePhoto } from '#domain/rules/gallery.js';
+import { canChangePhoto } from '#domain/rules/gallery.js';
 import StuckWrite from '@/components/sync/StuckWrite';
 import { IconButton, Stack, Text } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
@@ -40,7 +40,7 @@ export default function PhotoViewer({ photos, startId, onClose }) {
         renderImage={(photo, isShown) => <Photo whole photo={photo} size={isShown ? 'full' : 'thumb'} />}
         renderFooter={(photo) => <About photo={photo} />}
         renderActions={(photo) =>
-          mayChangePhoto(me, photo) && (
+          canChangePhoto(me, photo) && (
             <IconButton
               icon="ellipsis-horizontal"
               label={t('Photo options')}

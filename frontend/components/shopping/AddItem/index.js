@@ -1,16 +1,16 @@
 import { useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
-import { readList } from '#domain/rules/supplies/read-list.js';
+import { parseShoppingList } from '#domain/rules/supplies/parse-list.js';
 import { ChoiceSheet } from '@/components/modals';
 import Completions from '@/components/stock/Completions';
-import { amountOf, supplyName } from '@/components/stock/words';
+import { formatAmount, getSupplyName } from '@/components/stock/labels';
 import { Chip, ChipRow, Field, IconButton } from '@/components/ui';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useShopping } from '@/hooks/useSupplies';
 import { t } from '@/locales';
-import { selectSuppliedApartments } from '@/store/selectors/supplies';
-import { placeOptions } from '../words';
+import { selectActiveApartments } from '@/store/selectors/supplies';
+import { getDestinationOptions } from '../labels';
 import styles from './styles';
 
 const faultText = ({ fault, line }, typed) =>
@@ -18,20 +18,20 @@ const faultText = ({ fault, line }, typed) =>
 
 const addedText = (items) =>
   items.length === 1
-    ? t('Added {{name}} · {{amount}}', { name: supplyName(items[0]), amount: amountOf(items[0]) })
+    ? t('Added {{name}} · {{amount}}', { name: getSupplyName(items[0]), amount: formatAmount(items[0]) })
     : t('Added {{count}} items', { count: items.length });
 
 /** The one field that adds to the list. While it holds text, its completions take the place of the children. */
 export default function AddItem({ apartmentId, onApartment, children }) {
   const shopping = useShopping();
   const toast = useToast();
-  const apartments = useSelector(selectSuppliedApartments);
+  const apartments = useSelector(selectActiveApartments);
   const input = useRef(null);
   const [typed, setTyped] = useState('');
   const [error, setError] = useState(null);
   const [choosing, setChoosing] = useState(false);
   const apartment = apartments.find(({ id }) => id === apartmentId);
-  const reading = readList(typed);
+  const reading = parseShoppingList(typed);
 
   function change(text) {
     setTyped(text);
@@ -116,7 +116,7 @@ export default function AddItem({ apartmentId, onApartment, children }) {
         onClose={() => setChoosing(false)}
         title={t('Who is it for?')}
         icon="home-outline"
-        options={placeOptions(apartments)}
+        options={getDestinationOptions(apartments)}
         value={apartment?.id ?? ''}
         onChange={onApartment}
       />

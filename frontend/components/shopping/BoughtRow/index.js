@@ -1,10 +1,10 @@
 import { useSelector } from 'react-redux';
 import { isOnItsWay } from '#domain/rules/supplies/levels.js';
-import { IN_STOCK } from '#domain/rules/supplies/shopping.js';
+import { ALREADY_IN_STOCK } from '#domain/rules/supplies/shopping.js';
 import PutInStock from '@/components/stock/PutInStock';
 import Refusal from '@/components/stock/Refusal';
 import WaitingMark from '@/components/stock/WaitingMark';
-import { markedAmountOf, supplyName } from '@/components/stock/words';
+import { formatMarkedAmount, getSupplyName } from '@/components/stock/labels';
 import { Checkbox, Row, Text } from '@/components/ui';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useNow } from '@/contexts/WorkspaceContext';
@@ -20,15 +20,16 @@ export default function BoughtRow({ item }) {
   const now = useNow();
   const buyer = useSelector(selectMemberNames)[item.doneBy];
   const place = useSelector(selectApartmentNames)[item.apartmentId];
-  const name = supplyName(item);
-  const untick = () => (item.stocked ? toast(t(IN_STOCK), { tone: 'amber' }) : shopping.untick([item]));
+  const name = getSupplyName(item);
+  const untick = () =>
+    item.stocked ? toast(t(ALREADY_IN_STOCK), { tone: 'amber' }) : shopping.untick([item]);
   return (
     <>
       <Row
         struck
         control={<Checkbox compact value label={name} onChange={untick} />}
         title={name}
-        detail={dotted(markedAmountOf(item), place, item.stocked && t('in stock'))}
+        detail={dotted(formatMarkedAmount(item), place, item.stocked && t('in stock'))}
         trailing={item.waiting && <WaitingMark />}
         action={isOnItsWay(item) && <PutInStock item={item} />}
       >

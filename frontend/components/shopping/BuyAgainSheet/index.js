@@ -2,7 +2,12 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { matcherFor } from '#domain/rules/text.js';
 import { Sheet } from '@/components/modals';
-import { markedAmountOf, placeName, supplyLook, supplyName } from '@/components/stock/words';
+import {
+  formatMarkedAmount,
+  getDestinationName,
+  getSupplyStyle,
+  getSupplyName,
+} from '@/components/stock/labels';
 import { EmptyState, IconButton, List, Pill, Row, SearchField } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { useShopping } from '@/hooks/useSupplies';
@@ -31,16 +36,16 @@ function Purchases() {
   return (
     <List
       inCard
-      data={purchases.filter((item) => matches(supplyName(item), apartmentNames[item.apartmentId]))}
+      data={purchases.filter((item) => matches(getSupplyName(item), apartmentNames[item.apartmentId]))}
       header={<SearchField label={t('Search purchases')} value={search} onChange={setSearch} />}
       empty={<EmptyState icon="search-outline" tone="grey" title={t('No purchase matches')} />}
       renderItem={({ item }) => (
         <Row
-          {...supplyLook(item)}
-          title={supplyName(item)}
+          {...getSupplyStyle(item)}
+          title={getSupplyName(item)}
           detail={dotted(
-            markedAmountOf(item),
-            placeName(apartmentNames, item.apartmentId),
+            formatMarkedAmount(item),
+            getDestinationName(apartmentNames, item.apartmentId),
             formatDay(item.doneAt, now),
           )}
           action={
@@ -49,7 +54,7 @@ function Purchases() {
             ) : (
               <IconButton
                 icon="add"
-                label={t('Buy again: {{name}}', { name: supplyName(item) })}
+                label={t('Buy again: {{name}}', { name: getSupplyName(item) })}
                 onPress={() => shopping.add(item)}
               />
             )

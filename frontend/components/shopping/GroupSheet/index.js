@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { Sheet } from '@/components/modals';
-import { amountOf, placeName, supplyLook, supplyName } from '@/components/stock/words';
+import { formatAmount, getDestinationName, getSupplyStyle, getSupplyName } from '@/components/stock/labels';
 import { Checkbox, Row, RowGroup } from '@/components/ui';
 import { t } from '@/locales';
 import { dotted } from '@/locales/format';
@@ -17,20 +17,20 @@ export default function GroupSheet({ line, onTick, onOpen, onClose }) {
     <Sheet
       open
       onClose={onClose}
-      title={supplyName(line)}
-      subtitle={t('{{amount}} in all', { amount: amountOf(line) })}
-      {...supplyLook(line)}
+      title={getSupplyName(line)}
+      subtitle={t('{{amount}} in all', { amount: formatAmount(line) })}
+      {...getSupplyStyle(line)}
     >
       <RowGroup>
         {line.items.map((item) => {
-          const place = placeName(apartmentNames, item.apartmentId);
+          const place = getDestinationName(apartmentNames, item.apartmentId);
           return (
             <Row
               key={item.id}
               control={<Checkbox compact label={place} value={false} onChange={() => onTick([item])} />}
               title={place}
               detail={dotted(item.urgent && t('Urgent'), originOf(item), item.note)}
-              trailing={amountOf(item)}
+              trailing={formatAmount(item)}
               onPress={() => onOpen(item)}
             />
           );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { BUY_PART_FIELDS } from '#domain/records/shopping-items.js';
-import { amountOf } from '@/components/stock/words';
+import { formatAmount } from '@/components/stock/labels';
 import { Button, Card, Field, Stack, Text } from '@/components/ui';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useShopping } from '@/hooks/useSupplies';
@@ -37,7 +37,7 @@ export default function BuyPart({ item, onDone }) {
           grow
           compact
           label={t('How many you bought')}
-          placeholder={t('How many of {{amount}}', { amount: amountOf(item) })}
+          placeholder={t('How many of {{amount}}', { amount: formatAmount(item) })}
           inputMode="numeric"
           value={typed}
           onChange={setTyped}

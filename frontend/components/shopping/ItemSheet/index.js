@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import { shoppingItems } from '#domain/records/shopping-items.js';
 import FormField from '@/components/forms/FormField';
 import FormSheet from '@/components/forms/FormSheet';
-import { supplyLook, supplyName } from '@/components/stock/words';
+import { getSupplyStyle, getSupplyName } from '@/components/stock/labels';
 import { Button, RowGroup, SelectField, Stack, SwitchRow } from '@/components/ui';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useNow } from '@/contexts/WorkspaceContext';
@@ -10,8 +10,8 @@ import { useServerForm } from '@/hooks/useServerForm';
 import { useShopping } from '@/hooks/useSupplies';
 import { t } from '@/locales';
 import { dotted, formatWhen } from '@/locales/format';
-import { selectMemberNames, selectSuppliedApartments } from '@/store/selectors/supplies';
-import { placeOptions } from '../words';
+import { selectMemberNames, selectActiveApartments } from '@/store/selectors/supplies';
+import { getDestinationOptions } from '../labels';
 import BuyPart from './BuyPart';
 
 /** An open item: buy part of it, change it or take it off the list. */
@@ -19,9 +19,9 @@ export default function ItemSheet({ item, onClose }) {
   const shopping = useShopping();
   const toast = useToast();
   const now = useNow();
-  const apartments = useSelector(selectSuppliedApartments);
+  const apartments = useSelector(selectActiveApartments);
   const author = useSelector(selectMemberNames)[item.createdBy];
-  const name = supplyName(item);
+  const name = getSupplyName(item);
   const { quantity, unit, apartmentId, note, urgent } = item;
   const form = useServerForm({
     schema: shoppingItems.createSchema,
@@ -46,7 +46,7 @@ export default function ItemSheet({ item, onClose }) {
       onClose={onClose}
       title={name}
       subtitle={dotted(origin, formatWhen(item.createdAt, now))}
-      {...supplyLook(item)}
+      {...getSupplyStyle(item)}
     >
       {quantity > 1 && <BuyPart item={item} onDone={() => form.dirty || onClose()} />}
       <FormField form={form} name="name" label={t('Name')} />
@@ -67,7 +67,7 @@ export default function ItemSheet({ item, onClose }) {
         as={SelectField}
         label={t('Apartment')}
         icon="home-outline"
-        options={placeOptions(apartments)}
+        options={getDestinationOptions(apartments)}
       />
       <FormField form={form} name="note" label={t('Note')} placeholder={t('Brand, size or shop')} />
       <RowGroup>

@@ -3,7 +3,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { isLow } from '#domain/rules/supplies/levels.js';
 import Refusal from '@/components/stock/Refusal';
 import WaitingMark from '@/components/stock/WaitingMark';
-import { amountOf, placeName, supplyName } from '@/components/stock/words';
+import { formatAmount, getDestinationName, getSupplyName } from '@/components/stock/labels';
 import { Checkbox, Pill, Row, Stack, Text } from '@/components/ui';
 import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/locales';
@@ -28,7 +28,7 @@ function useDetail({ items }, stock, placeless) {
     suggested && stock
       ? t('{{count}} left', { count: stock.quantity })
       : name && t('added by {{name}}', { name });
-  return dotted(!placeless && placeName(apartmentNames, apartmentId), origin);
+  return dotted(!placeless && getDestinationName(apartmentNames, apartmentId), origin);
 }
 
 /** One thing to buy, for one apartment or several. `placeless` is for under an apartment's own heading. */
@@ -60,13 +60,13 @@ function OpenRow({ line, placeless, onTick, onOpen }) {
         control={
           <Checkbox
             compact
-            label={supplyName(line)}
+            label={getSupplyName(line)}
             value={isTicked || pendingItems === items}
             hitSlop={8}
             onChange={(isChecked) => isChecked && tickItems()}
           />
         }
-        title={supplyName(line)}
+        title={getSupplyName(line)}
         detail={detail}
         chevron={false}
         onPress={() => onOpen(line)}
@@ -76,7 +76,7 @@ function OpenRow({ line, placeless, onTick, onOpen }) {
             {urgent && <Pill tone="red" label={t('Urgent')} />}
             {!urgent && stock && isLow(stock) && items.length === 1 && <Pill tone="amber" label={t('Low')} />}
             <Text variant="strong" align="right" style={styles.amount}>
-              {amountOf(line)}
+              {formatAmount(line)}
             </Text>
           </Stack>
         }

@@ -1,11 +1,11 @@
 import escapeHtml from 'escape-html';
-import { amountOf, placeName, supplyName } from '@/components/stock/words';
+import { formatAmount, getDestinationName, getSupplyName } from '@/components/stock/labels';
 import { currentLanguage, t } from '@/locales';
 import { dotted } from '@/locales/format';
 import { PRINT_STYLE } from './styles';
 
 function remarksOn({ items, urgent }, { placeless }, apartmentNames) {
-  const share = (item) => `${placeName(apartmentNames, item.apartmentId)} ${item.quantity}`;
+  const share = (item) => `${getDestinationName(apartmentNames, item.apartmentId)} ${item.quantity}`;
   const places = items.length > 1 ? items.map(share) : [!placeless && apartmentNames[items[0].apartmentId]];
   return dotted(urgent && t('Urgent'), ...places, ...new Set(items.map(({ note }) => note)));
 }
@@ -14,7 +14,7 @@ function remarksOn({ items, urgent }, { placeless }, apartmentNames) {
 export function listAsText({ title, sections, apartmentNames }) {
   const lineText = (section) => (line) => {
     const remarks = remarksOn(line, section, apartmentNames);
-    return `☐ ${supplyName(line)}: ${amountOf(line)}${remarks && ` (${remarks})`}`;
+    return `☐ ${getSupplyName(line)}: ${formatAmount(line)}${remarks && ` (${remarks})`}`;
   };
   const sectionText = (section) => [section.title, ...section.lines.map(lineText(section))].join('\n');
   return [title, ...sections.map(sectionText)].join('\n\n');
@@ -24,8 +24,8 @@ export function listAsText({ title, sections, apartmentNames }) {
 export function listAsHtml({ title, sections, apartmentNames }) {
   const lineHtml = (section) => (line) => `
     <li>
-      <p dir="auto">${escapeHtml(supplyName(line))}<small>${escapeHtml(remarksOn(line, section, apartmentNames))}</small></p>
-      <b>${escapeHtml(amountOf(line))}</b>
+      <p dir="auto">${escapeHtml(getSupplyName(line))}<small>${escapeHtml(remarksOn(line, section, apartmentNames))}</small></p>
+      <b>${escapeHtml(formatAmount(line))}</b>
     </li>`;
   const sectionHtml = (section) =>
     `<h2>${escapeHtml(section.title)}</h2><ul>${section.lines.map(lineHtml(section)).join('')}</ul>`;

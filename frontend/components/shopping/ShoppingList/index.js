@@ -2,7 +2,7 @@ import { startTransition, useState } from 'react';
 import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isHeading } from '@/components/stock/rows';
-import { supplyName } from '@/components/stock/words';
+import { getSupplyName } from '@/components/stock/labels';
 import { EmptyState, List, Section } from '@/components/ui';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useRecord } from '@/hooks/useRecords';
@@ -35,7 +35,7 @@ export default function ShoppingList({ sections, bought, byApartment, isFiltered
     shopping.tick(items);
     const action = { label: t('Undo'), onPress: () => shopping.untick(items) };
     // Drawn with the deferred rows, after the checkbox.
-    startTransition(() => toast(t('Bought {{name}}', { name: supplyName(items[0]) }), { action }));
+    startTransition(() => toast(t('Bought {{name}}', { name: getSupplyName(items[0]) }), { action }));
   }
   function renderRow({ item: row }) {
     if (row.heading) return <Section {...row.heading} />;

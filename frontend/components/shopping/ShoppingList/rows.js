@@ -1,6 +1,6 @@
-import { itemsByApartment } from '#domain/rules/supplies/grouping.js';
+import { groupItemsByApartment } from '#domain/rules/supplies/grouping.js';
 import { isOnItsWay } from '#domain/rules/supplies/levels.js';
-import { underHeading } from '@/components/stock/rows';
+import { buildSection } from '@/components/stock/rows';
 import { t } from '@/locales';
 import { dotted } from '@/locales/format';
 
@@ -8,7 +8,7 @@ const asBought = (items) => items.map((item) => ({ id: item.id, bought: item }))
 
 export const openRows = (sections) =>
   sections.flatMap(({ id, title, lines, placeless }) =>
-    underHeading(
+    buildSection(
       id,
       { title },
       lines.map((line) => ({ id: line.id, line, placeless })),
@@ -18,20 +18,20 @@ export const openRows = (sections) =>
 /** By apartment, each one's purchases stand together, to be put in stock in one tap. */
 export function boughtRows(bought, { byApartment, apartmentNames, shopping }) {
   const finished = bought.filter((item) => !isOnItsWay(item));
-  const bags = byApartment ? itemsByApartment(bought.filter(isOnItsWay), apartmentNames) : [];
+  const bags = byApartment ? groupItemsByApartment(bought.filter(isOnItsWay), apartmentNames) : [];
   const clear =
     finished.length > 0 ? { label: t('Clear|list'), onPress: () => shopping.clear(finished) } : undefined;
   return [
     ...bags.flatMap(({ apartmentId, items }) => {
       const title = dotted(t('Bought'), apartmentNames[apartmentId]);
       const action = { label: t('Put all in stock'), onPress: () => shopping.putInStock(items) };
-      return underHeading(
+      return buildSection(
         `bought ${apartmentId}`,
         { title, action: items.length > 1 && action },
         asBought(items),
       );
     }),
-    ...underHeading(
+    ...buildSection(
       'bought',
       { title: t('Bought'), action: clear },
       asBought(byApartment ? finished : bought),

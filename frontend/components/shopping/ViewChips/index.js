@@ -3,14 +3,14 @@ import { useSelector } from 'react-redux';
 import { ChoiceSheet } from '@/components/modals';
 import { Chip, ChipRow } from '@/components/ui';
 import { t } from '@/locales';
-import { selectSuppliedApartments } from '@/store/selectors/supplies';
+import { selectActiveApartments } from '@/store/selectors/supplies';
 import BuyAgainSheet from '../BuyAgainSheet';
 import ShareSheet from '../ShareSheet';
-import { apartmentOptions } from '../words';
+import { getApartmentOptions } from '../labels';
 
 /** How the list is grouped, which apartments this `run` is for, and what else can be done with it. */
 export default function ViewChips({ byApartment, onByApartment, run, onRun, sections }) {
-  const apartments = useSelector(selectSuppliedApartments);
+  const apartments = useSelector(selectActiveApartments);
   const [sheet, setSheet] = useState(null);
   const sheetProps = (name) => ({ open: sheet === name, onClose: () => setSheet(null) });
   return (
@@ -37,7 +37,7 @@ export default function ViewChips({ byApartment, onByApartment, run, onRun, sect
         title={t('Apartments on this run')}
         subtitle={t('Choose none to see them all.')}
         icon="home-outline"
-        options={apartmentOptions(apartments)}
+        options={getApartmentOptions(apartments)}
         value={run}
         onChange={onRun}
         {...sheetProps('run')}

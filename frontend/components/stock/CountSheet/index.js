@@ -9,7 +9,7 @@ import { useStock } from '@/hooks/useSupplies';
 import { defineText, t } from '@/locales';
 import { dotted, formatClock, formatDay } from '@/locales/format';
 import { selectMemberNames } from '@/store/selectors/supplies';
-import { amountOf, supplyLook, supplyName } from '../words';
+import { formatAmount, getSupplyStyle, getSupplyName } from '../labels';
 
 const EVENTS = {
   start: { title: defineText('Added by {{name}}'), icon: 'add-outline', tone: 'grey' },
@@ -31,10 +31,10 @@ export default function CountSheet({ item, onClose }) {
     <FormSheet
       form={form}
       onClose={onClose}
-      title={supplyName(item)}
-      subtitle={t('{{amount}} in stock', { amount: amountOf(item) })}
+      title={getSupplyName(item)}
+      subtitle={t('{{amount}} in stock', { amount: formatAmount(item) })}
       submitLabel={t('Save count')}
-      {...supplyLook(item)}
+      {...getSupplyStyle(item)}
     >
       <FormField
         form={form}

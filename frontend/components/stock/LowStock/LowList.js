@@ -1,12 +1,12 @@
 import { useSelector } from 'react-redux';
-import { byNameIn } from '#domain/rules/supplies/grouping.js';
+import { createNameComparator } from '#domain/rules/supplies/grouping.js';
 import { EmptyState, List, Row, Section } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
 import { useRecordsBy } from '@/hooks/useRecords';
 import { currentLanguage, t } from '@/locales';
-import { selectLowStock, selectSuppliedApartments } from '@/store/selectors/supplies';
+import { selectLowStock, selectActiveApartments } from '@/store/selectors/supplies';
 import LowRow from '../LowRow';
-import { isHeading, underHeading } from '../rows';
+import { isHeading, buildSection } from '../rows';
 
 function ApartmentRow({ apartment, onPress }) {
   const count = useRecordsBy('stockItems', 'apartmentId', apartment.id).length;
@@ -21,15 +21,15 @@ function ApartmentRow({ apartment, onPress }) {
 export default function LowList() {
   const open = useOpen();
   const groups = useSelector(selectLowStock);
-  const apartments = useSelector(selectSuppliedApartments);
+  const apartments = useSelector(selectActiveApartments);
   const openStock = (id) => open('stock', { id });
   const low = new Set(groups.map(({ apartment }) => apartment));
 
   const rows = [
     ...groups.flatMap(({ apartment: { id, name }, items }) =>
-      underHeading(id, { title: name }, [...items].sort(byNameIn(currentLanguage()))),
+      buildSection(id, { title: name }, [...items].sort(createNameComparator(currentLanguage()))),
     ),
-    ...underHeading(
+    ...buildSection(
       'fine',
       { title: t('Nothing low') },
       apartments.filter((apartment) => !low.has(apartment)),

@@ -3,19 +3,19 @@ import { ascending } from '#domain/rules/order.js';
 import { isOnItsWay } from '#domain/rules/supplies/levels.js';
 import { Pill, Row, RowGroup, Section } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
-import { useFirstSight } from '@/hooks/useFirstSight';
+import { useFocusSnapshot } from '@/hooks/useFocusSnapshot';
 import { useRecordsBy } from '@/hooks/useRecords';
 import { useShopping } from '@/hooks/useSupplies';
 import { t } from '@/locales';
 import { dotted, formatWhen } from '@/locales/format';
 import { selectMemberNames } from '@/store/selectors/supplies';
 import PutInStock from '../PutInStock';
-import { markedAmountOf, supplyLook, supplyName } from '../words';
+import { formatMarkedAmount, getSupplyStyle, getSupplyName } from '../labels';
 
 /** An apartment's purchases that have yet to reach its shelves. One that does keeps its row for this visit. */
 export function useArrivals(apartmentId) {
   const items = useRecordsBy('shoppingItems', 'apartmentId', apartmentId);
-  const seen = useFirstSight(items.filter(isOnItsWay));
+  const seen = useFocusSnapshot(items.filter(isOnItsWay));
   return items
     .filter((item) => item.id in seen && (item.stocked || isOnItsWay(item)))
     .sort(ascending('doneAt'));
@@ -36,10 +36,10 @@ export default function OnItsWay({ items }) {
         {items.map((item) => (
           <Row
             key={item.id}
-            {...supplyLook(item)}
+            {...getSupplyStyle(item)}
             lines={1}
-            title={supplyName(item)}
-            detail={dotted(markedAmountOf(item), memberNames[item.doneBy], formatWhen(item.doneAt, now))}
+            title={getSupplyName(item)}
+            detail={dotted(formatMarkedAmount(item), memberNames[item.doneBy], formatWhen(item.doneAt, now))}
             action={
               item.stocked ? (
                 <Pill tone="emerald" icon="checkmark" label={t('In stock')} />

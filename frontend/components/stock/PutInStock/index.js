@@ -1,7 +1,7 @@
 import { Button } from '@/components/ui';
 import { useShopping } from '@/hooks/useSupplies';
 import { t } from '@/locales';
-import { supplyName } from '../words';
+import { getSupplyName } from '../labels';
 
 export default function PutInStock({ item }) {
   const { putInStock } = useShopping();
@@ -10,7 +10,7 @@ export default function PutInStock({ item }) {
       variant="text"
       small
       label={t('Put in stock')}
-      aria-label={t('Put in stock: {{name}}', { name: supplyName(item) })}
+      aria-label={t('Put in stock: {{name}}', { name: getSupplyName(item) })}
       onPress={() => putInStock([item])}
     />
   );

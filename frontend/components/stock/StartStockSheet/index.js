@@ -1,22 +1,22 @@
 import { useSelector, useStore } from 'react-redux';
-import { nameKey, standardKit } from '#domain/rules/supplies/catalogue.js';
+import { getNameKey, getStandardKit } from '#domain/rules/supplies/catalogue.js';
 import { ChoiceSheet } from '@/components/modals';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useStock } from '@/hooks/useSupplies';
 import { currentLanguage, t } from '@/locales';
 import { selectRecordsBy } from '@/store/selectors/records';
-import { selectSuppliedApartments } from '@/store/selectors/supplies';
+import { selectActiveApartments } from '@/store/selectors/supplies';
 
 /** Adds what an apartment's `stock` lacks of the standard kit, or of another apartment's. */
 export default function StartStockSheet({ apartmentId, stock, onClose }) {
   const { startWith } = useStock();
   const toast = useToast();
   const store = useStore();
-  const apartments = useSelector(selectSuppliedApartments);
-  const kept = new Set(stock.map(({ name }) => nameKey(name)));
+  const apartments = useSelector(selectActiveApartments);
+  const kept = new Set(stock.map(({ name }) => getNameKey(name)));
 
   function optionFor(source, items) {
-    const lacking = items.filter(({ name }) => !kept.has(nameKey(name)));
+    const lacking = items.filter(({ name }) => !kept.has(getNameKey(name)));
     const count = lacking.length;
     const detail =
       count > 0 ? t('Adds {{count}} items', { count, defaultValue_one: 'Adds 1 item' }) : t('Nothing new');
@@ -25,7 +25,7 @@ export default function StartStockSheet({ apartmentId, stock, onClose }) {
   const options = [
     ...optionFor(
       { value: 'kit', label: t('Standard kit'), icon: 'cube-outline' },
-      standardKit(currentLanguage()),
+      getStandardKit(currentLanguage()),
     ),
     ...apartments
       .filter(({ id }) => id !== apartmentId)

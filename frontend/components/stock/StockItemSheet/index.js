@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { stockItems } from '#domain/records/stock-items.js';
-import { CATEGORIES, categoryOf, nameKey } from '#domain/rules/supplies/catalogue.js';
+import { CATEGORIES, getCategory, getNameKey } from '#domain/rules/supplies/catalogue.js';
 import { NAME_TAKEN } from '#domain/rules/supplies/stock.js';
 import FormField from '@/components/forms/FormField';
 import FormSheet from '@/components/forms/FormSheet';
@@ -10,12 +10,12 @@ import { useServerForm } from '@/hooks/useServerForm';
 import { useStock } from '@/hooks/useSupplies';
 import { defineText, t } from '@/locales';
 import Completions from '../Completions';
-import { CATEGORY_LOOKS, supplyLook, supplyName } from '../words';
+import { CATEGORY_STYLES, getSupplyStyle, getSupplyName } from '../labels';
 
 const BLANK = { name: '', unit: '', quantity: '', minimum: '1', target: '', category: '' };
 
 const typedFrom = (item) => ({
-  name: supplyName(item),
+  name: getSupplyName(item),
   unit: item.unit,
   minimum: String(item.minimum),
   target: String(item.target ?? ''),
@@ -24,7 +24,7 @@ const typedFrom = (item) => ({
 
 const schemaBeside = (others) =>
   stockItems.createSchema
-    .refine(({ name }) => !others.some((other) => nameKey(other.name) === nameKey(name)), {
+    .refine(({ name }) => !others.some((other) => getNameKey(other.name) === getNameKey(name)), {
       path: ['name'],
       error: NAME_TAKEN,
     })
@@ -47,7 +47,7 @@ export default function StockItemSheet({ apartmentId, stock, item, onClose }) {
 
   async function askToRemove() {
     const agreed = await confirm({
-      title: t('Remove {{name}}?', { name: supplyName(item) }),
+      title: t('Remove {{name}}?', { name: getSupplyName(item) }),
       body: t('Its count and history go. What someone added to the shopping list stays there.'),
       confirmLabel: t('Remove'),
       tone: 'red',
@@ -62,8 +62,8 @@ export default function StockItemSheet({ apartmentId, stock, item, onClose }) {
     <FormSheet
       form={form}
       onClose={onClose}
-      title={item ? supplyName(item) : t('New stock item')}
-      {...supplyLook({ ...item, name })}
+      title={item ? getSupplyName(item) : t('New stock item')}
+      {...getSupplyStyle({ ...item, name })}
     >
       <FormField
         form={form}
@@ -111,11 +111,11 @@ export default function StockItemSheet({ apartmentId, stock, item, onClose }) {
         as={SelectField}
         label={t('Category')}
         icon="pricetag-outline"
-        placeholder={t(CATEGORY_LOOKS[categoryOf({ name })].label)}
+        placeholder={t(CATEGORY_STYLES[getCategory({ name })].label)}
         options={CATEGORIES.map((value) => ({
-          ...CATEGORY_LOOKS[value],
+          ...CATEGORY_STYLES[value],
           value,
-          label: t(CATEGORY_LOOKS[value].label),
+          label: t(CATEGORY_STYLES[value].label),
         }))}
       />
       {item && (

@@ -1,26 +1,26 @@
-import { byNameIn } from '#domain/rules/supplies/grouping.js';
+import { createNameComparator } from '#domain/rules/supplies/grouping.js';
 import { isLow } from '#domain/rules/supplies/levels.js';
 import { List, Section } from '@/components/ui';
-import { useFirstSight } from '@/hooks/useFirstSight';
+import { useFocusSnapshot } from '@/hooks/useFocusSnapshot';
 import { useRefresh } from '@/hooks/useRefresh';
 import { currentLanguage, t } from '@/locales';
 import OnItsWay, { useArrivals } from '../OnItsWay';
 import StockRow from '../StockRow';
-import { isHeading, underHeading } from '../rows';
+import { isHeading, buildSection } from '../rows';
 
 /** An apartment's stock, with what was low on arrival first. Rows keep their places until the next visit. */
 export default function StockList({ apartmentId, stock, onEdit, onCount, ...rest }) {
   const refresh = useRefresh();
   const arrivals = useArrivals(apartmentId);
-  const onArrival = useFirstSight(stock);
-  const sorted = [...stock].sort(byNameIn(currentLanguage()));
+  const onArrival = useFocusSnapshot(stock);
+  const sorted = [...stock].sort(createNameComparator(currentLanguage()));
   const wasLow = ({ id }) => isLow(onArrival[id]);
   return (
     <List
       inCard
       data={[
-        ...underHeading('low', { title: t('Below minimum') }, sorted.filter(wasLow)),
-        ...underHeading(
+        ...buildSection('low', { title: t('Below minimum') }, sorted.filter(wasLow)),
+        ...buildSection(
           'fine',
           { title: t('In stock') },
           sorted.filter((item) => !wasLow(item)),

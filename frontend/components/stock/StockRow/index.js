@@ -1,27 +1,27 @@
 import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
-import { fullLevel, isLow, MAX_QUANTITY } from '#domain/rules/supplies/levels.js';
+import { getTargetQuantity, isLow, MAX_QUANTITY } from '#domain/rules/supplies/levels.js';
 import { IconButton, ProgressBar, Stack, Tappable, Text } from '@/components/ui';
 import { useStock } from '@/hooks/useSupplies';
 import { t } from '@/locales';
 import { dotted } from '@/locales/format';
-import { selectComing } from '@/store/selectors/supplies';
+import { selectRefills } from '@/store/selectors/supplies';
 import ListAgain from '../ListAgain';
 import Refusal from '../Refusal';
 import WaitingMark from '../WaitingMark';
-import { amountOf, comingText, supplyName } from '../words';
+import { formatAmount, formatRefill, getSupplyName } from '../labels';
 import styles from './styles';
 
 /** A stock item with − and +. Its lines never wrap, so that no count changes its height. */
 export default function StockRow({ item, onEdit, onCount }) {
   const { step } = useStock();
-  const coming = useSelector((state) => selectComing(state)[item.id], shallowEqual);
+  const coming = useSelector((state) => selectRefills(state)[item.id], shallowEqual);
   const { quantity, minimum, unit } = item;
-  const label = supplyName(item);
+  const label = getSupplyName(item);
   const low = isLow(item);
   const floor =
     minimum > 0
-      ? t('min {{amount}}', { amount: coming ? minimum : amountOf({ quantity: minimum, unit }) })
+      ? t('min {{amount}}', { amount: coming ? minimum : formatAmount({ quantity: minimum, unit }) })
       : t('no minimum');
 
   return (
@@ -61,11 +61,11 @@ export default function StockRow({ item, onEdit, onCount }) {
       </Stack>
       <Stack row gap="sm" style={styles.detailRow}>
         <Text variant="detail" tone={low ? 'amber' : undefined} lines={1} grow>
-          {dotted(low && t('Low'), comingText(coming), floor)}
+          {dotted(low && t('Low'), formatRefill(coming), floor)}
         </Text>
         <View style={styles.level}>
           <ProgressBar
-            value={quantity / fullLevel(item)}
+            value={quantity / getTargetQuantity(item)}
             tone={low ? 'amber' : 'emerald'}
             label={t('Shelf')}
           />

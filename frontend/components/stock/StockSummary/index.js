@@ -1,4 +1,4 @@
-import { byNameIn } from '#domain/rules/supplies/grouping.js';
+import { createNameComparator } from '#domain/rules/supplies/grouping.js';
 import { isLow } from '#domain/rules/supplies/levels.js';
 import { Row, RowGroup, Section, Stack } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
@@ -16,7 +16,7 @@ export default function StockSummary({ apartmentId }) {
   const stock = useRecordsBy('stockItems', 'apartmentId', apartmentId);
   const arrivals = useArrivals(apartmentId);
   const lastCount = useLastCount(stock);
-  const low = stock.filter(isLow).sort(byNameIn(currentLanguage()));
+  const low = stock.filter(isLow).sort(createNameComparator(currentLanguage()));
   const openStock = () => open('stock', { id: apartmentId });
 
   if (stock.length === 0) return <NoStock action={{ label: t('Set up the stock'), onPress: openStock }} />;

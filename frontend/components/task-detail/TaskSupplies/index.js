@@ -4,7 +4,7 @@ import { Sheet } from '@/components/modals';
 import AddItem from '@/components/shopping/AddItem';
 import LowPill from '@/components/stock/LowPill';
 import { useLastCount } from '@/components/stock/useLastCount';
-import { amountOf, supplyName } from '@/components/stock/words';
+import { formatAmount, getSupplyName } from '@/components/stock/labels';
 import { Row, RowGroup, Section } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
 import { useRecordsBy } from '@/hooks/useRecords';
@@ -17,7 +17,7 @@ function ShoppingSheet({ apartment, openItems, onClose }) {
       <AddItem apartmentId={targetApartmentId} onApartment={setTargetApartmentId} />
       <RowGroup>
         {openItems.map((item) => (
-          <Row key={item.id} title={supplyName(item)} trailing={amountOf(item)} />
+          <Row key={item.id} title={getSupplyName(item)} trailing={formatAmount(item)} />
         ))}
       </RowGroup>
     </Sheet>
@@ -46,7 +46,7 @@ export default function TaskSupplies({ apartment }) {
         <Row
           icon="cart-outline"
           title={t('Add to the shopping list')}
-          detail={openItems.map((item) => supplyName(item)).join(', ')}
+          detail={openItems.map((item) => getSupplyName(item)).join(', ')}
           lines={1}
           onPress={() => setIsAdding(true)}
         />

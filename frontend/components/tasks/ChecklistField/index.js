@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { MAX_CHECKLIST_ITEMS } from '#domain/records/tasks.js';
-import { moved } from '#domain/rules/gallery.js';
+import { moveItem } from '#domain/rules/gallery.js';
 import { Button, Field, IconButton, Labelled, Stack } from '@/components/ui';
 import { useDevice } from '@/contexts/DeviceContext';
 import { t } from '@/locales';
@@ -26,7 +26,7 @@ export default function ChecklistField({ value: items, onChange, error, hint, su
   }
 
   const removeItem = (id) => onChange(items.filter((item) => item.id !== id));
-  const moveItemUp = (index) => onChange(moved(items, index, index - 1));
+  const moveItemUp = (index) => onChange(moveItem(items, index, index - 1));
   const applySuggestions = () => onChange(suggestions.map((text) => ({ id: newId(), text })));
 
   return (

@@ -1,13 +1,13 @@
 import { Platform } from 'react-native';
-import { openBrowserFolder } from './browser';
-import { openPhoneFolder } from './phone';
+import { openBrowserDirectory } from './browser';
+import { openPhoneDirectory } from './phone';
 
 /**
- * `openFolder(name, { lasting })` keeps files by key. A phone may empty a folder that is not `lasting`.
+ * `openDirectory(name, { lasting })` keeps files by key. A phone may empty a folder that is not `lasting`.
  *
  * - `keys()`, `remove(keys)`, and `uriOf(key)`, which is null for a file that is not there.
  * - `take(key, picked)` moves a picked file in, and `download(key, url, headers)` fetches one.
  * - `shrink(key, mimeType)` brings an image down to the size that the server keeps.
  * - `asUpload(key, fields)` gives the part of an axios request that sends the file in a form.
  */
-export const openFolder = Platform.OS === 'web' ? openBrowserFolder : openPhoneFolder;
+export const openDirectory = Platform.OS === 'web' ? openBrowserDirectory : openPhoneDirectory;

@@ -10,13 +10,13 @@ const formPart = (name, value, more = '') => [
 ];
 
 /** The device's `openFolder`, in memory. A picked file brings its own `bytes`. */
-export function createFolders(isOnline) {
-  const folders = {};
+export function createDirectories(isOnline) {
+  const directories = {};
   return (name) => {
-    const files = (folders[name] ??= new Map());
+    const files = (directories[name] ??= new Map());
     return {
       keys: async () => [...files.keys()],
-      uriOf: async (key) => (files.has(key) ? `file:///${name}/${key}` : null),
+      getUri: async (key) => (files.has(key) ? `file:///${name}/${key}` : null),
       take: async (key, { bytes }) => files.set(key, bytes),
       readBytes: (key) => files.get(key),
       shrink: async () => {},
@@ -31,7 +31,7 @@ export function createFolders(isOnline) {
         files.set(key, await buffer(answer));
       },
 
-      async asUpload(key, fields) {
+      async buildUploadRequest(key, fields) {
         const pieces = [
           ...Object.entries(fields).flatMap((field) => formPart(...field)),
           ...formPart('file', files.get(key), `; filename="${key}"`),

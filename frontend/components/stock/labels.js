@@ -1,7 +1,12 @@
-import { categoryOf, nameIn, supplyNamed, unitIn } from '#domain/rules/supplies/catalogue.js';
+import {
+  getCategory,
+  translateSupplyName,
+  findSupply,
+  translateUnit,
+} from '#domain/rules/supplies/catalogue.js';
 import { currentLanguage, defineText, t } from '@/locales';
 
-export const CATEGORY_LOOKS = {
+export const CATEGORY_STYLES = {
   bathroom: { label: defineText('Bathroom'), icon: 'water-outline', tone: 'cyan' },
   kitchen: { label: defineText('Kitchen'), icon: 'restaurant-outline', tone: 'amber' },
   pantry: { label: defineText('Food and drink'), icon: 'cafe-outline', tone: 'pink' },
@@ -12,26 +17,26 @@ export const CATEGORY_LOOKS = {
   other: { label: defineText('Other|category'), icon: 'basket-outline', tone: 'grey' },
 };
 
-export const supplyName = ({ name }) => nameIn(currentLanguage(), name);
+export const getSupplyName = ({ name }) => translateSupplyName(currentLanguage(), name);
 
 /** A supply's `icon` and `tone`. */
-export function supplyLook(item) {
-  const { icon, tone } = CATEGORY_LOOKS[categoryOf(item)];
-  const supply = supplyNamed(item.name);
+export function getSupplyStyle(item) {
+  const { icon, tone } = CATEGORY_STYLES[getCategory(item)];
+  const supply = findSupply(item.name);
   return { icon: supply ? `${supply.icon}-outline` : icon, tone };
 }
 
 /** "12 rolls", or just "12". */
-export const amountOf = ({ quantity, unit }) =>
-  unit ? `${quantity} ${unitIn(currentLanguage(), unit, quantity)}` : String(quantity);
+export const formatAmount = ({ quantity, unit }) =>
+  unit ? `${quantity} ${translateUnit(currentLanguage(), unit, quantity)}` : String(quantity);
 
 /** "12 rolls" or "×12", for a line of details in which a bare number would say nothing. */
-export const markedAmountOf = (item) => (item.unit ? amountOf(item) : `×${item.quantity}`);
+export const formatMarkedAmount = (item) => (item.unit ? formatAmount(item) : `×${item.quantity}`);
 
-export const placeName = (apartmentNames, id) => (id ? apartmentNames[id] : t('For the team'));
+export const getDestinationName = (apartmentNames, id) => (id ? apartmentNames[id] : t('For the team'));
 
 /** Where a stock item's refill is, from `selectComing`. */
-export function comingText(coming) {
-  if (coming?.bought) return t('{{count}} on the way', { count: coming.bought });
-  return coming && t('on the list');
+export function formatRefill(refill) {
+  if (refill?.bought) return t('{{count}} on the way', { count: refill.bought });
+  return refill && t('on the list');
 }

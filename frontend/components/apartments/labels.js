@@ -5,7 +5,7 @@ import { daysBetween } from '#domain/rules/stays.js';
 import { defineText, t } from '@/locales';
 import { dotted, formatDate, formatMoment } from '@/locales/format';
 
-const STATES = {
+const OCCUPANCY_STYLES = {
   free: { label: defineText('Free tonight'), tone: 'grey' },
   arrival: { label: defineText('Arrival today'), tone: 'blue' },
   occupied: { label: defineText('Occupied'), tone: 'emerald' },
@@ -14,8 +14,8 @@ const STATES = {
 };
 
 /** Today's state, as a pill's `{ label, tone }`. */
-export function todayPill(occupancy) {
-  const { label, tone } = STATES[occupancy.state];
+export function getOccupancyPill(occupancy) {
+  const { label, tone } = OCCUPANCY_STYLES[occupancy.state];
   return { label: t(label), tone };
 }
 
@@ -27,7 +27,7 @@ export const TEXT_LABELS = {
 };
 
 /** "Lucía arrives 15:00", "Yuki arrives Saturday", or that nobody does. */
-export function nextArrivalText(apartment, { next, today }) {
+export function formatNextArrival(apartment, { next, today }) {
   if (!next) return t('no arrival booked');
   const name = getFirstName(next.guestName);
   const days = daysBetween(today, next.checkIn);
@@ -37,11 +37,11 @@ export function nextArrivalText(apartment, { next, today }) {
   return t('{{name}} arrives {{day}}', { name, day });
 }
 
-export const sleepsText = ({ capacity }) => t('Sleeps {{count}}', { count: capacity });
+export const formatCapacity = ({ capacity }) => t('Sleeps {{count}}', { count: capacity });
 
-export const roomsText = ({ capacity, bedrooms, beds, baths }) =>
+export const formatRooms = ({ capacity, bedrooms, beds, baths }) =>
   dotted(
-    sleepsText({ capacity }),
+    formatCapacity({ capacity }),
     bedrooms === 0 && t('Studio'),
     bedrooms && t('{{count}} bedrooms', { count: bedrooms, defaultValue_one: '1 bedroom' }),
     beds && t('{{count}} beds', { count: beds, defaultValue_one: '1 bed' }),
@@ -49,7 +49,7 @@ export const roomsText = ({ capacity, bedrooms, beds, baths }) =>
   );
 
 /** A reminder that a text has changed, while the same text in these `languages` has not. */
-export function staleTranslationsText(languages) {
+export function formatStaleTranslations(languages) {
   if (languages.length === 0) return undefined;
   return t('Check whether this also needs changing in: {{languages}}.', {
     languages: languages.map(nativeLanguageName).join(', '),

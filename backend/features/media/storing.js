@@ -1,24 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { defineText } from '#domain/locales/texts.js';
-import { MAX_FILE_BYTES, PDF, storedName, TOO_LARGE } from '#domain/rules/files.js';
+import { MAX_FILE_BYTES, PDF, getStoredFileName, TOO_LARGE } from '#domain/rules/files.js';
 import { refusalFor } from '../../core/http/errors.js';
 import { invalid, Refusal } from '../../core/refusals.js';
 
 // Far longer than any upload takes, so this only clears up after a server that died in the middle of one.
 const ABANDONED_AFTER_MS = 24 * 60 * 60_000;
 
-export const tooLarge = () => new Refusal(413, 'too_large', TOO_LARGE);
+export const createTooLargeError = () => new Refusal(413, 'too_large', TOO_LARGE);
 
-export const brokenOff = () => invalid({ file: defineText('The file did not arrive whole. Try again.') });
+export const createTruncatedError = () =>
+  invalid({ file: defineText('The file did not arrive whole. Try again.') });
 
-const diskFull = () =>
+const createDiskFullError = () =>
   new Refusal(
     507,
     'storage_full',
     defineText('The server has no room for more files. Tell whoever runs it, then try again.'),
   );
 
-function refusalOf(fault, types) {
+function createFaultError(fault, types) {
   const wrongTypeMessage = types.includes(PDF)
     ? defineText('This kind of file can’t be added. Choose a JPEG, PNG, HEIC or PDF file.')
     : defineText('This kind of file can’t be added. Choose a JPEG, PNG or HEIC file.');
@@ -34,7 +35,7 @@ function refusalOf(fault, types) {
 }
 
 /** Leaves the stream open when it stops early, so that its sender can still be answered. */
-async function* upToLimit(stream) {
+async function* limitStream(stream) {
   let length = 0;
   try {
     for await (const chunk of stream.iterator({ destroyOnReturn: false })) {
@@ -43,16 +44,16 @@ async function* upToLimit(stream) {
       yield chunk;
     }
   } catch {
-    throw brokenOff();
+    throw createTruncatedError();
   }
-  if (length > MAX_FILE_BYTES) throw tooLarge();
+  if (length > MAX_FILE_BYTES) throw createTooLargeError();
 }
 
 /**
  * Stores a stream as a new file, and then runs `work(prepare)` to make and give its record. `await prepare(name, types)`
  * judges the file and gives the fields of `holds_file`. If anything fails, nothing is left on disk.
  */
-export async function keepFile({ store, adapters: { files }, log }, actor, stream, work) {
+export async function storeFile({ store, adapters: { files }, log }, actor, stream, work) {
   const storagePath = `${actor.workspaceId}/${randomUUID()}`;
   await store.write(actor, (tx) => {
     const at = new Date(tx.now.getTime() + ABANDONED_AFTER_MS);
@@ -61,14 +62,14 @@ export async function keepFile({ store, adapters: { files }, log }, actor, strea
 
   let mayHaveRecord = false;
   async function prepare(name, types) {
-    const { fault, ...facts } = await files.prepare(storagePath, types);
-    if (fault) throw refusalOf(fault, types);
+    const { fault, ...metadata } = await files.prepare(storagePath, types);
+    if (fault) throw createFaultError(fault, types);
     mayHaveRecord = true;
-    return { ...facts, storagePath, fileName: storedName(name, facts.mimeType) };
+    return { ...metadata, storagePath, fileName: getStoredFileName(name, metadata.mimeType) };
   }
 
   try {
-    await files.receive(storagePath, upToLimit(stream));
+    await files.receive(storagePath, limitStream(stream));
     const record = await work(prepare);
     // A repeat is answered with the first try's record, which has its own file.
     if (record.storagePath !== storagePath) await files.remove(storagePath);
@@ -78,6 +79,6 @@ export async function keepFile({ store, adapters: { files }, log }, actor, strea
     if (!mayHaveRecord || refusalFor(error)) await files.remove(storagePath);
     if (!['ENOSPC', 'EDQUOT'].includes(error.code)) throw error;
     log.error('MEDIA_DIR is full');
-    throw diskFull();
+    throw createDiskFullError();
   }
 }

@@ -3,16 +3,16 @@ import { t } from '@/locales';
 import { dotted } from '@/locales/format';
 
 /** Where an item can be for, as a picker's options. The team as a whole has the empty value. */
-export const placeOptions = (apartments) => [
+export const getDestinationOptions = (apartments) => [
   { value: '', label: t('For the team'), detail: t('Not tied to an apartment'), icon: 'people-outline' },
-  ...apartmentOptions(apartments),
+  ...getApartmentOptions(apartments),
 ];
 
-export const apartmentOptions = (apartments) =>
+export const getApartmentOptions = (apartments) =>
   apartments.map(({ id, name }) => ({ value: id, label: name, icon: 'home-outline' }));
 
 /** "5 to buy · 2 bought", of today's purchases. */
-export function tallyText(sections, items, now) {
+export function formatTally(sections, items, now) {
   const midnight = moment(now).startOf('day').toISOString();
   const bought = items.filter(({ doneAt }) => doneAt >= midnight).length;
   const count = sections.reduce((sum, { lines }) => sum + lines.length, 0);

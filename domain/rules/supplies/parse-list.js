@@ -2,13 +2,13 @@ import { defineText } from '../../locales/texts.js';
 import { SUPPLY_PHRASES } from '../../phrases/supplies/index.js';
 import { shoppingItems } from '../../records/shopping-items.js';
 import { foldText } from '../text.js';
-import { knownUnit, supplyNamed } from './catalogue.js';
+import { findUnitId, findSupply } from './catalogue.js';
 
-const MAX_LINES = 100;
+const MAX_ITEM_COUNT = 100;
 const MAX_LINE_LENGTH = 1000;
 
 const NUMBER = String.raw`[-−]?(?:\d+(?:[.,/⁄']\d+| \d{3}\b)*|[.,]\d+)(?:e[-+]\d+)?`;
-const pattern = (source) => new RegExp(`^${source.replace('#', `(${NUMBER})`)}$`, 'i');
+const createAmountPattern = (source) => new RegExp(`^${source.replace('#', `(${NUMBER})`)}$`, 'i');
 
 const WIDE_FORMS_AND_FRACTIONS = /[\uff01-\uff5e¼-¾⅐-⅞]/g;
 const HEADING = /^(?:#+ |```)|:$/;
@@ -21,9 +21,11 @@ const EMPHASIS = /(^|\s)(\*\*?|__?)(\p{L}[^*_]*)\2/gu;
 const TABLE_LABEL = /^(?:totale?|summe|qty|quantity|amount|cantidad|quantit[eéaà]|quantidade|menge|anzahl)$/i;
 const BULLET = /^(?:[-–—](?!\d)|[*•·◦▪☐□]|\[ ?\]|\d+[.)](?=\s))\s*/;
 const SEPARATOR = /[;|\t、،]|,(?!\d)|(?<!\d),/;
-const AMOUNT_ONLY = pattern(String.raw`[x×]? ?#(?: ?[x×]| (\S+))?`);
-const AMOUNT_FIRST = pattern(String.raw`[x×]?#(?: ?[x×])? (.+)`);
-const AMOUNT_LAST = pattern(String.raw`(.+?)( x ?| ?[×*] ?|: ?| [-–] | \(| )#(?: ?[x×]| ([^\s)]+))?\)?`);
+const AMOUNT_ONLY = createAmountPattern(String.raw`[x×]? ?#(?: ?[x×]| (\S+))?`);
+const AMOUNT_FIRST = createAmountPattern(String.raw`[x×]?#(?: ?[x×])? (.+)`);
+const AMOUNT_LAST = createAmountPattern(
+  String.raw`(.+?)( x ?| ?[×*] ?|: ?| [-–] | \(| )#(?: ?[x×]| ([^\s)]+))?\)?`,
+);
 // A number before one of these says which kind, not how many: 60 W bulbs, 3 in 1 tablets, 40 x 60 towels.
 const MEASURE_FIRST =
   /^[\d.,]+ (?:w|watts?|v|volts?|mm|cm|m|ml|cl|g|%|ply|up|(?:in|en|em) 1|[x×] \d+)(?: |$)/i;
@@ -35,10 +37,10 @@ const NUMBER_BY_WORD = new Map(
   ),
 );
 
-function withUnit(quantity, rest) {
+function splitUnit(quantity, rest) {
   const [word, ...others] = rest.split(' ');
   // "Bolsas de basura" starts with a unit, and is a name all the same.
-  if (others.length === 0 || !knownUnit(word) || supplyNamed(rest)) return { name: rest, quantity };
+  if (others.length === 0 || !findUnitId(word) || findSupply(rest)) return { name: rest, quantity };
   return { name: others.join(' ').replace(OF, ''), quantity, unit: word };
 }
 
@@ -47,8 +49,8 @@ function splitNumberWord(words) {
   const [firstWord, ...otherWords] = words.split(' ');
   const quantity = NUMBER_BY_WORD.get(foldText(firstWord));
   if (!quantity) return null;
-  const item = withUnit(quantity, otherWords.join(' '));
-  return item.unit || supplyNamed(item.name) ? item : null;
+  const item = splitUnit(quantity, otherWords.join(' '));
+  return item.unit || findSupply(item.name) ? item : null;
 }
 
 /** One item's words as `{ name, quantity, unit }`, still unchecked. */
@@ -57,23 +59,23 @@ function splitAmount(words) {
   if (alone && !alone[2]) return { name: '', quantity: alone[1] };
 
   const first = !MEASURE_FIRST.test(words) && words.match(AMOUNT_FIRST);
-  if (first) return withUnit(first[1], first[2]);
+  if (first) return splitUnit(first[1], first[2]);
 
   const [, name, mark, quantity, unit] = words.match(AMOUNT_LAST) ?? [];
   if (!name) return splitNumberWord(words) ?? { name: words };
-  if (unit) return knownUnit(unit) ? { name, quantity, unit } : { name: words };
+  if (unit) return findUnitId(unit) ? { name, quantity, unit } : { name: words };
   // A bare number may belong to the name, as in "WD 40" and "towels 40 x 60".
-  const counts = mark === ' ' ? supplyNamed(name) : !(mark === ' x ' && / \d+$/.test(name));
-  return counts ? { name, quantity } : { name: words };
+  const isQuantity = mark === ' ' ? findSupply(name) : !(mark === ' x ' && / \d+$/.test(name));
+  return isQuantity ? { name, quantity } : { name: words };
 }
 
 function isAmount(cell) {
   const [matched, , unit] = cell.match(AMOUNT_ONLY) ?? [];
-  return Boolean(matched) && (!unit || Boolean(knownUnit(unit)));
+  return Boolean(matched) && (!unit || Boolean(findUnitId(unit)));
 }
 
 /** A line's items. Commas part them, but a spreadsheet's cell with only an amount or a unit joins its name. */
-function itemsOn(line) {
+function parseLine(line) {
   const cells = line
     .replace(CHAT_PREFIX, '')
     .replace(EMPHASIS, '$1$3')
@@ -96,7 +98,7 @@ function itemsOn(line) {
       const [, quantity, unit] = cell.match(AMOUNT_ONLY);
       if (last && !last.quantity) Object.assign(last, { quantity }, unit && { unit });
       else items.push(cells.length > 1 ? { name: '', quantity, ...(unit && { unit }) } : splitAmount(cell));
-    } else if (last && !last.unit && knownUnit(cell) && (last.quantity || hasEmptyCell)) last.unit = cell;
+    } else if (last && !last.unit && findUnitId(cell) && (last.quantity || hasEmptyCell)) last.unit = cell;
     else if (last?.name === '') last.name = cell;
     else items.push(splitAmount(cell));
   }
@@ -104,7 +106,7 @@ function itemsOn(line) {
 }
 
 /** What was typed or pasted, as `{ items }`, or the first `{ fault }` and the `line` that has it. */
-export function readList(text) {
+export function parseShoppingList(text) {
   const lines = text
     .normalize()
     .replace(WIDE_FORMS_AND_FRACTIONS, (sign) => sign.normalize('NFKC'))
@@ -116,11 +118,11 @@ export function readList(text) {
   for (const line of lines) {
     if (line.length > MAX_LINE_LENGTH)
       return { fault: defineText('This is too long. Put each item on a line of its own.') };
-    for (const item of itemsOn(line)) {
+    for (const item of parseLine(line)) {
       const { data, error } = shoppingItems.createSchema.safeParse({ quantity: 1, ...item });
       if (error) return { fault: error.issues[0].message, line };
-      if (items.push(data) > MAX_LINES)
-        return { fault: defineText('Add at most {{max}} items at a time.', { max: MAX_LINES }) };
+      if (items.push(data) > MAX_ITEM_COUNT)
+        return { fault: defineText('Add at most {{max}} items at a time.', { max: MAX_ITEM_COUNT }) };
     }
   }
   return items.length > 0 ? { items } : { fault: defineText('Say what to buy, like “6 sponges”.') };
