@@ -3,7 +3,11 @@ import { recheckOnReconnect } from './features/approvals/index.js';
 import { publishChannels } from './features/connections/index.js';
 import { hideStayLinks } from './features/guest-pages/index.js';
 import { clearKnownDoorCode, recordKnownDoorCodes } from './features/members/index.js';
-import { followGuestContact, recountOnMark, summariseOnMessage } from './features/messages/index.js';
+import {
+  followGuestContact,
+  updateSummaryOnMark,
+  updateSummaryOnMessage,
+} from './features/messages/index.js';
 import { updateTaskPhotoPaths } from './features/photos/index.js';
 import {
   noteDetailsTold,
@@ -31,11 +35,11 @@ export const REACTIONS = {
   apartments: [planOnApartment, planTasksOnApartment, clearKnownDoorCode],
   bookings: [followGuestContact, indexGuestName, planOnBooking, planTasksOnBooking],
   connections: [publishChannels, recheckOnReconnect],
-  conversations: [recountOnMark, indexSenderName, watchWaitingGuest],
+  conversations: [updateSummaryOnMark, indexSenderName, watchWaitingGuest],
   members: [planOnHostName, releaseTasksOnMember, recordKnownDoorCodes],
   // `hideStayLinks` rewrites the message, which runs the others again, so it stays last.
   messages: [
-    summariseOnMessage,
+    updateSummaryOnMessage,
     indexMessage,
     replaceTwin,
     noteDetailsTold,

@@ -1,6 +1,6 @@
 import { systemOf } from '../../core/db/transaction.js';
 import { noteHealth, openConnection, savePosition } from '../connections/index.js';
-import { concernsAGuest, queueEvents } from './incoming.js';
+import { isGuestMail, enqueueEvents } from './incoming.js';
 
 // The gateway's list may lag behind its clock, so each look reaches back over the last.
 const SMS_OVERLAP_MS = 10 * 60_000;
@@ -29,7 +29,7 @@ export function collectingJobs(context) {
       const connection = await open(system, 'email');
       if (!connection?.readsReplies) return;
       const { credentials, position } = connection;
-      const wants = (mail) => store.read(system, (tx) => concernsAGuest(tx, mail));
+      const wants = (mail) => store.read(system, (tx) => isGuestMail(tx, mail));
       const { cursor, events, more, fault } = await adapters.email.readMailbox(credentials, position.cursor, {
         wants,
       });
@@ -40,7 +40,7 @@ export function collectingJobs(context) {
         if (reconnected) return;
         await noteHealth(tx, 'email', 'reading', fault?.reason);
         if (fault) return;
-        await queueEvents(tx, 'email', events);
+        await enqueueEvents(tx, 'email', events);
         savePosition(tx, connection, { ...position, cursor });
       });
       if (more) await queueForConnections(context.db, 'read_mailbox', 'email', { workspaceId });
@@ -55,7 +55,7 @@ export function collectingJobs(context) {
       const events = await adapters.sms.listReceived(connection.credentials, { since });
       if (!events) return;
       await store.write(system, async (tx) => {
-        await queueEvents(tx, 'sms', events);
+        await enqueueEvents(tx, 'sms', events);
         savePosition(tx, connection, { since: nextSince });
       });
     },

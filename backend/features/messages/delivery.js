@@ -4,7 +4,7 @@ import { attemptsThisRound, channelsLeft } from '#domain/rules/message-status.js
 import { isCancelled } from '#domain/rules/stays.js';
 import { advanceAttempt, findUnsettledAttempt, newAttempt, saveProgress } from './attempts.js';
 import { enqueueDelivery } from './delivery-queue.js';
-import { nextChannel } from './outgoing.js';
+import { chooseNextChannel } from './outgoing.js';
 import { loadThread } from './threads.js';
 
 const RETRY_DELAYS_MS = [1000, 4000, 16_000, 60_000];
@@ -59,7 +59,7 @@ async function claim(tx, senders, target) {
     return null;
   }
 
-  const { channel, attempts } = nextChannel(tx, message, thread);
+  const { channel, attempts } = chooseNextChannel(tx, message, thread);
   if (channel !== message.channel) {
     // Only a channel's own job sends on it, so no two jobs ever work on one attempt.
     await saveProgress(tx, message, { attempts });

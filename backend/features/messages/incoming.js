@@ -28,7 +28,7 @@ export const deriveMessageId = (tx, channel, externalId) =>
     .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 
 /** Our newest mail among those that a reply names. */
-async function answeredMail(tx, references = []) {
+async function findAnsweredMail(tx, references = []) {
   const [delivery] = await tx.query(
     `select d.id, m.conversation_id from deliveries d join messages m on m.id = d.message_id
      where d.id = any ($1) and d.channel = 'email' order by d.created_at desc limit 1`,
@@ -38,12 +38,12 @@ async function answeredMail(tx, references = []) {
 }
 
 /** Whether a mail in the host's mailbox is from or about a guest. No other is fetched or stored. */
-export const concernsAGuest = async (tx, { address, references }) =>
-  Boolean(await answeredMail(tx, references)) ||
+export const isGuestMail = async (tx, { address, references }) =>
+  Boolean(await findAnsweredMail(tx, references)) ||
   (Boolean(address) && (await staysOf(tx, address)).length > 0);
 
-async function placeMessage(tx, event, handle, stays) {
-  const answered = event.references && (await answeredMail(tx, event.references));
+async function resolveConversation(tx, event, handle, stays) {
+  const answered = event.references && (await findAnsweredMail(tx, event.references));
   if (answered) {
     // Mail has no receipts, but a person's reply is proof.
     if (!event.automatic) await advanceAttempt(tx, answered.id, { status: 'delivered' });
@@ -54,7 +54,7 @@ async function placeMessage(tx, event, handle, stays) {
 }
 
 /** A guest's message opens the messenger's window, or is a STOP or START. That holds for all their stays. */
-async function noteReach(tx, channel, event, { handle, stays, sentAt }) {
+async function updateReach(tx, channel, event, { handle, stays, sentAt }) {
   if (channel === 'messenger') {
     rememberGuest(tx, handle, { ...event, openUntil: new Date(+sentAt + MESSENGER_WINDOW_MS) });
   } else if (event.optOut != null) {
@@ -92,7 +92,7 @@ async function receiveMessage(tx, channel, event) {
   const handle = await handleOfSender(tx, channel, event);
   const stays = await staysOf(tx, handle);
   const sentAt = new Date(Math.min(Date.parse(event.at) || tx.now, tx.now));
-  const conversation = await placeMessage(tx, event, handle, stays);
+  const conversation = await resolveConversation(tx, event, handle, stays);
   const [booking, linkedFrom, content] = await Promise.all([
     tx.find(bookings, conversation.id),
     linkedSender(tx, conversation.id, handle),
@@ -113,7 +113,7 @@ async function receiveMessage(tx, channel, event) {
   });
   await addIncomingAttachments(tx, message, event.attachments);
   // A notice of a new number comes from the old one, and opens no window there.
-  if (!event.newAddress) await noteReach(tx, channel, event, { handle, stays, sentAt });
+  if (!event.newAddress) await updateReach(tx, channel, event, { handle, stays, sentAt });
 }
 
 // A bounce in plain prose names only the address, and mail servers give up within about five days.
@@ -147,7 +147,7 @@ const storable = (_, value) =>
   typeof value === 'string' ? value.replaceAll('\0', '').toWellFormed() : value;
 
 /** Stores what a channel reported, a job for each event: in order, and so that a bad one holds up no other. */
-export async function queueEvents(tx, channel, events) {
+export async function enqueueEvents(tx, channel, events) {
   for (const event of JSON.parse(JSON.stringify(events.map(truncateTexts), storable))) {
     if (isSuccessReceipt(event)) await storeReceipt(tx, channel, event);
     else tx.enqueue('receive_event', { channel, event }, { queue: `receive ${tx.workspaceId}` });

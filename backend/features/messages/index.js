@@ -16,9 +16,9 @@ export { dispatch } from './outgoing.js';
 export { storePlatformMessage } from './platform.js';
 export { holdOverdueMessages } from './restore.js';
 export { createSenders } from './senders.js';
-export { recountOnMark, summariseOnMessage } from './summary.js';
+export { updateSummaryOnMark, updateSummaryOnMessage } from './summary.js';
 export { loadThread, nextPostedAt } from './threads.js';
-export { wordingOf } from './wording.js';
+export { renderWording } from './wording.js';
 
 export function messagesFeature(context, senders) {
   const { db, store } = context;

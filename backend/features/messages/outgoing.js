@@ -22,10 +22,10 @@ import {
   requireGuest,
   unmatchedConversation,
 } from './threads.js';
-import { freshWording } from './wording.js';
+import { refreshWording } from './wording.js';
 
 /** The channel to try next (or null), and the message's attempts with those that had to be passed over. */
-export function nextChannel(tx, message, thread) {
+export function chooseNextChannel(tx, message, thread) {
   const content = { ...message, approved: Boolean(approvedFormOf(message, thread)) };
   const { channel, passedOver } = chooseChannel(channelsLeft(message), thread.reach, tx.now, content);
   const failed = passedOver.map((obstacle) => newAttempt(tx, message, { ...obstacle, status: 'failed' }));
@@ -34,7 +34,7 @@ export function nextChannel(tx, message, thread) {
 
 /** Hands a queued message to its job, or fails it at once when no channel can carry it. */
 export async function dispatch(tx, message, thread) {
-  const { channel, attempts } = nextChannel(tx, message, thread);
+  const { channel, attempts } = chooseNextChannel(tx, message, thread);
   if (channel) enqueueDelivery(tx, channel);
   return saveProgress(tx, message, { attempts });
 }
@@ -121,7 +121,7 @@ export async function retryMessage(tx, id, { channel }) {
   await tx.asSystem(async () => {
     const thread = await loadThread(tx, message.conversationId);
     const again = await saveProgress(tx, message, {
-      ...(await freshWording(tx, message, thread)),
+      ...(await refreshWording(tx, message, thread)),
       round: message.round + 1,
       channels: channel ? [channel] : message.channels,
       dismissed: false,

@@ -36,13 +36,13 @@ async function summarise(tx, id) {
 
 const differ = (before, after, fields) => fields.some((field) => before?.[field] !== after?.[field]);
 
-export async function summariseOnMessage(tx, { before, after }) {
+export async function updateSummaryOnMessage(tx, { before, after }) {
   if (!before?.postedAt && !after?.postedAt) return;
   if (!differ(before, after, ['conversationId', 'postedAt', 'status', 'channel', 'body', 'dismissed']))
     return;
   for (const id of new Set([before?.conversationId, after?.conversationId])) if (id) await summarise(tx, id);
 }
 
-export async function recountOnMark(tx, { before, after }) {
+export async function updateSummaryOnMark(tx, { before, after }) {
   if (before && after && differ(before, after, ['readUpTo', 'handledUpTo'])) await summarise(tx, after.id);
 }

@@ -3,7 +3,7 @@ import { systemOf } from '../../core/db/transaction.js';
 import { withId } from '../../core/http/record-routes.js';
 import { forbidden, notFound } from '../../core/refusals.js';
 import { confirmWebhook, connectionAt } from '../connections/index.js';
-import { queueEvents } from './incoming.js';
+import { enqueueEvents } from './incoming.js';
 
 // The messenger batches up to 3 MB.
 const MAX_BODY_BYTES = 4_000_000;
@@ -46,7 +46,7 @@ export function webhookRoutes(app, context) {
         rawBody: request.body ?? Buffer.alloc(0),
       });
       if (!events) throw forbidden('The signature is wrong.');
-      await store.write(systemOf(workspaceId), (tx) => queueEvents(tx, channel, events));
+      await store.write(systemOf(workspaceId), (tx) => enqueueEvents(tx, channel, events));
       await confirmWebhook(context, connection);
       const { type, body } = adapters[channel].webhookAnswer;
       return reply.type(type).send(body);

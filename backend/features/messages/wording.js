@@ -3,7 +3,7 @@ import { renderTemplate } from '#domain/rules/placeholders.js';
 import { detailsIn } from '#domain/rules/stay-details.js';
 
 /** A template's text for a stay, as a message's fields. */
-export function wordingOf(template, stay, wantedLanguage) {
+export function renderWording(template, stay, wantedLanguage) {
   const { body, subject, language, empty } = renderTemplate(template, stay, wantedLanguage);
   return {
     body,
@@ -15,8 +15,8 @@ export function wordingOf(template, stay, wantedLanguage) {
 }
 
 /** What a template's message says today, for one that goes again. A host's own words stay as they are. */
-export async function freshWording(tx, { templateId, edited, automatic, language }, thread) {
+export async function refreshWording(tx, { templateId, edited, automatic, language }, thread) {
   const template = templateId && !edited && (await tx.find(templates, templateId));
-  const wording = template && wordingOf(template, thread, automatic ? undefined : language);
+  const wording = template && renderWording(template, thread, automatic ? undefined : language);
   return wording && wording.body.trim() ? wording : {};
 }

@@ -6,7 +6,7 @@ import { systemOf } from '../../core/db/transaction.js';
 import { actionRoute } from '../../core/http/record-routes.js';
 import { putBack, reword, sendNow, skip, waiveDetails } from './actions.js';
 import { planInBatches } from './batches.js';
-import { releaseDue, wakeOverdue } from './release.js';
+import { releaseDue, enqueueOverdueReleases } from './release.js';
 
 export * from './reactions.js';
 
@@ -25,6 +25,6 @@ export const schedulingFeature = ({ db, clock, store }) => ({
     plan_stays: ({ workspaceId, ...batch }) =>
       store.write(systemOf(workspaceId), (tx) => planInBatches(tx, batch)),
     release_due: ({ workspaceId }) => store.write(systemOf(workspaceId), releaseDue),
-    wake_overdue: () => wakeOverdue(db, clock.now()),
+    wake_overdue: () => enqueueOverdueReleases(db, clock.now()),
   },
 });

@@ -5,12 +5,12 @@ import { messages } from '#domain/records/messages.js';
 import { templates } from '#domain/records/templates.js';
 import { chooseChannel } from '#domain/rules/fallback.js';
 import { appliesTo, isPlanned, sendTimeOf, usesUpTemplate } from '#domain/rules/schedule.js';
-import { wordingOf } from '../messages/index.js';
+import { renderWording } from '../messages/index.js';
 import { loadStays } from './stays.js';
 import { decideTiming } from './timing.js';
 
 function contentOf(template, stay, planned, at) {
-  const wording = planned?.edited ? { body: planned.body } : wordingOf(template, stay);
+  const wording = planned?.edited ? { body: planned.body } : renderWording(template, stay);
   // The likely channel. The real one is chosen when the message goes.
   const { channel } = chooseChannel(template.channels, stay.reach, new Date(at), wording);
   return {
@@ -24,7 +24,7 @@ function contentOf(template, stay, planned, at) {
 const timeFor = (template, stay) => (stay && appliesTo(template, stay) ? +sendTimeOf(template, stay) : null);
 
 /** The unsent messages that a stay should have: `{ templateId, planned, fields }` for each. */
-function wantedFor(stay, triggered, { now, since = now, was = stay }) {
+function listExpectedMessages(stay, triggered, { now, since = now, was = stay }) {
   return triggered.flatMap((template) => {
     const own = stay.messages.filter(({ templateId }) => templateId === template.id);
     if (own.some(usesUpTemplate)) return [];
@@ -57,7 +57,7 @@ async function save(tx, stay, wanted) {
 export const WAITING = `status = 'queued' and posted_at is null`;
 
 /** A workspace has one alarm, set for its next message, so a change of plan leaves no job behind. */
-export async function setAlarm(tx) {
+export async function enqueueRelease(tx) {
   const [next] = await tx.query(`select scheduled_at from messages where ${WAITING} order by 1 limit 1`);
   if (next) tx.enqueue('release_due', {}, { at: next.scheduled_at, key: `release ${tx.workspaceId}` });
 }
@@ -73,9 +73,9 @@ export async function planStays(tx, someBookings, { since, was, templateId } = {
     loadStays(tx, someBookings, templateId),
   ]);
   await Promise.all(
-    stays.map((stay) => save(tx, stay, wantedFor(stay, triggered, { now: tx.now, since, was }))),
+    stays.map((stay) => save(tx, stay, listExpectedMessages(stay, triggered, { now: tx.now, since, was }))),
   );
-  if (triggered.length > 0) await setAlarm(tx);
+  if (triggered.length > 0) await enqueueRelease(tx);
 }
 
 export const planBookings = async (tx, ids) =>

@@ -5,7 +5,7 @@ import { workspaces } from '#domain/records/workspaces.js';
 import { usesUpTemplate } from '#domain/rules/schedule.js';
 import { changesFields } from '../../core/db/changed-fields.js';
 import { planInBatches } from './batches.js';
-import { planBookings, planStays, setAlarm } from './plan.js';
+import { planBookings, planStays, enqueueRelease } from './plan.js';
 
 // What a message's time or text can depend on.
 const APARTMENT_FIELDS = [
@@ -37,7 +37,7 @@ export async function planOnWorkspace(tx, change) {
   if (changesFields(change, 'connectedChannels')) await planInBatches(tx);
   if (changesFields(change, 'automaticPaused') && !change.after.automaticPaused) {
     await tx.update(workspaces, tx.workspaceId, { automaticResumedAt: tx.now.toISOString() });
-    await setAlarm(tx);
+    await enqueueRelease(tx);
   }
 }
 

@@ -4,7 +4,7 @@ import { templates } from '#domain/records/templates.js';
 import { workspaces } from '#domain/records/workspaces.js';
 import { mayStillGo } from '#domain/rules/schedule.js';
 import { dispatch, enqueueDelivery, nextPostedAt } from '../messages/index.js';
-import { planStays, setAlarm, WAITING } from './plan.js';
+import { planStays, enqueueRelease, WAITING } from './plan.js';
 import { loadStays } from './stays.js';
 
 const MESSAGES_PER_BATCH = 8;
@@ -59,11 +59,11 @@ export async function releaseDue(tx) {
   ]);
   // The stays are independent, so their statements share round trips.
   await Promise.all(stays.map((stay) => releaseForStay(tx, stay, dueMessages, allTemplates)));
-  await setAlarm(tx);
+  await enqueueRelease(tx);
 }
 
 /** Rings for workspaces whose alarm went off while they were suspended. */
-export const wakeOverdue = (db, now) =>
+export const enqueueOverdueReleases = (db, now) =>
   db.owner.query(
     `select graphile_worker.add_job('release_due', json_build_object('workspaceId', id), job_key => 'release ' || id)
      from workspaces where status = 'active' and not automatic_paused

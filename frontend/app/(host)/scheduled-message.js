@@ -5,7 +5,7 @@ import { renderTemplate } from '#domain/rules/placeholders.js';
 import { isPlanned } from '#domain/rules/schedule.js';
 import Missing from '@/components/navigation/Missing';
 import PlannedWarnings from '@/components/scheduling/PlannedWarnings';
-import { useOutlook } from '@/components/scheduling/useOutlook';
+import { useExpectedDelivery } from '@/components/scheduling/useExpectedDelivery';
 import { usePlannedActions } from '@/components/scheduling/usePlannedActions';
 import StuckWrite from '@/components/sync/StuckWrite';
 import { Avatar, Button, Field, Header, Notice, Row, RowGroup, Screen, Stack } from '@/components/ui';
@@ -21,7 +21,7 @@ function PlannedMessage({ navigation, message, stay, settled }) {
   const open = useOpen();
   const template = useRecord('templates', message.templateId);
   const owner = useRecord('members', useWorkspace().ownerId);
-  const { channelLabel, standing, warnings } = useOutlook(message, stay);
+  const { channelLabel, standing, warnings } = useExpectedDelivery(message, stay);
   const { sendNow, aside, reword, followTemplate } = usePlannedActions(message);
   const [typed, setTyped] = useState(null);
   const { data: body, error } = messageBody.safeParse(typed ?? message.body);

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { matcherFor } from '#domain/rules/text.js';
 import PauseSwitch from '@/components/scheduling/PauseSwitch';
 import ScheduledRow from '@/components/scheduling/ScheduledRow';
-import { dayName } from '@/components/scheduling/words';
+import { dayName } from '@/components/scheduling/labels';
 import { EmptyState, Header, List, Screen, SearchField, Section } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { useBack, useOpen } from '@/hooks/useOpen';

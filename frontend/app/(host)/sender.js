@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { SENDER_KINDS } from '#domain/records/connections.js';
-import { CHANNEL_LOOKS, channelName } from '@/components/messages/words';
+import { CHANNEL_STYLES, getChannelName } from '@/components/messages/labels';
 import Missing from '@/components/navigation/Missing';
 import Connected from '@/components/senders/Connected';
 import ConnectForm from '@/components/senders/ConnectForm';
 import { useSender } from '@/components/senders/useSender';
-import { pillOf } from '@/components/senders/words';
+import { getStatusPillProps } from '@/components/senders/labels';
 import SyncNotice from '@/components/sync/SyncNotice';
 import { EmptyState, Header, Pill, Screen, Skeleton } from '@/components/ui';
 import { useBack } from '@/hooks/useOpen';
@@ -16,7 +16,7 @@ function Standing({ sender, onChange }) {
     return (
       <EmptyState
         tone="grey"
-        icon={CHANNEL_LOOKS[sender.kind].icon}
+        icon={CHANNEL_STYLES[sender.kind].icon}
         title={t('Not offered on this server')}
         body={t('Ask whoever runs your Innlet server to turn this channel on. The others work without it.')}
       />
@@ -36,10 +36,10 @@ function Sender({ kind }) {
   }
   const header = (
     <Header
-      title={channelName(kind)}
+      title={getChannelName(kind)}
       subtitle={t('Sender identity')}
       onBack={back}
-      actions={connection && <Pill {...pillOf(connection)} />}
+      actions={connection && <Pill {...getStatusPillProps(connection)} />}
     >
       <SyncNotice />
     </Header>

@@ -1,6 +1,6 @@
 import { selectAttentionCount } from '@/components/attention/selectors';
 import { defineText } from '@/locales';
-import { selectUnreadThreads } from '@/store/selectors/inbox';
+import { selectUnreadCount } from '@/store/selectors/inbox';
 import { deferScreen } from '../defer-screen';
 
 // Sections and screens that the hosts' and the providers' layouts both draw on.
@@ -11,7 +11,7 @@ export const INBOX = {
   icon: 'chatbubbles',
   List: deferScreen('InboxScreen'),
   prompt: defineText('Choose a conversation'),
-  selectCount: selectUnreadThreads,
+  selectCount: selectUnreadCount,
 };
 
 export const INBOX_SCREENS = [

@@ -3,9 +3,9 @@ import { PLACEHOLDERS } from '#domain/rules/placeholders.js';
 import { isOver, isScheduled, SKIP_REASONS, wasMissed } from '#domain/rules/schedule.js';
 import { changedDetails, isAwaitingDoorCode } from '#domain/rules/stay-details.js';
 import { CHANNEL_MANAGER_SOURCES } from '@/components/channel-manager/attention-sources';
-import { channelName, CHANNEL_LOOKS, previewOf } from '@/components/messages/words';
+import { getChannelName, CHANNEL_STYLES, formatPreview } from '@/components/messages/labels';
 import { SCHEDULE_ATTENTION_SOURCES } from '@/components/schedule/attention-sources';
-import { shownSender, troubleWith } from '@/components/senders/words';
+import { formatSender, describeProblem } from '@/components/senders/labels';
 import { getSupplyName } from '@/components/stock/labels';
 import { TASK_ATTENTION_SOURCES } from '@/components/tasks/attention-sources';
 import { defineText, t } from '@/locales';
@@ -51,7 +51,7 @@ function describeGaps(message) {
 
 const describeWait = ({ id, lastMessage }) => ({
   conversationId: id,
-  detail: lastMessage.direction === 'in' ? previewOf(lastMessage) : t('Their message has no answer yet.'),
+  detail: lastMessage.direction === 'in' ? formatPreview(lastMessage) : t('Their message has no answer yet.'),
   to: ['thread', { id }],
 });
 
@@ -77,9 +77,9 @@ const describePause = () => ({
 });
 
 const describeSender = (connection) => ({
-  title: channelName(connection.kind),
-  detail: troubleWith(connection).title,
-  about: shownSender(connection),
+  title: getChannelName(connection.kind),
+  detail: describeProblem(connection).title,
+  about: formatSender(connection),
   to: ['sender', { id: connection.kind }],
 });
 
@@ -107,7 +107,7 @@ export const SOURCES = [
     heading: defineText('Channels to mend'),
     icon: 'unlink-outline',
     tone: 'red',
-    select: recordsWhere('connections', (each) => each.kind in CHANNEL_LOOKS && troubleWith(each)),
+    select: recordsWhere('connections', (each) => each.kind in CHANNEL_STYLES && describeProblem(each)),
     describe: describeSender,
   },
   {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useServer } from '@/contexts/WorkspaceContext';
 import { useIsOffline, useRecordsBy } from '@/hooks/useRecords';
-import { isLive } from './words';
+import { isLive } from './labels';
 
 // The server may wait on several silent services in turn before it can say which one is wrong.
 const CHECK_TIMEOUT_MS = 90_000;

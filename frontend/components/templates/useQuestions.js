@@ -6,7 +6,7 @@ import { useNow } from '@/contexts/WorkspaceContext';
 import { t } from '@/locales';
 import { selectRecords } from '@/store/selectors/records';
 import { useStays } from './useStays';
-import { queueInWords } from './words';
+import { formatQueueSummary } from './labels';
 
 /** What a host is asked before a template starts sending. Each question gives the fields to save with it. */
 export function useQuestions() {
@@ -32,7 +32,12 @@ export function useQuestions() {
   /** Null if the host would rather not. */
   async function askToTurnOn(template, { title, confirmLabel }) {
     const queued = wouldQueue(template, stays, now, selectRecords(store.getState(), 'messages'));
-    const agreed = await confirm({ title, confirmLabel, body: queueInWords(queued), icon: 'flash-outline' });
+    const agreed = await confirm({
+      title,
+      confirmLabel,
+      body: formatQueueSummary(queued),
+      icon: 'flash-outline',
+    });
     return agreed ? { active: true, ...(await askSendLate({ ...template, active: true })) } : null;
   }
 

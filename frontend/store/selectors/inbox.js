@@ -8,7 +8,7 @@ import { selectUploadingMessages } from './file-messages';
 import { selectRecord, selectRecords, selectRecordsBy } from './records';
 
 /** Whether a draft has words in it, and not only a choice of channel or language. */
-export const isWritten = (draft) => Boolean(draft?.text?.trim() ?? draft?.templateId ?? draft?.reply);
+export const hasDraftContent = (draft) => Boolean(draft?.text?.trim() ?? draft?.templateId ?? draft?.reply);
 
 const selectStaysWithOnlyADraft = createSelector(
   (state) => state.drafts.byId,
@@ -17,7 +17,7 @@ const selectStaysWithOnlyADraft = createSelector(
   (drafts, records, outbox) => {
     const find = (type, id) => selectRecord({ records, outbox }, type, id);
     return Object.keys(drafts)
-      .filter((id) => isWritten(drafts[id]) && !find('conversations', id)?.lastMessageAt)
+      .filter((id) => hasDraftContent(drafts[id]) && !find('conversations', id)?.lastMessageAt)
       .flatMap((id) => find('bookings', id) ?? []);
   },
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
@@ -89,7 +89,7 @@ export const selectWaitingCount = createSelector(selectBegun, (begun) => INBOX_V
 
 export const isUnread = (conversation) => conversation.unreadCount > 0 || conversation.markedUnread;
 
-export const selectUnreadThreads = createSelector(
+export const selectUnreadCount = createSelector(
   (state) => selectRecords(state, 'conversations'),
   (conversations) => conversations.filter(isUnread).length,
 );
@@ -111,7 +111,7 @@ export const selectTimeline = createSelector(
 );
 
 /** The senders whom a host linked to a stay, from its messages. */
-export const linkedSendersIn = (messages) => [
+export const listLinkedSenders = (messages) => [
   ...new Map(
     messages.flatMap(({ linkedFrom }) => (linkedFrom ? [[linkedFrom.senderHandle, linkedFrom]] : [])),
   ).values(),

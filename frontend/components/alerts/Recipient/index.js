@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { isHost } from '#domain/records/members.js';
 import { ALERT_CHANNELS } from '#domain/rules/alerts.js';
 import { formatPhone } from '#domain/rules/phone.js';
-import { channelName } from '@/components/messages/words';
+import { getChannelName } from '@/components/messages/labels';
 import { Avatar, Button, Chip, Row, Stack } from '@/components/ui';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useMe } from '@/hooks/useRecords';
@@ -39,8 +39,8 @@ export default function Recipient({ member, channels, onChange }) {
           {ALERT_CHANNELS.map((channel) => (
             <Chip
               key={channel}
-              label={channelName(channel)}
-              aria-label={t('{{channel}} to {{name}}', { channel: channelName(channel), name })}
+              label={getChannelName(channel)}
+              aria-label={t('{{channel}} to {{name}}', { channel: getChannelName(channel), name })}
               icon={channels.includes(channel) ? 'checkmark' : 'add'}
               selected={channels.includes(channel)}
               onPress={() => toggle(channel)}

@@ -4,7 +4,7 @@ import { useOpen, useSelectedId } from '@/hooks/useOpen';
 import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { dotted, formatSpan } from '@/locales/format';
-import { usePartnerName } from '../usePartnerName';
+import { useContactName } from '../useContactName';
 
 // The app's clock ticks slowly, so what has just happened can seem to lie ahead.
 const JUST_NOW_MS = 60_000;
@@ -14,7 +14,7 @@ const distance = (ms) => (ms > JUST_NOW_MS ? t('in {{span}}', { span: formatSpan
 export default function AttentionRow({ source: { icon, tone, at, describe }, record }) {
   const { title, conversationId, detail, about, to } = describe(record);
   const [screen, params] = to;
-  const guest = usePartnerName(conversationId);
+  const guest = useContactName(conversationId);
   const apartment = useRecord('apartments', record.apartmentId);
   const selected = useSelectedId() === (params?.id ?? screen);
   const open = useOpen();

@@ -2,17 +2,17 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CHANNEL_LOOKS, previewOf } from '@/components/messages/words';
+import { CHANNEL_STYLES, formatPreview } from '@/components/messages/labels';
 import { Appear, Avatar, IconButton, Row } from '@/components/ui';
 import { t } from '@/locales';
-import { usePartnerName } from '../usePartnerName';
+import { useContactName } from '../useContactName';
 import styles from './styles';
 import { useNewMessage } from './useNewMessage';
 
 function Arrival({ conversation: { id, lastMessage }, onOpen, onClose }) {
   const { top } = useSafeAreaInsets();
-  const name = usePartnerName(id);
-  const { icon, tone } = CHANNEL_LOOKS[lastMessage.channel];
+  const name = useContactName(id);
+  const { icon, tone } = CHANNEL_STYLES[lastMessage.channel];
   const label = t('New message from {{name}}', { name });
   const swipeAway = Gesture.Fling().direction(Directions.UP).runOnJS(true).onStart(onClose);
   useEffect(() => {
@@ -28,7 +28,7 @@ function Arrival({ conversation: { id, lastMessage }, onOpen, onClose }) {
             lines={1}
             leading={<Avatar name={name} icon={icon} iconTone={tone} size={40} />}
             title={name}
-            detail={previewOf(lastMessage)}
+            detail={formatPreview(lastMessage)}
             detailTone="soft"
             onPress={onOpen}
             action={

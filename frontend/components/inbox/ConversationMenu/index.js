@@ -1,10 +1,10 @@
-import { partnerName, senderAddress } from '@/components/messages/words';
+import { getContactName, getSenderAddress } from '@/components/messages/labels';
 import { ChoiceSheet } from '@/components/modals';
 import { useConversationActions } from '@/hooks/useConversationActions';
 import { useRecord, useRecordsBy, useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { dotted } from '@/locales/format';
-import { isUnread, linkedSendersIn } from '@/store/selectors/inbox';
+import { isUnread, listLinkedSenders } from '@/store/selectors/inbox';
 
 function OpenMenu({ conversation, onOpenBooking, onLeave, onClose }) {
   const booking = useRecord('bookings', conversation.bookingId);
@@ -13,11 +13,11 @@ function OpenMenu({ conversation, onOpenBooking, onLeave, onClose }) {
   const { host } = useRights();
 
   const unlinking = (sender) => ({
-    label: t('Unlink {{name}}', { name: partnerName(sender) }),
-    detail: dotted(sender.senderName && senderAddress(sender), t('Linked to this stay by hand')),
+    label: t('Unlink {{name}}', { name: getContactName(sender) }),
+    detail: dotted(sender.senderName && getSenderAddress(sender), t('Linked to this stay by hand')),
     icon: 'unlink-outline',
     tone: 'amber',
-    run: () => actions.unlink(sender.senderHandle, partnerName(sender)),
+    run: () => actions.unlink(sender.senderHandle, getContactName(sender)),
   });
   const choices = [
     onOpenBooking && {
@@ -35,7 +35,7 @@ function OpenMenu({ conversation, onOpenBooking, onLeave, onClose }) {
     isUnread(conversation)
       ? { label: t('Mark as read'), icon: 'mail-open-outline', tone: 'blue', run: actions.markRead }
       : { label: t('Mark as unread'), icon: 'mail-unread-outline', tone: 'blue', run: actions.markUnread },
-    ...(host ? linkedSendersIn(messages).map(unlinking) : []),
+    ...(host ? listLinkedSenders(messages).map(unlinking) : []),
     !conversation.bookingId && {
       label: t('Remove conversation'),
       icon: 'trash-outline',
@@ -47,7 +47,7 @@ function OpenMenu({ conversation, onOpenBooking, onLeave, onClose }) {
   return (
     <ChoiceSheet
       open
-      title={partnerName(conversation, booking)}
+      title={getContactName(conversation, booking)}
       options={choices.map((choice, value) => ({ ...choice, value }))}
       onChange={(value) => choices[value].run()}
       onClose={onClose}

@@ -1,11 +1,11 @@
 import { useSelector } from 'react-redux';
 import { excerptOf, searchableText } from '#domain/rules/search.js';
 import { isolatedIn } from '#domain/rules/text.js';
-import { firstNameOf, previewOf } from '@/components/messages/words';
+import { getMemberFirstName, formatPreview } from '@/components/messages/labels';
 import { Text } from '@/components/ui';
 import { useMe, useRecord } from '@/hooks/useRecords';
 import { t } from '@/locales';
-import { isUnread, isWritten } from '@/store/selectors/inbox';
+import { isUnread, hasDraftContent } from '@/store/selectors/inbox';
 
 // An Arabic text keeps its own direction after an English lead.
 const afterLead = (text) => isolatedIn(t('Draft'), text);
@@ -28,7 +28,7 @@ function Draft({ draft }) {
   return (
     <>
       <Text variant="label" tone="amber">{`${t('Draft')}: `}</Text>
-      {afterLead(previewOf({ body }))}
+      {afterLead(formatPreview({ body }))}
     </>
   );
 }
@@ -36,11 +36,11 @@ function Draft({ draft }) {
 function Latest({ message }) {
   const me = useMe();
   const author = useRecord('members', message.authorId);
-  if (message.direction === 'in' && !message.automatic) return previewOf(message);
-  const text = afterLead(previewOf(message));
+  if (message.direction === 'in' && !message.automatic) return formatPreview(message);
+  const text = afterLead(formatPreview(message));
   if (message.direction === 'in') return t('Automatic reply: {{text}}', { text });
   if (author?.id === me.id) return t('You: {{text}}', { text });
-  const sender = message.automatic ? t('Automatic') : (firstNameOf(author) ?? t('Team'));
+  const sender = message.automatic ? t('Automatic') : (getMemberFirstName(author) ?? t('Team'));
   return `${sender}: ${text}`;
 }
 
@@ -52,7 +52,7 @@ export default function LastLine({ conversation, words, selected }) {
 
   function line() {
     if (found) return <Excerpt message={found} words={words} />;
-    if (isWritten(draft) && !conversation.unreadCount) return <Draft draft={draft} />;
+    if (hasDraftContent(draft) && !conversation.unreadCount) return <Draft draft={draft} />;
     return lastMessage ? <Latest message={lastMessage} /> : t('No messages yet');
   }
 

@@ -1,5 +1,5 @@
 import { formatStayTiming } from '@/components/bookings/words';
-import { CHANNEL_LOOKS, partnerName } from '@/components/messages/words';
+import { CHANNEL_STYLES, getContactName } from '@/components/messages/labels';
 import { Avatar, Count, Icon, Pill, Stack, Tappable, Text } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { useOpen } from '@/hooks/useOpen';
@@ -26,8 +26,8 @@ export default function ConversationRow({ conversation, words, timed, selected, 
   const { booking, apartment } = useStay(bookingId);
   const now = useNow();
   const open = useOpen();
-  const name = partnerName(conversation, booking);
-  const { icon, tone } = CHANNEL_LOOKS[(found ?? lastMessage)?.channel] ?? {};
+  const name = getContactName(conversation, booking);
+  const { icon, tone } = CHANNEL_STYLES[(found ?? lastMessage)?.channel] ?? {};
   const at = found?.postedAt ?? conversation.lastMessageAt;
 
   return (

@@ -5,7 +5,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { defineText, t } from '@/locales';
 import { dotted, formatFileSize } from '@/locales/format';
 import { COLORS } from '@/styles/theme';
-import { lookOfContent } from '../words';
+import { getContentStyle } from '../labels';
 import FileCard from './FileCard';
 
 const REJECTION_MESSAGES = {
@@ -23,7 +23,7 @@ export default function AttachmentRow({ attachment, channel, onOpen }) {
   const { id, status, reason, fileName, mimeType, sizeBytes } = attachment;
   const writes = useWrites();
   const attempt = useAttempt();
-  const { icon, label } = lookOfContent(getMediaType(mimeType));
+  const { icon, label } = getContentStyle(getMediaType(mimeType));
   const title = fileName ?? t(label);
 
   switch (status) {

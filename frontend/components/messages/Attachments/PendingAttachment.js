@@ -5,7 +5,7 @@ import { useServer } from '@/contexts/WorkspaceContext';
 import { useUploadProgress } from '@/hooks/useUploads';
 import { t } from '@/locales';
 import { formatFileSize } from '@/locales/format';
-import { lookOfContent } from '../words';
+import { getContentStyle } from '../labels';
 import FileCard from './FileCard';
 import styles from './styles';
 
@@ -33,7 +33,7 @@ export default function PendingAttachment({ message: { upload, content } }) {
   return (
     <View style={styles.list}>
       <FileCard
-        icon={lookOfContent(content.type).icon}
+        icon={getContentStyle(content.type).icon}
         tone="grey"
         title={name}
         detail={formatFileSize(sizeBytes)}

@@ -6,7 +6,7 @@ import FileAsDocument from '@/components/documents/FileAsDocument';
 import FileViewer from '@/components/files/FileViewer';
 import { useRecordsBy } from '@/hooks/useRecords';
 import { t } from '@/locales';
-import { lookOfContent } from '../words';
+import { getContentStyle } from '../labels';
 import AttachmentRow from './AttachmentRow';
 import FileCard from './FileCard';
 import ImageGrid from './ImageGrid';
@@ -20,7 +20,7 @@ export default function Attachments({ message }) {
   const [openId, setOpenId] = useState(null);
   const openAttachment = attachments.find(({ id }) => id === openId);
   const images = attachments.filter(isStoredImage);
-  const { icon, label } = lookOfContent(message.content.type);
+  const { icon, label } = getContentStyle(message.content.type);
 
   return (
     <View style={styles.list}>

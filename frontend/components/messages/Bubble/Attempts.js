@@ -2,7 +2,7 @@ import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
 import { canRetry } from '#domain/rules/message-status.js';
 import { Stack, Text } from '@/components/ui';
 import { t } from '@/locales';
-import { channelName } from '../words';
+import { getChannelName } from '../labels';
 import styles from './styles';
 
 const formatAttempt = (channel, reason) => (reason.startsWith(channel) ? reason : `${channel}: ${reason}`);
@@ -11,7 +11,9 @@ const formatAttempt = (channel, reason) => (reason.startsWith(channel) ? reason 
 export default function Attempts({ message, booking }) {
   const lines = (message.attempts ?? [])
     .filter(({ reason }) => reason)
-    .map(({ channel, reason }) => formatAttempt(channelName(channel, booking), t(FAILURE_REASONS[reason])));
+    .map(({ channel, reason }) =>
+      formatAttempt(getChannelName(channel, booking), t(FAILURE_REASONS[reason])),
+    );
   if (lines.length === 0) return null;
 
   return (

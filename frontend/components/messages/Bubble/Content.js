@@ -4,11 +4,11 @@ import { useDevice } from '@/contexts/DeviceContext';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useCopy } from '@/hooks/useCopy';
 import { t } from '@/locales';
-import { lookOfContent } from '../words';
+import { getContentStyle } from '../labels';
 import styles from './styles';
 
 function Kind({ type, title, detail }) {
-  const { label, icon, tone = 'grey', hint } = lookOfContent(type);
+  const { label, icon, tone = 'grey', hint } = getContentStyle(type);
   const below = detail || (hint && t(hint));
   return (
     <Stack row style={styles.kind}>

@@ -6,7 +6,7 @@ import { useNow, useWrites } from '@/contexts/WorkspaceContext';
 import { useReach } from '@/hooks/useReach';
 import { useMe } from '@/hooks/useRecords';
 import { t } from '@/locales';
-import { channelName } from '../words';
+import { getChannelName } from '../labels';
 import styles from './styles';
 
 /** The ways on from a message that failed or was never confirmed. */
@@ -44,7 +44,7 @@ export default function Failure({ message, thread }) {
           key={channel}
           variant="text"
           small
-          label={t('Send by {{channel}}', { channel: channelName(channel, thread.booking) })}
+          label={t('Send by {{channel}}', { channel: getChannelName(channel, thread.booking) })}
           onPress={() => retry(channel)}
         />
       ))}

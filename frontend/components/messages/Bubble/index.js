@@ -9,7 +9,7 @@ import { dotted, formatClock } from '@/locales/format';
 import Attachments from '../Attachments';
 import PendingAttachment from '../Attachments/PendingAttachment';
 import MessageStatus from '../MessageStatus';
-import { channelName, firstNameOf, partnerName } from '../words';
+import { getChannelName, getMemberFirstName, getContactName } from '../labels';
 import Attempts from './Attempts';
 import Content from './Content';
 import Failure from './Failure';
@@ -32,7 +32,7 @@ function Heading({ message: { direction, automatic, templateName, linkedFrom, ch
       )}
       {linkedFrom && (
         <Text variant="label" tone="blue" lines={1}>
-          {partnerName(linkedFrom)}
+          {getContactName(linkedFrom)}
         </Text>
       )}
       {channel === 'email' && Boolean(subject) && subject !== body && (
@@ -46,14 +46,15 @@ function Heading({ message: { direction, automatic, templateName, linkedFrom, ch
 
 function Facts({ message, booking }) {
   const author = useRecord('members', message.authorId);
-  const sender = message.automatic && message.direction === 'out' ? t('Automatic') : firstNameOf(author);
+  const sender =
+    message.automatic && message.direction === 'out' ? t('Automatic') : getMemberFirstName(author);
   const time = formatClock(message.sentAt ?? message.postedAt ?? message.createdAt);
   return (
     <Stack row wrap gap="xs" rowGap="none">
       <Text
         variant="caption"
         tone="soft"
-      >{`${dotted(sender, channelName(message.channel, booking), time)} ·`}</Text>
+      >{`${dotted(sender, getChannelName(message.channel, booking), time)} ·`}</Text>
       <MessageStatus message={message} />
     </Stack>
   );

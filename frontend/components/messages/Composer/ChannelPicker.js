@@ -6,7 +6,7 @@ import { Button, Icon, Row, RowGroup, Stack } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { t } from '@/locales';
 import { formatSpan } from '@/locales/format';
-import { CHANNEL_LOOKS, channelName } from '../words';
+import { CHANNEL_STYLES, getChannelName } from '../labels';
 import { useRemedy } from './useRemedy';
 
 /** Each channel with where it leads, or why it can't be used and what would mend that. */
@@ -29,8 +29,8 @@ export default function ChannelPicker({ composer, booking, pickTemplate, onClose
   };
 
   function renderChannel(channel) {
-    const { icon, tone } = CHANNEL_LOOKS[channel];
-    const title = channelName(channel, booking);
+    const { icon, tone } = CHANNEL_STYLES[channel];
+    const title = getChannelName(channel, booking);
     const obstacle = obstacleOn(channel, reach, now, outgoing);
     if (obstacle === 'no_platform') return null;
     if (obstacle) {

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
 import { useRecords } from '@/hooks/useRecords';
 import { t } from '@/locales';
-import { previewOf } from '../words';
+import { formatPreview } from '../labels';
 
 /** The workspace's templates, each as this guest would read it. */
 export default function TemplatePicker({ composer, onClose, ...rest }) {
@@ -20,7 +20,7 @@ export default function TemplatePicker({ composer, onClose, ...rest }) {
     const look = approved
       ? { icon: 'logo-whatsapp', tone: 'emerald' }
       : { icon: 'flash-outline', tone: 'grey' };
-    return { value: template.id, label: template.name, detail: previewOf(rendered), approved, ...look };
+    return { value: template.id, label: template.name, detail: formatPreview(rendered), approved, ...look };
   });
 
   function writeOne() {

@@ -10,7 +10,7 @@ import { useFilePicker } from '@/components/uploads/useFilePicker';
 import { useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { getLanguageName } from '@/locales/names';
-import { CHANNEL_LOOKS, channelName } from '../words';
+import { CHANNEL_STYLES, getChannelName } from '../labels';
 import ChannelHint from './ChannelHint';
 import ChannelPicker from './ChannelPicker';
 import DraftFiles from './DraftFiles';
@@ -57,10 +57,10 @@ export default function Composer({ thread }) {
         <Chip
           menu
           selected
-          icon={CHANNEL_LOOKS[channel].icon}
-          tone={composer.obstacle ? 'grey' : CHANNEL_LOOKS[channel].tone}
-          label={channelName(channel, booking)}
-          aria-label={t('Channel: {{name}}', { name: channelName(channel, booking) })}
+          icon={CHANNEL_STYLES[channel].icon}
+          tone={composer.obstacle ? 'grey' : CHANNEL_STYLES[channel].tone}
+          label={getChannelName(channel, booking)}
+          aria-label={t('Channel: {{name}}', { name: getChannelName(channel, booking) })}
           onPress={() => setPicker('channel')}
         />
         <Chip

@@ -5,7 +5,7 @@ import { useOpen } from '@/hooks/useOpen';
 import { useRecord, useRecordsBy } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { dotted, formatWhen } from '@/locales/format';
-import { CHANNEL_LOOKS, channelName, previewOf } from '../words';
+import { CHANNEL_STYLES, getChannelName, formatPreview } from '../labels';
 
 /** A booking's newest message, its scheduled count and any that failed, leading to its thread. */
 export default function LatestMessage({ conversationId: id }) {
@@ -26,10 +26,14 @@ export default function LatestMessage({ conversationId: id }) {
         {lastMessage ? (
           <Row
             lines={1}
-            icon={CHANNEL_LOOKS[lastMessage.channel].icon}
-            tone={CHANNEL_LOOKS[lastMessage.channel].tone}
-            title={previewOf(lastMessage)}
-            detail={dotted(channelName(lastMessage.channel), formatWhen(lastMessageAt, now), scheduledText)}
+            icon={CHANNEL_STYLES[lastMessage.channel].icon}
+            tone={CHANNEL_STYLES[lastMessage.channel].tone}
+            title={formatPreview(lastMessage)}
+            detail={dotted(
+              getChannelName(lastMessage.channel),
+              formatWhen(lastMessageAt, now),
+              scheduledText,
+            )}
             trailing={<Count value={unreadCount} />}
             onPress={openThread}
           />

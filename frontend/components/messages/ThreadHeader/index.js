@@ -10,7 +10,7 @@ import { t } from '@/locales';
 import { dotted, formatStayDates } from '@/locales/format';
 import { LAYOUT } from '@/styles/theme';
 import UnmatchedNotice from '../UnmatchedNotice';
-import { partnerName, senderAddress } from '../words';
+import { getContactName, getSenderAddress } from '../labels';
 import OfflineNotice from './OfflineNotice';
 import ReturningGuest from './ReturningGuest';
 
@@ -22,10 +22,10 @@ export default function ThreadHeader({ thread: { id, conversation, booking, apar
   const isWide = useWide();
   const hasAside = useWide(LAYOUT.threePanesFrom);
   const [menuOpen, setMenuOpen] = useState(false);
-  const name = partnerName(conversation, booking);
+  const name = getContactName(conversation, booking);
   const subtitle = booking
     ? dotted(apartment.name, formatStayDates(booking))
-    : conversation.senderName && senderAddress(conversation);
+    : conversation.senderName && getSenderAddress(conversation);
 
   const openBooking = booking && (() => open('booking', { id }));
   const hasMenu = conversation?.messageCount > 0;

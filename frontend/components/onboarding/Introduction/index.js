@@ -1,4 +1,4 @@
-import { firstNameOf } from '@/components/messages/words';
+import { getMemberFirstName } from '@/components/messages/labels';
 import { Button, Logo, Row, RowGroup, Screen, Stack, Text } from '@/components/ui';
 import { useMe } from '@/hooks/useRecords';
 import { defineText, t } from '@/locales';
@@ -18,7 +18,7 @@ export default function Introduction({ onConnect, onSkip }) {
         <Logo size={72} glow />
         <Stack gap="sm">
           <Text variant="title" align="center" role="heading">
-            {t('Welcome, {{name}}', { name: firstNameOf(me) })}
+            {t('Welcome, {{name}}', { name: getMemberFirstName(me) })}
           </Text>
           <Text tone="muted" align="center">
             {onConnect

@@ -1,12 +1,12 @@
 import { CHANNELS, chooseChannel } from '#domain/rules/fallback.js';
 import { detailsOf, updateFor } from '#domain/rules/stay-details.js';
-import { channelName } from '@/components/messages/words';
+import { getChannelName } from '@/components/messages/labels';
 import { Button, Card, IconTile, Stack, Text } from '@/components/ui';
 import { useNow, useWrites } from '@/contexts/WorkspaceContext';
 import { useReach } from '@/hooks/useReach';
 import { useMe, useRecordsBy } from '@/hooks/useRecords';
 import { t } from '@/locales';
-import { detailNames } from '../words';
+import { formatDetailNames } from '../labels';
 import styles from './styles';
 
 /** Says that the guest holds details that have `changed`, and sends them the new ones in one tap. */
@@ -36,7 +36,7 @@ export default function ChangedDetails({ thread, changed }) {
         <Stack grow gap="xxs">
           <Text variant="strong">{t('The guest has old details')}</Text>
           <Text variant="detail" tone="amber">
-            {t('Changed since you wrote: {{names}}', { names: detailNames(changed) })}
+            {t('Changed since you wrote: {{names}}', { names: formatDetailNames(changed) })}
           </Text>
         </Stack>
       </Stack>
@@ -47,7 +47,7 @@ export default function ChangedDetails({ thread, changed }) {
         <Button
           small
           grow
-          label={t('Send update by {{channel}}', { channel: channelName(channel, booking) })}
+          label={t('Send update by {{channel}}', { channel: getChannelName(channel, booking) })}
           onPress={send}
         />
         <Button variant="text" small tone="grey" label={t('Not needed')} onPress={waive} />

@@ -7,7 +7,7 @@ import { useIsOffline, useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { dotted } from '@/locales/format';
 import PlannedWarnings from '../PlannedWarnings';
-import { useOutlook } from '../useOutlook';
+import { useExpectedDelivery } from '../useExpectedDelivery';
 import { usePlannedActions } from '../usePlannedActions';
 import styles from './styles';
 
@@ -16,7 +16,7 @@ export default function PlannedBubble({ message, thread }) {
   const { host } = useRights();
   const open = useOpen();
   const offline = useIsOffline();
-  const { channelLabel, standing, held, warnings } = useOutlook(message, thread);
+  const { channelLabel, standing, held, warnings } = useExpectedDelivery(message, thread);
   const { sendNow, aside } = usePlannedActions(message);
   const skipped = message.status === 'skipped';
   const tone = held ? 'amber' : 'soft';

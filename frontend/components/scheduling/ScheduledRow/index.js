@@ -1,14 +1,14 @@
-import { CHANNEL_LOOKS } from '@/components/messages/words';
+import { CHANNEL_STYLES } from '@/components/messages/labels';
 import { Avatar, Icon, Row, Stack, Text } from '@/components/ui';
 import { t } from '@/locales';
 import { dotted, formatDate } from '@/locales/format';
-import { useOutlook } from '../useOutlook';
-import { sendClock } from '../words';
+import { useExpectedDelivery } from '../useExpectedDelivery';
+import { formatSendClock } from '../labels';
 
 export default function ScheduledRow({ entry, onPress }) {
   const { message, booking, apartment, day } = entry;
-  const { channel, channelLabel, held, warnings } = useOutlook(message, entry);
-  const { icon, tone } = CHANNEL_LOOKS[channel];
+  const { channel, channelLabel, held, warnings } = useExpectedDelivery(message, entry);
+  const { icon, tone } = CHANNEL_STYLES[channel];
   return (
     <Row
       leading={<Avatar name={booking.guestName} icon={icon} iconTone={tone} />}
@@ -22,7 +22,7 @@ export default function ScheduledRow({ entry, onPress }) {
         <Text variant="label" tone={held ? 'amber' : 'soft'}>
           {message.status === 'skipped'
             ? formatDate(day)
-            : dotted(held && t('Paused'), sendClock(message, apartment))}
+            : dotted(held && t('Paused'), formatSendClock(message, apartment))}
         </Text>
       </Stack>
       <Text variant="detail" tone="soft" lines={1} userText>

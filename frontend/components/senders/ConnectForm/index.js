@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { CREDENTIAL_SCHEMAS } from '#domain/records/connections.js';
 import FormProblem from '@/components/forms/FormProblem';
-import { channelName } from '@/components/messages/words';
+import { getChannelName } from '@/components/messages/labels';
 import SyncNotice from '@/components/sync/SyncNotice';
 import { Button, Header, Screen, Text } from '@/components/ui';
 import { useLeaveGuard, useMayDiscard } from '@/hooks/useLeaveGuard';
@@ -61,7 +61,7 @@ export default function ConnectForm({ sender: { kind, connection, connect }, onD
 
   const header = (
     <Header
-      title={channelName(kind)}
+      title={getChannelName(kind)}
       subtitle={connection ? t('Change details') : t('Not connected')}
       onBack={connection ? cancel : back}
     >

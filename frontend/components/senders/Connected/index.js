@@ -1,11 +1,11 @@
-import { CHANNEL_LOOKS, channelName } from '@/components/messages/words';
+import { CHANNEL_STYLES, getChannelName } from '@/components/messages/labels';
 import { Notice, Row, RowGroup } from '@/components/ui';
 import { useConfirm } from '@/contexts/FeedbackContext';
 import { useAttempt } from '@/hooks/useAttempt';
 import { defineText, t } from '@/locales';
 import Replies from '../Replies';
 import TestSend from '../TestSend';
-import { shownSender, troubleWith } from '../words';
+import { formatSender, describeProblem } from '../labels';
 
 const WITHOUT_MAIL = defineText(
   'Email will go from Innlet’s shared address, and replies will no longer show here. Your conversations are kept.',
@@ -19,12 +19,12 @@ export default function Connected({ sender, onChange }) {
   const { kind, connection } = sender;
   const confirm = useConfirm();
   const attempt = useAttempt();
-  const { icon, tone } = CHANNEL_LOOKS[kind];
-  const trouble = troubleWith(connection);
+  const { icon, tone } = CHANNEL_STYLES[kind];
+  const trouble = describeProblem(connection);
 
   async function disconnect() {
     const agreed = await confirm({
-      title: t('Disconnect {{channel}}?', { channel: channelName(kind) }),
+      title: t('Disconnect {{channel}}?', { channel: getChannelName(kind) }),
       body: t(kind === 'email' ? WITHOUT_MAIL : WITHOUT_CHANNEL),
       confirmLabel: t('Disconnect'),
       tone: 'red',
@@ -39,7 +39,7 @@ export default function Connected({ sender, onChange }) {
         <Row
           icon={icon}
           tone={tone}
-          title={shownSender(connection)}
+          title={formatSender(connection)}
           detail={t('What guests see as the sender')}
         />
       </RowGroup>

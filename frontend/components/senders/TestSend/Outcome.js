@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import MessageStatus from '@/components/messages/MessageStatus';
-import { previewOf } from '@/components/messages/words';
+import { formatPreview } from '@/components/messages/labels';
 import { Notice, Stack, Text } from '@/components/ui';
 import { useWrites } from '@/contexts/WorkspaceContext';
 import { useRecord } from '@/hooks/useRecords';
@@ -43,7 +43,7 @@ export default function Outcome({ message, readsReplies }) {
       )}
       {answeredAt && (
         <Notice tone="emerald" title={t('Your reply came back')}>
-          {previewOf(lastMessage)}
+          {formatPreview(lastMessage)}
         </Notice>
       )}
       {readsReplies && !error && !answeredAt && (

@@ -9,7 +9,7 @@ import { useServer } from '@/contexts/WorkspaceContext';
 import { useMe, useRecord } from '@/hooks/useRecords';
 import { useServerForm } from '@/hooks/useServerForm';
 import { t } from '@/locales';
-import { shownSender } from '../words';
+import { formatSender } from '../labels';
 import Outcome from './Outcome';
 
 export default function TestSend({ connection }) {
@@ -36,7 +36,7 @@ export default function TestSend({ connection }) {
           <Text variant="detail" tone="soft">
             {t(
               'WhatsApp wants the guest to write first. From your own phone, send any message to {{number}}, then send the test.',
-              { number: shownSender(connection) },
+              { number: formatSender(connection) },
             )}
           </Text>
         )}

@@ -8,7 +8,7 @@ import { useWrites } from '@/contexts/WorkspaceContext';
 import { useAttempt } from '@/hooks/useAttempt';
 import { defineText, t } from '@/locales';
 
-const VERDICT_LOOKS = {
+const VERDICT_STYLES = {
   submitting: { label: defineText('Submitting'), tone: 'grey', icon: 'arrow-up' },
   pending: { label: defineText('In review'), tone: 'amber', icon: 'time-outline' },
   approved: { label: defineText('Approved'), tone: 'emerald', icon: 'checkmark' },
@@ -25,7 +25,7 @@ export default function ApprovalsSheet({ draft, approvals, onClose }) {
 
   const rows = draft.languages.map((language) => {
     const { status, detail } = approvalOf(approvals, draft, language) ?? {};
-    return { language, detail, look: VERDICT_LOOKS[status] };
+    return { language, detail, look: VERDICT_STYLES[status] };
   });
   const unsubmitted = rows.filter(({ look }) => !look).map(({ language }) => language);
   const holdsCodes = Object.values(draft.bodies)

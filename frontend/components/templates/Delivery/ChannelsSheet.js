@@ -1,5 +1,5 @@
 import { CHANNELS } from '#domain/rules/fallback.js';
-import { CHANNEL_LOOKS, channelName } from '@/components/messages/words';
+import { CHANNEL_STYLES, getChannelName } from '@/components/messages/labels';
 import { Sheet } from '@/components/modals';
 import { Button, Checkbox, IconButton, Row, RowGroup } from '@/components/ui';
 import { useToast } from '@/contexts/FeedbackContext';
@@ -34,7 +34,7 @@ export default function ChannelsSheet({ plan: { channels }, onChange, ...sheet }
     >
       <RowGroup>
         {[...new Set([...channels, ...CHANNELS])].map((channel, place) => {
-          const name = channelName(channel);
+          const name = getChannelName(channel);
           const used = channels.includes(channel);
           const connected = channel === 'email' || connectedChannels.includes(channel);
           return (
@@ -43,8 +43,8 @@ export default function ChannelsSheet({ plan: { channels }, onChange, ...sheet }
               control={
                 <Checkbox compact label={name} value={used} onChange={(next) => toggle(channel, next)} />
               }
-              icon={CHANNEL_LOOKS[channel].icon}
-              tone={used ? CHANNEL_LOOKS[channel].tone : 'grey'}
+              icon={CHANNEL_STYLES[channel].icon}
+              tone={used ? CHANNEL_STYLES[channel].tone : 'grey'}
               title={name}
               detail={dotted(used ? places[place] : t('Not used'), !connected && t('not connected'))}
               action={

@@ -16,9 +16,9 @@ import {
 import { t } from '@/locales';
 import { selectApartmentsByName } from '@/store/selectors/apartments';
 import { useStays } from '../useStays';
-import { sendTimeInWords, timingInWords, TRIGGER_LOOKS } from '../words';
+import { formatSendTime, formatTiming, TRIGGER_STYLES } from '../labels';
 
-const offsetFor = (trigger, span) => TRIGGER_LOOKS[trigger].sign * Math.min(span, MAX_OFFSET_HOURS) || 0;
+const offsetFor = (trigger, span) => TRIGGER_STYLES[trigger].sign * Math.min(span, MAX_OFFSET_HOURS) || 0;
 
 function Offset({ plan, onChange }) {
   const [stay] = useStays(plan.apartmentIds);
@@ -49,7 +49,7 @@ function Offset({ plan, onChange }) {
         <Text variant="detail">
           {t('For {{guest}}, that is {{when}}.', {
             guest: stay.booking.guestName,
-            when: sendTimeInWords(sendTimeOf(plan, stay), stay.apartment),
+            when: formatSendTime(sendTimeOf(plan, stay), stay.apartment),
           })}
         </Text>
       )}
@@ -85,7 +85,7 @@ export default function TimingSheet({ plan, onChange, ...sheet }) {
       icon="time-outline"
       tone="amber"
       title={t('When to send it')}
-      subtitle={timingInWords(plan)}
+      subtitle={formatTiming(plan)}
       footer={<Button label={t('Done')} onPress={sheet.onClose} />}
       {...sheet}
     >
@@ -93,8 +93,8 @@ export default function TimingSheet({ plan, onChange, ...sheet }) {
         {TRIGGERS.map((trigger) => (
           <Chip
             key={trigger}
-            label={t(TRIGGER_LOOKS[trigger].label)}
-            icon={TRIGGER_LOOKS[trigger].icon}
+            label={t(TRIGGER_STYLES[trigger].label)}
+            icon={TRIGGER_STYLES[trigger].icon}
             selected={trigger === plan.trigger}
             onPress={() => choose(trigger)}
           />

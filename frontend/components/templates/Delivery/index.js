@@ -9,7 +9,7 @@ import { t } from '@/locales';
 import { dotted } from '@/locales/format';
 import { selectApartmentNames } from '@/store/selectors/bookings';
 import { useStays } from '../useStays';
-import { channelsInWords, queueInWords, timingInWords } from '../words';
+import { formatChannels, formatQueueSummary, formatTiming } from '../labels';
 import ChannelsSheet from './ChannelsSheet';
 import TimingSheet from './TimingSheet';
 
@@ -17,7 +17,7 @@ const FIELDS = ['trigger', 'offsetHours', 'apartmentIds', 'sendLate', 'channels'
 
 function QueueNotice({ template }) {
   const queued = wouldQueue(template, useStays(), useNow(), useRecords('messages'));
-  return <Notice icon="flash-outline">{queueInWords(queued)}</Notice>;
+  return <Notice icon="flash-outline">{formatQueueSummary(queued)}</Notice>;
 }
 
 /** When a template goes, to whom, and by which channels. */
@@ -44,14 +44,14 @@ export default function Delivery({ form, saved }) {
         <Row
           icon="time-outline"
           tone="amber"
-          title={timingInWords(plan)}
+          title={formatTiming(plan)}
           detail={dotted(apartments || t('All apartments'), timed && plan.sendLate && t('sends late'))}
           onPress={() => setSheet('timing')}
         />
         <Row
           icon="git-branch-outline"
           tone="blue"
-          title={channelsInWords(plan.channels)}
+          title={formatChannels(plan.channels)}
           detail={t('The first that reaches the guest')}
           onPress={() => setSheet('channels')}
         />

@@ -11,7 +11,7 @@ import { useToday } from '@/hooks/useToday';
 import { t } from '@/locales';
 import GuestBubble from '../GuestBubble';
 import { useQuestions } from '../useQuestions';
-import { timingInWords, TRIGGER_LOOKS } from '../words';
+import { formatTiming, TRIGGER_STYLES } from '../labels';
 
 /** One of the library's templates, as a guest would read it in `language`. */
 export default function StarterCard({ starter, language }) {
@@ -25,7 +25,7 @@ export default function StarterCard({ starter, language }) {
   const added = useRecords('templates').some(
     (own) => own.name === name || own.bodies.en === starter.bodies.en,
   );
-  const { icon, tone } = TRIGGER_LOOKS[starter.trigger];
+  const { icon, tone } = TRIGGER_STYLES[starter.trigger];
 
   async function add() {
     const template = { ...templates.defaults, ...starter, id, name };
@@ -45,7 +45,7 @@ export default function StarterCard({ starter, language }) {
           <Text variant="strong" role="heading" aria-level={2}>
             {name}
           </Text>
-          <Text variant="detail">{timingInWords(starter)}</Text>
+          <Text variant="detail">{formatTiming(starter)}</Text>
         </Stack>
         {added ? (
           <Pill label={t('Added')} icon="checkmark" tone="emerald" />

@@ -9,7 +9,7 @@ import TemplatePreview from '../TemplatePreview';
 import Actions from './Actions';
 import { useTemplateForm } from './useTemplateForm';
 
-function stateInWords({ trigger, active }) {
+function formatSubtitle({ trigger, active }) {
   if (trigger === 'manual') return t('Template · sent by hand');
   return active ? t('Template · on') : t('Template · off');
 }
@@ -20,7 +20,11 @@ export default function TemplateEditor({ saved, original }) {
   const shared = { form, language, onLanguage: setLanguage };
 
   return (
-    <FormScreen form={form} title={saved?.name ?? t('New template')} subtitle={saved && stateInWords(saved)}>
+    <FormScreen
+      form={form}
+      title={saved?.name ?? t('New template')}
+      subtitle={saved && formatSubtitle(saved)}
+    >
       <FormField form={form} name="name" label={t('Name')} placeholder={t('Only your team sees it')} />
       <Delivery form={form} saved={saved} />
       <Bodies {...shared} saved={saved} />

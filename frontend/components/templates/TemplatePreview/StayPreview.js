@@ -5,7 +5,7 @@ import { nativeLanguageName } from '#domain/rules/language.js';
 import { renderTemplate } from '#domain/rules/placeholders.js';
 import { sendTimeOf } from '#domain/rules/schedule.js';
 import { isCancelled } from '#domain/rules/stays.js';
-import { channelName } from '@/components/messages/words';
+import { getChannelName } from '@/components/messages/labels';
 import { Notice, Text } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { useOpen } from '@/hooks/useOpen';
@@ -14,7 +14,7 @@ import { useRecord, useRecords, useWorkspace } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { dotted } from '@/locales/format';
 import GuestBubble from '../GuestBubble';
-import { sendTimeInWords } from '../words';
+import { formatSendTime } from '../labels';
 
 function whyNotQueued({ apartmentIds }, { booking, apartment }, hasPassed) {
   if (isCancelled(booking)) return t('This booking is cancelled, so nothing is sent.');
@@ -44,7 +44,7 @@ export default function StayPreview({ draft, stay }) {
     at && whyNotQueued(draft, stay, at < now),
     ...passedOver.map((passed) =>
       t('Not by {{channel}}: {{reason}}', {
-        channel: channelName(passed.channel, booking),
+        channel: getChannelName(passed.channel, booking),
         reason:
           passed.reason === 'window_shut'
             ? t('This text is not approved there.')
@@ -59,8 +59,8 @@ export default function StayPreview({ draft, stay }) {
         subject={channel === 'email' && subject}
         body={body}
         footnote={dotted(
-          at && sendTimeInWords(at, apartment),
-          channel && channelName(channel, booking),
+          at && formatSendTime(at, apartment),
+          channel && getChannelName(channel, booking),
           nativeLanguageName(language),
         )}
       />

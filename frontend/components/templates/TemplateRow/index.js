@@ -4,7 +4,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { t } from '@/locales';
 import { getLanguageName } from '@/locales/names';
 import { useQuestions } from '../useQuestions';
-import { channelsInWords, timingInWords, TRIGGER_LOOKS } from '../words';
+import { formatChannels, formatTiming, TRIGGER_STYLES } from '../labels';
 import styles from './styles';
 
 const MOST_LANGUAGES_NAMED = 3;
@@ -41,14 +41,14 @@ function ActiveSwitch({ template }) {
 
 export default function TemplateRow({ template, ...rest }) {
   const { name, trigger, active, languages, channels } = template;
-  const { icon, tone } = TRIGGER_LOOKS[trigger];
+  const { icon, tone } = TRIGGER_STYLES[trigger];
   const manual = trigger === 'manual';
   return (
     <Row
       icon={icon}
       tone={active ? tone : 'grey'}
       title={name}
-      detail={manual ? channelsInWords(channels) : timingInWords(template)}
+      detail={manual ? formatChannels(channels) : formatTiming(template)}
       action={manual ? undefined : <ActiveSwitch template={template} />}
       {...rest}
     >

@@ -5,7 +5,7 @@ import { SOURCES } from '@/components/bookings/words';
 import { defineText, t } from '@/locales';
 import { dotted } from '@/locales/format';
 
-export const CHANNEL_LOOKS = {
+export const CHANNEL_STYLES = {
   platform: { label: defineText('Platform'), icon: 'globe-outline', tone: 'blue' },
   messenger: { label: 'WhatsApp', icon: 'logo-whatsapp', tone: 'emerald' },
   sms: { label: 'SMS', icon: 'chatbox', tone: 'amber' },
@@ -13,14 +13,14 @@ export const CHANNEL_LOOKS = {
 };
 
 /** On a platform's booking, that channel goes by the platform's name. */
-export const channelName = (channel, booking) =>
+export const getChannelName = (channel, booking) =>
   t(
     channel === 'platform' && booking?.source.startsWith('platform')
       ? SOURCES[booking.source].label
-      : CHANNEL_LOOKS[channel].label,
+      : CHANNEL_STYLES[channel].label,
   );
 
-const CONTENT_LOOKS = {
+const CONTENT_STYLES = {
   location: { label: defineText('Location'), icon: 'location', tone: 'cyan' },
   image: { label: defineText('Photo'), icon: 'image-outline', tone: 'blue' },
   document: { label: defineText('Document'), icon: 'document-outline', tone: 'blue' },
@@ -72,25 +72,25 @@ const CONTENT_LOOKS = {
   },
 };
 
-export const lookOfContent = (type) => CONTENT_LOOKS[type] ?? CONTENT_LOOKS.unsupported;
+export const getContentStyle = (type) => CONTENT_STYLES[type] ?? CONTENT_STYLES.unsupported;
 
-export const firstNameOf = (member) => member && getFirstName(member.displayName);
+export const getMemberFirstName = (member) => member && getFirstName(member.displayName);
 
 /** An unmatched sender's number or email address. A username has neither. */
-export const senderAddress = ({ senderKind, senderHandle }) =>
+export const getSenderAddress = ({ senderKind, senderHandle }) =>
   ({ phone: senderHandle && formatPhone(senderHandle), email: senderHandle })[senderKind];
 
 /** Who a conversation is with: the guest, or whatever is known of an unmatched sender. */
-export const partnerName = (conversation, booking) =>
-  booking?.guestName || conversation.senderName || senderAddress(conversation) || t('Guest');
+export const getContactName = (conversation, booking) =>
+  booking?.guestName || conversation.senderName || getSenderAddress(conversation) || t('Guest');
 
 // Their text is a keyword, which says less than their label.
-const TOLD_BY_LABEL = ['opt_out', 'opt_in'];
+const KEYWORD_CONTENT_TYPES = ['opt_out', 'opt_in'];
 
 /** A message in one line. */
-export function previewOf({ body, contentType }) {
+export function formatPreview({ body, contentType }) {
   const line = withNumbersIntact(body.replace(/\s+/g, ' '));
   if (!contentType) return line;
-  const label = t(lookOfContent(contentType).label);
-  return TOLD_BY_LABEL.includes(contentType) ? dotted(line, label) : line || label;
+  const label = t(getContentStyle(contentType).label);
+  return KEYWORD_CONTENT_TYPES.includes(contentType) ? dotted(line, label) : line || label;
 }

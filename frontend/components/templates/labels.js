@@ -1,10 +1,10 @@
 import moment from 'moment-timezone';
-import { channelName } from '@/components/messages/words';
+import { getChannelName } from '@/components/messages/labels';
 import { defineText, t } from '@/locales';
 import { formatMoment } from '@/locales/format';
 
 /** `sign` is the direction in which each trigger's offset runs. */
-export const TRIGGER_LOOKS = {
+export const TRIGGER_STYLES = {
   manual: { label: defineText('By hand'), icon: 'hand-left-outline', tone: 'grey', sign: 0 },
   booking_confirmed: { label: defineText('After booking'), icon: 'calendar-outline', tone: 'blue', sign: 1 },
   before_checkin: { label: defineText('Before check-in'), icon: 'key-outline', tone: 'emerald', sign: -1 },
@@ -13,17 +13,17 @@ export const TRIGGER_LOOKS = {
   after_checkout: { label: defineText('After check-out'), icon: 'heart-outline', tone: 'pink', sign: 1 },
 };
 
-const hoursInWords = (count) => t('{{count}} hours', { count, defaultValue_one: '1 hour' });
+const formatHours = (count) => t('{{count}} hours', { count, defaultValue_one: '1 hour' });
 
-function spanInWords(hours) {
-  if (hours < 48) return hoursInWords(hours);
+function formatOffset(hours) {
+  if (hours < 48) return formatHours(hours);
   const days = t('{{count}} days', { count: Math.floor(hours / 24) });
-  return hours % 24 ? t('{{days}} and {{hours}}', { days, hours: hoursInWords(hours % 24) }) : days;
+  return hours % 24 ? t('{{days}} and {{hours}}', { days, hours: formatHours(hours % 24) }) : days;
 }
 
 /** "24 hours before check-in". */
-export function timingInWords({ trigger, offsetHours }) {
-  const span = spanInWords(Math.abs(offsetHours));
+export function formatTiming({ trigger, offsetHours }) {
+  const span = formatOffset(Math.abs(offsetHours));
   if (trigger === 'manual') return t('Sent by hand');
   if (trigger === 'booking_confirmed')
     return offsetHours > 0 ? t('{{span}} after booking', { span }) : t('As soon as they book');
@@ -38,22 +38,22 @@ export function timingInWords({ trigger, offsetHours }) {
   return offsetHours < 0 ? before : after;
 }
 
-export const channelsInWords = (channels) => channels.map((channel) => channelName(channel)).join(' → ');
+export const formatChannels = (channels) => channels.map((channel) => getChannelName(channel)).join(' → ');
 
 /** "Wed 14 Jul, 15:00 in Lisbon". */
-export const sendTimeInWords = (at, { timeZone }) =>
+export const formatSendTime = (at, { timeZone }) =>
   t('{{time}} in {{place}}', {
     time: formatMoment(moment.tz(at, timeZone), 'ddd D MMM, HH:mm'),
     place: timeZone.split('/').pop().replaceAll('_', ' '),
   });
 
 /** Puts what `wouldQueue` gave in a sentence or two. */
-export function queueInWords(queued) {
+export function formatQueueSummary(queued) {
   if (queued.length === 0)
     return t('Nothing is queued for the bookings you have now. New bookings will get it.');
   return t('This queues {{count}} messages. The first goes {{when}}.', {
     count: queued.length,
-    when: sendTimeInWords(queued[0].at, queued[0].apartment),
+    when: formatSendTime(queued[0].at, queued[0].apartment),
     defaultValue_one: 'This queues 1 message. It goes {{when}}.',
   });
 }

@@ -1,9 +1,9 @@
-import { partnerName } from '@/components/messages/words';
+import { getContactName } from '@/components/messages/labels';
 import { useRecord } from '@/hooks/useRecords';
 import { useStay } from '@/hooks/useStay';
 
 /** Who a conversation is with. A stay that the device lacks is fetched. */
-export function usePartnerName(conversationId) {
+export function useContactName(conversationId) {
   const conversation = useRecord('conversations', conversationId) ?? {};
-  return partnerName(conversation, useStay(conversation.bookingId).booking);
+  return getContactName(conversation, useStay(conversation.bookingId).booking);
 }

@@ -5,16 +5,16 @@ import { PLACEHOLDERS } from '#domain/rules/placeholders.js';
 import { SKIP_REASONS, wasMissed } from '#domain/rules/schedule.js';
 import { outdatedIn } from '#domain/rules/stay-details.js';
 import { useRemedy } from '@/components/messages/Composer/useRemedy';
-import { channelName } from '@/components/messages/words';
+import { getChannelName } from '@/components/messages/labels';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { useOpen } from '@/hooks/useOpen';
 import { useReach } from '@/hooks/useReach';
 import { useRecord, useRecords, useWorkspace } from '@/hooks/useRecords';
 import { t } from '@/locales';
-import { detailNames, standingOf } from './words';
+import { formatDetailNames, formatPlannedStatus } from './labels';
 
 /** How a planned message will fare as things stand: its `channel`, its `standing`, and `warnings` with their remedies. */
-export function useOutlook(message, { booking, apartment }) {
+export function useExpectedDelivery(message, { booking, apartment }) {
   const now = useNow();
   const open = useOpen();
   const remedyFor = useRemedy(booking);
@@ -31,7 +31,7 @@ export function useOutlook(message, { booking, apartment }) {
   });
   const last = passedOver.at(-1);
   const empty = message.emptyPlaceholders.map((name) => t(PLACEHOLDERS[name].label)).join(', ');
-  const outdated = message.edited && detailNames(outdatedIn(message.carried, { booking, apartment }));
+  const outdated = message.edited && formatDetailNames(outdatedIn(message.carried, { booking, apartment }));
 
   const warnings = [
     wasMissed(message) && { text: t(SKIP_REASONS[message.skipReason]) },
@@ -47,8 +47,8 @@ export function useOutlook(message, { booking, apartment }) {
   ];
   return {
     channel: channel ?? message.channel,
-    channelLabel: channelName(channel ?? message.channel, booking),
-    standing: standingOf(message, apartment, { now, paused }),
+    channelLabel: getChannelName(channel ?? message.channel, booking),
+    standing: formatPlannedStatus(message, apartment, { now, paused }),
     held: paused && message.status === 'queued',
     warnings: warnings.filter(Boolean),
   };

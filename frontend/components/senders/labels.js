@@ -16,16 +16,16 @@ const FAULT_TITLES = {
 export const isLive = (connection) => Boolean(connection) && connection.status !== 'disconnected';
 
 /** The props of a live connection's pill. */
-export function pillOf({ status, awaitsWebhook }) {
+export function getStatusPillProps({ status, awaitsWebhook }) {
   const { label, tone } = STATES[status === 'connected' && awaitsWebhook ? 'unfinished' : status];
   return { label: t(label), tone, dot: true };
 }
 
 /** The number, name or address that guests see. */
-export const shownSender = ({ sender }) => (readPhone(sender) ? formatPhone(readPhone(sender)) : sender);
+export const formatSender = ({ sender }) => (readPhone(sender) ? formatPhone(readPhone(sender)) : sender);
 
 /** What is wrong with a connection, as `{ tone, title, body }`, or null. */
-export function troubleWith(connection) {
+export function describeProblem(connection) {
   if (!isLive(connection)) return null;
   const { fault, awaitsWebhook } = connection;
   if (fault)

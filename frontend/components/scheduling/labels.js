@@ -12,7 +12,7 @@ const DETAIL_LABELS = {
   doorCode: defineText('Door code'),
 };
 
-export const detailNames = (details) => details.map((detail) => t(DETAIL_LABELS[detail])).join(', ');
+export const formatDetailNames = (details) => details.map((detail) => t(DETAIL_LABELS[detail])).join(', ');
 
 /** "Today", "Tomorrow" or "Thu 15 Jul". */
 export function dayName(day, today) {
@@ -21,7 +21,7 @@ export function dayName(day, today) {
 }
 
 /** "13:00", or "13:00 in Lisbon" on a device whose clock differs. */
-export function sendClock({ scheduledAt }, { timeZone }) {
+export function formatSendClock({ scheduledAt }, { timeZone }) {
   const there = moment.tz(scheduledAt, timeZone);
   const time = there.format('HH:mm');
   if (there.utcOffset() === moment(scheduledAt).utcOffset()) return time;
@@ -29,9 +29,9 @@ export function sendClock({ scheduledAt }, { timeZone }) {
 }
 
 /** "Queued for 13:00", "Queued for Thu 15 Jul, 13:00", "Paused" or "Skipped". */
-export function standingOf(message, apartment, { now, paused }) {
+export function formatPlannedStatus(message, apartment, { now, paused }) {
   const day = getDateInZone(apartment.timeZone, message.scheduledAt);
-  const clock = sendClock(message, apartment);
+  const clock = formatSendClock(message, apartment);
   const when = day === getDateInZone(apartment.timeZone, now) ? clock : `${formatDate(day)}, ${clock}`;
   if (message.status === 'skipped') return t('Skipped, was due {{when}}', { when });
   return paused ? t('Paused, due {{when}}', { when }) : t('Queued for {{when}}', { when });
