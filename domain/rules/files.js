@@ -11,7 +11,7 @@ export const PDF = 'application/pdf';
 
 export const TOO_LARGE = defineText('This file is larger than 20 MB. Choose a smaller one.');
 
-/** What an image must shrink to for storing, or null when it is small enough. */
+/** The size that an image is downscaled to for storing, or null when it is small enough. */
 export function getDownscaledSize({ width, height }) {
   const scale = IMAGE_SIZES.full / Math.max(width, height);
   const scaleSide = (side) => Math.max(1, Math.round(side * scale));

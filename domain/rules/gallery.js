@@ -15,7 +15,7 @@ export const TASK_PHOTO_LIMIT = 20;
 
 export const TASK_PHOTOS_FULL = defineText('A task holds at most 20 photos. Delete one to add another.');
 
-/** Photos in the order of `ids`. Those that it leaves out, such as another device's new ones, follow as they were. */
+/** `photos` in the order of `ids`. Unlisted ones, such as another device's uploads, follow in their own order. */
 export function sortByIds(photos, ids) {
   const getIndex = ({ id }) => (ids.includes(id) ? ids.indexOf(id) : ids.length);
   return [...photos].sort((a, b) => getIndex(a) - getIndex(b));
@@ -26,6 +26,6 @@ export function moveItem(items, fromIndex, toIndex) {
   return [...others.slice(0, toIndex), items[fromIndex], ...others.slice(toIndex)];
 }
 
-/** A provider changes only their own photos, outside the gallery. The database holds them to it. */
+/** A provider changes only their own photos, outside the gallery. A database policy enforces the same. */
 export const canChangePhoto = (member, photo) =>
   rightsOf(member).host || (photo.album !== 'gallery' && photo.uploadedBy === member?.id);

@@ -10,7 +10,7 @@ export function getListingTexts(apartment, field) {
   return { ...(accessInstructions && { [accessLanguage]: accessInstructions }), ...accessTranslations };
 }
 
-/** `{ text, language }` in the wanted language, else English, else any. The text is '' if none is written. */
+/** `{ text, language }` in `preferredLanguage`, else English, else any. `text` is '' if there is none. */
 export function chooseListingText(apartment, field, preferredLanguage) {
   const texts = getListingTexts(apartment, field);
   const language = chooseLanguage(preferredLanguage, Object.keys(texts));
@@ -32,8 +32,8 @@ function diffTexts(before, after) {
 }
 
 /**
- * The edit that gives an apartment these `texts` (`{ field: { language: text } }`). It names only what
- * differs, so that it leaves alone what someone else has saved since.
+ * The edit that gives an apartment these `texts` (`{ field: { language: text } }`). It holds only the
+ * differences, so it does not overwrite concurrent edits to other languages.
  */
 export function buildTextsEdit(apartment, texts) {
   const edit = {};

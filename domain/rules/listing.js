@@ -1,7 +1,7 @@
 import { defineText } from '../locales/texts.js';
 import { LISTING_TEXTS, getListingTexts } from './listing-texts.js';
 
-/** What tells apartments apart at a glance. New ones take these in turn. */
+/** New apartments take these colours in turn. */
 export const APARTMENT_COLOURS = [
   { hex: '#10B981', label: defineText('Green') },
   { hex: '#06B6D4', label: defineText('Turquoise') },
@@ -14,13 +14,13 @@ export const APARTMENT_COLOURS = [
 
 export const RECOMMENDED_PHOTO_COUNT = 5;
 
-// Nothing that leads to a door or opens it: a copy must never send a guest to the wrong apartment.
+// Excludes the address and access details: a copy must never send a guest to the wrong apartment.
 const COPIED_FIELDS = [
   ...['title', 'description', 'houseRules', 'amenities', 'capacity', 'bedrooms', 'beds', 'baths'],
   ...['timeZone', 'checkInTime', 'checkOutTime', 'accessLanguage', 'codeLeadHours', 'cleaningChecklist'],
 ];
 
-/** What a new apartment takes from the one that it starts as a copy of. */
+/** The fields that a new apartment copies from `apartment`. */
 export const copyListingFields = (apartment) =>
   Object.fromEntries(COPIED_FIELDS.map((field) => [field, apartment[field]]));
 

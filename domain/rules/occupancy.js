@@ -9,8 +9,8 @@ function getState({ staying, leaving, arriving }) {
 }
 
 /**
- * How an apartment stands at `now`, on its own clock: `state` (free, arrival, occupied, departure or turnover),
- * who is `staying`, who comes `next`, all `stays` that are not over, and whether it is `bookedTonight`.
+ * An apartment's occupancy at `now`, in its time zone: `state` (free, arrival, occupied, departure or turnover),
+ * the `staying` and `next` bookings, all `stays` that have not ended, and whether it is `bookedTonight`.
  */
 export function getOccupancy(apartment, bookings, now) {
   const localTime = moment.tz(now, apartment.timeZone).format('YYYY-MM-DD HH:mm');

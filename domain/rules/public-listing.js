@@ -6,7 +6,7 @@ const MIN_SECRET_LENGTH = 3;
 
 const escapeRegExp = (text) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
-/** Gives a function that blanks out `secrets`, which hosts tend to repeat in house rules and captions. */
+/** Returns a function that redacts `secrets`, which hosts tend to repeat in house rules and captions. */
 function createRedactor(secrets) {
   const patterns = secrets
     .filter((secret) => secret.length >= MIN_SECRET_LENGTH)

@@ -32,6 +32,12 @@ export const isSameDayTurnover = (task, apartment) =>
   Boolean(task.nextArrivalAt) &&
   getDateInZone(apartment.timeZone, task.nextArrivalAt) === getDueDate(task, apartment);
 
+/** Whether the next step of `task` is to start it. A check-in is an appointment, so there is nothing to start. */
+export const canStartTask = ({ status, type }) => status === 'todo' && type !== 'check_in';
+
+/** The status that `task` returns to when it is reopened, or its issue is closed. */
+export const getResumedStatus = (task) => (task.startedAt ? 'in_progress' : 'todo');
+
 export const getChecklistProgress = ({ checklistItems, checklist }) => ({
   tickedCount: checklistItems.filter((item) => checklist[item.id]).length,
   itemCount: checklistItems.length,

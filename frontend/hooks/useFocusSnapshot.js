@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 /**
- * Gives, by id, each record as it was when it first appeared on this visit to the screen. Rows that are placed by
- * that stay under the finger, however their records change.
+ * Returns, by id, each record as it was when it first appeared since the screen gained focus. Rows that are
+ * ordered by this snapshot stay under the finger when their records change.
  */
 export function useFocusSnapshot(records) {
   const isFocused = useIsFocused();

@@ -7,24 +7,19 @@ import { useIsOffline } from './useRecords';
 export const useAlbum = (apartmentId, album) =>
   useSelector((state) => selectAlbum(state, apartmentId, album), shallowEqual);
 
-/** An apartment's `gallery` in order, its `cover`, and its `team` photos. */
-export function usePhotos(apartmentId) {
-  const gallery = useAlbum(apartmentId, 'gallery');
-  return { gallery, cover: gallery[0], team: useAlbum(apartmentId, 'team') };
-}
-
-/** Where a photo's file is on this device, once it is. Meanwhile another size of it stands in, if there is one. */
+/** The local URI of a photo's file. Until `size` has loaded it is that of another loaded size, or undefined. */
 export function usePhotoUri(id, size) {
   const { photoCache } = useServer();
-  const offline = useIsOffline();
+  const isOffline = useIsOffline();
   const [loaded, setLoaded] = useState({});
+  const cachedUri = photoCache.getLoadedUri(id, size);
   useEffect(() => {
-    let wanted = true;
-    photoCache.load(id, size).then((uri) => wanted && setLoaded({ id, uri }));
+    let isCurrent = true;
+    photoCache.load(id, size).then((uri) => isCurrent && uri !== cachedUri && setLoaded({ id, size, uri }));
     return () => {
-      wanted = false;
+      isCurrent = false;
     };
-    // Coming back online is the time to try again.
-  }, [photoCache, id, size, offline]);
-  return loaded.id === id ? loaded.uri : photoCache.getLoadedUri(id, size);
+    // A change of `isOffline` retries a failed download.
+  }, [photoCache, id, size, cachedUri, isOffline]);
+  return loaded.id === id && loaded.size === size ? loaded.uri : cachedUri;
 }

@@ -5,22 +5,22 @@ import { useServer, useWrites } from '@/contexts/WorkspaceContext';
 import { selectRecord } from '@/store/selectors/records';
 
 // A refused write is listed under this name, also when its record has gone.
-const named = ({ name }) => ({ shown: { name } });
+const getWriteOptions = ({ name }) => ({ shown: { name } });
 
-/** What can be done to the shopping list. Each shows at once, with or without a connection. */
+/** The writes to the shopping list. All go through the outbox, so all work offline. */
 export function useShopping() {
   const writes = useWrites();
   const { newId, hapticTick } = useDevice();
-  const edit = (item, values) => writes.edit('shoppingItems', item.id, values, named(item));
-  const seen = (item) => createItemSnapshot(item, newId());
+  const edit = (item, values) => writes.edit('shoppingItems', item.id, values, getWriteOptions(item));
+  const createSnapshot = (item) => createItemSnapshot(item, newId());
   return {
     add: ({ name, quantity, unit, apartmentId, note, urgent }) =>
       writes.create('shoppingItems', { name, quantity, unit, apartmentId, note, urgent }),
-    edit: (item, values) => edit(item, { ...values, seen: seen(item) }),
-    remove: (item) => writes.remove('shoppingItems', item.id, named(item)),
+    edit: (item, values) => edit(item, { ...values, seen: createSnapshot(item) }),
+    remove: (item) => writes.remove('shoppingItems', item.id, getWriteOptions(item)),
     tick(items) {
       hapticTick();
-      items.forEach((item) => edit(item, { done: true, seen: seen(item) }));
+      items.forEach((item) => edit(item, { done: true, seen: createSnapshot(item) }));
     },
     untick: (items) => items.forEach((item) => edit(item, { done: false })),
     buyPart: (item, quantity) =>
@@ -28,29 +28,34 @@ export function useShopping() {
         'shoppingItems',
         item.id,
         'buy-part',
-        { quantity, partId: newId(), seen: seen(item) },
-        named(item),
+        { quantity, partId: newId(), seen: createSnapshot(item) },
+        getWriteOptions(item),
       ),
     putInStock(items) {
       hapticTick();
-      items.forEach((item) => edit(item, { stocked: true, seen: seen(item) }));
+      items.forEach((item) => edit(item, { stocked: true, seen: createSnapshot(item) }));
     },
     clear: (items) => items.forEach((item) => edit(item, { cleared: true })),
   };
 }
 
-/** What can be done to an apartment's stock. */
+/** The writes to an apartment's stock. */
 export function useStock() {
   const writes = useWrites();
   const { store } = useServer();
   const { hapticTick } = useDevice();
-  // Quick taps can outrun the screen, so each starts from the store.
-  const latest = ({ id }) => selectRecord(store.getState(), 'stockItems', id);
+  // A second tap can precede the next render, so each reads the store.
+  const getLatest = ({ id }) => selectRecord(store.getState(), 'stockItems', id);
   const count = (item, quantity) =>
-    writes.edit('stockItems', item.id, { quantity, seenDelivered: latest(item).delivered }, named(item));
+    writes.edit(
+      'stockItems',
+      item.id,
+      { quantity, seenDelivered: getLatest(item).delivered },
+      getWriteOptions(item),
+    );
   return {
     add: (values) => writes.create('stockItems', values),
-    /** Takes the shelves as full until someone counts them, so that the list is not flooded. */
+    /** Assumes target quantities until someone counts, so that the list is not flooded with suggestions. */
     startWith: (apartmentId, items) =>
       items.forEach(({ name, unit, minimum, target, category }) =>
         writes.create('stockItems', {
@@ -59,13 +64,13 @@ export function useStock() {
           assumed: true,
         }),
       ),
-    edit: (item, values) => writes.edit('stockItems', item.id, values, named(item)),
-    remove: (item) => writes.remove('stockItems', item.id, named(item)),
+    edit: (item, values) => writes.edit('stockItems', item.id, values, getWriteOptions(item)),
+    remove: (item) => writes.remove('stockItems', item.id, getWriteOptions(item)),
     count,
-    step(item, by) {
+    step(item, delta) {
       hapticTick();
-      count(item, capQuantity(Math.max(0, latest(item).quantity + by)));
+      count(item, capQuantity(Math.max(0, getLatest(item).quantity + delta)));
     },
-    suggest: (item) => writes.act('stockItems', item.id, 'suggest', {}, named(item)),
+    suggest: (item) => writes.act('stockItems', item.id, 'suggest', {}, getWriteOptions(item)),
   };
 }

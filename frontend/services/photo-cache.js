@@ -3,80 +3,77 @@ import { selectStored } from '@/store/selectors/records';
 import { oneAtATime } from './one-at-a-time';
 import { downloadWithToken } from './private-files';
 
-/** The record types whose images may stay on the device. */
-const KEPT_TYPES = ['photos'];
-
 const LARGEST_FIRST = Object.keys(IMAGE_SIZES).reverse();
 
-const keyOf = (id, size) => `${id}.${size}.jpg`;
-const idOf = (key) => key.split('.')[0];
+const getKey = (id, size) => `${id}.${size}.jpg`;
+const parseId = (key) => key.split('.')[0];
 
-/** Keeps the photos that were seen, for use offline, for as long as the device holds their records. */
+/** Caches viewed photos for offline use, for as long as the device holds their records. */
 export function createPhotoCache({ device, session, store, signal }) {
-  const folder = device.openDirectory(`photos.${store.getState().account.memberId}`);
+  const directory = device.openDirectory(`photos.${store.getState().account.memberId}`);
   const uris = new Map();
-  const loading = new Map();
-  let erased = false;
+  const pendingLoads = new Map();
+  let isErased = false;
 
-  async function download(id, size) {
+  async function downloadPhoto(id, size) {
     const url = `${device.apiUrl}/media/${id}?size=${size}`;
-    await downloadWithToken(session, (headers) => folder.download(keyOf(id, size), url, headers));
-    if (erased) await keepOnly(() => false);
+    await downloadWithToken(session, (headers) => directory.download(getKey(id, size), url, headers));
+    if (isErased) await keepOnly(() => false);
   }
 
-  async function find(key) {
-    const uri = await folder.getUri(key);
+  async function findUri(key) {
+    const uri = await directory.getUri(key);
     if (uri) uris.set(key, uri);
     return uri;
   }
 
-  async function keepOnly(isWanted) {
-    const unwanted = (await folder.keys()).filter((key) => !isWanted(idOf(key)));
-    unwanted.forEach((key) => uris.delete(key));
-    await folder.remove(unwanted);
+  async function keepOnly(predicate) {
+    const staleKeys = (await directory.keys()).filter((key) => !predicate(parseId(key)));
+    staleKeys.forEach((key) => uris.delete(key));
+    await directory.remove(staleKeys);
   }
 
-  const prune = oneAtATime(() =>
+  const pruneFiles = oneAtATime(() =>
     keepOnly((id) => {
       const state = store.getState();
-      return !state.records.loaded || KEPT_TYPES.some((type) => selectStored(state, type, id));
+      return !state.records.loaded || selectStored(state, 'photos', id);
     }).catch(() => {}),
   );
 
   // Records leave the device in two ways: one by one, or by a reset, after which all is loaded again.
-  let seen = {};
+  let previousRecords = {};
   const stopWatching = store.subscribe(() => {
     const { records } = store.getState();
-    const changed = KEPT_TYPES.some((type) => records.buckets[type] !== seen.buckets?.[type]);
-    if (records.loaded && (changed || !seen.loaded)) prune();
-    seen = records;
+    const hasChanged = records.buckets.photos !== previousRecords.buckets?.photos;
+    if (records.loaded && (hasChanged || !previousRecords.loaded)) pruneFiles();
+    previousRecords = records;
   });
   signal.addEventListener('abort', stopWatching);
 
   return {
-    /** What can be drawn at once: this size if it was loaded before, or else another. */
+    /** Synchronous: the URI of `size` if it has been loaded, or else that of another loaded size. */
     getLoadedUri: (id, size) =>
-      [size, ...LARGEST_FIRST].map((other) => uris.get(keyOf(id, other))).find(Boolean),
+      [size, ...LARGEST_FIRST].map((other) => uris.get(getKey(id, other))).find(Boolean),
 
-    /** The photo's address on this device. If this size can't be fetched, the best that is here, or nothing. */
+    /** Resolves to the photo's local URI. If `size` cannot be fetched, to the largest cached one, or undefined. */
     load(id, size) {
-      const key = keyOf(id, size);
-      const fetchIt = async () => {
-        if (!(await find(key))) await download(id, size).catch(() => {});
+      const key = getKey(id, size);
+      const resolveUri = async () => {
+        if (!(await findUri(key))) await downloadPhoto(id, size).catch(() => {});
         for (const other of [size, ...LARGEST_FIRST])
-          if (await find(keyOf(id, other))) return uris.get(keyOf(id, other));
+          if (await findUri(getKey(id, other))) return uris.get(getKey(id, other));
         return undefined;
       };
-      if (!loading.has(key))
-        loading.set(
+      if (!pendingLoads.has(key))
+        pendingLoads.set(
           key,
-          fetchIt().finally(() => loading.delete(key)),
+          resolveUri().finally(() => pendingLoads.delete(key)),
         );
-      return loading.get(key);
+      return pendingLoads.get(key);
     },
 
     erase() {
-      erased = true;
+      isErased = true;
       return keepOnly(() => false);
     },
   };

@@ -8,95 +8,98 @@ import { oneAtATime } from './one-at-a-time';
 import { isStaleUpload } from './second-thoughts';
 
 const TIMEOUT_MS = 5 * 60_000;
-const SERVER_TRIES = 5;
-const NOT_KEPT = defineText(
+const MAX_SERVER_ATTEMPTS = 5;
+const SAVE_FAILED = defineText(
   'This file could not be read or saved. Free some space on this device and choose it again.',
 );
-const LOST = defineText('This file is no longer on this device. Choose it again.');
+const FILE_MISSING = defineText('This file is no longer on this device. Choose it again.');
 const STALE = defineText('You wrote this over an hour ago. Should it still go?');
-// The file itself is at fault, so another try would end the same way.
+// The file itself is invalid, so a retry would fail again.
 const FINAL_STATUSES = [410, 413, 415, 422];
 
-const keyOf = (id) => `${id}.upload`;
+const getKey = (id) => `${id}.upload`;
 
-/** The uploads' own lane beside the outbox, so that a photo never holds up an edit. Files go one at a time, in order. */
+/** A queue apart from the outbox, so that a photo never delays an edit. Files are sent one at a time, in order. */
 export function createUploads({ device, session, store, persistor, cache, pull, signal }) {
-  const folder = device.openDirectory(`uploads.${store.getState().account.memberId}`, { isPersistent: true });
-  const nextEntry = () => store.getState().uploads.entries.find((entry) => !entry.refusal && !entry.isDraft);
+  const directory = device.openDirectory(`uploads.${store.getState().account.memberId}`, {
+    isPersistent: true,
+  });
+  const getNextEntry = () =>
+    store.getState().uploads.entries.find((entry) => !entry.refusal && !entry.isDraft);
   const isOnline = () => store.getState().connection.status === 'online';
-  const failures = new Map();
-  let current = null;
+  const failureCounts = new Map();
+  let activeUpload = null;
 
-  async function forget(id) {
+  async function removeUpload(id) {
     store.dispatch(uploadLeft({ id }));
     await persistor.flush();
-    await folder.remove([keyOf(id)]);
+    await directory.remove([getKey(id)]);
   }
 
-  async function post({ id, fields, name, mimeType }, stopper) {
-    const key = keyOf(id);
-    if (!(await folder.getUri(key))) throw new ApiError({ status: 410, message: LOST });
-    // What this device can't decode goes as it is, for the server to judge.
-    if (IMAGE_TYPES.includes(mimeType)) await folder.shrink(key, mimeType).catch(() => {});
+  async function postFile({ id, fields, name, mimeType }, controller) {
+    const key = getKey(id);
+    if (!(await directory.getUri(key))) throw new ApiError({ status: 410, message: FILE_MISSING });
+    // A file that this device cannot decode is sent unchanged, and the server validates it.
+    if (IMAGE_TYPES.includes(mimeType)) await directory.shrink(key, mimeType).catch(() => {});
     return session.request({
-      ...(await folder.buildUploadRequest(key, { ...fields, id, fileName: name })),
+      ...(await directory.buildUploadRequest(key, { ...fields, id, fileName: name })),
       method: 'post',
       url: '/media',
       timeout: TIMEOUT_MS,
-      signal: stopper.signal,
+      signal: controller.signal,
       onUploadProgress: ({ progress }) =>
-        current?.id === id && store.dispatch(uploadProgressed({ id, progress })),
+        activeUpload?.id === id && store.dispatch(uploadProgressed({ id, progress })),
     });
   }
 
-  /** A server's failure is tried a few times only, or one file would hold up all the others. */
-  function needsItsAuthor(id, { isRefusal, status, code }) {
+  /** A 5xx is retried up to MAX_SERVER_ATTEMPTS, or one file would block all the others. */
+  function shouldStopRetrying(id, { isRefusal, status, code }) {
     if (isRefusal || code === 'storage_full') return true;
     if (!(status >= 500)) return false;
-    failures.set(id, (failures.get(id) ?? 0) + 1);
-    return failures.get(id) >= SERVER_TRIES;
+    failureCounts.set(id, (failureCounts.get(id) ?? 0) + 1);
+    return failureCounts.get(id) >= MAX_SERVER_ATTEMPTS;
   }
 
-  async function settle(entry) {
+  async function processEntry(entry) {
     const { id, type, changesOthers } = entry;
     if (isStaleUpload(store.getState(), entry)) {
       store.dispatch(uploadJudged({ id, refusal: { message: STALE, isStale: true } }));
       return;
     }
-    const stopper = new AbortController();
-    current = { id, stopper };
+    const controller = new AbortController();
+    activeUpload = { id, controller };
     store.dispatch(uploadProgressed({ id, progress: 0 }));
     try {
-      const record = await post(entry, stopper);
+      const record = await postFile(entry, controller);
       store.dispatch(recordsReceived({ changes: { [type]: [record] } }));
       if (changesOthers) await pull();
       await cache.save();
-      await forget(id);
+      await removeUpload(id);
     } catch (error) {
-      if (stopper.signal.aborted && !signal.aborted) return await forget(id);
-      if (!needsItsAuthor(id, error)) throw error;
+      if (controller.signal.aborted && !signal.aborted) return await removeUpload(id);
+      if (!shouldStopRetrying(id, error)) throw error;
       const { status, message } = error;
       store.dispatch(uploadJudged({ id, refusal: { message, final: FINAL_STATUSES.includes(status) } }));
     } finally {
-      current = null;
+      activeUpload = null;
       store.dispatch(uploadProgressed(null));
     }
   }
 
   const send = oneAtATime(async () => {
     try {
-      while (nextEntry() && isOnline() && !signal.aborted) await settle(nextEntry());
+      while (getNextEntry() && isOnline() && !signal.aborted) await processEntry(getNextEntry());
       backoff.reset();
     } catch {
       if (!signal.aborted) backoff.later();
     }
   });
 
-  /** Removes files that have no queue entry, which a crash during `forget` or `add` leaves behind. */
+  /** Removes files that have no queue entry, which a crash during `removeUpload` or `add` leaves behind. */
   async function removeOrphanedFiles() {
-    const keys = await folder.keys();
-    const queuedKeys = store.getState().uploads.entries.map(({ id }) => keyOf(id));
-    await folder.remove(keys.filter((key) => !queuedKeys.includes(key)));
+    const keys = await directory.keys();
+    const queuedKeys = store.getState().uploads.entries.map(({ id }) => getKey(id));
+    await directory.remove(keys.filter((key) => !queuedKeys.includes(key)));
   }
   // A failure is retried at the next start.
   removeOrphanedFiles().catch(() => {});
@@ -104,16 +107,16 @@ export function createUploads({ device, session, store, persistor, cache, pull, 
   const backoff = createBackoff(send);
   signal.addEventListener('abort', () => {
     backoff.reset();
-    current?.stopper.abort();
+    activeUpload?.controller.abort();
   });
 
-  /** Gives what is wrong, if the file can't be kept for sending. */
-  const keep = async (id, picked) =>
+  /** Resolves to null, or to an error message when the file cannot be saved. */
+  const saveFile = async (id, picked) =>
     picked.size > MAX_FILE_BYTES
       ? TOO_LARGE
-      : folder.take(keyOf(id), picked).then(
+      : directory.take(getKey(id), picked).then(
           () => null,
-          () => NOT_KEPT,
+          () => SAVE_FAILED,
         );
 
   return {
@@ -123,7 +126,7 @@ export function createUploads({ device, session, store, persistor, cache, pull, 
     async add(type, fields, files, { isDraft, changesOthers } = {}) {
       for (const picked of files) {
         const id = device.newId();
-        const message = await keep(id, picked);
+        const message = await saveFile(id, picked);
         if (message) device.deletePickedFile(picked);
         const refusal = message && { message, final: true };
         const { name, mimeType, size: sizeBytes } = picked;
@@ -146,10 +149,10 @@ export function createUploads({ device, session, store, persistor, cache, pull, 
     },
 
     discard(id) {
-      if (current?.id === id) current.stopper.abort();
-      return forget(id);
+      if (activeUpload?.id === id) activeUpload.controller.abort();
+      return removeUpload(id);
     },
 
-    getUri: (id) => folder.getUri(keyOf(id)),
+    getUri: (id) => directory.getUri(getKey(id)),
   };
 }

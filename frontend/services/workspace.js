@@ -2,6 +2,7 @@ import { openStore } from '@/store';
 import { storageFullChanged } from '@/store/connection';
 import { recordsReceived } from '@/store/records';
 import { openCache } from './cache';
+import { createFilePicker } from './file-picker';
 import { watchMemberships } from './memberships';
 import { createPhotoCache } from './photo-cache';
 import { createPrivateFiles } from './private-files';
@@ -27,9 +28,11 @@ export async function openWorkspace({ device, session, account }) {
   const workspace = { device, session, store, persistor, cache, pull, signal };
   const replay = createReplay(workspace);
   const uploads = createUploads(workspace);
+  const filePicker = createFilePicker(workspace, uploads);
   const photoCache = createPhotoCache(workspace);
 
-  device.deleteTemporaryFiles();
+  // A pending photo is itself a temporary file, so it is recovered first.
+  filePicker.recoverFiles().then(device.deleteTemporaryFiles, device.deleteTemporaryFiles);
   const refreshMemberships = watchMemberships(workspace);
 
   function onOnline() {
@@ -44,6 +47,7 @@ export async function openWorkspace({ device, session, account }) {
     pull,
     writes: createWrites(workspace, replay),
     uploads,
+    filePicker,
     photoCache,
     refreshMemberships,
     privateFiles: createPrivateFiles(workspace),

@@ -79,6 +79,19 @@ test('a pasted table loses its column headings and its total', () => {
   assert.deepEqual(read('| Artikel | Menge |\n|---|--:|\n| sponges | 6 |\n| bin bags | 2 rolls |'), expected);
 });
 
+test('a pasted table loses its title rows', () => {
+  assert.deepEqual(read('Harbour Loft, week 12\t\t\nJanuary 2027\t\t\nItem\tQty\nsponges\t6'), ['6|sponges']);
+  assert.deepEqual(read('Shopping list for Monday\t\nsponges\t6'), ['6|sponges']);
+});
+
+test('items above a pasted table are kept', () => {
+  assert.deepEqual(read('bleach\n2 door stops\nItem\tQty\nsponges\t6'), [
+    '1|bleach',
+    '2|door stops',
+    '6|sponges',
+  ]);
+});
+
 test('a unit after an empty quantity cell stays with its item', () => {
   assert.deepEqual(read('bin bags\t\trolls'), ['1|rolls|bin bags']);
 });

@@ -45,6 +45,16 @@ describe('pickers', () => {
     expect(listFiles(Paths.cache)).toEqual([uri]);
   });
 
+  test('a photo that the camera returned to a destroyed app is a pending file', async () => {
+    const asset = {
+      uri: writeCacheFile('ImagePicker', 'jpg', 'photo'),
+      fileName: 'bed.jpg',
+      mimeType: 'image/jpeg',
+    };
+    ExponentImagePicker.getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets: [asset] });
+    expect(await device.takePendingFiles()).toMatchObject([{ name: 'bed.jpg', size: 5 }]);
+  });
+
   test('deleteTemporaryFiles deletes a picked file', async () => {
     await takePhoto();
     device.deleteTemporaryFiles();

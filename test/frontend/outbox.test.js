@@ -151,6 +151,21 @@ test('a new photo order never shows half applied on its way to the server', asyn
   expect([...shown]).toEqual([ids.join()]);
 });
 
+test('a photo taken while Android destroyed the app is uploaded to its album at the next start', async () => {
+  const { stay, phone } = await start();
+  const fields = { kind: 'photo', apartmentId: stay.apartment.id, album: 'team' };
+  phone.pickFiles.mockReturnValueOnce(new Promise(() => {}));
+  workspace().filePicker.pickFiles('camera', [], { type: 'photos', fields });
+  await account.stop();
+
+  const bytes = readFileSync('test/support/red.heic');
+  phone.takePendingFiles.mockResolvedValueOnce([{ name: 'fuses.heic', bytes, size: bytes.length }]);
+  account = createAccount(phone);
+  await account.start();
+  await waitUntil(() => selectRecords(state(), 'photos').length > 0);
+  expect(selectAlbum(state(), stay.apartment.id, 'team')).toMatchObject([{ fileName: 'fuses.jpg' }]);
+});
+
 describe('a task of a stay that ended long ago, after a restart', () => {
   const PAST_DUE_AT = '2020-01-05T11:00:00Z';
 

@@ -18,7 +18,7 @@ const DECODER_POOL_OPTIONS = {
 const PDF_PAGES_MODULE = new URL('./pdf-pages.js', import.meta.url).href;
 const PDF_TIMEOUT_MS = 15_000;
 
-/** Files on disk. Each `storagePath` is a folder under `mediaDir`, with a file for each size. */
+/** Files on disk. Each `storagePath` is a directory under `mediaDir`, with a file for each size. */
 export function createFiles({ mediaDir }) {
   const getDirectory = (storagePath) => resolve(mediaDir, storagePath);
   const getUploadPath = (storagePath) => join(getDirectory(storagePath), 'upload');
@@ -37,7 +37,7 @@ export function createFiles({ mediaDir }) {
       await pipeline(stream, createWriteStream(getUploadPath(storagePath)));
     },
 
-    /** Turns what was received into its stored sizes. Gives its facts, or `{ fault }` when it is no good. */
+    /** Converts the received file to its stored sizes. Returns its metadata, or `{ fault }` when it is invalid. */
     prepare: (storagePath, types) =>
       decoders.run({ uploadPath: getUploadPath(storagePath), directory: getDirectory(storagePath), types }),
 

@@ -8,8 +8,8 @@ const MAPS_LINKS = [
 ];
 
 /**
- * Who is reading. Their `language` is the one picked on the page, else the guest's, else the browser's. A host
- * may have written in one that the page has no `words` for, and those then stay English.
+ * The reader's `language` is the one picked on the page, else the guest's, else the browser's. For a listing
+ * language that PAGE_WORDS lacks, the page's own `words` stay English.
  */
 export function getReader({ query, headers }, { apartment, guestLanguage } = {}) {
   const written = apartment

@@ -10,7 +10,7 @@ import { notFound } from '../../core/refusals.js';
 /** The query of a route that serves a file. */
 const sizeQuery = z.object({ size: oneOf(Object.keys(IMAGE_SIZES)).default('full') });
 
-/** Answers with a record's file. Who may see it, and for how long they may keep it, is the caller's to say. */
+/** Sends a record's file. The caller checks access and sets the cache headers. */
 export async function sendFile(reply, files, { storagePath, mimeType }, size = 'full') {
   const { stream, length } = await files
     .read(storagePath, mimeType === PDF ? 'full' : size)

@@ -50,8 +50,8 @@ async function* limitStream(stream) {
 }
 
 /**
- * Stores a stream as a new file, and then runs `work(prepare)` to make and give its record. `await prepare(name, types)`
- * judges the file and gives the fields of `holds_file`. If anything fails, nothing is left on disk.
+ * Stores `stream` as a new file, and returns the record that `work(prepare)` creates. `await prepare(name, types)`
+ * validates the file and returns the fields of `holds_file`. If anything fails, nothing is left on disk.
  */
 export async function storeFile({ store, adapters: { files }, log }, actor, stream, work) {
   const storagePath = `${actor.workspaceId}/${randomUUID()}`;
@@ -71,11 +71,11 @@ export async function storeFile({ store, adapters: { files }, log }, actor, stre
   try {
     await files.receive(storagePath, limitStream(stream));
     const record = await work(prepare);
-    // A repeat is answered with the first try's record, which has its own file.
+    // A repeated request returns the first attempt's record, which has its own file.
     if (record.storagePath !== storagePath) await files.remove(storagePath);
     return record;
   } catch (error) {
-    // A commit whose answer was lost may have made the record. Then the booked job knows best.
+    // A commit whose response was lost may have created the record. If not, the enqueued job removes the file.
     if (!mayHaveRecord || refusalFor(error)) await files.remove(storagePath);
     if (!['ENOSPC', 'EDQUOT'].includes(error.code)) throw error;
     log.error('MEDIA_DIR is full');

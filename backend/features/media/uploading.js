@@ -65,7 +65,7 @@ export async function registerUploadRoute(app, context, kinds) {
       reply.code(201);
       return record;
     } finally {
-      // A sender hears the answer only once the rest of its request has been taken.
+      // A client reads the response only after the rest of its request has been consumed.
       request.raw.unpipe().resume();
     }
   });

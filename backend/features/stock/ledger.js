@@ -12,7 +12,7 @@ export async function resolveRecord(tx, type, id) {
   return (await tx.find(type, id)) ?? (await tx.select(type, `merged <> '{}' and merged ? $1`, [id]))[0];
 }
 
-/** All that a write can reach: the stock and unfinished shopping of the apartments that it names. */
+/** Loads what a write can affect: the stock and unfinished shopping items of the apartments that it names. */
 export async function loadLedger(tx, type, target, { apartmentId, stockItemId, partId, seen }) {
   const [stockItem, part] = await Promise.all([
     resolveRecord(tx, stockItems, stockItemId),
@@ -56,7 +56,7 @@ export async function saveLedger(tx, ledger) {
     }
   }
 
-  // A suggestion makes way before the next one opens, and a stock item outlasts the links to it.
+  // The constraints need this order: a suggestion closes before the next opens, and a stock item is deleted last.
   const isOpenSuggestion = (item) => Boolean(item?.suggested && !item.done);
   await saveChanges(stockItems, Boolean);
   await saveChanges(shoppingItems, (item) => !isOpenSuggestion(item));

@@ -5,7 +5,7 @@ import { SupplyError } from '#domain/rules/supplies/ledger.js';
 import { conflict, notFound } from '../../core/refusals.js';
 import { loadLedger, resolveRecord, saveLedger } from './ledger.js';
 
-/** The part of an edit that no later one has overtaken. */
+/** The fields of an edit that no later edit has superseded. */
 async function keepLatestFields(tx, type, id, values, changedAt) {
   const [row] = await tx.query(`select edit_times from ${type.table} where id = $1`, [id]);
   const { seen, seenDelivered, ...fields } = values;
@@ -15,12 +15,12 @@ async function keepLatestFields(tx, type, id, values, changedAt) {
 }
 
 /**
- * Runs a write to the stock or the list through the rules that devices use too. Answers with the record, and in
- * `effects` all that changed with it, so that a device can swap its own working for the result in one step.
+ * Applies a stock or shopping write by the rules that devices also use. Returns the record, with every changed
+ * record in `effects`, so that a device replaces its optimistic state in one step.
  */
 export async function writeSupplies(tx, type, { verb, id, values = {}, changedAt = tx.now, answerId = id }) {
   const target = await resolveRecord(tx, type, id);
-  // An edit to a share of a merged item competes with nobody's.
+  // An edit to one share of a merged item cannot conflict with another edit.
   const competes = verb === 'edit' && target && (target.id === id || type === stockItems);
   const latest = competes ? await keepLatestFields(tx, type, target.id, values, changedAt) : values;
   const ledger = await loadLedger(tx, type, target, values);
@@ -36,7 +36,7 @@ export async function writeSupplies(tx, type, { verb, id, values = {}, changedAt
   return { ...((await tx.find(type, answer.id)) ?? answer), effects };
 }
 
-/** The verbs of `recordRoutes`, for either type. */
+/** The handlers of `recordRoutes`, for either type. */
 export const createSupplyHandlers = (type) => ({
   create: (tx, { id, ...values }) => writeSupplies(tx, type, { verb: 'create', id, values }),
   edit: (tx, id, values, { changedAt }) => writeSupplies(tx, type, { verb: 'edit', id, values, changedAt }),

@@ -53,7 +53,7 @@ function parseName(name) {
 /** The catalogue's supply of that name, in any of its languages. */
 export const findSupply = (name) => parseName(name).supply;
 
-/** The same for all names of one thing. */
+/** A key that all names of one supply share. */
 export const getNameKey = (name) => parseName(name).key;
 
 export const getSortKey = (name) => parseName(name).folded;
@@ -98,7 +98,7 @@ const STANDARD_KIT = [
   ['lightBulbs', 2],
 ];
 
-/** What most apartments keep, as a start for a new one's stock. */
+/** The usual supplies, as the initial stock of an apartment. */
 export const getStandardKit = (language) =>
   STANDARD_KIT.map(([id, minimum, unit = '']) => ({
     name: getCatalogueName(id, language),

@@ -4,8 +4,8 @@ import { CATALOGUE, translateSupplyName, getNameKey, getSortKey, findSupply } fr
 const MAX_COMPLETIONS = 4;
 
 /**
- * Names for what was typed, in the reader's language: those that start with it, then those with a word that does,
- * then those that match in another language. `knownNames` ones, from stock and past purchases, precede the catalogue's.
+ * Names for `query` in `language`: prefix matches, then word matches, then matches in another language.
+ * `knownNames`, from stock and past purchases, precede the catalogue's.
  */
 export function getCompletions(query, knownNames, language) {
   const words = foldText(query).split(/[ -]/).filter(Boolean);

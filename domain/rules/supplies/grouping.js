@@ -33,7 +33,7 @@ const createApartmentComparator = (apartmentNames) => (a, b) =>
   !a.apartmentId - !b.apartmentId ||
   compareText(apartmentNames[a.apartmentId] ?? '', apartmentNames[b.apartmentId] ?? '');
 
-/** One thing to pick off a shelf: the open `items` for it, and their total. */
+/** One row of the list: the open `items` of one supply, and their total. */
 const createLine = (id, items) => ({
   id,
   items,
@@ -81,7 +81,7 @@ export const groupLinesByApartment = (items, { language, apartmentNames }) =>
     ),
   }));
 
-/** What stays under Bought, newest first: all that has yet to be put in stock, and the last day's other purchases. */
+/** The Bought section, newest first: purchases not yet stocked, and others within RECENT_PURCHASE_MS. */
 export function getRecentPurchases(items, now) {
   const since = new Date(now - RECENT_PURCHASE_MS).toISOString();
   const isRecent = ({ done, cleared, doneAt, updatedAt, stocked, waiting }) =>

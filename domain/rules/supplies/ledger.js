@@ -1,6 +1,6 @@
 import { ascending } from '../order.js';
 
-/** A write that the rules turn down: `kind` is missing or conflict. It is thrown before anything changes. */
+/** A write that the rules refuse. `kind` is 'missing' or 'conflict'. It is thrown before any change. */
 export class SupplyError extends Error {
   constructor(kind, message) {
     super(message);
@@ -19,7 +19,7 @@ export function indexRecords(records) {
   return index;
 }
 
-/** One type's records, which stay as they are, under the `changes` made since: a record by id, or null. */
+/** An index of one type's records, which is never mutated, overlaid by `changes`: a record by id, or null. */
 function createOverlay({ byId, byMergedId, byApartment }) {
   const changes = new Map();
   const get = (id) => (changes.has(id) ? changes.get(id) : byId.get(id)) ?? undefined;
@@ -46,7 +46,7 @@ function createOverlay({ byId, byMergedId, byApartment }) {
   };
 }
 
-/** The stock and the shopping list that writes are worked out on, from an `indexRecords` of each. */
+/** The stock and the shopping list that writes are applied to, from an `indexRecords` of each. */
 export const openLedger = (stock, shopping) => ({
   stockItems: createOverlay(stock),
   shoppingItems: createOverlay(shopping),

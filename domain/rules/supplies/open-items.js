@@ -9,7 +9,7 @@ export const createItem = (values, { memberId, at }) => ({
   ...values,
 });
 
-/** The item, tied to its apartment's stock of the same name if there is any. */
+/** `item`, linked to its apartment's stock item of the same name if there is one. */
 export function linkToStock(ledger, item) {
   const [stock] = ledger.stockItems.filterByApartment(item.apartmentId, (other) => isSameSupply(other, item));
   return {
@@ -25,8 +25,8 @@ const canMerge = (a, b) =>
   (a.suggested && b.suggested && Boolean(a.stockItemId) && a.stockItemId === b.stockItemId);
 
 /**
- * Puts an item on the open list. Where the same thing is open for that apartment already, that one is raised, and
- * remembers in `merged` what share this id brought: a device may still hold edits addressed to it.
+ * Stores an open item. If the same supply is already open for that apartment, the two are merged, and `merged`
+ * records the quantity that this id contributed: a device may still hold edits addressed to it.
  */
 export function putOpenItem({ shoppingItems: list }, item) {
   const [duplicate] = list.filterByApartment(

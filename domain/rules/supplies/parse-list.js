@@ -17,8 +17,11 @@ const RULE = /^[-–—_=*|:,;\s]+$/;
 // What a chat app puts before each copied message: "[09/01, 10:12] Inês: ".
 const CHAT_PREFIX = /^\[[^\]]*\d:\d\d[^\]]*\] [^:]+: /;
 const EMPHASIS = /(^|\s)(\*\*?|__?)(\p{L}[^*_]*)\2/gu;
-// A spreadsheet's column headings and sum row, in the interface's languages.
-const TABLE_LABEL = /^(?:totale?|summe|qty|quantity|amount|cantidad|quantit[eéaà]|quantidade|menge|anzahl)$/i;
+// A spreadsheet's column headings, sum row and usual titles, in the interface's languages.
+const QUANTITY_HEADING = /^(?:qty|quantity|amount|cantidad|quantit[eéaà]|quantidade|menge|anzahl)$/i;
+const TOTAL_LABEL = /^(?:totale?|summe)$/i;
+const LIST_TITLE =
+  /^(?:shopping list|lista de(?: la)? compras?|lista della spesa|liste de courses|einkaufsliste)\b[^:,]*,*$/i;
 const BULLET = /^(?:[-–—](?!\d)|[*•·◦▪☐□]|\[ ?\]|\d+[.)](?=\s))\s*/;
 const SEPARATOR = /[;|\t、،]|,(?!\d)|(?<!\d),/;
 const AMOUNT_ONLY = createAmountPattern(String.raw`[x×]? ?#(?: ?[x×]| (\S+))?`);
@@ -74,9 +77,8 @@ function isAmount(cell) {
   return Boolean(matched) && (!unit || Boolean(findUnitId(unit)));
 }
 
-/** A line's items. Commas part them, but a spreadsheet's cell with only an amount or a unit joins its name. */
-function parseLine(line) {
-  const cells = line
+const splitCells = (line) =>
+  line
     .replace(CHAT_PREFIX, '')
     .replace(EMPHASIS, '$1$3')
     .replace(BULLET, '')
@@ -89,7 +91,13 @@ function parseLine(line) {
         .replace(/^"(.*)"$/, '$1'),
     )
     .filter(Boolean);
-  if (cells.length > 1 && cells.some((cell) => TABLE_LABEL.test(cell))) return [];
+
+const isTableRowWith = (label, cells) => cells.length > 1 && cells.some((cell) => label.test(cell));
+
+/** A line's items. Commas separate them, but a spreadsheet cell with only an amount or a unit joins its name. */
+function parseLine(line) {
+  const cells = splitCells(line);
+  if (isTableRowWith(QUANTITY_HEADING, cells) || isTableRowWith(TOTAL_LABEL, cells)) return [];
   const hasEmptyCell = /([,;\t])\1/.test(line);
   const items = [];
   for (const cell of cells) {
@@ -105,7 +113,15 @@ function parseLine(line) {
   return items;
 }
 
-/** What was typed or pasted, as `{ items }`, or the first `{ fault }` and the `line` that has it. */
+const isRecognizedItem = ({ name, quantity }) => Boolean(quantity || findSupply(name));
+
+/** Drops the title rows above a table's column headings: those with no quantity and no catalogue name. */
+function dropTableTitle(lines) {
+  const headingIndex = lines.findIndex((line) => isTableRowWith(QUANTITY_HEADING, splitCells(line)));
+  return lines.filter((line, index) => index > headingIndex || parseLine(line).some(isRecognizedItem));
+}
+
+/** Parses typed or pasted `text`. Returns `{ items }`, or the first `{ fault }` with the `line` that has it. */
 export function parseShoppingList(text) {
   const lines = text
     .normalize()
@@ -113,11 +129,11 @@ export function parseShoppingList(text) {
     .replace(/[\u200b\ufeff]/g, '')
     .split(/[\r\n\u2028]+/)
     .map((line) => line.trim())
-    .filter((line) => line && ![HEADING, TICKED, RULE].some((skipped) => skipped.test(line)));
+    .filter((line) => line && ![HEADING, LIST_TITLE, TICKED, RULE].some((skipped) => skipped.test(line)));
+  if (lines.some((line) => line.length > MAX_LINE_LENGTH))
+    return { fault: defineText('This is too long. Put each item on a line of its own.') };
   const items = [];
-  for (const line of lines) {
-    if (line.length > MAX_LINE_LENGTH)
-      return { fault: defineText('This is too long. Put each item on a line of its own.') };
+  for (const line of dropTableTitle(lines)) {
     for (const item of parseLine(line)) {
       const { data, error } = shoppingItems.createSchema.safeParse({ quantity: 1, ...item });
       if (error) return { fault: error.issues[0].message, line };

@@ -10,7 +10,7 @@ const NOT_A_STOCK_ITEM = defineText('This is not part of an apartment’s stock.
 
 const markBought = (item, { memberId, at }) => ({ ...item, done: true, doneBy: memberId, doneAt: at });
 
-/** The item less a quantity, and no longer answering to `id`. */
+/** `item` reduced by `quantity`, and without the merged share `id`. */
 function subtractQuantity(item, quantity, id) {
   const { [id]: share, ...merged } = item.merged;
   return { ...item, quantity: item.quantity - quantity, merged, touched: true };
@@ -64,7 +64,7 @@ function refuseIfFinal(item, values) {
     throw new SupplyError('conflict', NOT_A_STOCK_ITEM);
 }
 
-/** It left the list while someone was in the shop, and they have bought it all the same. */
+/** Recreates, as bought, an item that was removed while its buyer was offline. */
 function restorePurchase(ledger, { restId, ...seen }, write) {
   const item = markBought(linkToStock(ledger, createItem({ ...seen, id: write.id }, write)), write);
   reserveSuggestionId(ledger, ledger.shoppingItems.put(item));

@@ -31,7 +31,7 @@ function setQuantity(stock, to, kind, { memberId, at }) {
   return { ...stock, quantity: to, history, updatedBy: memberId, ...countStamps };
 }
 
-/** How much was put in stock that a count's author had not seen. If they don't say, the times decide. */
+/** The delivered quantity that a count's author had not seen. Without `seenDelivered`, timestamps decide. */
 function getUnseenQuantity(stock, { values: { seenDelivered }, at }) {
   if (seenDelivered !== undefined) return Math.max(0, stock.delivered - seenDelivered);
   const later = stock.history.filter((entry) => entry.kind === 'delivery' && entry.at > at);
@@ -44,7 +44,7 @@ const findDuplicate = (ledger, { id, apartmentId, name }) =>
     (other) => other.id !== id && getNameKey(other.name) === getNameKey(name),
   )[0];
 
-/** What is listed for a stock item takes its name and unit, and what is open under that name is tied to it. */
+/** Links open items of the same name to `stock`, and gives all linked items its name and unit. */
 function relinkShoppingItems(ledger, stock) {
   const { id: stockItemId, name, unit } = stock;
   const unlinkedItems = ledger.shoppingItems.filterByApartment(
@@ -79,7 +79,7 @@ function addStock(ledger, write) {
   const { assumed, ...values } = write.values;
   const newStock = { ...stockItems.defaults, ...values, id, createdAt: at, updatedBy: memberId };
 
-  // Two people set up the same shelf, each without seeing the other's.
+  // Two devices created the same stock item concurrently.
   const duplicate = findDuplicate(ledger, newStock);
   if (duplicate) {
     ledger.stockItems.put({ ...duplicate, merged: { ...duplicate.merged, [id]: newStock.quantity } });
@@ -102,7 +102,7 @@ function removeStock(ledger, { id }) {
   ledger.stockItems.drop(stock);
 }
 
-/** Adds a purchase to its shelf. If that is still low, the rest is suggested. */
+/** Adds a purchase to its stock item. If that is still low, the remainder is suggested. */
 export function deliverPurchase(ledger, item, write) {
   const before = ledger.stockItems.get(item.stockItemId);
   ledger.shoppingItems.put({ ...item, stocked: true });

@@ -1,8 +1,8 @@
 import { isLow, isOnItsWay, getRefillQuantity } from './levels.js';
 import { createItem } from './open-items.js';
 
-// A suggestion's id follows from its stock item's and from how many that has had. So a device can tick one that it
-// worked out offline, and the server knows which is meant.
+// A suggestion's id is derived from its stock item's id and `suggestionCount`, so a device that computes one
+// offline and the server arrive at the same id.
 const ID_PREFIX_LENGTH = 8;
 const parseIdPrefix = (id) => parseInt(id.slice(0, ID_PREFIX_LENGTH), 16);
 const getSuggestionId = (stockId, number) =>
@@ -18,7 +18,7 @@ export function reserveSuggestionId({ stockItems }, item) {
   if (number > stock?.suggestionCount) stockItems.put({ ...stock, suggestionCount: number });
 }
 
-/** What is open or on its way for a stock item. */
+/** The shopping items of `stock` that are open, or bought and not yet stocked. */
 export const getPendingItems = (ledger, stock) =>
   ledger.shoppingItems.filterByApartment(
     stock.apartmentId,
@@ -52,7 +52,7 @@ export function updateSuggestions(ledger, before, stock, write) {
   if (!before || !isLow(before) || stock.minimum > before.minimum) suggestRefill(ledger, stock, write);
 }
 
-/** A count that recovers has the bought suggestion in it, which must not be added on top. */
+/** A count that rises to the minimum includes the bought suggestion, which must not be added again. */
 export function markStockedIfRecovered(ledger, before, stock) {
   if (!isLow(before) || isLow(stock) || stock.quantity <= before.quantity) return;
   for (const item of getPendingItems(ledger, stock)) {

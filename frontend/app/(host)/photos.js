@@ -11,7 +11,7 @@ import CaptionSheet from '@/components/photos/CaptionSheet';
 import PhotoGrid from '@/components/photos/PhotoGrid';
 import PhotoMenu from '@/components/photos/PhotoMenu';
 import PhotoViewer from '@/components/photos/PhotoViewer';
-import { useAddPhotos } from '@/components/photos/useAddPhotos';
+import { useApartmentPhotos } from '@/components/photos/useApartmentPhotos';
 import { usePhotoWrites } from '@/components/photos/usePhotoWrites';
 import SyncNotice from '@/components/sync/SyncNotice';
 import { EmptyState, Header, IconButton, Screen, Stack, Text } from '@/components/ui';
@@ -24,17 +24,19 @@ import { dotted } from '@/locales/format';
 import styles from '@/styles/host/photos.styles';
 import { SPACE } from '@/styles/theme';
 
-const LIFTED = { opacity: 1 };
+// By default the list makes the dragged row translucent.
+const DRAGGED_ROW_STYLE = { opacity: 1 };
 
 export default function PhotosScreen({ route: { params } }) {
   const back = useBack();
   const insets = useSafeAreaInsets();
   const apartment = useRecord('apartments', params.id);
-  const { photos, waiting, refused, room, add, title, choose, sheet } = useAddPhotos(params.id, 'gallery');
-  const { move } = usePhotoWrites(photos);
+  const gallery = useApartmentPhotos(params.id, 'gallery');
+  const { photos, pendingUploads, refusedUploads, addLabel, openPicker } = gallery;
+  const { movePhoto } = usePhotoWrites(photos);
   const [viewedId, setViewedId] = useState(null);
   const [menuId, setMenuId] = useState(null);
-  const [captioned, setCaptioned] = useState(null);
+  const [editedPhoto, setEditedPhoto] = useState(null);
   const [hasDragged, setHasDragged] = useState(false);
   const onDragStart = () => {
     'worklet';
@@ -44,7 +46,7 @@ export default function PhotosScreen({ route: { params } }) {
   const [dragGesture] = useState(() => Gesture.Pan().activeOffsetX([-20, 20]).activeOffsetY([0, 0]));
   if (!apartment) return <Missing title={t('Photos')} />;
 
-  const isEmpty = photos.length + waiting.length === 0;
+  const isEmpty = gallery.photoCount === 0;
   const header = (
     <Header
       title={t('Photos')}
@@ -53,16 +55,16 @@ export default function PhotosScreen({ route: { params } }) {
         apartment.name,
       )}
       onBack={back}
-      actions={!isEmpty && room > 0 && <IconButton icon="add" label={title} onPress={choose} />}
+      actions={!isEmpty && !gallery.isFull && <IconButton icon="add" label={addLabel} onPress={openPicker} />}
     />
   );
   const notices = (
     <Stack pad="lg" style={styles.notices}>
       <SyncNotice />
-      {refused.map((upload) => (
+      {refusedUploads.map((upload) => (
         <RefusedUpload key={upload.id} upload={upload} />
       ))}
-      {waiting.length > 0 && <PhotoGrid uploads={waiting} />}
+      {pendingUploads.length > 0 && <PhotoGrid uploads={pendingUploads} />}
       {photos.length > 1 && (
         <Text variant="detail">{t('Drag a handle to change the order that guests see.')}</Text>
       )}
@@ -71,7 +73,7 @@ export default function PhotosScreen({ route: { params } }) {
           icon="images-outline"
           title={t('No photos yet')}
           body={t('Show each room in daylight. The first photo becomes the cover.')}
-          action={{ label: title, icon: 'camera-outline', onPress: choose }}
+          action={{ label: addLabel, icon: 'camera-outline', onPress: openPicker }}
         />
       )}
     </Stack>
@@ -79,7 +81,7 @@ export default function PhotosScreen({ route: { params } }) {
 
   return (
     <Screen scroll={false} header={header}>
-      <DropZone label={title} onFiles={add} style={styles.fill}>
+      <DropZone label={addLabel} onFiles={gallery.addFiles} style={styles.fill}>
         {/* Outside the list: a browser doesn't re-measure rows that a header shifts, and drags use their offsets. */}
         <ScrollView style={!isEmpty && styles.noticeArea}>{notices}</ScrollView>
         <ReorderableList
@@ -91,24 +93,24 @@ export default function PhotosScreen({ route: { params } }) {
               photo={item}
               index={index}
               onView={setViewedId}
-              onCaption={setCaptioned}
+              onCaption={setEditedPhoto}
               onMenu={setMenuId}
             />
           )}
-          onReorder={({ from, to }) => move(from, to)}
+          onReorder={({ from, to }) => movePhoto(from, to)}
           panGesture={dragGesture}
-          cellAnimations={LIFTED}
+          cellAnimations={DRAGGED_ROW_STYLE}
           shouldUpdateActiveItem
           onDragStart={onDragStart}
-          // Each row that is drawn fetches its thumbnail, but a dragged one must stay drawn however far it goes.
+          // Each mounted row fetches its thumbnail, but a dragged row must stay mounted at any distance.
           initialNumToRender={5}
           windowSize={hasDragged ? GALLERY_LIMIT : 2}
           contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.xl }}
         />
       </DropZone>
-      {sheet}
+      {gallery.pickerSheet}
       <PhotoMenu photos={photos} id={menuId} onClose={() => setMenuId(null)} />
-      {captioned && <CaptionSheet photo={captioned} onClose={() => setCaptioned(null)} />}
+      {editedPhoto && <CaptionSheet photo={editedPhoto} onClose={() => setEditedPhoto(null)} />}
       {viewedId && <PhotoViewer photos={photos} startId={viewedId} onClose={() => setViewedId(null)} />}
     </Screen>
   );

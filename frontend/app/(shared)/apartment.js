@@ -15,20 +15,18 @@ import { Chip, ChipRow, Notice } from '@/components/ui';
 import { useRecord, useRights } from '@/hooks/useRecords';
 import { defineText, t } from '@/locales';
 
-const StockPanel = ({ apartment }) => <StockSummary apartmentId={apartment.id} />;
-
 const PANELS = [
   { tab: 'listing', label: defineText('Listing'), Panel: ListingPanel },
   { tab: 'access', label: defineText('Access'), Panel: AccessPanel },
-  { tab: 'stock', label: defineText('Stock'), Panel: StockPanel },
-  { tab: 'bookings', label: defineText('Bookings'), Panel: StaysPanel, needs: 'stays' },
-  { tab: 'cleaning', label: defineText('Cleaning'), Panel: CleaningPanel, needs: 'host' },
+  { tab: 'stock', label: defineText('Stock'), Panel: StockSummary },
+  { tab: 'bookings', label: defineText('Bookings'), Panel: StaysPanel, requiredRight: 'stays' },
+  { tab: 'cleaning', label: defineText('Cleaning'), Panel: CleaningPanel, requiredRight: 'host' },
 ];
 
-/** Draws a panel a moment after the tap that asked for it has been answered. */
-function Deferred({ panel, apartment }) {
-  const drawn = useDeferredValue(panel, null);
-  return drawn && <drawn.Panel apartment={apartment} />;
+/** A tapped chip is painted before its panel renders. */
+function DeferredPanel({ panel, apartment }) {
+  const { Panel } = useDeferredValue(panel);
+  return <Panel apartment={apartment} />;
 }
 
 function ArchivedNotice({ apartment }) {
@@ -43,14 +41,14 @@ function ArchivedNotice({ apartment }) {
 
 export default function ApartmentScreen({ navigation, route }) {
   const rights = useRights();
-  // A provider comes here to get in.
+  // Providers mostly open an apartment for its access details.
   const defaultTab = rights.host ? 'listing' : 'access';
   const { id, tab: requestedTab = defaultTab } = route.params;
   const apartment = useRecord('apartments', id);
   if (!apartment) return <Missing title={t('Apartment')} />;
 
-  const panels = PANELS.filter(({ needs }) => !needs || rights[needs]);
-  const shown = panels.find(({ tab }) => tab === requestedTab) ?? panels[0];
+  const panels = PANELS.filter(({ requiredRight }) => !requiredRight || rights[requiredRight]);
+  const activePanel = panels.find(({ tab }) => tab === requestedTab) ?? panels[0];
 
   return (
     <CoverScreen
@@ -72,12 +70,12 @@ export default function ApartmentScreen({ navigation, route }) {
           <Chip
             key={tab}
             label={t(label)}
-            selected={tab === shown.tab}
+            selected={tab === activePanel.tab}
             onPress={() => navigation.setParams({ tab })}
           />
         ))}
       </ChipRow>
-      <Deferred panel={shown} apartment={apartment} />
+      <DeferredPanel panel={activePanel} apartment={apartment} />
     </CoverScreen>
   );
 }

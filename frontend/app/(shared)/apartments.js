@@ -17,7 +17,7 @@ import { selectApartmentsByName, selectOccupancies } from '@/store/selectors/apa
 const TWO_COLUMNS_FROM = 600;
 
 /** Those found by name come before those found by address or licence. */
-function searchIn(apartments, search) {
+function searchApartments(apartments, search) {
   const matches = matcherFor(search);
   const found = apartments.filter(({ name, address, licenceNumber }) =>
     matches(name, address, licenceNumber),
@@ -25,20 +25,20 @@ function searchIn(apartments, search) {
   return [...new Set([...found.filter(({ name }) => matches(name)), ...found])];
 }
 
-function summaryOf(apartments, occupancies) {
-  const homes = apartments.filter(({ archived }) => !archived);
-  if (homes.length === 0) return undefined;
+function formatSummary(apartments, occupancies) {
+  const activeApartments = apartments.filter(({ archived }) => !archived);
+  if (activeApartments.length === 0) return undefined;
   return dotted(
-    t('{{count}} homes', { count: homes.length, defaultValue_one: '1 home' }),
+    t('{{count}} homes', { count: activeApartments.length, defaultValue_one: '1 home' }),
     occupancies &&
       t('{{count}} booked tonight', {
-        count: homes.filter(({ id }) => occupancies[id].bookedTonight).length,
+        count: activeApartments.filter(({ id }) => occupancies[id].bookedTonight).length,
       }),
   );
 }
 
-function NoApartments({ searching, hasArchive, add }) {
-  if (searching) {
+function NoApartments({ isSearching, hasArchive, addAction }) {
+  if (isSearching) {
     return (
       <EmptyState
         icon="search"
@@ -48,7 +48,7 @@ function NoApartments({ searching, hasArchive, add }) {
       />
     );
   }
-  const body = add
+  const body = addAction
     ? t('Its name is enough to start. Photos, door code and wifi can follow.')
     : t('The apartments that your host assigns to you will show here.');
   return (
@@ -56,7 +56,7 @@ function NoApartments({ searching, hasArchive, add }) {
       icon="home-outline"
       title={hasArchive ? t('No active apartments') : t('No apartments yet')}
       body={body}
-      action={add}
+      action={addAction}
     />
   );
 }
@@ -67,38 +67,38 @@ export default function ApartmentsScreen() {
   const refresh = useRefresh();
   const rights = useRights();
   const now = useNow();
-  const [roomy, besideDetail] = [useWide(TWO_COLUMNS_FROM), useWide()];
+  const [fitsTwoColumns, isListPane] = [useWide(TWO_COLUMNS_FROM), useWide()];
   const apartments = useSelector(selectApartmentsByName);
   // The header answers the tap on the tab, and the cards follow.
-  const ready = useDeferredValue(true, false);
+  const showsList = useDeferredValue(true, false);
   const occupancies = useSelector((state) =>
-    ready && rights.stays ? selectOccupancies(state, now) : undefined,
+    showsList && rights.stays ? selectOccupancies(state, now) : undefined,
   );
-  const list = useRef(null);
-  const [typed, setTyped] = useState('');
-  const [wantsArchive, setWantsArchive] = useState(false);
+  const listRef = useRef(null);
+  const [query, setQuery] = useState('');
+  const [showsArchive, setShowsArchive] = useState(false);
 
-  const search = useDeferredValue(typed);
-  const found = searchIn(apartments, search);
+  const search = useDeferredValue(query);
+  const found = searchApartments(apartments, search);
   const active = found.filter((apartment) => !apartment.archived);
   const archived = found.filter((apartment) => apartment.archived);
   const hasArchive = apartments.some((apartment) => apartment.archived);
-  if (wantsArchive && !hasArchive) setWantsArchive(false);
+  if (showsArchive && !hasArchive) setShowsArchive(false);
 
-  function searchFor(text) {
-    setTyped(text);
-    list.current?.scrollToTop();
+  function changeQuery(text) {
+    setQuery(text);
+    listRef.current?.scrollToTop();
   }
 
-  const add = rights.host
+  const addAction = rights.host
     ? { label: t('Add apartment'), icon: 'add', onPress: () => open('apartment-form', { next: 'listing' }) }
     : undefined;
   const header = (
-    <SectionHeader title={t('Apartments')} subtitle={summaryOf(apartments, occupancies)}>
+    <SectionHeader title={t('Apartments')} subtitle={formatSummary(apartments, occupancies)}>
       {apartments.length > 0 && (
         <Stack row gap="sm">
-          <SearchField grow label={t('Search apartments')} value={typed} onChange={searchFor} />
-          {add && <IconButton {...add} />}
+          <SearchField grow label={t('Search apartments')} value={query} onChange={changeQuery} />
+          {addAction && <IconButton {...addAction} />}
         </Stack>
       )}
       {hasArchive && (
@@ -106,31 +106,31 @@ export default function ApartmentsScreen() {
           <Chip
             label={t('Active')}
             count={active.length}
-            selected={!wantsArchive}
-            onPress={() => setWantsArchive(false)}
+            selected={!showsArchive}
+            onPress={() => setShowsArchive(false)}
           />
           <Chip
             label={t('Archived')}
             count={archived.length}
-            selected={wantsArchive}
-            onPress={() => setWantsArchive(true)}
+            selected={showsArchive}
+            onPress={() => setShowsArchive(true)}
           />
         </ChipRow>
       )}
     </SectionHeader>
   );
-  const Item = wantsArchive ? ArchivedRow : ApartmentCard;
+  const Item = showsArchive ? ArchivedRow : ApartmentCard;
 
   return (
     <Screen scroll={false} header={header}>
-      {ready && (
+      {showsList && (
         <List
-          key={wantsArchive}
-          ref={list}
-          inCard={wantsArchive}
-          numColumns={roomy && !besideDetail && !wantsArchive ? 2 : 1}
-          data={wantsArchive ? archived : active}
-          empty={<NoApartments searching={Boolean(search)} hasArchive={hasArchive} add={add} />}
+          key={showsArchive}
+          ref={listRef}
+          inCard={showsArchive}
+          numColumns={fitsTwoColumns && !isListPane && !showsArchive ? 2 : 1}
+          data={showsArchive ? archived : active}
+          empty={<NoApartments isSearching={Boolean(search)} hasArchive={hasArchive} addAction={addAction} />}
           renderItem={({ item }) => (
             <Item apartment={item} occupancy={occupancies?.[item.id]} selected={item.id === selectedId} />
           )}

@@ -26,35 +26,35 @@ function LowStockButton() {
   );
 }
 
+/** The items for `apartmentIds`, or all when that is empty. Items for the whole team always match. */
+const filterByApartments = (items, apartmentIds) =>
+  apartmentIds.length > 0
+    ? items.filter(({ apartmentId }) => !apartmentId || apartmentIds.includes(apartmentId))
+    : items;
+
 export default function ShoppingScreen() {
-  const all = useRecords('shoppingItems');
+  const allItems = useRecords('shoppingItems');
   const now = useNow();
   const [byApartment, setByApartment] = useState(false);
-  const [run, setRun] = useState([]);
-  const [addingFor, setAddingFor] = useState('');
+  const [filterIds, setFilterIds] = useState([]);
+  const [targetApartmentId, setTargetApartmentId] = useState('');
 
-  // What is for the whole team belongs to every run.
-  const items =
-    run.length > 0 ? all.filter(({ apartmentId }) => !apartmentId || run.includes(apartmentId)) : all;
-  const sections = useSections(
-    items.filter(({ done }) => !done),
-    byApartment,
-  );
-  // A tapped chip or checkbox is drawn first, and the rows move in the frame after it.
-  const listProps = useDeferredValue({
-    sections,
-    bought: getRecentPurchases(items, now),
-    byApartment,
-    isFiltered: run.length > 0,
-  });
+  // A tapped chip or checkbox is painted first, and the list is regrouped after it.
+  const deferred = useDeferredValue({ allItems, byApartment, filterIds });
+  const items = filterByApartments(deferred.allItems, deferred.filterIds);
+  const openItems = items.filter(({ done }) => !done);
+  const sections = useSections(openItems, deferred.byApartment);
 
-  function chooseRun(apartmentIds) {
-    setRun(apartmentIds);
-    setAddingFor(apartmentIds.length === 1 ? apartmentIds[0] : '');
+  function changeFilter(apartmentIds) {
+    setFilterIds(apartmentIds);
+    setTargetApartmentId(apartmentIds.length === 1 ? apartmentIds[0] : '');
   }
-  function addFor(apartmentId) {
-    setAddingFor(apartmentId);
-    if (apartmentId && run.length > 0 && !run.includes(apartmentId)) setRun([...run, apartmentId]);
+
+  /** The filter is widened to the target, or it would hide the new item. */
+  function changeTarget(apartmentId) {
+    setTargetApartmentId(apartmentId);
+    if (apartmentId && filterIds.length > 0 && !filterIds.includes(apartmentId))
+      setFilterIds([...filterIds, apartmentId]);
   }
 
   const header = (
@@ -63,12 +63,12 @@ export default function ShoppingScreen() {
       subtitle={formatTally(sections, items, now)}
       actions={<LowStockButton />}
     >
-      <AddItem apartmentId={addingFor} onApartment={addFor}>
+      <AddItem apartmentId={targetApartmentId} onApartmentChange={changeTarget}>
         <ViewChips
           byApartment={byApartment}
-          onByApartment={setByApartment}
-          run={run}
-          onRun={chooseRun}
+          onGroupingChange={setByApartment}
+          filterIds={filterIds}
+          onFilterChange={changeFilter}
           sections={sections}
         />
       </AddItem>
@@ -77,7 +77,12 @@ export default function ShoppingScreen() {
   return (
     <SplitView aside={<LowStock />}>
       <Screen scroll={false} header={header}>
-        <ShoppingList {...listProps} />
+        <ShoppingList
+          sections={sections}
+          purchases={getRecentPurchases(items, now)}
+          byApartment={deferred.byApartment}
+          isFiltered={deferred.filterIds.length > 0}
+        />
       </Screen>
     </SplitView>
   );

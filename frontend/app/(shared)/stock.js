@@ -20,19 +20,20 @@ export default function StockScreen({ route, navigation }) {
   const [{ OpenSheet, item }, setSheet] = useState({});
   if (!apartment) return <Missing title={t('Stock')} />;
 
-  const addOne = {
+  const addItemAction = {
     label: t('Add a stock item'),
     icon: 'add',
     onPress: () => setSheet({ OpenSheet: StockItemSheet }),
   };
-  const addKit = { icon: 'cube-outline', onPress: () => setSheet({ OpenSheet: StartStockSheet }) };
-  const addMore = stock.length > 0 ? { ...addKit, label: t('Add from a kit or another apartment') } : addOne;
+  const addKitAction = { icon: 'cube-outline', onPress: () => setSheet({ OpenSheet: StartStockSheet }) };
+  const footerAction =
+    stock.length > 0 ? { ...addKitAction, label: t('Add from a kit or another apartment') } : addItemAction;
   const header = (
     <Header
-      title={t('Stock')}
-      subtitle={dotted(apartment.name, stock.length > 0 && lastCount)}
+      title={dotted(t('Stock'), apartment.name)}
+      subtitle={stock.length > 0 && lastCount}
       onBack={navigation.goBack}
-      actions={<IconButton {...addOne} />}
+      actions={<IconButton {...addItemAction} />}
     >
       <SyncNotice />
     </Header>
@@ -42,10 +43,10 @@ export default function StockScreen({ route, navigation }) {
       <StockList
         apartmentId={apartmentId}
         stock={stock}
-        onEdit={(chosen) => setSheet({ OpenSheet: StockItemSheet, item: chosen })}
-        onCount={(chosen) => setSheet({ OpenSheet: CountSheet, item: chosen })}
-        empty={<NoStock action={{ ...addKit, label: t('Start from a kit') }} />}
-        footer={<Button variant="text" small {...addMore} />}
+        onEdit={(selectedItem) => setSheet({ OpenSheet: StockItemSheet, item: selectedItem })}
+        onCount={(selectedItem) => setSheet({ OpenSheet: CountSheet, item: selectedItem })}
+        empty={<NoStock action={{ ...addKitAction, label: t('Start from a kit') }} />}
+        footer={<Button variant="text" small {...footerAction} />}
       />
       {OpenSheet && (
         <OpenSheet

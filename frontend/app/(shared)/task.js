@@ -1,5 +1,5 @@
 import { useDeferredValue, useState } from 'react';
-import { getDueDate, isTaskOpen } from '#domain/rules/tasks.js';
+import { canStartTask, getDueDate, isTaskOpen } from '#domain/rules/tasks.js';
 import Missing from '@/components/navigation/Missing';
 import SharedNotes from '@/components/notes/SharedNotes';
 import SyncNotice from '@/components/sync/SyncNotice';
@@ -30,6 +30,8 @@ function TaskSections({ task, apartment }) {
   const { finishTask } = useTaskWrites(task);
   // Fixed on mount, so that the first tick does not move the checklist.
   const [showsAccessFirst] = useState(!rights.host && task.status === 'todo');
+  // The sections below the first viewport mount after the first paint.
+  const showsAllSections = useDeferredValue(true, false);
   return (
     <>
       {Boolean(task.instructions) && (
@@ -53,14 +55,18 @@ function TaskSections({ task, apartment }) {
         </Section>
       )}
       <TaskPhotos task={task} />
-      <TaskComment task={task} />
-      <TaskSupplies apartment={apartment} />
-      {rights.stays && <TaskStays task={task} />}
-      {!showsAccessFirst && <TaskAccess apartment={apartment} />}
-      {canWork && task.status === 'todo' && task.type !== 'check_in' && (
-        <Button variant="secondary" icon="checkmark" label={t('Mark done')} onPress={finishTask} />
+      {showsAllSections && (
+        <>
+          <TaskComment task={task} />
+          <TaskSupplies apartment={apartment} />
+          {rights.stays && <TaskStays task={task} />}
+          {!showsAccessFirst && <TaskAccess apartment={apartment} />}
+          {canWork && canStartTask(task) && (
+            <Button variant="secondary" icon="checkmark" label={t('Mark done')} onPress={finishTask} />
+          )}
+          {rights.host && isTaskOpen(task) && <CancelTaskButton task={task} />}
+        </>
       )}
-      {rights.host && isTaskOpen(task) && <CancelTaskButton task={task} />}
     </>
   );
 }
@@ -78,8 +84,6 @@ export default function TaskScreen({ route }) {
   const { host } = useRights();
   const open = useOpen();
   const back = useBack();
-  // The first render holds only the summary, so that the tap is answered at once.
-  const showsSections = useDeferredValue(true, false);
   if (!task) {
     const reassigned = {
       icon: 'people-outline',
@@ -112,7 +116,7 @@ export default function TaskScreen({ route }) {
       )}
       <TaskFollowUp task={task} />
       {host && <AssigneeRow task={task} />}
-      {showsSections && <TaskSections task={task} apartment={apartment} />}
+      <TaskSections task={task} apartment={apartment} />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
-import { getFirstName } from '#domain/rules/first-name.js';
 import moment from 'moment';
+import { getFirstName } from '#domain/rules/first-name.js';
 import { nativeLanguageName } from '#domain/rules/language.js';
 import { daysBetween } from '#domain/rules/stays.js';
+import { getGuestName } from '@/components/bookings/words';
 import { defineText, t } from '@/locales';
 import { dotted, formatDate, formatMoment } from '@/locales/format';
 
@@ -29,7 +30,7 @@ export const TEXT_LABELS = {
 /** "Lucía arrives 15:00", "Yuki arrives Saturday", or that nobody does. */
 export function formatNextArrival(apartment, { next, today }) {
   if (!next) return t('no arrival booked');
-  const name = getFirstName(next.guestName);
+  const name = getFirstName(getGuestName(next));
   const days = daysBetween(today, next.checkIn);
   if (days === 0) return t('{{name}} arrives {{time}}', { name, time: apartment.checkInTime });
   if (days === 1) return t('{{name}} arrives tomorrow', { name });

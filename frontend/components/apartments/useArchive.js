@@ -4,7 +4,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useOccupancy } from '@/hooks/useOccupancy';
 import { t } from '@/locales';
 
-const consequences = (count) =>
+const formatConsequences = (count) =>
   count === 0
     ? t('It moves to Archived, with its listing, photos and past bookings. You can restore it at any time.')
     : t(
@@ -24,15 +24,15 @@ export function useArchive(apartment) {
   const { id, name } = apartment;
 
   async function archive() {
-    const agreed = await confirm({
+    const isConfirmed = await confirm({
       title: t('Archive {{name}}?', { name }),
-      body: consequences(stays.length),
+      body: formatConsequences(stays.length),
       confirmLabel: t('Archive'),
       cancelLabel: t('Keep it'),
       tone: 'amber',
       icon: 'archive-outline',
     });
-    if (agreed) await attempt(writes.edit('apartments', id, { archived: true }));
+    if (isConfirmed) await attempt(writes.edit('apartments', id, { archived: true }));
   }
   const restore = () =>
     attempt(writes.edit('apartments', id, { archived: false }), t('{{name}} is restored', { name }));

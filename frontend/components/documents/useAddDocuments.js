@@ -25,10 +25,15 @@ export function useAddDocuments(bookingId) {
     setPickedFiles(files.filter((file) => !isTooLarge(file)));
   }
 
-  const picker = useFilePicker({ title: t('Add a document'), types: DOCUMENT_MIME_TYPES, onFiles: addFiles });
+  const picker = useFilePicker({
+    title: t('Add a document'),
+    types: DOCUMENT_MIME_TYPES,
+    onFiles: addFiles,
+    recoveryTarget: { type: 'documents', fields: { bookingId, kind: 'other' } },
+  });
   const sheets = (
     <>
-      {picker.sheet}
+      {picker.pickerSheet}
       <DocumentKindSheet
         open={pickedFiles.length > 0}
         subtitle={pickedFiles.map(({ name }) => name).join(', ')}
@@ -38,5 +43,5 @@ export function useAddDocuments(bookingId) {
       />
     </>
   );
-  return { pickFiles: picker.choose, addFiles, sheets };
+  return { pickFiles: picker.openPicker, addFiles, sheets };
 }

@@ -8,41 +8,41 @@ const READ = { method: 'GET' };
 const TURN_ON = { method: 'PUT', data: {} };
 
 /**
- * A record's link, which only the server holds: its `url` (null while it is off, undefined until known), the
- * `problem` with the last call, and the actions on it.
+ * A record's link, which only the server stores: its `url` (null while it is off, undefined until loaded), the
+ * last request's error as `problem`, and the actions on it.
  */
 export function useLink(type, id, { alwaysOn } = {}) {
   const { request } = useServer();
   const attempt = useAttempt();
-  const offline = useIsOffline();
+  const isOffline = useIsOffline();
   const [state, setState] = useState({});
   const path = `/${type}/${id}/link`;
 
-  const ask = useCallback(
-    (call) =>
-      request({ url: path, ...call }).then(setState, (error) => {
-        // A change that got no answer may still have been made, so the address held until now is dropped.
+  const sendRequest = useCallback(
+    (config) =>
+      request({ url: path, ...config }).then(setState, (error) => {
+        // A request without a response may still have been applied, so the previous `url` is dropped.
         setState({ problem: error.message });
         throw error;
       }),
     [request, path],
   );
-  const opening = alwaysOn ? TURN_ON : READ;
+  const initialRequest = alwaysOn ? TURN_ON : READ;
   useEffect(() => {
     // The sheet shows the `problem`.
-    if (!offline) ask(opening).catch(() => {});
-  }, [ask, opening, offline]);
+    if (!isOffline) sendRequest(initialRequest).catch(() => {});
+  }, [sendRequest, initialRequest, isOffline]);
 
-  const action = (call, doneText) => () => {
+  const createAction = (config, doneText) => () => {
     setState(({ url }) => ({ url, busy: true }));
-    return attempt(ask(call), doneText);
+    return attempt(sendRequest(config), doneText);
   };
   return {
     ...state,
-    offline,
-    reload: action(opening),
-    turnOn: action(TURN_ON),
-    replace: action({ method: 'POST', url: `${path}/replace`, data: {} }, t('Link replaced')),
-    turnOff: action({ method: 'DELETE' }, t('Link turned off')),
+    isOffline,
+    reload: createAction(initialRequest),
+    turnOn: createAction(TURN_ON),
+    replace: createAction({ method: 'POST', url: `${path}/replace`, data: {} }, t('Link replaced')),
+    turnOff: createAction({ method: 'DELETE' }, t('Link turned off')),
   };
 }

@@ -3,24 +3,25 @@ import { useToast } from '@/contexts/FeedbackContext';
 import { useWrites } from '@/contexts/WorkspaceContext';
 import { t } from '@/locales';
 
-/** The changes that can be made to one album, whose `photos` are given in order. */
+/** The writes to one album, whose `photos` are given in order. */
 export function usePhotoWrites(photos) {
   const writes = useWrites();
   const toast = useToast();
   const ids = photos.map(({ id }) => id);
-  const arrange = (id, order) => writes.act('photos', id, 'arrange', { ids: order }, { changesOthers: true });
+  const saveOrder = (id, order) =>
+    writes.act('photos', id, 'arrange', { ids: order }, { changesOthers: true });
 
   return {
-    move: (from, to) => arrange(ids[from], moveItem(ids, from, to)),
+    movePhoto: (fromIndex, toIndex) => saveOrder(ids[fromIndex], moveItem(ids, fromIndex, toIndex)),
 
-    /** Puts a photo at the end of another album, says so, and offers Undo. */
-    putIn({ id, album: before }, album, doneText) {
+    /** Appends a photo to `album`, and shows `doneText` with Undo. */
+    moveToAlbum({ id, album: previousAlbum }, album, doneText) {
       writes.edit('photos', id, { album }, { shown: { order: Number.MAX_SAFE_INTEGER } });
-      function undo() {
-        writes.edit('photos', id, { album: before });
-        if (before === 'gallery') arrange(id, ids);
+      function undoMove() {
+        writes.edit('photos', id, { album: previousAlbum });
+        if (previousAlbum === 'gallery') saveOrder(id, ids);
       }
-      toast(doneText, { action: { label: t('Undo'), onPress: undo } });
+      toast(doneText, { action: { label: t('Undo'), onPress: undoMove } });
     },
   };
 }

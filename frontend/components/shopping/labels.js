@@ -2,7 +2,7 @@ import moment from 'moment';
 import { t } from '@/locales';
 import { dotted } from '@/locales/format';
 
-/** Where an item can be for, as a picker's options. The team as a whole has the empty value. */
+/** An item's possible destinations, as picker options. The whole team has the empty value. */
 export const getDestinationOptions = (apartments) => [
   { value: '', label: t('For the team'), detail: t('Not tied to an apartment'), icon: 'people-outline' },
   ...getApartmentOptions(apartments),

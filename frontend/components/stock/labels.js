@@ -35,7 +35,7 @@ export const formatMarkedAmount = (item) => (item.unit ? formatAmount(item) : `Ã
 
 export const getDestinationName = (apartmentNames, id) => (id ? apartmentNames[id] : t('For the team'));
 
-/** Where a stock item's refill is, from `selectComing`. */
+/** The status of a stock item's `refill`, from `selectRefills`. */
 export function formatRefill(refill) {
   if (refill?.bought) return t('{{count}} on the way', { count: refill.bought });
   return refill && t('on the list');

@@ -1,4 +1,4 @@
-import { getChecklistProgress } from '#domain/rules/tasks.js';
+import { getChecklistProgress, getResumedStatus } from '#domain/rules/tasks.js';
 import { getTaskTitle } from '@/components/tasks/labels';
 import { useEditTask } from '@/components/tasks/useEditTask';
 import { useDevice } from '@/contexts/DeviceContext';
@@ -50,7 +50,7 @@ export function useTaskWrites(task) {
     });
 
   function reopenTask() {
-    editTask({ status: task.startedAt ? 'in_progress' : 'todo' });
+    editTask({ status: getResumedStatus(task) });
   }
 
   async function finishTask() {

@@ -23,7 +23,7 @@ export const getTaskTitle = (task) => task.title || getTaskTypeLabel(task.type);
 
 /** "11:00" in the apartment's time zone, whatever the device's is. */
 export const formatApartmentTime = (instant, apartment) =>
-  moment.tz(instant, apartment.timeZone).format('HH:mm');
+  moment.tz(Date.parse(instant), apartment.timeZone).format('HH:mm');
 
 /** "Yesterday", "Today" or "Tomorrow" for a plain `date` next to `today`, otherwise undefined. */
 export const getRelativeDayName = (date, today) =>

@@ -4,41 +4,43 @@ import { PDF } from '#domain/rules/files.js';
 import { ChoiceSheet } from '@/components/modals';
 import { useDevice } from '@/contexts/DeviceContext';
 import { useConfirm, useToast } from '@/contexts/FeedbackContext';
+import { useServer } from '@/contexts/WorkspaceContext';
 import { useWide } from '@/hooks/useWide';
 import { defineText, t } from '@/locales';
 
-const DENIED = {
+const DENIAL_TITLES = {
   camera: defineText('Innlet may not use your camera'),
   library: defineText('Innlet may not open your photos'),
   file: defineText('Innlet may not open your files'),
 };
 
 /**
- * Gives `choose()`, which asks where files of these `types` should come from and hands the picked ones to
- * `onFiles`, and the `sheet` to mount for that question.
+ * Returns `openPicker()`, which asks for a source and passes the picked files of these `types` to `onFiles`, and the
+ * `pickerSheet` to mount. If Android destroys the app meanwhile, the files go to `recoveryTarget` at the next start.
  */
-export function useFilePicker({ title, types, onFiles }) {
-  const [asking, setAsking] = useState(false);
-  const device = useDevice();
+export function useFilePicker({ title, types, onFiles, recoveryTarget }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const { openSettings } = useDevice();
+  const { filePicker } = useServer();
   const confirm = useConfirm();
   const toast = useToast();
-  // There, all three sources would open the same dialog.
-  const onDesktop = useWide() && Platform.OS === 'web';
+  // On a desktop, all three sources would open the same dialog.
+  const isDesktop = useWide() && Platform.OS === 'web';
 
   async function explainDenial(source) {
-    const agreed = await confirm({
-      title: t(DENIED[source]),
+    const isConfirmed = await confirm({
+      title: t(DENIAL_TITLES[source]),
       body: t('Access is turned off for Innlet on this device. Allow it in Settings, then try again.'),
       confirmLabel: t('Open Settings'),
       cancelLabel: t('Not now'),
       tone: 'amber',
       icon: 'lock-closed-outline',
     });
-    if (agreed) await device.openSettings();
+    if (isConfirmed) await openSettings();
   }
 
-  async function pick(source) {
-    const picked = await device.pickFiles(source, types).catch(() => null);
+  async function pickFrom(source) {
+    const picked = await filePicker.pickFiles(source, types, recoveryTarget).catch(() => null);
     if (!picked) toast(t('That could not be opened on this device. Try another way.'), { tone: 'red' });
     else if (picked.denied) await explainDenial(source);
     else if (picked.files.length > 0) onFiles(picked.files);
@@ -58,14 +60,14 @@ export function useFilePicker({ title, types, onFiles }) {
     },
   ];
   return {
-    choose: () => (onDesktop ? pick('file') : setAsking(true)),
-    sheet: (
+    openPicker: () => (isDesktop ? pickFrom('file') : setIsOpen(true)),
+    pickerSheet: (
       <ChoiceSheet
-        open={asking}
-        onClose={() => setAsking(false)}
+        open={isOpen}
+        onClose={() => setIsOpen(false)}
         title={title}
         options={options}
-        onChange={pick}
+        onChange={pickFrom}
       />
     ),
   };

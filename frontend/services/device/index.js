@@ -12,7 +12,7 @@ import { hapticTick } from './haptics';
 import { watchNetwork } from './network';
 import { rememberOpeningPath, setPageLanguage, warnOnClose } from './page';
 import { sharePdf } from './pdf';
-import { openSettings, pickFiles, watchDrops } from './pickers';
+import { openSettings, pickFiles, takePendingFiles, watchDrops } from './pickers';
 import { deletePickedFile, deleteTemporaryFiles, exportFile } from './private-files';
 import { claimStorage, keychain, openCacheStorage } from './storage';
 
@@ -42,6 +42,7 @@ export const createDevice = ({ apiUrl }) => ({
   hapticTick,
   openDirectory,
   pickFiles,
+  takePendingFiles,
   deletePickedFile,
   deleteTemporaryFiles,
   exportFile,

@@ -1,6 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import { Linking, Platform } from 'react-native';
 import { movePickedAssets } from './private-files';
 
@@ -12,7 +17,7 @@ const PICKERS = {
   // The system's own pickers hand over just what was chosen, and so ask for no permission.
   library: () => launchImageLibraryAsync({ allowsMultipleSelection: true, orderedSelection: true }),
   file: (types) =>
-    // Browsers on Windows and Linux know a HEIC only by its ending.
+    // Browsers on Windows and Linux know a HEIC only by its extension.
     getDocumentAsync({
       type: inBrowser ? [...types, '.heic', '.heif'] : types,
       multiple: true,
@@ -27,7 +32,7 @@ function fromPhone({ uri, name, fileName, mimeType }) {
   return { uri, name: name ?? fileName ?? copy.name, size: copy.size, mimeType: mimeType ?? copy.type };
 }
 
-/** Opens the 'camera', the photo 'library' or the 'file' picker. Gives `{ files, denied }`. */
+/** Opens the 'camera', the photo 'library' or the 'file' picker. Returns `{ files, denied }`. */
 export async function pickFiles(source, types) {
   try {
     const { assets, denied } = await PICKERS[source](types);
@@ -39,10 +44,16 @@ export async function pickFiles(source, types) {
   }
 }
 
-/** A browser asks for no permission, and has no settings to lead to. */
+/** The files that the camera or photo library returned after Android had destroyed the app. */
+export async function takePendingFiles() {
+  const result = await getPendingResultAsync();
+  return (await movePickedAssets(result?.assets ?? [])).map(fromPhone);
+}
+
+/** Only a phone calls this, since a browser's pickers need no permission. */
 export const openSettings = () => Linking.openSettings();
 
-/** Tells of files that are dragged over a view in a browser, and dropped on it. Gives the function that stops. */
+/** Reports files that are dragged over `view` in a browser, or dropped on it. Returns the unsubscribe function. */
 export function watchDrops(view, { onHover, onDrop }) {
   if (!inBrowser) return undefined;
   const stopper = new AbortController();

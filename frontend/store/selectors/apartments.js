@@ -1,8 +1,9 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { getOccupancy } from '#domain/rules/occupancy.js';
 import { ascending } from '#domain/rules/order.js';
 import { foldText } from '#domain/rules/text.js';
-import { selectRecords } from './records';
+import { selectRecordGroups, selectRecords } from './records';
+import { LAST_RESULT_ONLY } from './where';
 
 // "Flat 2" comes before "Flat 10".
 const getSortKey = (name) => foldText(name).replace(/\d+/g, (digits) => digits.padStart(8, '0'));
@@ -18,21 +19,26 @@ export const selectApartmentsByName = createSelector(
   sortByName,
 );
 
+export const selectActiveApartments = createSelector(selectApartmentsByName, (apartments) =>
+  apartments.filter(({ archived }) => !archived),
+);
+
 export const selectPropertiesByName = createSelector(
   (state) => selectRecords(state, 'externalProperties'),
   sortByName,
 );
 
-/** How each apartment stands at `now`, by id. */
+/** For `(state, now)`, each apartment's `getOccupancy`, by id. */
 export const selectOccupancies = createSelector(
   (state) => selectRecords(state, 'apartments'),
-  (state) => selectRecords(state, 'bookings'),
+  (state) => selectRecordGroups(state, 'bookings', 'apartmentId'),
   (_, now) => now,
-  (apartments, bookings, now) => {
-    const stays = {};
-    for (const booking of bookings) (stays[booking.apartmentId] ??= []).push(booking);
-    return Object.fromEntries(apartments.map((one) => [one.id, getOccupancy(one, stays[one.id] ?? [], now)]));
-  },
-  // The default would keep a result for every tick of the clock.
-  { memoize: lruMemoize, argsMemoize: lruMemoize },
+  (apartments, bookingsByApartment, now) =>
+    Object.fromEntries(
+      apartments.map((apartment) => [
+        apartment.id,
+        getOccupancy(apartment, bookingsByApartment.get(apartment.id) ?? [], now),
+      ]),
+    ),
+  LAST_RESULT_ONLY,
 );

@@ -3,33 +3,29 @@ import { getFirstName } from '#domain/rules/first-name.js';
 import { descending } from '#domain/rules/order.js';
 import { getNameKey } from '#domain/rules/supplies/catalogue.js';
 import { isLow } from '#domain/rules/supplies/levels.js';
-import { selectApartmentsByName } from './apartments';
+import { selectActiveApartments } from './apartments';
 import { selectRecords } from './records';
+import { recordsWhere } from './where';
 
 export const selectMemberNames = createSelector(
   (state) => selectRecords(state, 'members'),
   (members) => Object.fromEntries(members.map(({ id, displayName }) => [id, getFirstName(displayName)])),
 );
 
-/** The apartments that are shopped for, by name. */
-export const selectActiveApartments = createSelector(selectApartmentsByName, (apartments) =>
-  apartments.filter(({ archived }) => !archived),
-);
-
 /** `{ id, apartment, items }` for each apartment that is low on something. */
 export const selectLowStock = createSelector(
   selectActiveApartments,
-  (state) => selectRecords(state, 'stockItems'),
-  (apartments, stock) => {
+  recordsWhere('stockItems', isLow),
+  (apartments, lowItems) => {
     const groups = new Map(
       apartments.map((apartment) => [apartment.id, { id: apartment.id, apartment, items: [] }]),
     );
-    for (const item of stock) if (isLow(item)) groups.get(item.apartmentId)?.items.push(item);
+    for (const item of lowItems) groups.get(item.apartmentId)?.items.push(item);
     return [...groups.values()].filter(({ items }) => items.length > 0);
   },
 );
 
-/** By stock item, how many are `listed` and how many are `bought` and on their way. */
+/** By stock item id, the quantities that are `listed`, and `bought` but not yet stocked. */
 export const selectRefills = createSelector(
   (state) => selectRecords(state, 'shoppingItems'),
   (items) => {
@@ -67,9 +63,8 @@ export const selectKnownNames = createSelector(
 
 /** By stock item, the category that someone chose for it. */
 export const selectStockCategories = createSelector(
-  (state) => selectRecords(state, 'stockItems'),
-  (stock) =>
-    Object.fromEntries(stock.filter(({ category }) => category).map(({ id, category }) => [id, category])),
+  recordsWhere('stockItems', ({ category }) => category),
+  (stock) => Object.fromEntries(stock.map(({ id, category }) => [id, category])),
 );
 
 export const selectLowCount = (state) =>

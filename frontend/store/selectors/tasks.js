@@ -1,28 +1,18 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { ascending } from '#domain/rules/order.js';
-import { getDueDate, getReadiness, isArrivalImminent, isTaskOpen } from '#domain/rules/tasks.js';
-import { selectRecord, selectRecords, selectRecordsBy } from './records';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { getDateInZone } from '#domain/rules/stays.js';
+import { getReadiness, isArrivalImminent, isTaskOpen } from '#domain/rules/tasks.js';
+import { sortByField } from './arrays';
+import { findRecordsBy, selectPartitions, selectRecord, selectRecords, selectRecordsBy } from './records';
 import { filterByTime, LAST_RESULT_ONLY, recordsWhere, selectApartmentsById } from './where';
 
 // Every selector here includes cancelled tasks.
-
-export const selectTasksOfApartment = (state, apartmentId) =>
-  selectRecordsBy(state, 'tasks', 'apartmentId', apartmentId);
 
 /** A `memberId` of null selects the unassigned tasks. */
 export const selectTasksOfAssignee = (state, memberId) =>
   selectRecordsBy(state, 'tasks', 'assigneeId', memberId);
 
-// An edit replaces one task record, so the dates of all the others can be reused.
-const dueDateCache = new WeakMap();
-
-function getCachedDueDate(task, apartment) {
-  const cached = dueDateCache.get(task);
-  if (cached?.timeZone === apartment.timeZone) return cached.date;
-  const date = getDueDate(task, apartment);
-  dueDateCache.set(task, { timeZone: apartment.timeZone, date });
-  return date;
-}
+// Thousands of tasks share a few hundred due times.
+const getMemoizedDate = weakMapMemoize(getDateInZone);
 
 /** A Map from a plain date, in each apartment's own time zone, to that day's tasks ordered by `dueAt`. */
 export const selectTasksByDate = createSelector(
@@ -30,14 +20,13 @@ export const selectTasksByDate = createSelector(
   selectApartmentsById,
   (tasks, apartments) => {
     const tasksByDate = new Map();
-    for (const task of tasks) {
+    for (const task of sortByField(tasks, 'dueAt')) {
       const apartment = apartments.get(task.apartmentId);
       if (!apartment) continue;
-      const date = getCachedDueDate(task, apartment);
+      const date = getMemoizedDate(apartment.timeZone, task.dueAt);
       if (!tasksByDate.has(date)) tasksByDate.set(date, []);
       tasksByDate.get(date).push(task);
     }
-    for (const dayTasks of tasksByDate.values()) dayTasks.sort(ascending('dueAt'));
     return tasksByDate;
   },
 );
@@ -45,23 +34,18 @@ export const selectTasksByDate = createSelector(
 /** 'dirty', 'cleaning' or 'ready' at `instant`: now, or the instant of an arrival. */
 export function selectReadiness(state, apartmentId, instant) {
   const hasCheckedOut = (clean) => selectRecord(state, 'bookings', clean.bookingId)?.status === 'checked_out';
-  return getReadiness(selectTasksOfApartment(state, apartmentId), instant, hasCheckedOut);
+  return getReadiness(selectRecordsBy(state, 'tasks', 'apartmentId', apartmentId), instant, hasCheckedOut);
 }
 
 /** For `(state, now)`, the open cleans of apartments that are not ready although guests are due within two hours. */
 export const selectUrgentCleans = createSelector(
   filterByTime(recordsWhere('tasks', isTaskOpen), isArrivalImminent),
-  (state) => selectRecords(state, 'tasks'),
-  (cleans, tasks) => {
-    const apartmentIds = new Set(cleans.map(({ apartmentId }) => apartmentId));
-    const doneTasks = tasks.filter((task) => task.status === 'done' && apartmentIds.has(task.apartmentId));
-    return cleans.filter((clean) => {
-      const apartmentTasks = [
-        clean,
-        ...doneTasks.filter(({ apartmentId }) => apartmentId === clean.apartmentId),
-      ];
-      return getReadiness(apartmentTasks, Date.parse(clean.nextArrivalAt)) !== 'ready';
-    });
-  },
+  (state) => selectPartitions(state, 'tasks'),
+  (cleans, partitions) =>
+    cleans.filter((clean) => {
+      const apartmentTasks = findRecordsBy(partitions, 'apartmentId', clean.apartmentId);
+      const doneTasks = apartmentTasks.filter(({ status }) => status === 'done');
+      return getReadiness([clean, ...doneTasks], Date.parse(clean.nextArrivalAt)) !== 'ready';
+    }),
   LAST_RESULT_ONLY,
 );

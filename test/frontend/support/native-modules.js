@@ -42,6 +42,7 @@ export const nativeModules = {
     requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true, status: 'granted' })),
     launchCameraAsync: jest.fn(),
     launchImageLibraryAsync: jest.fn(),
+    getPendingResultAsync: jest.fn(async () => null),
   },
   ExpoDocumentPicker: { getDocumentAsync: jest.fn() },
   ExpoImageManipulator: {

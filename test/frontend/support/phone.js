@@ -70,6 +70,7 @@ export function createPhone() {
     openMaps: jest.fn(async () => true),
     openDirectory: createDirectories(() => online),
     pickFiles: jest.fn(async () => ({ files: [] })),
+    takePendingFiles: jest.fn(async () => []),
     deletePickedFile: jest.fn(),
     deleteTemporaryFiles: jest.fn(),
     exportFile: jest.fn(async () => {}),

@@ -20,7 +20,7 @@ export default function ApartmentCard({ apartment, occupancy, selected }) {
       onPress={() => open('apartment', { id: apartment.id })}
     >
       <CoverPhoto apartment={apartment} style={styles.cover} />
-      <Stack row style={styles.words}>
+      <Stack row style={styles.textColumn}>
         <Stack grow gap="xxs">
           <Text variant="subheading" lines={1}>
             {apartment.name}

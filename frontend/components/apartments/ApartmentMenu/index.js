@@ -10,9 +10,9 @@ import { useEditPart } from '../useEditPart';
 const LISTED_PARTS = ['texts', 'rooms', 'codes', 'address', 'times', 'notes', 'cleaning', 'identity'];
 
 export default function ApartmentMenu({ apartment }) {
-  const [shown, setShown] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
   const open = useOpen();
-  const edit = useEditPart(apartment);
+  const editPart = useEditPart(apartment);
   const { archive, restore } = useArchive(apartment);
 
   const actions = {
@@ -37,15 +37,15 @@ export default function ApartmentMenu({ apartment }) {
         variant="onPhoto"
         icon="create-outline"
         label={t('Edit apartment')}
-        onPress={() => setShown(true)}
+        onPress={() => setIsOpen(true)}
       />
       <ChoiceSheet
-        open={shown}
-        onClose={() => setShown(false)}
+        open={isOpen}
+        onClose={() => setIsOpen(false)}
         title={t('Edit apartment')}
         subtitle={apartment.name}
         options={options}
-        onChange={(choice) => (actions[choice] ? actions[choice]() : edit(choice))}
+        onChange={(choice) => (actions[choice] ? actions[choice]() : editPart(choice))}
       />
     </>
   );

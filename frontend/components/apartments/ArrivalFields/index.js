@@ -64,18 +64,18 @@ export function TimeFields({ form }) {
 }
 
 function InstructionFields({ form, apartment }) {
-  const typed = useWatch({ control: form.control, name: 'accessInstructions' });
-  const changed = apartment && typed !== apartment.accessInstructions;
+  const instructions = useWatch({ control: form.control, name: 'accessInstructions' });
+  const isChanged = apartment && instructions !== apartment.accessInstructions;
   return (
     <Card gap="lg">
       <FormField
         form={form}
         name="accessInstructions"
         label={t('Access instructions')}
-        hint={changed ? formatStaleTranslations(Object.keys(apartment.accessTranslations)) : undefined}
+        hint={isChanged ? formatStaleTranslations(Object.keys(apartment.accessTranslations)) : undefined}
         multiline
       />
-      {Boolean(typed) && !apartment && (
+      {Boolean(instructions) && !apartment && (
         <FormField
           form={form}
           name="accessLanguage"

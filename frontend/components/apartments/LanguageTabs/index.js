@@ -24,16 +24,18 @@ function Tab({ chosen, children, ...rest }) {
 
 /** The languages that a card's text can be read in. Those that don't fit on one line open in a sheet. */
 export default function LanguageTabs({ languages, value, onChange }) {
-  const [choosing, setChoosing] = useState(false);
-  const room = useWide(LAYOUT.threePanesFrom) ? 7 : 3;
+  const [isChoosing, setIsChoosing] = useState(false);
+  const maxTabCount = useWide(LAYOUT.threePanesFrom) ? 7 : 3;
   if (languages.length < 2) return null;
 
-  const shown =
-    languages.indexOf(value) < room ? languages.slice(0, room) : [...languages.slice(0, room - 1), value];
+  const visibleLanguages =
+    languages.indexOf(value) < maxTabCount
+      ? languages.slice(0, maxTabCount)
+      : [...languages.slice(0, maxTabCount - 1), value];
   return (
     <Stack row wrap gap="lg" rowGap="none" style={styles.tabs}>
       <Stack row wrap gap="lg" rowGap="none" role="tablist" style={styles.list}>
-        {shown.map((code) => (
+        {visibleLanguages.map((code) => (
           <Tab
             key={code}
             role="tab"
@@ -45,15 +47,15 @@ export default function LanguageTabs({ languages, value, onChange }) {
           </Tab>
         ))}
       </Stack>
-      {languages.length > room && (
-        <Tab label={t('More languages')} onPress={() => setChoosing(true)}>
-          +{languages.length - room}
+      {languages.length > maxTabCount && (
+        <Tab label={t('More languages')} onPress={() => setIsChoosing(true)}>
+          +{languages.length - maxTabCount}
         </Tab>
       )}
-      {choosing && (
+      {isChoosing && (
         <ChoiceSheet
           open
-          onClose={() => setChoosing(false)}
+          onClose={() => setIsChoosing(false)}
           icon="language"
           title={t('Read in')}
           options={languageOptions(languages).slice(0, languages.length)}

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { RECOMMENDED_PHOTO_COUNT, findListingGaps } from '#domain/rules/listing.js';
+import { getGuestName } from '@/components/bookings/words';
 import { Icon, Row, RowGroup } from '@/components/ui';
 import { useOccupancy } from '@/hooks/useOccupancy';
 import { useOpen } from '@/hooks/useOpen';
-import { usePhotos } from '@/hooks/usePhotos';
+import { useAlbum } from '@/hooks/usePhotos';
 import { defineText, t } from '@/locales';
 import { dotted, formatStayDates } from '@/locales/format';
 import { getLanguageName } from '@/locales/names';
@@ -19,26 +20,26 @@ const ESSENTIALS = {
   houseRules: { title: defineText('House rules'), icon: 'list', part: 'rules' },
 };
 
-/** What the listing still lacks, folded into one row. Each line leads to where it is mended. */
+/** What the listing still lacks, collapsed into one row. Each row opens the form that adds it. */
 export default function ListingChecklist({ apartment }) {
-  const [unfolded, setUnfolded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   const open = useOpen();
-  const edit = useEditPart(apartment);
+  const editPart = useEditPart(apartment);
   const { stays } = useOccupancy(apartment);
-  const { gallery } = usePhotos(apartment.id);
+  const gallery = useAlbum(apartment.id, 'gallery');
   const { missing, languages } = findListingGaps(apartment, { photoCount: gallery.length, stays });
 
   const rows = [
     ...missing.map((key) => {
       const { title, icon, part } = ESSENTIALS[key];
-      const onPress = () => (part ? edit(part) : open('photos', { id: apartment.id }));
+      const onPress = () => (part ? editPart(part) : open('photos', { id: apartment.id }));
       return { title: t(title, { photos: RECOMMENDED_PHOTO_COUNT }), icon, onPress };
     }),
     ...languages.map(({ language, firstStay }) => ({
       title: t('Texts in {{language}}', { language: getLanguageName(language) }),
-      detail: dotted(firstStay.guestName, formatStayDates(firstStay)),
+      detail: dotted(getGuestName(firstStay), formatStayDates(firstStay)),
       icon: 'language',
-      onPress: () => edit('texts', language),
+      onPress: () => editPart('texts', language),
     })),
   ];
   if (rows.length === 0) return null;
@@ -50,13 +51,13 @@ export default function ListingChecklist({ apartment }) {
         icon="sparkles-outline"
         tone="amber"
         title={t('{{count}} things to add', { count: rows.length, defaultValue_one: '1 thing to add' })}
-        detail={!unfolded && dotted(...rows.map(({ title }) => title))}
+        detail={!isExpanded && dotted(...rows.map(({ title }) => title))}
         chevron={false}
-        trailing={<Icon name={unfolded ? 'chevron-up' : 'chevron-down'} tone="muted" size={18} />}
-        aria-expanded={unfolded}
-        onPress={() => setUnfolded(!unfolded)}
+        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} tone="muted" size={18} />}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
       />
-      {unfolded && rows.map((row) => <Row key={row.title} tone="grey" {...row} />)}
+      {isExpanded && rows.map((row) => <Row key={row.title} tone="grey" {...row} />)}
     </RowGroup>
   );
 }

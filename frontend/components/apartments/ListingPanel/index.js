@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { listAmenities } from '#domain/rules/amenities.js';
 import CopyRow from '@/components/forms/CopyRow';
 import PhotoSection from '@/components/photos/PhotoSection';
@@ -11,19 +12,11 @@ import PartSection from '../PartSection';
 import TextSection from '../TextSection';
 import styles from './styles';
 
-export default function ListingPanel({ apartment }) {
-  const { host } = useRights();
-  const roomy = useWide(LAYOUT.threePanesFrom);
+function ListingDetails({ apartment }) {
+  const hasThreeColumns = useWide(LAYOUT.threePanesFrom);
   const amenities = listAmenities(apartment);
   return (
     <>
-      {host && <ListingChecklist apartment={apartment} />}
-      <TextSection
-        apartment={apartment}
-        part="description"
-        title={t('About')}
-        prompt={{ title: t('Describe the apartment'), detail: t('In as many languages as you like') }}
-      />
       <PhotoSection apartment={apartment} />
       <PartSection
         apartment={apartment}
@@ -35,7 +28,7 @@ export default function ListingPanel({ apartment }) {
         <Card>
           <Stack row wrap gap="none" rowGap="md">
             {amenities.map(({ key, icon, label }) => (
-              <Stack key={key} row gap="sm" style={roomy ? styles.third : styles.half}>
+              <Stack key={key} row gap="sm" style={hasThreeColumns ? styles.third : styles.half}>
                 <Icon name={`${icon}-outline`} tone="emerald" size={18} />
                 <Text grow tone="soft">
                   {t(label)}
@@ -66,6 +59,24 @@ export default function ListingPanel({ apartment }) {
           />
         </RowGroup>
       </PartSection>
+    </>
+  );
+}
+
+export default function ListingPanel({ apartment }) {
+  const { host } = useRights();
+  // The details are below the first viewport, so they mount after the first paint.
+  const showsDetails = useDeferredValue(true, false);
+  return (
+    <>
+      {host && <ListingChecklist apartment={apartment} />}
+      <TextSection
+        apartment={apartment}
+        part="description"
+        title={t('About')}
+        prompt={{ title: t('Describe the apartment'), detail: t('In as many languages as you like') }}
+      />
+      {showsDetails && <ListingDetails apartment={apartment} />}
     </>
   );
 }

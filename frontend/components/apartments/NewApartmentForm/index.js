@@ -14,7 +14,7 @@ import { t } from '@/locales';
 import { selectApartmentsByName } from '@/store/selectors/apartments';
 import { ArrivalFields } from '../ArrivalFields';
 
-const BLANK = {
+const EMPTY_VALUES = {
   name: '',
   address: '',
   addressNotes: '',
@@ -24,7 +24,7 @@ const BLANK = {
   accessInstructions: '',
 };
 
-const offeredBy = ({ timeZone, checkInTime, checkOutTime, accessLanguage = 'en' }) => ({
+const getInheritedValues = ({ timeZone, checkInTime, checkOutTime, accessLanguage = 'en' }) => ({
   timeZone,
   checkInTime,
   checkOutTime,
@@ -36,22 +36,23 @@ export default function NewApartmentForm({ original: firstOriginal, opensListing
   const navigation = useNavigation();
   const writes = useWrites();
   const workspace = useWorkspace();
-  const others = useSelector(selectApartmentsByName);
+  const existingApartments = useSelector(selectApartmentsByName);
   // One id for every try, so that saving again after a lost answer makes no second apartment.
   const [id] = useState(useDevice().newId);
   const [original, setOriginal] = useState(firstOriginal);
 
   const form = useServerForm({
     schema: apartments.createSchema,
-    initial: { ...BLANK, ...offeredBy(firstOriginal ?? workspace) },
+    initial: { ...EMPTY_VALUES, ...getInheritedValues(firstOriginal ?? workspace) },
     onSubmit: (values) =>
       writes.create('apartments', { ...(original && copyListingFields(original)), ...values, id }),
   });
 
-  function startFrom(originalId) {
-    const chosen = others.find((other) => other.id === originalId);
-    setOriginal(chosen);
-    for (const [field, value] of Object.entries(offeredBy(chosen ?? workspace))) form.setValue(field, value);
+  function selectOriginal(originalId) {
+    const selected = existingApartments.find((other) => other.id === originalId);
+    setOriginal(selected);
+    for (const [field, value] of Object.entries(getInheritedValues(selected ?? workspace)))
+      form.setValue(field, value);
   }
   function openListing() {
     const [tabs] = navigation.getState().routes;
@@ -70,7 +71,7 @@ export default function NewApartmentForm({ original: firstOriginal, opensListing
           autoCapitalize="words"
           autoFocus
         />
-        {others.length > 0 && (
+        {existingApartments.length > 0 && (
           <SelectField
             label={t('Start from')}
             icon="duplicate-outline"
@@ -83,9 +84,9 @@ export default function NewApartmentForm({ original: firstOriginal, opensListing
             value={original?.id ?? ''}
             options={[
               { value: '', label: t('An empty listing') },
-              ...others.map((other) => ({ value: other.id, label: other.name })),
+              ...existingApartments.map((other) => ({ value: other.id, label: other.name })),
             ]}
-            onChange={startFrom}
+            onChange={selectOriginal}
           />
         )}
       </Card>

@@ -8,17 +8,17 @@ const MASK = '••••••';
 
 /** A code that stays hidden until its row is tapped, and can be copied unseen. */
 export default function SecretRow({ label, value, ...rest }) {
-  const [shown, setShown] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
   return (
     <Row
-      label={shown ? `${label}: ${value}` : t('Show: {{label}}', { label })}
-      trailing={<Icon name={shown ? 'eye-off-outline' : 'eye-outline'} tone="muted" />}
+      label={isRevealed ? `${label}: ${value}` : t('Show: {{label}}', { label })}
+      trailing={<Icon name={isRevealed ? 'eye-off-outline' : 'eye-outline'} tone="muted" />}
       action={<CopyButton label={label} value={value} />}
-      onPress={() => setShown(!shown)}
+      onPress={() => setIsRevealed(!isRevealed)}
       {...rest}
     >
       <Text variant="subheading" style={styles.code}>
-        {shown ? value : MASK}
+        {isRevealed ? value : MASK}
       </Text>
       <Text variant="detail">{label}</Text>
     </Row>

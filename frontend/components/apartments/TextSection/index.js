@@ -5,23 +5,23 @@ import LanguageTabs from '../LanguageTabs';
 import { PARTS } from '../parts';
 import PartSection from '../PartSection';
 
-const LOOKS = { title: { variant: 'subheading', tone: 'text' } };
+const TEXT_STYLES = { title: { variant: 'subheading', tone: 'text' } };
 
 /** A part whose texts are per language, read one language at a time. */
 export default function TextSection({ apartment, part, ...rest }) {
-  const [wanted, setWanted] = useState();
+  const [selectedLanguage, setSelectedLanguage] = useState();
   const { texts } = PARTS[part];
   const languages = getListingLanguages(apartment, texts);
-  const language = languages.includes(wanted) ? wanted : languages[0];
+  const language = languages.includes(selectedLanguage) ? selectedLanguage : languages[0];
 
   return (
     <PartSection apartment={apartment} part={part} language={language} empty={!language} {...rest}>
       <Card>
-        <LanguageTabs languages={languages} value={language} onChange={setWanted} />
+        <LanguageTabs languages={languages} value={language} onChange={setSelectedLanguage} />
         {texts
           .filter((field) => getListingTexts(apartment, field)[language])
           .map((field) => (
-            <Text key={field} userText selectable tone="soft" {...LOOKS[field]}>
+            <Text key={field} userText selectable tone="soft" {...TEXT_STYLES[field]}>
               {getListingTexts(apartment, field)[language]}
             </Text>
           ))}

@@ -7,21 +7,21 @@ import { LAYOUT } from '@/styles/theme';
 import { formatStaleTranslations, TEXT_LABELS } from '../labels';
 import styles from './styles';
 
-export const withText = (texts, language, text) =>
+export const setText = (texts, language, text) =>
   Object.fromEntries(Object.entries({ ...texts, [language]: text }).filter(([, value]) => value));
 
-/** One text in one `language`, beside its `source`. `opened` and `saved` are the server's texts then and now. */
-export default function TranslatedField({ form, name, language, source, opened, saved }) {
+/** One text in one `language`, beside its `source`. `baseline` and `saved` are the server's texts then and now. */
+export default function TranslatedField({ form, name, language, source, baseline, saved }) {
   const {
     field: { ref, value: texts, onChange },
     fieldState: { error },
   } = useController({ control: form.control, name });
   const sideBySide = useWide(LAYOUT.threePanesFrom);
 
-  const faulty = [language, ...Object.keys(texts)].find((code) => error?.[code]);
-  const reworded = Boolean(opened[language]) && texts[language] !== opened[language];
-  const untouched = Object.keys(opened).filter((code) => texts[code] === opened[code]);
-  const overtaken = ![opened[language], texts[language]?.trim(), undefined].includes(saved[language]);
+  const invalidLanguage = [language, ...Object.keys(texts)].find((code) => error?.[code]);
+  const isReworded = Boolean(baseline[language]) && texts[language] !== baseline[language];
+  const unchangedLanguages = Object.keys(baseline).filter((code) => texts[code] === baseline[code]);
+  const hasConflict = ![baseline[language], texts[language]?.trim(), undefined].includes(saved[language]);
 
   return (
     <Labelled label={t(TEXT_LABELS[name])}>
@@ -42,12 +42,14 @@ export default function TranslatedField({ form, name, language, source, opened, 
           label={t(TEXT_LABELS[name])}
           placeholder={nativeLanguageName(language)}
           value={texts[language]}
-          error={faulty && `${nativeLanguageName(faulty)}: ${t(error[faulty].message)}`}
-          hint={reworded ? formatStaleTranslations(untouched) : undefined}
-          onChange={(text) => onChange(withText(texts, language, text))}
+          error={
+            invalidLanguage && `${nativeLanguageName(invalidLanguage)}: ${t(error[invalidLanguage].message)}`
+          }
+          hint={isReworded ? formatStaleTranslations(unchangedLanguages) : undefined}
+          onChange={(text) => onChange(setText(texts, language, text))}
         />
       </Stack>
-      {overtaken && (
+      {hasConflict && (
         <Notice tone="amber" title={t('Someone else has just saved this text as:')}>
           {saved[language]}
         </Notice>

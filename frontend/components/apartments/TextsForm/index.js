@@ -10,59 +10,61 @@ import { useWrites } from '@/contexts/WorkspaceContext';
 import { useServerForm } from '@/hooks/useServerForm';
 import { t } from '@/locales';
 import LanguageBar from './LanguageBar';
-import TranslatedField, { withText } from './TranslatedField';
+import TranslatedField, { setText } from './TranslatedField';
 
 const { title, description, houseRules, accessTranslations } = apartments.editSchema.shape;
 const schema = z.object({ title, description, houseRules, accessInstructions: accessTranslations });
 
 /** Edits a part's texts one language at a time, with another language in view to translate from. */
-export default function TextsForm({ apartment, part, language: asked = '' }) {
+export default function TextsForm({ apartment, part, language: requestedLanguage = '' }) {
   const writes = useWrites();
   const confirm = useConfirm();
   // Changes are measured against the apartment as it was opened, not against what others have saved since.
-  const [opened] = useState(apartment);
-  const written = getListingLanguages(opened, part.texts);
-  const [language, setLanguage] = useState(readLanguage(asked) ?? written[0] ?? opened.accessLanguage);
-  const [languages, setLanguages] = useState([...new Set([...getListingLanguages(opened), language])]);
-  const [source, setSource] = useState(written[0] ?? language);
+  const [baseline] = useState(apartment);
+  const usedLanguages = getListingLanguages(baseline, part.texts);
+  const [language, setLanguage] = useState(
+    readLanguage(requestedLanguage) ?? usedLanguages[0] ?? baseline.accessLanguage,
+  );
+  const [languages, setLanguages] = useState([...new Set([...getListingLanguages(baseline), language])]);
+  const [source, setSource] = useState(usedLanguages[0] ?? language);
 
   const form = useServerForm({
     schema,
-    initial: Object.fromEntries(part.texts.map((field) => [field, getListingTexts(opened, field)])),
-    onSubmit: (texts) => writes.edit('apartments', opened.id, buildTextsEdit(opened, texts)),
+    initial: Object.fromEntries(part.texts.map((field) => [field, getListingTexts(baseline, field)])),
+    onSubmit: (texts) => writes.edit('apartments', baseline.id, buildTextsEdit(baseline, texts)),
   });
 
-  function show(code) {
+  function selectLanguage(code) {
     if (!languages.includes(code)) setLanguages([...languages, code]);
     setLanguage(code);
   }
 
   const name = nativeLanguageName(language);
-  async function remove() {
-    const agreed = await confirm({
+  async function removeLanguage() {
+    const isConfirmed = await confirm({
       title: t('Remove {{name}}?', { name }),
       body: t('Its texts on this screen are deleted when you save. The other languages are kept.'),
       confirmLabel: t('Remove'),
       tone: 'red',
       icon: 'trash-outline',
     });
-    if (!agreed) return;
+    if (!isConfirmed) return;
     for (const field of part.texts) {
-      form.setValue(field, withText(form.getValues(field), language, ''), { shouldDirty: true });
+      form.setValue(field, setText(form.getValues(field), language, ''), { shouldDirty: true });
     }
-    const left = languages.filter((code) => code !== language);
-    setLanguages(left);
-    setLanguage(left[0]);
+    const remainingLanguages = languages.filter((code) => code !== language);
+    setLanguages(remainingLanguages);
+    setLanguage(remainingLanguages[0]);
   }
 
-  const inView = source !== language && languages.includes(source) ? source : '';
+  const visibleSource = source !== language && languages.includes(source) ? source : '';
   return (
     <FormScreen form={form} title={t(part.title)} subtitle={apartment.name}>
       <LanguageBar
         languages={languages}
         language={language}
-        source={inView}
-        onShow={show}
+        source={visibleSource}
+        onShow={selectLanguage}
         onSource={setSource}
       />
       {part.texts.map((field) => (
@@ -71,14 +73,14 @@ export default function TextsForm({ apartment, part, language: asked = '' }) {
             form={form}
             name={field}
             language={language}
-            source={inView}
-            opened={getListingTexts(opened, field)}
+            source={visibleSource}
+            baseline={getListingTexts(baseline, field)}
             saved={getListingTexts(apartment, field)}
           />
         </Card>
       ))}
       {languages.length > 1 && (
-        <Button variant="text" tone="red" label={t('Remove {{name}}', { name })} onPress={remove} />
+        <Button variant="text" tone="red" label={t('Remove {{name}}', { name })} onPress={removeLanguage} />
       )}
     </FormScreen>
   );

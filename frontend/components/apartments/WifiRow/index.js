@@ -22,7 +22,7 @@ function QrCode({ apartment }) {
 
 /** The network's name, with the QR code that joins it. */
 export default function WifiRow({ apartment }) {
-  const [shown, setShown] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Row
@@ -32,11 +32,11 @@ export default function WifiRow({ apartment }) {
         detail={t('Wifi name')}
         trailing={<Icon name="qr-code-outline" tone="emerald" label={t('Show the QR code')} />}
         action={<CopyButton label={t('Wifi name')} value={apartment.wifiName} />}
-        onPress={() => setShown(true)}
+        onPress={() => setIsOpen(true)}
       />
       <Sheet
-        open={shown}
-        onClose={() => setShown(false)}
+        open={isOpen}
+        onClose={() => setIsOpen(false)}
         icon="wifi"
         tone="blue"
         title={apartment.wifiName}

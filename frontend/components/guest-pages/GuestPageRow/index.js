@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { getCodeWindow } from '#domain/rules/guest-page.js';
+import { getGuestName } from '@/components/bookings/words';
 import { Sheet } from '@/components/modals';
 import { Row, RowGroup, Text } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
@@ -23,7 +24,7 @@ function StayLink({ booking, onClose }) {
       label={t('For this guest only')}
       replaceWarning={t(
         'The link that {{name}} has stops working, so send them the new one. Scheduled messages will carry it by themselves.',
-        { name: booking.guestName },
+        { name: getGuestName(booking) },
       )}
       onClose={onClose}
     />
@@ -32,25 +33,25 @@ function StayLink({ booking, onClose }) {
 
 /** For hosts: what a booking's guest page shows now, and its link. Gone once the stay is over. */
 export default function GuestPageRow({ booking, apartment }) {
-  const [open, setOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
   const stays = useRecordsBy('bookings', 'apartmentId', apartment.id);
   const codes = getCodeWindow({ booking, apartment, stays }, useNow());
   if (codes.state === 'over') return null;
 
-  const close = () => setOpen(false);
-  const look = { icon: 'phone-portrait-outline', tone: 'violet', title: t('Guest page') };
+  const close = () => setIsOpen(false);
+  const headingProps = { icon: 'phone-portrait-outline', tone: 'violet', title: t('Guest page') };
   const status = CODE_TEXTS[codes.state](codes);
   return (
     <>
       <RowGroup>
         <Row
-          {...look}
+          {...headingProps}
           detail={status}
           detailTone={codes.state === 'occupied' ? 'amber' : undefined}
-          onPress={() => setOpen(true)}
+          onPress={() => setIsOpen(true)}
         />
       </RowGroup>
-      <Sheet {...look} subtitle={status} open={open} onClose={close}>
+      <Sheet {...headingProps} subtitle={status} open={isOpen} onClose={close}>
         <Text tone="soft">
           {t(
             'Photos, address, house rules, door code and wifi, in the guest’s language. It follows changes to the booking and ends with the stay.',

@@ -6,8 +6,8 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useCopy } from '@/hooks/useCopy';
 import { t } from '@/locales';
 
-function Unknown({ link }) {
-  if (link.offline) {
+function LinkPlaceholder({ link }) {
+  if (link.isOffline) {
     return (
       <Notice tone="amber" icon="cloud-offline-outline">
         {t('You’re offline. The link shows when you reconnect.')}
@@ -29,7 +29,7 @@ export default function LinkPanel({ link, label, replaceWarning, onClose, childr
   const confirm = useConfirm();
   const copy = useCopy();
   const { url, busy } = link;
-  if (!url) return <Unknown link={link} />;
+  if (!url) return <LinkPlaceholder link={link} />;
 
   function share() {
     // On iOS a sheet would lie above the share sheet.
@@ -38,17 +38,17 @@ export default function LinkPanel({ link, label, replaceWarning, onClose, childr
   }
 
   async function replace() {
-    const agreed = await confirm({
+    const isConfirmed = await confirm({
       title: t('Replace this link?'),
       body: replaceWarning,
       confirmLabel: t('Replace'),
       tone: 'amber',
       icon: 'refresh',
     });
-    if (agreed) await link.replace();
+    if (isConfirmed) await link.replace();
   }
 
-  const main = shareText
+  const primaryAction = shareText
     ? { icon: 'share-outline', label: t('Share'), onPress: share }
     : { icon: 'copy-outline', label: t('Copy link'), onPress: () => copy(url) };
   return (
@@ -57,7 +57,7 @@ export default function LinkPanel({ link, label, replaceWarning, onClose, childr
         <CopyRow icon="link" label={label} value={url} disabled={busy} />
       </RowGroup>
       <Stack row gap="sm">
-        <Button grow disabled={busy} {...main} />
+        <Button grow disabled={busy} {...primaryAction} />
         <Button
           grow
           variant="secondary"

@@ -11,14 +11,14 @@ function ShareLink({ apartment, onClose }) {
   const confirm = useConfirm();
 
   async function turnOff() {
-    const agreed = await confirm({
+    const isConfirmed = await confirm({
       title: t('Turn off this link?'),
       body: t('It stops working for everyone who has it. Turning it on again makes a new one.'),
       confirmLabel: t('Turn off'),
       tone: 'red',
       icon: 'unlink',
     });
-    if (agreed) await link.turnOff();
+    if (isConfirmed) await link.turnOff();
   }
 
   if (link.url === null)
@@ -44,18 +44,18 @@ function ShareLink({ apartment, onClose }) {
 
 /** The button and sheet for an apartment's share link. */
 export default function ShareListing({ apartment }) {
-  const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
+  const [isOpen, setIsOpen] = useState(false);
+  const close = () => setIsOpen(false);
   return (
     <>
       <IconButton
         icon="share-outline"
         label={t('Share listing')}
         variant="onPhoto"
-        onPress={() => setOpen(true)}
+        onPress={() => setIsOpen(true)}
       />
       <Sheet
-        open={open}
+        open={isOpen}
         onClose={close}
         icon="share-outline"
         title={t('Share listing')}

@@ -35,6 +35,7 @@ export default function Composer({ thread }) {
     title: t('Attach a photo or PDF'),
     types: ATTACHMENT_TYPES,
     onFiles: files.add,
+    recoveryTarget: files.target,
   });
   const placeholder = files.content
     ? t('Add a caption…')
@@ -101,7 +102,7 @@ export default function Composer({ thread }) {
             icon="attach"
             tone="muted"
             label={t('Attach a photo or PDF')}
-            onPress={filePicker.choose}
+            onPress={filePicker.openPicker}
             style={styles.attachButton}
           />
         </DropZone>
@@ -114,7 +115,7 @@ export default function Composer({ thread }) {
       )}
       <ChannelHint composer={composer} />
 
-      {filePicker.sheet}
+      {filePicker.pickerSheet}
       <ChannelPicker
         {...sheet('channel')}
         composer={composer}

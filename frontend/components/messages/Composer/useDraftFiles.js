@@ -15,16 +15,18 @@ export function useDraftFiles(conversationId) {
   const { uploads } = useServer();
   const { waiting, refused } = useUploads('attachments', { conversationId });
   const attached = waiting.filter(({ isDraft }) => isDraft);
+  const target = {
+    type: 'attachments',
+    fields: { kind: 'attachment', conversationId },
+    options: { isDraft: true, changesOthers: true },
+  };
 
   return {
+    target,
     attached,
     refused: refused.filter(({ isDraft }) => isDraft),
     content: getLargestContent(attached),
-    add: (files) =>
-      uploads.add('attachments', { kind: 'attachment', conversationId }, files, {
-        isDraft: true,
-        changesOthers: true,
-      }),
+    add: (files) => uploads.add(target.type, target.fields, files, target.options),
 
     /** Sends each file as its own message. The first one carries `caption`. */
     send({ caption, ...fields }) {

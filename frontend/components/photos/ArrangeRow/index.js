@@ -27,12 +27,12 @@ function Handle({ number }) {
 
 /** A gallery photo in the list that is reordered by dragging. */
 export default function ArrangeRow({ photo, index, onView, onCaption, onMenu }) {
-  const lifted = useIsActive();
-  const waiting = useIsOffline() && photo.waiting;
+  const isDragged = useIsActive();
+  const isPending = useIsOffline() && photo.waiting;
   const number = index + 1;
   return (
     <View style={styles.slot}>
-      <Card flush role="listitem" tone={lifted ? 'emerald' : undefined} style={styles.card}>
+      <Card flush role="listitem" tone={isDragged ? 'emerald' : undefined} style={styles.card}>
         <Stack row gap="none">
           <Handle number={number} />
           <Tappable label={getPhotoLabel(photo, index)} onPress={() => onView(photo.id)} style={styles.thumb}>
@@ -41,7 +41,7 @@ export default function ArrangeRow({ photo, index, onView, onCaption, onMenu }) 
           <Tappable
             label={t('Caption photo {{number}}', { number })}
             onPress={() => onCaption(photo)}
-            style={styles.words}
+            style={styles.textColumn}
           >
             <Text
               variant={photo.caption ? 'strong' : 'body'}
@@ -50,7 +50,7 @@ export default function ArrangeRow({ photo, index, onView, onCaption, onMenu }) 
             >
               {photo.caption || t('Add a caption')}
             </Text>
-            {waiting ? (
+            {isPending ? (
               <Text variant="detail" tone="amber" lines={1}>
                 {t('Waiting for connection')}
               </Text>
@@ -69,7 +69,7 @@ export default function ArrangeRow({ photo, index, onView, onCaption, onMenu }) 
           />
         </Stack>
         {photo.refusal && (
-          <View style={styles.trouble}>
+          <View style={styles.refusal}>
             <StuckWrite record={photo} />
           </View>
         )}

@@ -14,6 +14,12 @@ export default StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: COLORS.inset,
   },
-  words: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', gap: SPACE.xxs, paddingLeft: SPACE.md },
-  trouble: { paddingHorizontal: SPACE.lg },
+  textColumn: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    gap: SPACE.xxs,
+    paddingLeft: SPACE.md,
+  },
+  refusal: { paddingHorizontal: SPACE.lg },
 });

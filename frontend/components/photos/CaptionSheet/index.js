@@ -20,44 +20,44 @@ const ROOMS = [
 export default function CaptionSheet({ photo, onClose }) {
   const writes = useWrites();
   const mayDiscard = useMayDiscard();
-  const [typed, setTyped] = useState(photo.caption);
-  const caption = typed.trim();
-  const changed = caption !== photo.caption;
+  const [input, setInput] = useState(photo.caption);
+  const caption = input.trim();
+  const isChanged = caption !== photo.caption;
   // Not autoFocus: a menu that closes as this opens would take the focus back.
-  const field = useRef(null);
-  useEffect(() => field.current?.focus(), []);
+  const fieldRef = useRef(null);
+  useEffect(() => fieldRef.current?.focus(), []);
 
-  function save() {
-    if (changed) writes.edit('photos', photo.id, { caption });
+  function saveCaption() {
+    if (isChanged) writes.edit('photos', photo.id, { caption });
     onClose();
   }
-  const leave = async () => (!changed || (await mayDiscard())) && onClose();
+  const closeSheet = async () => (!isChanged || (await mayDiscard())) && onClose();
 
   return (
     <Sheet
       open
       title={t('What does it show?')}
-      onClose={leave}
-      footer={<Button label={t('Save')} onPress={save} />}
+      onClose={closeSheet}
+      footer={<Button label={t('Save')} onPress={saveCaption} />}
     >
       <Stack row>
         <Photo photo={photo} style={styles.thumb} />
         <Field
           grow
           compact
-          ref={field}
+          ref={fieldRef}
           label={t('Caption')}
           placeholder={t('Caption')}
-          value={typed}
-          onChange={setTyped}
+          value={input}
+          onChange={setInput}
           maxLength={MAX_CAPTION_LENGTH}
           returnKeyType="done"
-          onSubmitEditing={save}
+          onSubmitEditing={saveCaption}
         />
       </Stack>
       <ChipRow wrap>
         {ROOMS.map((room) => (
-          <Chip key={room} label={t(room)} selected={caption === t(room)} onPress={() => setTyped(t(room))} />
+          <Chip key={room} label={t(room)} selected={caption === t(room)} onPress={() => setInput(t(room))} />
         ))}
       </ChipRow>
     </Sheet>

@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { useDeferredValue, useRef, useState } from 'react';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Pill } from '@/components/ui';
 import { useAlbum } from '@/hooks/usePhotos';
 import { t } from '@/locales';
@@ -10,14 +10,16 @@ import Photo from '../Photo';
 import PhotoViewer from '../PhotoViewer';
 import styles from './styles';
 
-/** An apartment's gallery to swipe through. A `style` replaces its shape. */
-export default function CoverGallery({ apartment, style = styles.shape }) {
+/** An apartment's gallery as swipeable pages. `style` sets its size. */
+export default function CoverGallery({ apartment, style }) {
   const gallery = useAlbum(apartment.id, 'gallery');
   const { needsArrows, onPointerMove } = useArrows();
   const pages = useRef(null);
-  const [width, setWidth] = useState(0);
+  // Exact on a phone, where the first layout then needs no second render.
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const [page, setPage] = useState(0);
   const [viewedId, setViewedId] = useState(null);
+  const hasPainted = useDeferredValue(true, false);
   if (gallery.length === 0) {
     if (viewedId) setViewedId(null);
     return <CoverPhoto apartment={apartment} style={style} />;
@@ -28,7 +30,7 @@ export default function CoverGallery({ apartment, style = styles.shape }) {
   return (
     <View
       style={[styles.frame, style]}
-      // A screen that lies under another has no width in a browser, and would lose its place.
+      // In a browser a covered screen has a width of 0, which would reset the scroll offset.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       onPointerMove={onPointerMove}
     >
@@ -41,24 +43,28 @@ export default function CoverGallery({ apartment, style = styles.shape }) {
         onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width) || 0)}
         style={styles.pages}
       >
-        {gallery.map((photo, place) => (
-          // Keyed by place: a browser would scroll after a page that moved.
-          <Pressable
-            key={place}
-            role="button"
-            aria-label={t('View full screen')}
-            aria-hidden={place !== index}
-            tabIndex={place === index ? 0 : -1}
-            onPress={() => setViewedId(photo.id)}
-            style={[styles.page, { width }]}
-          >
-            {Math.abs(place - index) <= 1 && (
-              <Photo photo={photo} size={place === index ? 'medium' : 'thumb'} />
-            )}
-          </Pressable>
-        ))}
+        {/* Keyed by index: a browser would scroll after a page that moved. */}
+        {gallery.map((photo, pageIndex) =>
+          Math.abs(pageIndex - index) > 1 ? (
+            <View key={pageIndex} style={{ width }} />
+          ) : (
+            <Pressable
+              key={pageIndex}
+              role="button"
+              aria-label={t('View full screen')}
+              aria-hidden={pageIndex !== index}
+              tabIndex={pageIndex === index ? 0 : -1}
+              onPress={() => setViewedId(photo.id)}
+              style={[styles.page, { width }]}
+            >
+              {(pageIndex === index || hasPainted) && (
+                <Photo photo={photo} size={pageIndex === index ? 'medium' : 'thumb'} />
+              )}
+            </Pressable>
+          ),
+        )}
       </ScrollView>
-      <View style={styles.foot}>
+      <View style={styles.footer}>
         {!!caption && <Pill onPhoto label={caption} style={styles.caption} />}
         <Pill onPhoto label={`${index + 1} / ${gallery.length}`} />
       </View>
@@ -66,7 +72,7 @@ export default function CoverGallery({ apartment, style = styles.shape }) {
         <Arrows
           index={index}
           count={gallery.length}
-          onShow={(place) => pages.current.scrollTo({ x: place * width })}
+          onShow={(pageIndex) => pages.current.scrollTo({ x: pageIndex * width })}
         />
       )}
       {viewedId && <PhotoViewer photos={gallery} startId={viewedId} onClose={() => setViewedId(null)} />}

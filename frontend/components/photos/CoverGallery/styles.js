@@ -3,10 +3,9 @@ import { COLORS, SPACE } from '@/styles/theme';
 
 export default StyleSheet.create({
   frame: { overflow: 'hidden', backgroundColor: COLORS.inset },
-  shape: { width: '100%', aspectRatio: 1.4 },
   pages: { position: 'absolute', inset: 0 },
   page: { height: '100%' },
-  foot: {
+  footer: {
     position: 'absolute',
     left: SPACE.huge,
     right: SPACE.md,

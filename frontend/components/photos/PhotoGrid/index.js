@@ -9,14 +9,14 @@ import Photo from '../Photo';
 import { getPhotoLabel } from '../labels';
 import styles from './styles';
 
-const FOLDED_ROWS = 2;
+const COLLAPSED_ROW_COUNT = 2;
 
 function PhotoTile({ photo, index, onPress }) {
   return (
     <Tappable label={getPhotoLabel(photo, index)} onPress={onPress} style={styles.tile}>
       <Photo photo={photo} />
       {index === 0 && photo.album === 'gallery' && <Pill onPhoto label={t('Cover')} style={styles.cover} />}
-      {photo.refusal && <Pill onPhoto tone="red" label={t('Not saved')} style={styles.trouble} />}
+      {photo.refusal && <Pill onPhoto tone="red" label={t('Not saved')} style={styles.refusal} />}
     </Tappable>
   );
 }
@@ -30,44 +30,44 @@ function MoreTile({ photo, count, onPress }) {
   );
 }
 
-/** Thumbnails, then `uploads` on their way, then the `add` action's tile. A long album starts folded. */
-export default function PhotoGrid({ photos = [], uploads, add, onOpen }) {
-  const columns = useWide(LAYOUT.threePanesFrom) ? 4 : 3;
-  const [unfolded, setUnfolded] = useState(false);
-  // Or a new photo would vanish behind the fold as it arrives.
-  if (uploads.length > 0 && !unfolded) setUnfolded(true);
+/** Thumbnails, then pending `uploads`, then the tile of `addAction`. A long album starts collapsed. */
+export default function PhotoGrid({ photos = [], uploads, addAction, onOpen }) {
+  const columnCount = useWide(LAYOUT.threePanesFrom) ? 4 : 3;
+  const [isExpanded, setIsExpanded] = useState(false);
+  // A collapsed grid would hide each new photo as its upload finishes.
+  if (uploads.length > 0 && !isExpanded) setIsExpanded(true);
 
-  const places = columns * FOLDED_ROWS - (add ? 1 : 0);
-  const shown = unfolded || photos.length <= places ? photos : photos.slice(0, places - 1);
-  const folded = photos.slice(shown.length);
-  const cell = (key, tile) => (
-    <View key={key} style={[styles.cell, columns === 4 ? styles.quarter : styles.third]}>
-      {tile}
-    </View>
-  );
+  const slotCount = columnCount * COLLAPSED_ROW_COUNT - (addAction ? 1 : 0);
+  const visiblePhotos = isExpanded || photos.length <= slotCount ? photos : photos.slice(0, slotCount - 1);
+  const hiddenPhotos = photos.slice(visiblePhotos.length);
+  const cellStyle = [styles.cell, columnCount === 4 ? styles.quarter : styles.third];
 
   return (
     <View style={styles.grid}>
-      {shown.map((photo, index) =>
-        cell(photo.id, <PhotoTile photo={photo} index={index} onPress={() => onOpen(photo.id)} />),
+      {visiblePhotos.map((photo, index) => (
+        <View key={photo.id} style={cellStyle}>
+          <PhotoTile photo={photo} index={index} onPress={() => onOpen(photo.id)} />
+        </View>
+      ))}
+      {hiddenPhotos.length > 0 && (
+        <View style={cellStyle}>
+          <MoreTile photo={hiddenPhotos[0]} count={hiddenPhotos.length} onPress={() => setIsExpanded(true)} />
+        </View>
       )}
-      {folded.length > 0 &&
-        cell('more', <MoreTile photo={folded[0]} count={folded.length} onPress={() => setUnfolded(true)} />)}
-      {uploads.map((upload) =>
-        cell(
-          upload.id,
+      {uploads.map((upload) => (
+        <View key={upload.id} style={cellStyle}>
           <View style={styles.tile}>
             <UploadPreview upload={upload} />
-          </View>,
-        ),
-      )}
-      {add &&
-        cell(
-          'add',
-          <Tappable highlight {...add} style={[styles.tile, styles.add]}>
+          </View>
+        </View>
+      ))}
+      {addAction && (
+        <View style={cellStyle}>
+          <Tappable highlight {...addAction} style={[styles.tile, styles.add]}>
             <Icon name="camera-outline" tone="emerald" size={26} />
-          </Tappable>,
-        )}
+          </Tappable>
+        </View>
+      )}
     </View>
   );
 }

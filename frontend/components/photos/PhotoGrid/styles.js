@@ -18,5 +18,5 @@ export default StyleSheet.create({
   add: { borderWidth: 1, borderStyle: 'dashed', borderColor: COLORS.accent, backgroundColor: COLORS.clear },
   dimmed: { position: 'absolute', inset: 0, opacity: 0.35 },
   cover: { position: 'absolute', top: 6, left: 6 },
-  trouble: { position: 'absolute', bottom: 6, left: 6 },
+  refusal: { position: 'absolute', bottom: 6, left: 6 },
 });

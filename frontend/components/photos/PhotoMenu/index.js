@@ -11,11 +11,13 @@ import { getPhotoLabel } from '../labels';
 function Options({ photos, index, onCaption, onClose }) {
   const photo = photos[index];
   const { host } = useRights();
-  const { move, putIn } = usePhotoWrites(photos);
+  const { movePhoto, moveToAlbum } = usePhotoWrites(photos);
   const isFull = useAlbum(photo.apartmentId, 'gallery').length >= GALLERY_LIMIT;
-  const inGallery = photo.album === 'gallery';
-  const moveTo = (place, label, icon, tone = 'blue') =>
-    inGallery && place !== index && photos[place] && { label, icon, tone, run: () => move(index, place) };
+  const isInGallery = photo.album === 'gallery';
+  const getMoveOption = (targetIndex, label, icon, tone = 'blue') =>
+    isInGallery &&
+    targetIndex !== index &&
+    photos[targetIndex] && { label, icon, tone, run: () => movePhoto(index, targetIndex) };
 
   const options = [
     {
@@ -23,30 +25,30 @@ function Options({ photos, index, onCaption, onClose }) {
       icon: 'text-outline',
       run: () => onCaption(photo),
     },
-    moveTo(0, t('Make it the cover'), 'star-outline', 'amber'),
-    moveTo(index - 1, t('Move earlier'), 'arrow-up'),
-    moveTo(index + 1, t('Move later'), 'arrow-down'),
-    inGallery && {
+    getMoveOption(0, t('Make it the cover'), 'star-outline', 'amber'),
+    getMoveOption(index - 1, t('Move earlier'), 'arrow-up'),
+    getMoveOption(index + 1, t('Move later'), 'arrow-down'),
+    isInGallery && {
       label: t('Move to team photos'),
       detail: t('Guests will no longer see it'),
       icon: 'people-outline',
       tone: 'violet',
-      run: () => putIn(photo, 'team', t('Moved to team photos')),
+      run: () => moveToAlbum(photo, 'team', t('Moved to team photos')),
     },
     host &&
-      !inGallery && {
+      !isInGallery && {
         label: t('Move to the gallery'),
         detail: isFull ? t(GALLERY_FULL) : t('Guests will see it'),
         disabled: isFull,
         icon: 'images-outline',
         tone: 'violet',
-        run: () => putIn(photo, 'gallery', t('Moved to the gallery')),
+        run: () => moveToAlbum(photo, 'gallery', t('Moved to the gallery')),
       },
     {
       label: t('Delete'),
       icon: 'trash-outline',
       tone: 'red',
-      run: () => putIn(photo, 'bin', t('Photo deleted')),
+      run: () => moveToAlbum(photo, 'bin', t('Photo deleted')),
     },
   ].filter(Boolean);
 
@@ -61,10 +63,10 @@ function Options({ photos, index, onCaption, onClose }) {
   );
 }
 
-/** What can be done with the one of `photos` that has this `id`. With no id it is closed. */
+/** The menu of the photo `id` among `photos`. It is closed while `id` is null. */
 export default function PhotoMenu({ photos, id, onClose }) {
-  const [captioned, setCaptioned] = useState(null);
+  const [editedPhoto, setEditedPhoto] = useState(null);
   const index = photos.findIndex((photo) => photo.id === id);
-  if (captioned) return <CaptionSheet photo={captioned} onClose={() => setCaptioned(null)} />;
-  return index >= 0 && <Options photos={photos} index={index} onCaption={setCaptioned} onClose={onClose} />;
+  if (editedPhoto) return <CaptionSheet photo={editedPhoto} onClose={() => setEditedPhoto(null)} />;
+  return index >= 0 && <Options photos={photos} index={index} onCaption={setEditedPhoto} onClose={onClose} />;
 }

@@ -37,7 +37,9 @@ export default function PhotoViewer({ photos, startId, onClose }) {
         items={photos}
         startId={startId}
         onClose={onClose}
-        renderImage={(photo, isShown) => <Photo whole photo={photo} size={isShown ? 'full' : 'thumb'} />}
+        renderImage={(photo, isShown) => (
+          <Photo contentFit="contain" photo={photo} size={isShown ? 'full' : 'thumb'} />
+        )}
         renderFooter={(photo) => <About photo={photo} />}
         renderActions={(photo) =>
           canChangePhoto(me, photo) && (

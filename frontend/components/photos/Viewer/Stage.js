@@ -40,17 +40,17 @@ export default function Stage({ items, index, onShow, onClose, renderImage, acti
   });
 
   // For the arrow keys.
-  const stage = useRef(null);
+  const stageRef = useRef(null);
   useEffect(() => {
-    if (Platform.OS === 'web') stage.current.focus();
+    if (Platform.OS === 'web') stageRef.current.focus();
   }, [index]);
-  const step = (name) => items[index + STEPS[name]] && onShow(index + STEPS[name]);
+  const turnPage = (name) => items[index + STEPS[name]] && onShow(index + STEPS[name]);
 
   return (
     <View
-      ref={stage}
+      ref={stageRef}
       tabIndex={-1}
-      onKeyDown={({ key }) => step(key)}
+      onKeyDown={({ key }) => turnPage(key)}
       onPointerMove={onPointerMove}
       onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
       style={styles.stage}
@@ -59,16 +59,16 @@ export default function Stage({ items, index, onShow, onClose, renderImage, acti
         <View collapsable={false} style={styles.fill}>
           <Animated.View style={[styles.strip, stripStyle]}>
             {items.map(
-              (item, place) =>
-                Math.abs(place - index) <= 1 && (
+              (item, pageIndex) =>
+                Math.abs(pageIndex - index) <= 1 && (
                   <Page
                     key={item.id}
-                    left={place * frame.width}
+                    left={pageIndex * frame.width}
                     width={frame.width}
                     zoom={zoom}
-                    isShown={place === index}
+                    isShown={pageIndex === index}
                   >
-                    {renderImage(item, place === index)}
+                    {renderImage(item, pageIndex === index)}
                   </Page>
                 ),
             )}
@@ -83,7 +83,7 @@ export default function Stage({ items, index, onShow, onClose, renderImage, acti
             accessible
             accessibilityRole={Platform.select({ native: 'adjustable' })}
             accessibilityActions={SCREEN_READER_STEPS}
-            onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
+            onAccessibilityAction={({ nativeEvent }) => turnPage(nativeEvent.actionName)}
           >
             <Pill onPhoto label={t('{{number}} of {{total}}', { number: index + 1, total: count })} />
           </View>
@@ -96,7 +96,7 @@ export default function Stage({ items, index, onShow, onClose, renderImage, acti
         />
         {actions}
       </Stack>
-      {!zoomed && footer && <View style={[styles.foot, { paddingBottom: insets.bottom }]}>{footer}</View>}
+      {!zoomed && footer && <View style={[styles.footer, { paddingBottom: insets.bottom }]}>{footer}</View>}
     </View>
   );
 }

@@ -7,10 +7,11 @@ import Stage from './Stage';
  * `renderImage(item, isShown)` fills a page; `renderActions(item)` and `renderFooter(item)` are optional.
  */
 export default function Viewer({ label, items, startId, onClose, renderImage, renderActions, renderFooter }) {
-  const placeOf = (id) => items.findIndex((item) => item.id === id);
-  const [shown, setShown] = useState({ id: startId, place: Math.max(0, placeOf(startId)) });
-  // It follows a picture that moves, and shows the next in place of one that goes.
-  const index = placeOf(shown.id) >= 0 ? placeOf(shown.id) : Math.min(shown.place, items.length - 1);
+  const findIndex = (id) => items.findIndex((item) => item.id === id);
+  const [current, setCurrent] = useState({ id: startId, lastIndex: Math.max(0, findIndex(startId)) });
+  // Follows an item that is reordered, and shows the next one when it is removed.
+  const index =
+    findIndex(current.id) >= 0 ? findIndex(current.id) : Math.min(current.lastIndex, items.length - 1);
   const item = items[index];
 
   useEffect(() => {
@@ -23,7 +24,7 @@ export default function Viewer({ label, items, startId, onClose, renderImage, re
       <Stage
         items={items}
         index={index}
-        onShow={(place) => setShown({ id: items[place].id, place })}
+        onShow={(lastIndex) => setCurrent({ id: items[lastIndex].id, lastIndex })}
         onClose={onClose}
         renderImage={renderImage}
         actions={renderActions?.(item)}

@@ -8,5 +8,5 @@ export default StyleSheet.create({
   page: { position: 'absolute', top: 0, bottom: 0, overflow: 'hidden' },
   bar: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   afterGap: { marginLeft: 'auto' },
-  foot: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: COLORS.onPhoto },
+  footer: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: COLORS.onPhoto },
 });

@@ -9,50 +9,50 @@ import { Chip, ChipRow, Field, IconButton } from '@/components/ui';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useShopping } from '@/hooks/useSupplies';
 import { t } from '@/locales';
-import { selectActiveApartments } from '@/store/selectors/supplies';
+import { selectActiveApartments } from '@/store/selectors/apartments';
 import { getDestinationOptions } from '../labels';
 import styles from './styles';
 
-const faultText = ({ fault, line }, typed) =>
-  line && line !== typed.trim() ? t('“{{line}}”: {{fault}}', { line, fault: t(fault) }) : t(fault);
+const formatFault = ({ fault, line }, inputText) =>
+  line && line !== inputText.trim() ? t('“{{line}}”: {{fault}}', { line, fault: t(fault) }) : t(fault);
 
-const addedText = (items) =>
+const formatAdded = (items) =>
   items.length === 1
     ? t('Added {{name}} · {{amount}}', { name: getSupplyName(items[0]), amount: formatAmount(items[0]) })
     : t('Added {{count}} items', { count: items.length });
 
 /** The one field that adds to the list. While it holds text, its completions take the place of the children. */
-export default function AddItem({ apartmentId, onApartment, children }) {
+export default function AddItem({ apartmentId, onApartmentChange, children }) {
   const shopping = useShopping();
   const toast = useToast();
   const apartments = useSelector(selectActiveApartments);
-  const input = useRef(null);
-  const [typed, setTyped] = useState('');
+  const inputRef = useRef(null);
+  const [inputText, setInputText] = useState('');
   const [error, setError] = useState(null);
-  const [choosing, setChoosing] = useState(false);
+  const [isChoosing, setIsChoosing] = useState(false);
   const apartment = apartments.find(({ id }) => id === apartmentId);
-  const reading = parseShoppingList(typed);
+  const parsed = parseShoppingList(inputText);
 
-  function change(text) {
-    setTyped(text);
+  function changeInput(text) {
+    setInputText(text);
     setError(null);
     // The previous item's toast covers this field.
     toast(null);
   }
-  async function add(items) {
-    change('');
-    input.current.focus();
+  async function addItems(items) {
+    changeInput('');
+    inputRef.current.focus();
     const added = await Promise.all(
       items.map(async (item) => ({
         ...item,
         ...(await shopping.add({ ...item, apartmentId: apartment?.id })),
       })),
     );
-    toast(addedText(items), {
+    toast(formatAdded(items), {
       action: { label: t('Undo'), onPress: () => added.reverse().forEach(shopping.remove) },
     });
   }
-  const submit = () => (reading.items ? add(reading.items) : setError(faultText(reading, typed)));
+  const submit = () => (parsed.items ? addItems(parsed.items) : setError(formatFault(parsed, inputText)));
   // The field has several lines so that a pasted list keeps them, and there a browser's Enter would add one.
   function submitOnEnter(event) {
     if (event.key !== 'Enter' || event.shiftKey || event.nativeEvent.isComposing) return;
@@ -63,7 +63,7 @@ export default function AddItem({ apartmentId, onApartment, children }) {
   return (
     <>
       <Field
-        ref={input}
+        ref={inputRef}
         compact
         multiline
         icon="add"
@@ -71,17 +71,17 @@ export default function AddItem({ apartmentId, onApartment, children }) {
         placeholder={
           apartment ? t('Add for {{name}}', { name: apartment.name }) : t('Add an item, like “6 sponges”')
         }
-        value={typed}
-        onChange={change}
+        value={inputText}
+        onChange={changeInput}
         error={error}
-        hint={reading.items?.length > 1 ? t('{{count}} items', { count: reading.items.length }) : undefined}
+        hint={parsed.items?.length > 1 ? t('{{count}} items', { count: parsed.items.length }) : undefined}
         enterKeyHint="done"
         submitBehavior="submit"
         onSubmitEditing={submit}
         onKeyPress={Platform.OS === 'web' ? submitOnEnter : undefined}
         style={styles.input}
         trailing={
-          !!typed && (
+          !!inputText && (
             <IconButton
               variant="plain"
               tone="emerald"
@@ -92,19 +92,19 @@ export default function AddItem({ apartmentId, onApartment, children }) {
           )
         }
       />
-      {typed ? (
+      {inputText ? (
         <ChipRow wrap>
           <Chip
             menu
             selected
             icon={apartment ? 'home-outline' : 'people-outline'}
             label={apartment?.name ?? t('For the team')}
-            onPress={() => setChoosing(true)}
+            onPress={() => setIsChoosing(true)}
           />
-          {reading.items?.length === 1 && (
+          {parsed.items?.length === 1 && (
             <Completions
-              typed={reading.items[0].name}
-              onPick={(name) => add([{ ...reading.items[0], name }])}
+              typed={parsed.items[0].name}
+              onPick={(name) => addItems([{ ...parsed.items[0], name }])}
             />
           )}
         </ChipRow>
@@ -112,13 +112,13 @@ export default function AddItem({ apartmentId, onApartment, children }) {
         children
       )}
       <ChoiceSheet
-        open={choosing}
-        onClose={() => setChoosing(false)}
+        open={isChoosing}
+        onClose={() => setIsChoosing(false)}
         title={t('Who is it for?')}
         icon="home-outline"
         options={getDestinationOptions(apartments)}
         value={apartment?.id ?? ''}
-        onChange={onApartment}
+        onChange={onApartmentChange}
       />
     </>
   );

@@ -19,7 +19,7 @@ export default function BoughtRow({ item }) {
   const toast = useToast();
   const now = useNow();
   const buyer = useSelector(selectMemberNames)[item.doneBy];
-  const place = useSelector(selectApartmentNames)[item.apartmentId];
+  const apartmentName = useSelector(selectApartmentNames)[item.apartmentId];
   const name = getSupplyName(item);
   const untick = () =>
     item.stocked ? toast(t(ALREADY_IN_STOCK), { tone: 'amber' }) : shopping.untick([item]);
@@ -29,7 +29,7 @@ export default function BoughtRow({ item }) {
         struck
         control={<Checkbox compact value label={name} onChange={untick} />}
         title={name}
-        detail={dotted(formatMarkedAmount(item), place, item.stocked && t('in stock'))}
+        detail={dotted(formatMarkedAmount(item), apartmentName, item.stocked && t('in stock'))}
         trailing={item.waiting && <WaitingMark />}
         action={isOnItsWay(item) && <PutInStock item={item} />}
       >

@@ -7,11 +7,11 @@ import { dotted } from '@/locales/format';
 import { selectApartmentNames } from '@/store/selectors/bookings';
 import { selectMemberNames } from '@/store/selectors/supplies';
 
-/** A total taken apart, to tick or change one apartment's share. */
+/** The items of one `line`, to tick or change one apartment's share. */
 export default function GroupSheet({ line, onTick, onOpen, onClose }) {
   const apartmentNames = useSelector(selectApartmentNames);
   const memberNames = useSelector(selectMemberNames);
-  const originOf = ({ suggested, createdBy }) =>
+  const formatOrigin = ({ suggested, createdBy }) =>
     suggested ? t('Low stock') : t('Added by {{name}}', { name: memberNames[createdBy] });
   return (
     <Sheet
@@ -23,13 +23,13 @@ export default function GroupSheet({ line, onTick, onOpen, onClose }) {
     >
       <RowGroup>
         {line.items.map((item) => {
-          const place = getDestinationName(apartmentNames, item.apartmentId);
+          const destination = getDestinationName(apartmentNames, item.apartmentId);
           return (
             <Row
               key={item.id}
-              control={<Checkbox compact label={place} value={false} onChange={() => onTick([item])} />}
-              title={place}
-              detail={dotted(item.urgent && t('Urgent'), originOf(item), item.note)}
+              control={<Checkbox compact label={destination} value={false} onChange={() => onTick([item])} />}
+              title={destination}
+              detail={dotted(item.urgent && t('Urgent'), formatOrigin(item), item.note)}
               trailing={formatAmount(item)}
               onPress={() => onOpen(item)}
             />

@@ -10,11 +10,11 @@ import { t } from '@/locales';
 export default function BuyPart({ item, onDone }) {
   const shopping = useShopping();
   const toast = useToast();
-  const [typed, setTyped] = useState('');
+  const [input, setInput] = useState('');
   const [error, setError] = useState(null);
 
-  function buy() {
-    const { data: count, error: fault } = BUY_PART_FIELDS.quantity.safeParse(typed);
+  function buyPart() {
+    const { data: count, error: fault } = BUY_PART_FIELDS.quantity.safeParse(input);
     if (fault) return setError(t(fault.issues[0].message));
     shopping.buyPart(item, count);
     const rest = item.quantity - count;
@@ -39,12 +39,12 @@ export default function BuyPart({ item, onDone }) {
           label={t('How many you bought')}
           placeholder={t('How many of {{amount}}', { amount: formatAmount(item) })}
           inputMode="numeric"
-          value={typed}
-          onChange={setTyped}
-          onSubmitEditing={buy}
+          value={input}
+          onChange={setInput}
+          onSubmitEditing={buyPart}
           error={error}
         />
-        <Button variant="secondary" label={t('Buy')} onPress={buy} />
+        <Button variant="secondary" label={t('Buy')} onPress={buyPart} />
       </Stack>
     </Card>
   );

@@ -3,6 +3,7 @@ import { shoppingItems } from '#domain/records/shopping-items.js';
 import FormField from '@/components/forms/FormField';
 import FormSheet from '@/components/forms/FormSheet';
 import { getSupplyStyle, getSupplyName } from '@/components/stock/labels';
+import UnitField from '@/components/stock/UnitField';
 import { Button, RowGroup, SelectField, Stack, SwitchRow } from '@/components/ui';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useNow } from '@/contexts/WorkspaceContext';
@@ -10,7 +11,8 @@ import { useServerForm } from '@/hooks/useServerForm';
 import { useShopping } from '@/hooks/useSupplies';
 import { t } from '@/locales';
 import { dotted, formatWhen } from '@/locales/format';
-import { selectMemberNames, selectActiveApartments } from '@/store/selectors/supplies';
+import { selectActiveApartments } from '@/store/selectors/apartments';
+import { selectMemberNames } from '@/store/selectors/supplies';
 import { getDestinationOptions } from '../labels';
 import BuyPart from './BuyPart';
 
@@ -32,7 +34,7 @@ export default function ItemSheet({ item, onClose }) {
     ? t('Listed when the stock ran low')
     : t('Added by {{name}}', { name: author });
 
-  function remove() {
+  function removeItem() {
     shopping.remove(item);
     onClose();
     toast(t('Removed {{name}}', { name }), {
@@ -52,14 +54,7 @@ export default function ItemSheet({ item, onClose }) {
       <FormField form={form} name="name" label={t('Name')} />
       <Stack row align="start">
         <FormField form={form} name="quantity" label={t('Quantity')} inputMode="numeric" grow />
-        <FormField
-          form={form}
-          name="unit"
-          label={t('Unit')}
-          placeholder={t('rolls, bottles…')}
-          autoCapitalize="none"
-          grow
-        />
+        <UnitField form={form} />
       </Stack>
       <FormField
         form={form}
@@ -85,7 +80,7 @@ export default function ItemSheet({ item, onClose }) {
         tone="red"
         icon="trash-outline"
         label={t('Remove from the list')}
-        onPress={remove}
+        onPress={removeItem}
       />
     </FormSheet>
   );

@@ -15,7 +15,7 @@ import styles from './styles';
 
 const runAfterNextPaint = (callback) => requestAnimationFrame(() => setTimeout(callback));
 
-function useDetail({ items }, stock, placeless) {
+function useDetail({ items }, stock, omitsApartment) {
   const apartmentNames = useSelector(selectApartmentNames);
   const [{ apartmentId, createdBy, suggested }] = items;
   const name = useSelector(selectMemberNames)[createdBy];
@@ -28,11 +28,11 @@ function useDetail({ items }, stock, placeless) {
     suggested && stock
       ? t('{{count}} left', { count: stock.quantity })
       : name && t('added by {{name}}', { name });
-  return dotted(!placeless && getDestinationName(apartmentNames, apartmentId), origin);
+  return dotted(!omitsApartment && getDestinationName(apartmentNames, apartmentId), origin);
 }
 
-/** One thing to buy, for one apartment or several. `placeless` is for under an apartment's own heading. */
-function OpenRow({ line, placeless, onTick, onOpen }) {
+/** One thing to buy, for one apartment or several. `omitsApartment` is for under an apartment's own heading. */
+function OpenRow({ line, omitsApartment, onTick, onOpen }) {
   const { items, urgent } = line;
   const stock = useRecord('stockItems', items[0].stockItemId);
   // `line` is deferred, so it is still open in the frame that follows its tick.
@@ -41,7 +41,7 @@ function OpenRow({ line, placeless, onTick, onOpen }) {
   );
   // Holds `items` and not a boolean, because the list recycles this component for other lines.
   const [pendingItems, setPendingItems] = useState(null);
-  const detail = useDetail(line, stock, placeless);
+  const detail = useDetail(line, stock, omitsApartment);
   const notes = dotted(...new Set(items.map(({ note }) => note)));
   const refused = items.find(({ refusal }) => refusal);
 

@@ -7,7 +7,7 @@ import { useToday } from '@/hooks/useToday';
 import { t } from '@/locales';
 import { dotted, formatDate } from '@/locales/format';
 import { selectApartmentNames } from '@/store/selectors/bookings';
-import { listAsHtml, listAsText } from './documents';
+import { renderListHtml, formatListText } from './documents';
 
 /** Shares the open items, grouped and filtered as they are on screen. */
 export default function ShareSheet({ sections, ...rest }) {
@@ -18,10 +18,10 @@ export default function ShareSheet({ sections, ...rest }) {
   const title = dotted(t('Shopping list'), formatDate(useToday()));
   const list = { title, sections, apartmentNames };
 
-  const ways = {
-    text: () => attempt(shareText(listAsText(list))),
-    copy: () => copy(listAsText(list)),
-    pdf: () => attempt(sharePdf({ title, html: listAsHtml(list) })),
+  const actions = {
+    text: () => attempt(shareText(formatListText(list))),
+    copy: () => copy(formatListText(list)),
+    pdf: () => attempt(sharePdf({ title, html: renderListHtml(list) })),
   };
   const options = [
     shareText && {
@@ -38,7 +38,7 @@ export default function ShareSheet({ sections, ...rest }) {
       title={t('Share the list')}
       icon="share-outline"
       options={options.filter(Boolean)}
-      onChange={(way) => ways[way]()}
+      onChange={(format) => actions[format]()}
       {...rest}
     />
   );

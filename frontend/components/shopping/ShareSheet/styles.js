@@ -1,6 +1,6 @@
 import { COLORS } from '@/styles/theme';
 
-/** On paper the theme's dark grounds are the ink. */
+/** In print, the theme's dark background colours are the text colours. */
 export const PRINT_STYLE = `
   @page { margin: 16mm; }
   body { margin: 24px; font: 14px/1.4 system-ui, sans-serif; color: ${COLORS.page}; }

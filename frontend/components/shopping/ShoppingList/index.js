@@ -14,10 +14,10 @@ import BoughtRow from '../BoughtRow';
 import GroupSheet from '../GroupSheet';
 import ItemSheet from '../ItemSheet';
 import OpenRow from '../OpenRow';
-import { boughtRows, openRows } from './rows';
+import { buildPurchaseRows, buildOpenRows } from './rows';
 
-/** The open `sections`, and under them what was `bought`. */
-export default function ShoppingList({ sections, bought, byApartment, isFiltered }) {
+/** The open `sections`, and under them the recent `purchases`. */
+export default function ShoppingList({ sections, purchases, byApartment, isFiltered }) {
   const shopping = useShopping();
   const toast = useToast();
   const refresh = useRefresh();
@@ -31,7 +31,7 @@ export default function ShoppingList({ sections, bought, byApartment, isFiltered
   if (opened.lineId && !openedLine) setOpened({});
 
   const openLine = ({ id, items }) => setOpened(items.length > 1 ? { lineId: id } : { item: items[0] });
-  function tick(items) {
+  function tickItems(items) {
     shopping.tick(items);
     const action = { label: t('Undo'), onPress: () => shopping.untick(items) };
     // Drawn with the deferred rows, after the checkbox.
@@ -40,12 +40,14 @@ export default function ShoppingList({ sections, bought, byApartment, isFiltered
   function renderRow({ item: row }) {
     if (row.heading) return <Section {...row.heading} />;
     if (row.bought) return <BoughtRow item={row.bought} />;
-    return <OpenRow line={row.line} placeless={row.placeless} onTick={tick} onOpen={openLine} />;
+    return (
+      <OpenRow line={row.line} omitsApartment={row.omitsApartment} onTick={tickItems} onOpen={openLine} />
+    );
   }
 
-  const nothingToBuy = (
+  const emptyState = (
     <EmptyState
-      icon={bought.length > 0 ? 'checkmark-done-outline' : 'cart-outline'}
+      icon={purchases.length > 0 ? 'checkmark-done-outline' : 'cart-outline'}
       title={isFiltered ? t('Nothing to buy on this run') : t('Nothing to buy')}
       body={t('Type what you need above. Whatever runs low in an apartment comes here by itself.')}
     />
@@ -54,15 +56,23 @@ export default function ShoppingList({ sections, bought, byApartment, isFiltered
     <>
       <List
         inCard
-        data={[...openRows(sections), ...boughtRows(bought, { byApartment, apartmentNames, shopping })]}
+        data={[
+          ...buildOpenRows(sections),
+          ...buildPurchaseRows(purchases, { byApartment, apartmentNames, shopping }),
+        ]}
         isHeading={isHeading}
         renderItem={renderRow}
-        header={sections.length === 0 && nothingToBuy}
+        header={sections.length === 0 && emptyState}
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         {...refresh}
       />
       {openedLine && (
-        <GroupSheet line={openedLine} onTick={tick} onOpen={(item) => setOpened({ item })} onClose={close} />
+        <GroupSheet
+          line={openedLine}
+          onTick={tickItems}
+          onOpen={(item) => setOpened({ item })}
+          onClose={close}
+        />
       )}
       {openedItem && <ItemSheet item={openedItem} onClose={close} />}
     </>

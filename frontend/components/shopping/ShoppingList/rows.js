@@ -4,37 +4,37 @@ import { buildSection } from '@/components/stock/rows';
 import { t } from '@/locales';
 import { dotted } from '@/locales/format';
 
-const asBought = (items) => items.map((item) => ({ id: item.id, bought: item }));
+const toPurchaseRows = (items) => items.map((item) => ({ id: item.id, bought: item }));
 
-export const openRows = (sections) =>
-  sections.flatMap(({ id, title, lines, placeless }) =>
+export const buildOpenRows = (sections) =>
+  sections.flatMap(({ id, title, lines, omitsApartment }) =>
     buildSection(
       id,
       { title },
-      lines.map((line) => ({ id: line.id, line, placeless })),
+      lines.map((line) => ({ id: line.id, line, omitsApartment })),
     ),
   );
 
 /** By apartment, each one's purchases stand together, to be put in stock in one tap. */
-export function boughtRows(bought, { byApartment, apartmentNames, shopping }) {
+export function buildPurchaseRows(bought, { byApartment, apartmentNames, shopping }) {
   const finished = bought.filter((item) => !isOnItsWay(item));
-  const bags = byApartment ? groupItemsByApartment(bought.filter(isOnItsWay), apartmentNames) : [];
-  const clear =
+  const apartmentGroups = byApartment ? groupItemsByApartment(bought.filter(isOnItsWay), apartmentNames) : [];
+  const clearAction =
     finished.length > 0 ? { label: t('Clear|list'), onPress: () => shopping.clear(finished) } : undefined;
   return [
-    ...bags.flatMap(({ apartmentId, items }) => {
+    ...apartmentGroups.flatMap(({ apartmentId, items }) => {
       const title = dotted(t('Bought'), apartmentNames[apartmentId]);
       const action = { label: t('Put all in stock'), onPress: () => shopping.putInStock(items) };
       return buildSection(
         `bought ${apartmentId}`,
         { title, action: items.length > 1 && action },
-        asBought(items),
+        toPurchaseRows(items),
       );
     }),
     ...buildSection(
       'bought',
-      { title: t('Bought'), action: clear },
-      asBought(byApartment ? finished : bought),
+      { title: t('Bought'), action: clearAction },
+      toPurchaseRows(byApartment ? finished : bought),
     ),
   ];
 }

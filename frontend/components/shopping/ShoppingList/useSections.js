@@ -14,7 +14,7 @@ export function useSections(items, byApartment) {
     return groupLinesByApartment(items, context).map(({ apartmentId, lines }) => ({
       id: apartmentId ?? 'team',
       title: getDestinationName(apartmentNames, apartmentId),
-      placeless: true,
+      omitsApartment: true,
       lines,
     }));
   }

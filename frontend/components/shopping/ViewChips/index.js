@@ -3,27 +3,27 @@ import { useSelector } from 'react-redux';
 import { ChoiceSheet } from '@/components/modals';
 import { Chip, ChipRow } from '@/components/ui';
 import { t } from '@/locales';
-import { selectActiveApartments } from '@/store/selectors/supplies';
+import { selectActiveApartments } from '@/store/selectors/apartments';
 import BuyAgainSheet from '../BuyAgainSheet';
 import ShareSheet from '../ShareSheet';
 import { getApartmentOptions } from '../labels';
 
-/** How the list is grouped, which apartments this `run` is for, and what else can be done with it. */
-export default function ViewChips({ byApartment, onByApartment, run, onRun, sections }) {
+/** The list's grouping and apartment filter, then Share and Buy again. */
+export default function ViewChips({ byApartment, onGroupingChange, filterIds, onFilterChange, sections }) {
   const apartments = useSelector(selectActiveApartments);
   const [sheet, setSheet] = useState(null);
-  const sheetProps = (name) => ({ open: sheet === name, onClose: () => setSheet(null) });
+  const getSheetProps = (name) => ({ open: sheet === name, onClose: () => setSheet(null) });
   return (
     <>
       <ChipRow>
-        <Chip label={t('By item')} selected={!byApartment} onPress={() => onByApartment(false)} />
-        <Chip label={t('By apartment')} selected={byApartment} onPress={() => onByApartment(true)} />
-        {(apartments.length > 1 || run.length > 0) && (
+        <Chip label={t('By item')} selected={!byApartment} onPress={() => onGroupingChange(false)} />
+        <Chip label={t('By apartment')} selected={byApartment} onPress={() => onGroupingChange(true)} />
+        {(apartments.length > 1 || filterIds.length > 0) && (
           <Chip
             menu
             label={t('This run')}
-            count={run.length}
-            selected={run.length > 0}
+            count={filterIds.length}
+            selected={filterIds.length > 0}
             onPress={() => setSheet('run')}
           />
         )}
@@ -38,12 +38,12 @@ export default function ViewChips({ byApartment, onByApartment, run, onRun, sect
         subtitle={t('Choose none to see them all.')}
         icon="home-outline"
         options={getApartmentOptions(apartments)}
-        value={run}
-        onChange={onRun}
-        {...sheetProps('run')}
+        value={filterIds}
+        onChange={onFilterChange}
+        {...getSheetProps('run')}
       />
-      <ShareSheet sections={sections} {...sheetProps('share')} />
-      <BuyAgainSheet {...sheetProps('again')} />
+      <ShareSheet sections={sections} {...getSheetProps('share')} />
+      <BuyAgainSheet {...getSheetProps('again')} />
     </>
   );
 }

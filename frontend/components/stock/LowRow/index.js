@@ -7,15 +7,15 @@ import ListAgain from '../ListAgain';
 import { formatRefill, getSupplyStyle, getSupplyName } from '../labels';
 
 export default function LowRow({ item, onPress }) {
-  const coming = useSelector((state) => selectRefills(state)[item.id], shallowEqual);
+  const refill = useSelector((state) => selectRefills(state)[item.id], shallowEqual);
   const left = item.quantity > 0 ? t('{{count}} left', { count: item.quantity }) : t('None left');
   return (
     <Row
       {...getSupplyStyle(item)}
       title={getSupplyName(item)}
-      detail={dotted(left, formatRefill(coming) ?? t('not listed'))}
-      detailTone={coming ? undefined : 'amber'}
-      action={coming ? undefined : <ListAgain item={item} />}
+      detail={dotted(left, formatRefill(refill) ?? t('not listed'))}
+      detailTone={refill ? undefined : 'amber'}
+      action={refill ? undefined : <ListAgain item={item} />}
       onPress={onPress}
     />
   );

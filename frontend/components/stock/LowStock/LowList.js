@@ -4,26 +4,27 @@ import { EmptyState, List, Row, Section } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
 import { useRecordsBy } from '@/hooks/useRecords';
 import { currentLanguage, t } from '@/locales';
-import { selectLowStock, selectActiveApartments } from '@/store/selectors/supplies';
+import { selectActiveApartments } from '@/store/selectors/apartments';
+import { selectLowStock } from '@/store/selectors/supplies';
 import LowRow from '../LowRow';
 import { isHeading, buildSection } from '../rows';
 
 function ApartmentRow({ apartment, onPress }) {
   const count = useRecordsBy('stockItems', 'apartmentId', apartment.id).length;
-  const look =
+  const rowProps =
     count > 0
       ? { icon: 'checkmark-outline', detail: t('{{count}} items', { count, defaultValue_one: '1 item' }) }
       : { icon: 'cube-outline', tone: 'grey', detail: t('No stock kept yet') };
-  return <Row title={apartment.name} onPress={onPress} {...look} />;
+  return <Row title={apartment.name} onPress={onPress} {...rowProps} />;
 }
 
-/** All that is low, apartment by apartment, and then the way to every other apartment's stock. */
+/** The low items of each apartment, then a link to every other apartment's stock. */
 export default function LowList() {
   const open = useOpen();
   const groups = useSelector(selectLowStock);
   const apartments = useSelector(selectActiveApartments);
   const openStock = (id) => open('stock', { id });
-  const low = new Set(groups.map(({ apartment }) => apartment));
+  const lowApartments = new Set(groups.map(({ apartment }) => apartment));
 
   const rows = [
     ...groups.flatMap(({ apartment: { id, name }, items }) =>
@@ -32,7 +33,7 @@ export default function LowList() {
     ...buildSection(
       'fine',
       { title: t('Nothing low') },
-      apartments.filter((apartment) => !low.has(apartment)),
+      apartments.filter((apartment) => !lowApartments.has(apartment)),
     ),
   ];
   function renderRow({ item: row }) {

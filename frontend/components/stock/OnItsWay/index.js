@@ -12,12 +12,12 @@ import { selectMemberNames } from '@/store/selectors/supplies';
 import PutInStock from '../PutInStock';
 import { formatMarkedAmount, getSupplyStyle, getSupplyName } from '../labels';
 
-/** An apartment's purchases that have yet to reach its shelves. One that does keeps its row for this visit. */
-export function useArrivals(apartmentId) {
+/** An apartment's purchases that are not yet stocked. A stocked one keeps its row until the screen loses focus. */
+export function useDeliveries(apartmentId) {
   const items = useRecordsBy('shoppingItems', 'apartmentId', apartmentId);
-  const seen = useFocusSnapshot(items.filter(isOnItsWay));
+  const snapshot = useFocusSnapshot(items.filter(isOnItsWay));
   return items
-    .filter((item) => item.id in seen && (item.stocked || isOnItsWay(item)))
+    .filter((item) => item.id in snapshot && (item.stocked || isOnItsWay(item)))
     .sort(ascending('doneAt'));
 }
 
@@ -25,12 +25,14 @@ export default function OnItsWay({ items }) {
   const { putInStock } = useShopping();
   const now = useNow();
   const memberNames = useSelector(selectMemberNames);
-  const due = items.filter(isOnItsWay);
+  const pendingItems = items.filter(isOnItsWay);
   if (items.length === 0) return null;
   return (
     <Section
       title={t('On its way')}
-      action={due.length > 1 && { label: t('Put all in stock'), onPress: () => putInStock(due) }}
+      action={
+        pendingItems.length > 1 && { label: t('Put all in stock'), onPress: () => putInStock(pendingItems) }
+      }
     >
       <RowGroup>
         {items.map((item) => (

@@ -11,10 +11,11 @@ import { useStock } from '@/hooks/useSupplies';
 import { defineText, t } from '@/locales';
 import Completions from '../Completions';
 import { CATEGORY_STYLES, getSupplyStyle, getSupplyName } from '../labels';
+import UnitField from '../UnitField';
 
-const BLANK = { name: '', unit: '', quantity: '', minimum: '1', target: '', category: '' };
+const EMPTY_VALUES = { name: '', unit: '', quantity: '', minimum: '1', target: '', category: '' };
 
-const typedFrom = (item) => ({
+const toFormValues = (item) => ({
   name: getSupplyName(item),
   unit: item.unit,
   minimum: String(item.minimum),
@@ -22,7 +23,7 @@ const typedFrom = (item) => ({
   category: item.category ?? '',
 });
 
-const schemaBeside = (others) =>
+const createFormSchema = (others) =>
   stockItems.createSchema
     .refine(({ name }) => !others.some((other) => getNameKey(other.name) === getNameKey(name)), {
       path: ['name'],
@@ -38,22 +39,22 @@ export default function StockItemSheet({ apartmentId, stock, item, onClose }) {
   const { add, edit, remove } = useStock();
   const confirm = useConfirm();
   const form = useServerForm({
-    schema: schemaBeside(stock.filter(({ id }) => id !== item?.id)),
-    initial: { apartmentId, ...(item ? typedFrom(item) : BLANK) },
+    schema: createFormSchema(stock.filter(({ id }) => id !== item?.id)),
+    initial: { apartmentId, ...(item ? toFormValues(item) : EMPTY_VALUES) },
     onSubmit: (values, changed) => (item ? edit(item, changed) : add(values)),
   });
   const name = useWatch({ control: form.control, name: 'name' });
-  const number = { form, inputMode: 'numeric', grow: true };
+  const numberProps = { form, inputMode: 'numeric', grow: true };
 
-  async function askToRemove() {
-    const agreed = await confirm({
+  async function confirmRemoval() {
+    const isConfirmed = await confirm({
       title: t('Remove {{name}}?', { name: getSupplyName(item) }),
       body: t('Its count and history go. What someone added to the shopping list stays there.'),
       confirmLabel: t('Remove'),
       tone: 'red',
       icon: 'trash-outline',
     });
-    if (!agreed) return;
+    if (!isConfirmed) return;
     remove(item);
     onClose();
   }
@@ -81,25 +82,18 @@ export default function StockItemSheet({ apartmentId, stock, item, onClose }) {
         </ChipRow>
       )}
       <Stack row align="start">
-        {!item && <FormField {...number} name="quantity" label={t('Quantity')} />}
-        <FormField
-          form={form}
-          name="unit"
-          label={t('Unit')}
-          placeholder={t('rolls, bottles…')}
-          autoCapitalize="none"
-          grow
-        />
+        {!item && <FormField {...numberProps} name="quantity" label={t('Quantity')} />}
+        <UnitField form={form} />
       </Stack>
       <Stack row align="start">
         <FormField
-          {...number}
+          {...numberProps}
           name="minimum"
           label={t('Minimum')}
           hint={t('Below this it goes on the shopping list.')}
         />
         <FormField
-          {...number}
+          {...numberProps}
           name="target"
           label={t('Refill to')}
           hint={t('Twice the minimum if left empty.')}
@@ -124,7 +118,7 @@ export default function StockItemSheet({ apartmentId, stock, item, onClose }) {
           tone="red"
           icon="trash-outline"
           label={t('Remove from the stock')}
-          onPress={askToRemove}
+          onPress={confirmRemoval}
         />
       )}
     </FormSheet>

@@ -4,17 +4,17 @@ import { List, Section } from '@/components/ui';
 import { useFocusSnapshot } from '@/hooks/useFocusSnapshot';
 import { useRefresh } from '@/hooks/useRefresh';
 import { currentLanguage, t } from '@/locales';
-import OnItsWay, { useArrivals } from '../OnItsWay';
+import OnItsWay, { useDeliveries } from '../OnItsWay';
 import StockRow from '../StockRow';
 import { isHeading, buildSection } from '../rows';
 
-/** An apartment's stock, with what was low on arrival first. Rows keep their places until the next visit. */
+/** An apartment's stock, low items first. Rows keep their order until the screen loses focus. */
 export default function StockList({ apartmentId, stock, onEdit, onCount, ...rest }) {
   const refresh = useRefresh();
-  const arrivals = useArrivals(apartmentId);
-  const onArrival = useFocusSnapshot(stock);
+  const deliveries = useDeliveries(apartmentId);
+  const snapshot = useFocusSnapshot(stock);
   const sorted = [...stock].sort(createNameComparator(currentLanguage()));
-  const wasLow = ({ id }) => isLow(onArrival[id]);
+  const wasLow = ({ id }) => isLow(snapshot[id]);
   return (
     <List
       inCard
@@ -27,7 +27,7 @@ export default function StockList({ apartmentId, stock, onEdit, onCount, ...rest
         ),
       ]}
       isHeading={isHeading}
-      header={arrivals.length > 0 && <OnItsWay items={arrivals} />}
+      header={deliveries.length > 0 && <OnItsWay items={deliveries} />}
       renderItem={({ item }) =>
         item.heading ? (
           <Section {...item.heading} />

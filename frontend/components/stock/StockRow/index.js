@@ -15,13 +15,13 @@ import styles from './styles';
 /** A stock item with − and +. Its lines never wrap, so that no count changes its height. */
 export default function StockRow({ item, onEdit, onCount }) {
   const { step } = useStock();
-  const coming = useSelector((state) => selectRefills(state)[item.id], shallowEqual);
+  const refill = useSelector((state) => selectRefills(state)[item.id], shallowEqual);
   const { quantity, minimum, unit } = item;
   const label = getSupplyName(item);
-  const low = isLow(item);
-  const floor =
+  const isBelowMinimum = isLow(item);
+  const minimumText =
     minimum > 0
-      ? t('min {{amount}}', { amount: coming ? minimum : formatAmount({ quantity: minimum, unit }) })
+      ? t('min {{amount}}', { amount: refill ? minimum : formatAmount({ quantity: minimum, unit }) })
       : t('no minimum');
 
   return (
@@ -35,7 +35,7 @@ export default function StockRow({ item, onEdit, onCount }) {
             {item.waiting && <WaitingMark />}
           </Stack>
         </Tappable>
-        {low && !coming && <ListAgain item={item} variant="plain" />}
+        {isBelowMinimum && !refill && <ListAgain item={item} variant="plain" />}
         <IconButton
           icon="remove"
           label={t('Fewer: {{label}}', { label })}
@@ -60,13 +60,13 @@ export default function StockRow({ item, onEdit, onCount }) {
         />
       </Stack>
       <Stack row gap="sm" style={styles.detailRow}>
-        <Text variant="detail" tone={low ? 'amber' : undefined} lines={1} grow>
-          {dotted(low && t('Low'), formatRefill(coming), floor)}
+        <Text variant="detail" tone={isBelowMinimum ? 'amber' : undefined} lines={1} grow>
+          {dotted(isBelowMinimum && t('Low'), formatRefill(refill), minimumText)}
         </Text>
         <View style={styles.level}>
           <ProgressBar
             value={quantity / getTargetQuantity(item)}
-            tone={low ? 'amber' : 'emerald'}
+            tone={isBelowMinimum ? 'amber' : 'emerald'}
             label={t('Shelf')}
           />
         </View>

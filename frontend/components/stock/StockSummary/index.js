@@ -7,14 +7,14 @@ import { currentLanguage, t } from '@/locales';
 import { dotted } from '@/locales/format';
 import LowRow from '../LowRow';
 import NoStock from '../NoStock';
-import OnItsWay, { useArrivals } from '../OnItsWay';
+import OnItsWay, { useDeliveries } from '../OnItsWay';
 import { useLastCount } from '../useLastCount';
 
-/** On an apartment's page: the way to its stock, what is on its way, and what is low. */
-export default function StockSummary({ apartmentId }) {
+/** An apartment's Stock tab: a link to its stock, its purchases in transit, and its low items. */
+export default function StockSummary({ apartment: { id: apartmentId } }) {
   const open = useOpen();
   const stock = useRecordsBy('stockItems', 'apartmentId', apartmentId);
-  const arrivals = useArrivals(apartmentId);
+  const deliveries = useDeliveries(apartmentId);
   const lastCount = useLastCount(stock);
   const low = stock.filter(isLow).sort(createNameComparator(currentLanguage()));
   const openStock = () => open('stock', { id: apartmentId });
@@ -33,7 +33,7 @@ export default function StockSummary({ apartmentId }) {
           onPress={openStock}
         />
       </RowGroup>
-      <OnItsWay items={arrivals} />
+      <OnItsWay items={deliveries} />
       {low.length > 0 && (
         <Section title={t('Below minimum')}>
           <RowGroup>

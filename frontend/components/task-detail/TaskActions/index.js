@@ -1,6 +1,8 @@
 import { useState } from 'react';
-import { isTaskOpen } from '#domain/rules/tasks.js';
+import { TASK_PHOTOS_FULL } from '#domain/rules/gallery.js';
+import { canStartTask, isTaskOpen } from '#domain/rules/tasks.js';
 import { Button, IconButton, Stack } from '@/components/ui';
+import { useToast } from '@/contexts/FeedbackContext';
 import { t } from '@/locales';
 import IssueSheet from '../IssueSheet';
 import { useTaskPhotos } from '../useTaskPhotos';
@@ -12,8 +14,7 @@ function StatusButton({ task }) {
   if (task.status === 'done') {
     return <Button grow variant="secondary" icon="arrow-undo" label={t('Reopen')} onPress={reopenTask} />;
   }
-  // A check-in is an appointment, so there is nothing to start.
-  if (task.status === 'todo' && task.type !== 'check_in') {
+  if (canStartTask(task)) {
     return <Button grow icon="play" label={t('Start')} onPress={() => editTask({ status: 'in_progress' })} />;
   }
   return <Button grow label={t('Mark done')} onPress={finishTask} />;
@@ -22,13 +23,15 @@ function StatusButton({ task }) {
 /** The camera, Issue and the next status of a task that is not cancelled, in one row. */
 export default function TaskActions({ task }) {
   const { takeTask } = useTaskWrites(task);
-  const { photoCount, openPicker, pickerSheet } = useTaskPhotos(task.id);
+  const toast = useToast();
+  const { photoCount, isFull, openPicker, pickerSheet } = useTaskPhotos(task.id);
   const canWork = useCanWorkOn(task);
   const [isReporting, setIsReporting] = useState(false);
   if (!canWork && isTaskOpen(task)) {
     return <Button icon="hand-right-outline" label={t('Take this job')} onPress={takeTask} />;
   }
 
+  const addPhotos = isFull ? () => toast(t(TASK_PHOTOS_FULL), { tone: 'red' }) : openPicker;
   return (
     <>
       <Stack row gap="sm">
@@ -36,7 +39,7 @@ export default function TaskActions({ task }) {
           icon="camera-outline"
           label={t('Photograph')}
           count={photoCount}
-          onPress={openPicker}
+          onPress={addPhotos}
           style={styles.camera}
         />
         {isTaskOpen(task) && (
@@ -52,9 +55,7 @@ export default function TaskActions({ task }) {
         <StatusButton task={task} />
       </Stack>
       {pickerSheet}
-      {isReporting && (
-        <IssueSheet task={task} onAddPhoto={openPicker} onClose={() => setIsReporting(false)} />
-      )}
+      {isReporting && <IssueSheet task={task} onAddPhoto={addPhotos} onClose={() => setIsReporting(false)} />}
     </>
   );
 }

@@ -14,7 +14,7 @@ function ShoppingSheet({ apartment, openItems, onClose }) {
   const [targetApartmentId, setTargetApartmentId] = useState(apartment.id);
   return (
     <Sheet open icon="cart-outline" title={t('Shopping list')} subtitle={apartment.name} onClose={onClose}>
-      <AddItem apartmentId={targetApartmentId} onApartment={setTargetApartmentId} />
+      <AddItem apartmentId={targetApartmentId} onApartmentChange={setTargetApartmentId} />
       <RowGroup>
         {openItems.map((item) => (
           <Row key={item.id} title={getSupplyName(item)} trailing={formatAmount(item)} />

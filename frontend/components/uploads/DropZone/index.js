@@ -7,18 +7,18 @@ import styles from './styles';
 /** Takes files that are dropped on its children. `label` says what dropping will do. */
 export default function DropZone({ label, onFiles, style, children }) {
   const { watchDrops } = useDevice();
-  const zone = useRef(null);
-  const [hovering, setHovering] = useState(false);
-  const dropped = useEffectEvent((files) => onFiles(files));
+  const zoneRef = useRef(null);
+  const [isHovering, setIsHovering] = useState(false);
+  const handleDrop = useEffectEvent((files) => onFiles(files));
   useEffect(
-    () => watchDrops(zone.current, { onHover: setHovering, onDrop: (files) => dropped(files) }),
+    () => watchDrops(zoneRef.current, { onHover: setIsHovering, onDrop: (files) => handleDrop(files) }),
     [watchDrops],
   );
   return (
-    <View ref={zone} style={style}>
+    <View ref={zoneRef} style={style}>
       {children}
-      {hovering && (
-        <Stack row justify="center" gap="sm" style={styles.veil}>
+      {isHovering && (
+        <Stack row justify="center" gap="sm" style={styles.overlay}>
           <Icon name="cloud-upload-outline" tone="emerald" size={24} />
           <Text variant="strong">{label}</Text>
         </Stack>

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { COLORS, RADII, SPACE } from '@/styles/theme';
 
 export default StyleSheet.create({
-  veil: {
+  overlay: {
     position: 'absolute',
     inset: -SPACE.xs,
     borderRadius: RADII.row,

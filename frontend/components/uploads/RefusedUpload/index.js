@@ -5,7 +5,7 @@ import { t } from '@/locales';
 /** Why a file was not taken. It can be dismissed, or tried again where that could help. */
 export default function RefusedUpload({ upload: { id, name, refusal } }) {
   const { retry, discard } = useServer().uploads;
-  const ways = (
+  const actions = (
     <Stack row gap="none">
       {!refusal.final && (
         <IconButton
@@ -34,7 +34,7 @@ export default function RefusedUpload({ upload: { id, name, refusal } }) {
         detail={t(refusal.message)}
         detailTone="red"
         lines={5}
-        action={ways}
+        action={actions}
       />
     </RowGroup>
   );

@@ -43,7 +43,7 @@ export function openBrowserDirectory(name) {
       if (!response.ok) throw new Error(`The download was answered with ${response.status}.`);
       const blob = await response.blob();
       createObjectUrl(key, blob);
-      // With no room to keep it, it can still be looked at.
+      // When storage is full, the object URL still shows the photo.
       await set(key, blob, store).catch(() => {});
     },
 

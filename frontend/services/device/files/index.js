@@ -3,11 +3,11 @@ import { openBrowserDirectory } from './browser';
 import { openPhoneDirectory } from './phone';
 
 /**
- * `openDirectory(name, { lasting })` keeps files by key. A phone may empty a folder that is not `lasting`.
+ * `openDirectory(name, { isPersistent })` stores files by key. A phone may purge one that is not persistent.
  *
- * - `keys()`, `remove(keys)`, and `uriOf(key)`, which is null for a file that is not there.
+ * - `keys()`, `remove(keys)`, and `getUri(key)`, which is null for a missing file.
  * - `take(key, picked)` moves a picked file in, and `download(key, url, headers)` fetches one.
- * - `shrink(key, mimeType)` brings an image down to the size that the server keeps.
- * - `asUpload(key, fields)` gives the part of an axios request that sends the file in a form.
+ * - `shrink(key, mimeType)` downscales an image to the size that the server stores.
+ * - `buildUploadRequest(key, fields)` returns the axios config that sends the file as a multipart form.
  */
 export const openDirectory = Platform.OS === 'web' ? openBrowserDirectory : openPhoneDirectory;

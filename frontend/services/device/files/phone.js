@@ -3,7 +3,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { getDownscaledSize } from '#domain/rules/files.js';
 import { buildFormRequest } from './form';
 
-/** The address of a smaller copy, or null when none is needed. */
+/** The URI of a downscaled copy, or null when none is needed. */
 async function downscaleImage(uri, mimeType) {
   const context = ImageManipulator.manipulate(uri);
   const rendered = [];
@@ -21,7 +21,7 @@ async function downscaleImage(uri, mimeType) {
   }
 }
 
-// Only keys are ever stored: iOS moves an app's folders when it is updated.
+// Only keys are stored: iOS moves an app's directories when it is updated.
 export function openPhoneDirectory(name, { isPersistent } = {}) {
   const directory = new Directory(isPersistent ? Paths.document : Paths.cache, name);
   const getFile = (key) => new File(directory, key);
@@ -41,7 +41,7 @@ export function openPhoneDirectory(name, { isPersistent } = {}) {
 
     async download(key, url, headers) {
       createDirectory();
-      // Android leaves half a file when a download breaks off, so it gets its name only once it is whole.
+      // Android leaves a partial file when a download fails, so it gets its key only when complete.
       await take(
         key,
         await File.downloadFileAsync(url, getFile(`${key}.part`), { headers, idempotent: true }),
