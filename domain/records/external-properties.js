@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineText } from '../locales/texts.js';
-import { EXCLUDED_TARGETS } from '../rules/channel-manager.js';
+import { KEYWORD_TARGETS } from '../rules/channel-manager.js';
 import { defineRecord } from './define.js';
 import { id } from './fields.js';
 
@@ -8,7 +8,7 @@ import { id } from './fields.js';
 export const externalProperties = defineRecord({ name: 'externalProperties' });
 
 const target = z.union(
-  [z.enum(['new', ...EXCLUDED_TARGETS]), id],
+  [z.enum(KEYWORD_TARGETS), id],
   defineText('Choose an apartment, or one of: new, skip, ignore.'),
 );
 

@@ -8,6 +8,11 @@ export const CHANNEL_MANAGER = 'channel-manager';
 /** Mapping targets that leave a property out: `skip` asks again at its next booking, and `ignore` never does. */
 export const EXCLUDED_TARGETS = ['skip', 'ignore'];
 
+/** Every mapping target that is not an apartment's id. */
+export const KEYWORD_TARGETS = ['new', ...EXCLUDED_TARGETS];
+
+export const OUTAGE_MESSAGE = defineText('Smoobu is not answering. Try again in a few minutes.');
+
 // The time zone of message timestamps is undocumented, so they can be off by an hour, plus clock skew.
 const TIMESTAMP_TOLERANCE_MS = 65 * 60_000;
 
@@ -56,7 +61,7 @@ export function suggestMapping(properties, apartments) {
 /** `{ externalId: message }` for the properties that `mapping` assigns to the same apartment. */
 export function findMappingErrors(mapping) {
   const apartmentIds = Object.values(mapping).filter(
-    (target) => !['new', ...EXCLUDED_TARGETS].includes(target),
+    (target) => !KEYWORD_TARGETS.includes(target),
   );
   return Object.fromEntries(
     Object.entries(mapping)

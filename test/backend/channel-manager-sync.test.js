@@ -128,13 +128,25 @@ test('a deletion whose push was dropped is found by the daily reconciliation, no
   assert.equal((await getBooking(external)).status, 'cancelled');
 });
 
-test('a key for another account cancels nothing', async () => {
+function connectOtherAccount(owner) {
+  const otherAccount = server.standIns.channelManager.openAccount(`other ${owner.email}`);
+  otherAccount.addProperty({ name: 'Elsewhere' });
+  return owner.put(CONNECTION_PATH, otherAccount.credentials);
+}
+
+test('a key for another account cancels no stay, and only suspends its sync', async () => {
   const { owner, external, booking, getBooking } = await createPlatformStay(server);
-  const other = server.standIns.channelManager.openAccount(`other ${owner.email}`);
-  other.addProperty({ name: 'Elsewhere' });
-  const { webhookUrl } = await owner.put(CONNECTION_PATH, other.credentials);
+  const { webhookUrl } = await connectOtherAccount(owner);
   await server.anonymous.post(new URL(webhookUrl).pathname, { action: 'updateReservation', data: external });
-  assert.deepEqual(await getBooking(external), booking);
+  const actual = await getBooking(external);
+  const { version, updatedAt } = actual;
+  assert.deepEqual(actual, { ...booking, syncSuspended: true, version, updatedAt });
+});
+
+test('a key for another account removes the previous account’s webhook', async () => {
+  const { owner, account } = await createConnectedAccount(server);
+  await connectOtherAccount(owner);
+  assert.deepEqual(account.webhooks, []);
 });
 
 for (const outage of ['server-error', 'nonsense', 'empty']) {

@@ -1,4 +1,5 @@
 import { defineText } from '#domain/locales/texts.js';
+import { OUTAGE_MESSAGE } from '#domain/rules/channel-manager.js';
 import { addDays, getDateInZone } from '#domain/rules/stays.js';
 import { listOf } from '../http-client.js';
 import { failedCheck } from '../outcomes.js';
@@ -15,8 +16,6 @@ import {
 const BOOKING_PAGE_SIZE = 100;
 const MAX_PAGE_COUNT = 1000;
 const WEBHOOKS_PATH = '/api/users/webhooks';
-
-const NO_RESPONSE = defineText('Smoobu is not answering. Try again in a few minutes.');
 
 const CHECK_MESSAGE_BY_STATUS = {
   401: defineText('Smoobu does not accept this key and secret. Copy both again, or create a new key.'),
@@ -66,7 +65,7 @@ export function createChannelManager({ apiUrl, http }) {
   return {
     async check(credentials) {
       const { ok, status, json: user } = await sendRequest(credentials, '/api/me');
-      if (!ok || !user?.id) return failedCheck('apiKey', CHECK_MESSAGE_BY_STATUS[status] ?? NO_RESPONSE);
+      if (!ok || !user?.id) return failedCheck('apiKey', CHECK_MESSAGE_BY_STATUS[status] ?? OUTAGE_MESSAGE);
       // Without this permission every other call succeeds, with empty guest fields and message bodies.
       if ((await sendRequest(credentials, '/api/guests')).status === 403) {
         return failedCheck(
@@ -78,7 +77,7 @@ export function createChannelManager({ apiUrl, http }) {
       }
       return listProperties(credentials).then(
         (properties) => ({ ok: true, sender: String(user.email ?? user.id), properties }),
-        () => failedCheck('apiKey', NO_RESPONSE),
+        () => failedCheck('apiKey', OUTAGE_MESSAGE),
       );
     },
 

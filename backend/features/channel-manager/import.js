@@ -5,6 +5,7 @@ import {
   EXCLUDED_TARGETS,
   findLinkedApartment,
   findMappingErrors,
+  KEYWORD_TARGETS,
   suggestMapping,
 } from '#domain/rules/channel-manager.js';
 import { invalid } from '../../core/refusals.js';
@@ -20,7 +21,7 @@ function resolveMapping(mapping, properties, allApartments) {
   const resolved = { ...mapping };
   for (const property of properties) {
     const linked = findLinkedApartment(allApartments, property);
-    const keepsLink = [undefined, 'new', ...EXCLUDED_TARGETS].includes(mapping[property.externalId]);
+    const keepsLink = [undefined, ...KEYWORD_TARGETS].includes(mapping[property.externalId]);
     if (linked && keepsLink) resolved[property.externalId] = linked.id;
   }
   return resolved;
@@ -28,7 +29,7 @@ function resolveMapping(mapping, properties, allApartments) {
 
 function validateMapping(mapping, properties, allApartments) {
   const errors = findMappingErrors(mapping);
-  const validTargets = ['new', ...EXCLUDED_TARGETS, ...allApartments.map(({ id }) => id)];
+  const validTargets = [...KEYWORD_TARGETS, ...allApartments.map(({ id }) => id)];
   for (const [externalId, target] of Object.entries(mapping)) {
     if (!validTargets.includes(target))
       errors[externalId] = defineText('This no longer exists. Choose another.');

@@ -26,6 +26,11 @@ export const getDateRange = (now, pastDays) => ({
 export const enqueueMessageHistory = (tx) =>
   enqueueRead(tx, 'pull_platform_threads', { sinceDate: addDays(tx.now, -MESSAGE_HISTORY_DAYS), page: 1 });
 
+export function enqueueFullSync(tx) {
+  enqueueRead(tx, 'pull_channel_manager');
+  enqueueRead(tx, 'reconcile_next_apartment');
+}
+
 /** Lets hosts edit and cancel the external stays that are not over. Otherwise nobody could after a disconnect. */
 export const suspendBookingSync = (tx) =>
   tx.query(

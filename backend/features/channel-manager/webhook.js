@@ -21,11 +21,14 @@ const getToken = ({ secrets }, connectionId) => secrets.digest('channel manager 
 export const getWebhookUrl = (context, { id }) =>
   `${context.config.publicUrl}${PATH}/${id}/${getToken(context, id)}`;
 
+export const removeWebhook = (context, { adapter, credentials, connection }) =>
+  adapter.removeWebhook(credentials, getWebhookUrl(context, connection));
+
 /** Runs `eraseKey()`, a write that deletes the stored key, and then unregisters the webhook with that key. */
 export async function removeWebhookAfter(context, workspaceId, eraseKey) {
   const session = await openSession(context, workspaceId);
   const result = await eraseKey();
-  await session?.adapter.removeWebhook(session.credentials, getWebhookUrl(context, session.connection));
+  if (session) await removeWebhook(context, session);
   return result;
 }
 
