@@ -12,13 +12,13 @@ const USAGE = 'Usage: npm run admin -- requests | approve EMAIL | reject EMAIL |
 
 const COMMANDS = {
   async requests({ operator }) {
-    const waiting = await operator.listRequests();
-    if (waiting.length > 0) console.table(waiting);
+    const requests = await operator.listRequests();
+    if (requests.length > 0) console.table(requests);
     else console.log('No request is waiting.');
   },
-  approve: async ({ operator }, email) => printVerdict('Approved', await operator.approve(email)),
-  reject: async ({ operator }, email) => printVerdict('Rejected', await operator.reject(email)),
-  suspend: async ({ operator }, email) => printVerdict('Suspended', await operator.suspend(email)),
+  approve: async ({ operator }, email) => printDecision('Approved', await operator.approve(email)),
+  reject: async ({ operator }, email) => printDecision('Rejected', await operator.reject(email)),
+  suspend: async ({ operator }, email) => printDecision('Suspended', await operator.suspend(email)),
 
   async restored({ db, store }) {
     await db.owner.query('update database_generation set generation = default');
@@ -29,9 +29,9 @@ const COMMANDS = {
   },
 };
 
-function printVerdict(verdict, { email, told }) {
+function printDecision(decision, { email, isNotified }) {
   console.log(
-    `${verdict} ${email}. ${told ? 'They were told by email.' : 'The email to them could not be sent.'}`,
+    `${decision} ${email}. ${isNotified ? 'They were told by email.' : 'The email to them could not be sent.'}`,
   );
 }
 

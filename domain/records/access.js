@@ -2,16 +2,19 @@ import * as z from 'zod';
 import { defineText, INTERFACE_LANGUAGES } from '../locales/texts.js';
 import { email, oneOf, requiredText, text, timeZone, wholeNumber } from './fields.js';
 
-/** Why someone with a right code is still not let in. Each is the code of a 403. */
+/** The error codes of a 403 for a person who is authenticated but has no active workspace. */
 export const STANDINGS = ['pending', 'rejected', 'suspended'];
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 
+/** Parts of a session's `deviceName` that are stored in English, and translated when shown. */
+export const DEVICE_NAMES = { browser: defineText('Browser'), unnamed: defineText('Unnamed device') };
+
 /** The digits of a code however it was typed or pasted: "703 912", or a whole subject line. */
 export const readCode = (typed) => typed.normalize('NFKC').replace(/\D/g, '');
 
-// A zone that the server does not know must not keep anyone out.
+// An unknown time zone is dropped, so that it cannot fail the sign-in.
 const deviceZone = timeZone.optional().catch(undefined);
 
 export const accessRequestSchema = z.object({

@@ -4,27 +4,27 @@ import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '#domain/records/access.js';
 import { Refusal } from '../../core/refusals.js';
 import { composeCodeEmail } from './emails.js';
 
-const MAX_TRIES = 5;
-const PER_ADDRESS = ['codesPerAddress', 'codesPerAddressDaily'];
+const MAX_ATTEMPTS = 5;
+const ADDRESS_LIMITS = ['codesPerAddress', 'codesPerAddressDaily'];
 
-const refuseCode = (code, message) => new Refusal(401, code, message, { code: message });
+const createCodeError = (code, message) => new Refusal(401, code, message, { code: message });
 
-/** Emailed sign-in codes. Nothing here knows whether an address has an account, so nothing can give that away. */
+/** Emailed sign-in codes. No account is read here, so a response cannot reveal whether an address has one. */
 export function createCodes({ db, clock, secrets, adapters }, throttle) {
-  const hash = (email, code) => secrets.digest('sign-in codes', `${email} ${code}`);
+  const hashCode = (email, code) => secrets.digest('sign-in codes', `${email} ${code}`);
 
   return {
-    async send(email, client, language) {
-      await throttle.count('codesPerClient', client);
-      for (const limit of PER_ADDRESS) await throttle.count(limit, email);
+    async send(email, clientAddress, language) {
+      await throttle.count('codesPerClient', clientAddress);
+      for (const limit of ADDRESS_LIMITS) await throttle.count(limit, email);
 
       const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
       await db.owner.query(
         `insert into sign_in_codes (email, code_hash, expires_at) values ($1, $2, $3)
          on conflict (email) do update set code_hash = $2, expires_at = $3, tries = 0`,
-        [email, hash(email, code), new Date(+clock.now() + CODE_LIFETIME_MINUTES * 60_000)],
+        [email, hashCode(email, code), new Date(+clock.now() + CODE_LIFETIME_MINUTES * 60_000)],
       );
-      // Not a job: the code is stored nowhere in the clear, and whoever asked learns at once if it can't go.
+      // Not a job: its payload would store the code in plain text, and a failure would not reach the caller.
       const { outcome, reason } = await adapters.serverMail.send({
         to: email,
         branded: true,
@@ -37,24 +37,24 @@ export function createCodes({ db, clock, secrets, adapters }, throttle) {
       throw new Refusal(reason === 'bad_address' ? 400 : 503, 'mail_failed', message, { email: message });
     },
 
-    /** Uses a code up, or refuses. */
-    async redeem(email, code, client) {
-      await throttle.count('loginsPerClient', client);
-      // The try is counted before the code is compared, so parallel guesses get no more tries.
+    /** Deletes the stored code if it equals `code`. Throws 401 otherwise. */
+    async redeem(email, code, clientAddress) {
+      await throttle.count('loginsPerClient', clientAddress);
+      // The attempt is counted before the comparison, so that parallel requests cannot exceed MAX_ATTEMPTS.
       const counted = await db.owner.query(
         'update sign_in_codes set tries = tries + 1 where email = $1 and tries < $2 and expires_at > $3',
-        [email, MAX_TRIES, clock.now()],
+        [email, MAX_ATTEMPTS, clock.now()],
       );
       if (counted.rowCount === 0)
-        throw refuseCode('code_expired', defineText('This code no longer works. Ask for a new one.'));
+        throw createCodeError('code_expired', defineText('This code no longer works. Ask for a new one.'));
 
       const used = await db.owner.query('delete from sign_in_codes where email = $1 and code_hash = $2', [
         email,
-        hash(email, code),
+        hashCode(email, code),
       ]);
       if (used.rowCount === 0)
-        throw refuseCode('wrong_code', defineText('That’s not the code. Check the newest email from us.'));
-      await throttle.forget(PER_ADDRESS, email);
+        throw createCodeError('wrong_code', defineText('That’s not the code. Check the newest email from us.'));
+      await throttle.reset(ADDRESS_LIMITS, email);
     },
   };
 }

@@ -18,14 +18,14 @@ const DELETE_DEVICE = `
   delete from sessions s using members m where s.id = $2 and m.id = s.member_id and m.user_id = $1
   returning m.workspace_id`;
 
-/** Returns the `{ id, email }` of the account behind `actor`, or throws 401 if its session has ended. */
+/** Returns the `{ id, email, language }` of the account behind `actor`, or throws 401 if its session has ended. */
 export async function getAccount(db, actor) {
   const [account] = (await db.owner.query(SELECT_ACCOUNT, [actor.sessionId])).rows;
   if (!account) throw signedOut();
   return account;
 }
 
-export function addDeviceRoutes(app, { db }) {
+export function registerDeviceRoutes(app, { db }) {
   app.get('/devices', async ({ actor }) => {
     const account = await getAccount(db, actor);
     return { devices: (await db.owner.query(SELECT_DEVICES, [account.id, actor.sessionId])).rows };

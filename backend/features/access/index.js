@@ -1,5 +1,5 @@
-import { addDeviceRoutes } from './devices.js';
-import { accessRoutes } from './routes.js';
+import { registerDeviceRoutes } from './devices.js';
+import { registerAccessRoutes } from './routes.js';
 import { SESSION_IDLE_MS } from './sessions.js';
 
 export { getAccount } from './devices.js';
@@ -13,8 +13,8 @@ export const enqueueEmail = (tx, email) => tx.enqueue('send_letter', email);
 export function accessFeature(context) {
   const { db, clock, adapters, log } = context;
   return {
-    publicRoutes: (app) => accessRoutes(app, context),
-    routes: (app) => addDeviceRoutes(app, context),
+    publicRoutes: (app) => registerAccessRoutes(app, context),
+    routes: (app) => registerDeviceRoutes(app, context),
 
     outsideJobs: {
       async send_letter(email) {

@@ -3,16 +3,16 @@ import { accessRequestSchema, codeRequestSchema, loginSchema } from '#domain/rec
 import { getClientAddress } from '../../core/http/server.js';
 import { MEDIA_TOKENS } from '../../core/http/tokens.js';
 import { getRequestLanguage } from '../../core/translation.js';
-import { admit } from './admission.js';
+import { admitMember } from './admission.js';
 import { createCodes } from './codes.js';
 import { requestAccess } from './requests.js';
 import { createSessions, SESSION_IDLE_MS } from './sessions.js';
 import { createThrottle } from './throttle.js';
 
-const COOKIE = 'innlet_session';
-const withRefreshToken = z.object({ refreshToken: z.string().max(200).optional() });
+const SESSION_COOKIE = 'innlet_session';
+const refreshSchema = z.object({ refreshToken: z.string().max(200).optional() });
 
-export function accessRoutes(app, context) {
+export function registerAccessRoutes(app, context) {
   const throttle = createThrottle(context);
   const codes = createCodes(context, throttle);
   const sessions = createSessions(context);
@@ -24,14 +24,14 @@ export function accessRoutes(app, context) {
   };
   const mediaCookieOptions = { ...cookieOptions, path: '/media' };
 
-  /** A browser's scripts never get to see the refresh token. */
-  function inCookie(reply, { refreshToken, ...grant }) {
-    reply.setCookie(COOKIE, refreshToken, { ...cookieOptions, maxAge: SESSION_IDLE_MS / 1000 });
+  /** Returns the grant without its `refreshToken`, which a browser's scripts must never read. */
+  function moveTokenToCookie(reply, { refreshToken, ...grant }) {
+    reply.setCookie(SESSION_COOKIE, refreshToken, { ...cookieOptions, maxAge: SESSION_IDLE_MS / 1000 });
     const mediaToken = context.mediaTokens.issue(context.tokens.read(grant.accessToken));
     reply.setCookie(MEDIA_TOKENS.cookie, mediaToken, mediaCookieOptions);
     return grant;
   }
-  const refreshTokenOf = ({ body, cookies }) => body.refreshToken ?? cookies[COOKIE] ?? '';
+  const getRefreshToken = ({ body, cookies }) => body.refreshToken ?? cookies[SESSION_COOKIE] ?? '';
 
   app.post('/access-requests', { schema: { body: accessRequestSchema } }, async (request, reply) => {
     await throttle.count('requestsPerClient', getClientAddress(request));
@@ -47,18 +47,18 @@ export function accessRoutes(app, context) {
   app.post('/auth/login', { schema: { body: loginSchema } }, async (request, reply) => {
     const { email, code, deviceName, cookie } = request.body;
     await codes.redeem(email, code, getClientAddress(request));
-    const grant = await sessions.open(await admit(context, request.body), deviceName);
-    return cookie ? inCookie(reply, grant) : grant;
+    const grant = await sessions.open(await admitMember(context, request.body), deviceName);
+    return cookie ? moveTokenToCookie(reply, grant) : grant;
   });
 
-  app.post('/auth/refresh', { schema: { body: withRefreshToken } }, async (request, reply) => {
-    const grant = await sessions.refresh(refreshTokenOf(request));
-    return request.body.refreshToken ? grant : inCookie(reply, grant);
+  app.post('/auth/refresh', { schema: { body: refreshSchema } }, async (request, reply) => {
+    const grant = await sessions.refresh(getRefreshToken(request));
+    return request.body.refreshToken ? grant : moveTokenToCookie(reply, grant);
   });
 
-  app.post('/auth/logout', { schema: { body: withRefreshToken } }, async (request, reply) => {
-    await sessions.end(refreshTokenOf(request));
-    reply.clearCookie(COOKIE, cookieOptions).clearCookie(MEDIA_TOKENS.cookie, mediaCookieOptions);
+  app.post('/auth/logout', { schema: { body: refreshSchema } }, async (request, reply) => {
+    await sessions.end(getRefreshToken(request));
+    reply.clearCookie(SESSION_COOKIE, cookieOptions).clearCookie(MEDIA_TOKENS.cookie, mediaCookieOptions);
     return { status: 'signed_out' };
   });
 }

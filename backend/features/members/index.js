@@ -2,7 +2,7 @@ import { id } from '#domain/records/fields.js';
 import { members } from '#domain/records/members.js';
 import { actionRoute, recordRoutes } from '../../core/http/record-routes.js';
 import { createThrottle } from '../access/index.js';
-import { addMembershipRoutes } from './memberships.js';
+import { registerMembershipRoutes } from './memberships.js';
 import { editMember, inviteMember, resendInvite, revokeMember } from './service.js';
 
 export { clearKnownDoorCode, recordKnownDoorCodes } from './door-codes.js';
@@ -27,7 +27,7 @@ export function membersFeature(context) {
         resendInvite(tx, memberId, config.publicUrl),
       );
       actionRoute(app, store, members, 'revoke', revokeMember, { assigneeId: id.nullish() });
-      addMembershipRoutes(app, context);
+      registerMembershipRoutes(app, context);
     },
   };
 }

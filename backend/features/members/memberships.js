@@ -17,7 +17,7 @@ const SELECT_MEMBERSHIPS = `
 const MOVE_SESSION = 'update sessions set id = gen_random_uuid(), member_id = $2 where id = $1';
 
 /** Routes for one person's workspaces: list them, switch to one (which accepts its invite), or decline an invite. */
-export function addMembershipRoutes(app, { db, store }) {
+export function registerMembershipRoutes(app, { db, store }) {
   const options = { schema: { params: withId } };
 
   async function getOwnMembership({ actor, params }) {

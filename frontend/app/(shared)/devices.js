@@ -8,7 +8,7 @@ import { useSignOut } from '@/hooks/useSignOut';
 import { t } from '@/locales';
 import { formatClock, formatDate, formatDay, localDate } from '@/locales/format';
 
-function DeviceRow({ device: { name, isCurrent, createdAt, lastUsedAt }, onSignOut }) {
+function DeviceRow({ device: { name, isBrowser, isCurrent, createdAt, lastUsedAt }, onSignOut }) {
   const now = useNow();
   const lastUse = t('Last used: {{day}}, {{time}}', {
     day: formatDay(lastUsedAt, now),
@@ -16,7 +16,7 @@ function DeviceRow({ device: { name, isCurrent, createdAt, lastUsedAt }, onSignO
   });
   return (
     <Row
-      icon={name.startsWith('Browser') ? 'globe-outline' : 'phone-portrait-outline'}
+      icon={isBrowser ? 'globe-outline' : 'phone-portrait-outline'}
       tone={isCurrent ? 'emerald' : 'cyan'}
       title={name}
       detail={isCurrent ? t('This device') : lastUse}

@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { modelName, osName } from 'expo-device';
 import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
+import { DEVICE_NAMES } from '#domain/records/access.js';
 import { openDialer } from './dialer';
 import { openPage, shareText } from './links';
 import { openMaps } from './maps';
@@ -17,7 +18,7 @@ import { deletePickedFile, deleteTemporaryFiles, exportFile } from './private-fi
 import { claimStorage, keychain, openCacheStorage } from './storage';
 
 const DEVICE_NAME =
-  Platform.OS === 'web' ? ['Browser', osName].filter(Boolean).join(' · ') : (modelName ?? undefined);
+  Platform.OS === 'web' ? [DEVICE_NAMES.browser, osName].filter(Boolean).join(' · ') : (modelName ?? undefined);
 
 /** Everything that the app needs from the phone or browser. A browser's server is its own origin. */
 export const createDevice = ({ apiUrl }) => ({
