@@ -9,13 +9,18 @@ export const HEADER_HEIGHT = 50;
 export const LANE_HEIGHT = LAYOUT.touch;
 export const COMPACT_LANE_HEIGHT = 24;
 
+/** The space above and below a bar, inside its lane. */
+export const BAR_MARGIN = 8;
+/** The target of a clean's dot starts at the lower edge of the last bar, and so covers that bar's margin. */
+export const DOT_TARGET_HEIGHT = LAYOUT.touch;
+
 /** The timeline scrolls this many days to either side of its anchor date. */
 export const DAYS_EACH_SIDE = 730;
 export const DAY_COUNT = 2 * DAYS_EACH_SIDE;
 
-/** The first compact lane is always there, because it also holds the task dots. */
+/** The dots and the compact lanes share the space below the full lanes. */
 const getRowHeight = ({ laneCount, compactLaneCount }) =>
-  laneCount * LANE_HEIGHT + Math.max(1, compactLaneCount) * COMPACT_LANE_HEIGHT;
+  laneCount * LANE_HEIGHT + Math.max(DOT_TARGET_HEIGHT - BAR_MARGIN, compactLaneCount * COMPACT_LANE_HEIGHT);
 
 /** Gives `{ row, top, height }` for each of `rows`, and their total height. */
 export function measureRows(rows) {

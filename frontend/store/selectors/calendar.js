@@ -1,17 +1,17 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 import { getArrivalMessageState, isActiveClean, layOutBookings } from '#domain/rules/calendar.js';
 import { ascending } from '#domain/rules/order.js';
 import { getCheckInInstant, getDateInZone, isActiveStay } from '#domain/rules/stays.js';
 import { getReadiness } from '#domain/rules/tasks.js';
 import { selectApartmentsByName } from './apartments';
+import { haveSameItems } from './arrays';
 import { findRecordsBy, selectPartitions, selectRecordGroups, selectRecords } from './records';
 import { selectTasksByDate } from './tasks';
 import { LAST_RESULT_ONLY, selectApartmentsById } from './where';
 
 // One memoised builder per apartment, so that a changed booking lays out and renders only its own row.
 const getRowBuilder = weakMapMemoize((apartment) =>
-  lruMemoize((bookings = []) => ({ apartment, ...layOutBookings(bookings) }), shallowEqual),
+  lruMemoize((bookings) => ({ apartment, ...layOutBookings(bookings) }), haveSameItems),
 );
 
 /** `{ apartment, bars, clashes, laneCount, compactLaneCount }` for each apartment that is not archived. */
@@ -21,7 +21,7 @@ export const selectCalendarRows = createSelector(
   (apartments, bookingsByApartment) =>
     apartments
       .filter((apartment) => !apartment.archived)
-      .map((apartment) => getRowBuilder(apartment)(bookingsByApartment.get(apartment.id))),
+      .map((apartment) => getRowBuilder(apartment)(bookingsByApartment.get(apartment.id) ?? [])),
 );
 
 /** The double bookings whose shared nights are not over at `now`. */

@@ -1,19 +1,29 @@
 import { use } from 'react';
-import { View } from 'react-native';
-import { IdleScrollXContext } from '../Timeline/useIdleScrollX';
+import { IdleSpanContext } from '../Timeline/useIdleSpan';
+import { PinnedLabel } from '../TimelineScroller';
 import styles from './styles';
 
-// The label's left padding plus the margins at the end of the bar.
-const LABEL_INSETS = 19;
-// One letter and an ellipsis.
-const MIN_LABEL_WIDTH = 26;
+// The bar's margin, and the gap between the label and the end of the bar or of the viewport.
+const LABEL_INSETS = 11;
+// The label's padding, one letter and an ellipsis.
+const MIN_LABEL_WIDTH = 34;
+const ICON_WIDTH = 18;
 
-/** Limits a pinned label to the visible part of its bar (`left`, `width`), so that it ends in an ellipsis. */
-export default function FittedLabel({ left, width, children }) {
-  const scrollX = use(IdleScrollXContext);
-  const right = left + width;
-  const isPartlyHidden = scrollX !== null && left < scrollX && scrollX < right;
-  const maxWidth = right - scrollX - LABEL_INSETS;
-  const fittedStyle = maxWidth < MIN_LABEL_WIDTH ? styles.hiddenLabel : { maxWidth };
-  return <View style={[styles.label, isPartlyHidden && fittedStyle]}>{children}</View>;
+function getFittedStyle(span, { left, width }, minWidth) {
+  if (!span) return undefined;
+  const visibleWidth = Math.min(left + width, span.right) - Math.max(left, span.left);
+  if (visibleWidth <= 0 || visibleWidth >= width) return undefined;
+  const maxWidth = visibleWidth - LABEL_INSETS;
+  return maxWidth < minWidth ? styles.hiddenLabel : { maxWidth };
+}
+
+/** A pinned label that fits the visible part of its bar (`left`, `width`), and so ends in an ellipsis. */
+export default function FittedLabel({ icon, children, ...frame }) {
+  const style = getFittedStyle(use(IdleSpanContext), frame, MIN_LABEL_WIDTH + (icon ? ICON_WIDTH : 0));
+  return (
+    <PinnedLabel {...frame} style={style}>
+      {icon}
+      {children}
+    </PinnedLabel>
+  );
 }

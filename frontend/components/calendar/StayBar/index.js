@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { isCancelled } from '#domain/rules/stays.js';
 import { initialsOf } from '#domain/rules/text.js';
-import { SOURCES } from '@/components/bookings/words';
+import { getGuestName, SOURCES } from '@/components/bookings/words';
 import { Icon, Tappable } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
 import { t } from '@/locales';
@@ -10,7 +10,6 @@ import { dotted, formatStayDates } from '@/locales/format';
 import { inkOf } from '@/styles/theme';
 import { COMPACT_LANE_HEIGHT, LANE_HEIGHT, measureStay } from '../geometry';
 import GridText from '../GridText';
-import { PinnedLabel } from '../TimelineScroller';
 import FittedLabel from './FittedLabel';
 import styles from './styles';
 
@@ -42,7 +41,8 @@ export default memo(function StayBar({
   const laneFrame = isCompact
     ? { top: compactTop + lane * COMPACT_LANE_HEIGHT, height: COMPACT_LANE_HEIGHT }
     : { top: lane * LANE_HEIGHT, height: LANE_HEIGHT };
-  const name = booking.blocked ? t('Blocked') : booking.guestName;
+  const name = booking.blocked ? t('Blocked') : getGuestName(booking);
+  const source = !booking.blocked && t(SOURCES[booking.source].label);
   const fitsName = span.width >= MIN_WIDTH_FOR_NAME;
   const iconElement = icon && <Icon name={icon} tone={tone} size={14} />;
   const textElement = (
@@ -58,18 +58,13 @@ export default memo(function StayBar({
 
   return (
     <Tappable
-      label={dotted(name, apartmentName, formatStayDates(booking), t(SOURCES[booking.source].label), status)}
+      label={dotted(name, apartmentName, formatStayDates(booking), source, status)}
       onPress={() => open('booking', { id: booking.id })}
       style={[styles.target, span, laneFrame]}
     >
       <View testID="stay-bar" style={[styles.bar, isCompact && styles.compact, style]}>
         {fitsName ? (
-          <PinnedLabel {...span} nameWidth={axis.nameWidth}>
-            <FittedLabel {...span}>
-              {iconElement}
-              {textElement}
-            </FittedLabel>
-          </PinnedLabel>
+          <FittedLabel {...span} nameWidth={axis.nameWidth} icon={iconElement}>{textElement}</FittedLabel>
         ) : (
           (iconElement ?? textElement)
         )}

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { COLORS, RADII, SPACE, TONES } from '@/styles/theme';
+import { BAR_MARGIN } from '../geometry';
 
 export default StyleSheet.create({
   target: { position: 'absolute', borderRadius: RADII.row },
@@ -8,15 +9,13 @@ export default StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    marginTop: 10,
-    marginBottom: SPACE.xxs,
+    marginVertical: BAR_MARGIN,
     marginHorizontal: SPACE.xxs,
     borderRadius: RADII.row,
   },
-  label: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACE.xs },
   hiddenLabel: { opacity: 0 },
   name: { flexShrink: 1 },
-  compact: { marginTop: 1, marginBottom: 3 },
+  compact: { marginVertical: SPACE.xxs },
   cancelled: { borderWidth: 1, borderStyle: 'dashed', borderColor: COLORS.faint },
   blocked: { backgroundColor: COLORS.raised },
   // The gap keeps the red outline distinct from a pink bar.

@@ -1,5 +1,4 @@
 import { memo, useMemo } from 'react';
-import { View } from 'react-native';
 import { isActiveClean } from '#domain/rules/calendar.js';
 import { getDueDate, isTaskOverdue } from '#domain/rules/tasks.js';
 import { getTaskTitle } from '@/components/tasks/labels';
@@ -17,10 +16,11 @@ function groupCleansByDate(tasks, apartment) {
   const cleansByDate = {};
   for (const task of tasks.filter(isActiveClean))
     (cleansByDate[getDueDate(task, apartment)] ??= []).push(task);
-  return Object.entries(cleansByDate);
+  // Sorted, because the render order is also the focus order.
+  return Object.entries(cleansByDate).sort(([a], [b]) => (a < b ? -1 : 1));
 }
 
-const CleanDot = memo(function CleanDot({ task, apartment, date }) {
+const CleanDot = memo(function CleanDot({ task, apartment, date, top, left, width }) {
   const open = useOpen();
   const now = useNow();
   const isOverdue = task.status !== 'issue' && isTaskOverdue(task, apartment, now);
@@ -29,20 +29,10 @@ const CleanDot = memo(function CleanDot({ task, apartment, date }) {
     <Tappable
       label={dotted(getTaskTitle(task), apartment.name, formatDate(date), t(label))}
       onPress={() => open('task', { id: task.id })}
-      style={styles.dot}
+      style={[styles.dot, { top, left, width }]}
     >
       <Icon name={icon} tone={tone} size={size} />
     </Tappable>
-  );
-});
-
-const CleanDay = memo(function CleanDay({ date, cleans, apartment, top, axis }) {
-  return (
-    <View style={[styles.dots, { top }, measureDay(date, axis)]}>
-      {cleans.map((task) => (
-        <CleanDot key={task.id} task={task} apartment={apartment} date={date} />
-      ))}
-    </View>
   );
 });
 
@@ -52,5 +42,11 @@ export default function CleanDots({ apartment, firstDate, lastDate, top, axis })
   const cleanDays = useMemo(() => groupCleansByDate(tasks, apartment), [tasks, apartment]);
   return cleanDays
     .filter(([date]) => date >= firstDate && date <= lastDate)
-    .map(([date, cleans]) => <CleanDay key={date} {...{ date, cleans, apartment, top, axis }} />);
+    .flatMap(([date, cleans]) => {
+      const column = measureDay(date, axis);
+      const width = column.width / cleans.length;
+      return cleans.map((task, index) => (
+        <CleanDot key={task.id} task={task} apartment={apartment} date={date} top={top} left={column.left + index * width} width={width} />
+      ));
+    });
 }

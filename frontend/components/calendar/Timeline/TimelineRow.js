@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { isInDateRange } from '#domain/rules/calendar.js';
-import { LANE_HEIGHT, measureStay } from '../geometry';
+import { BAR_MARGIN, LANE_HEIGHT, measureStay } from '../geometry';
 import StayBar from '../StayBar';
 import CleanDots from './CleanDots';
 import styles from './styles';
@@ -31,7 +31,7 @@ export default memo(function TimelineRow({ row, top, height, firstDate, lastDate
         apartment={apartment}
         firstDate={firstDate}
         lastDate={lastDate}
-        top={lanesHeight}
+        top={lanesHeight - BAR_MARGIN}
         axis={axis}
       />
     </View>

@@ -1,23 +1,21 @@
-import { use, useDeferredValue, useImperativeHandle, useMemo, useRef } from 'react';
-import { View } from 'react-native';
-import { addDays, daysBetween } from '#domain/rules/stays.js';
+import { use, useDeferredValue, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { addDays } from '#domain/rules/stays.js';
 import { ClearanceContext } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { DAY_COUNT, DAYS_EACH_SIDE, measureRows } from '../geometry';
+import { DAY_COUNT, DAYS_EACH_SIDE, HEADER_HEIGHT, measureRows } from '../geometry';
 import { TimelineScroller } from '../TimelineScroller';
 import ApartmentName from './ApartmentName';
 import { DayColumn, DayHeading } from './Day';
 import FreeDays from './FreeDays';
 import MonthButton from './MonthButton';
 import OlderStays from './OlderStays';
+import styles from './styles';
 import TimelineRow from './TimelineRow';
-import { IdleScrollXContext, useIdleScrollX } from './useIdleScrollX';
+import { IdleSpanContext, useIdleSpan } from './useIdleSpan';
 import { useVisibleRange } from './useVisibleRange';
 
 const SCROLL_END_DELAY_MS = 200;
-
-const listDates = (firstDate, lastDate) =>
-  Array.from({ length: daysBetween(firstDate, lastDate) + 1 }, (_, index) => addDays(firstDate, index));
 
 /**
  * The grid of `rows` and days. It opens with `anchorDate` in its second column, and `ref.scrollToAnchor()` returns
@@ -34,18 +32,29 @@ export default function Timeline({ ref, rows, anchorDate, today, widths, footer,
   const anchorX = (DAYS_EACH_SIDE - 1) * dayWidth;
   useImperativeHandle(ref, () => ({ scrollToAnchor: () => scroller.current.scrollToX(anchorX) }));
 
-  const { month, firstDate, lastDate, top, bottom, onScrollX, onScrollY } = useVisibleRange(axis, anchorX);
-  const dates = useMemo(() => listDates(firstDate, lastDate), [firstDate, lastDate]);
+  // The window is an upper bound of the timeline's size until that is measured.
+  const windowSize = useWindowDimensions();
+  const [measuredSize, setMeasuredSize] = useState(null);
+  const { width, height } = measuredSize ?? windowSize;
+  const viewport = { width: width - nameWidth, height: height - HEADER_HEIGHT };
+
+  const { month, dates, visibleDates, top, bottom, onScrollX, onScrollY } = useVisibleRange(axis, viewport, anchorX);
+  const [firstDate, lastDate] = [dates[0], dates.at(-1)];
   const { frames, totalHeight } = useMemo(() => measureRows(rows), [rows]);
   const visibleFrames = useMemo(
     () => frames.filter((frame) => frame.top + frame.height > top && frame.top < bottom),
     [frames, top, bottom],
   );
   // Free days are invisible targets, so they render after the bars, once scrolling has stopped.
-  const deferredDates = useDeferredValue(useDebouncedValue(dates, SCROLL_END_DELAY_MS), []);
+  const deferredDates = useDeferredValue(useDebouncedValue(visibleDates, SCROLL_END_DELAY_MS), []);
   const deferredFrames = useDeferredValue(useDebouncedValue(visibleFrames, SCROLL_END_DELAY_MS));
 
-  const [idleScrollX, reportScrollX] = useIdleScrollX(anchorX, SCROLL_END_DELAY_MS);
+  const [idleSpan, reportScrollX] = useIdleSpan(anchorX, viewport.width, SCROLL_END_DELAY_MS);
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    // A browser measures a hidden tab as empty.
+    if (layout.width > 0) setMeasuredSize(layout);
+  }
 
   function handleScrollX(x) {
     onScrollX(x);
@@ -53,7 +62,7 @@ export default function Timeline({ ref, rows, anchorDate, today, widths, footer,
   }
 
   return (
-    <IdleScrollXContext value={idleScrollX}>
+    <View style={styles.timeline} onLayout={handleLayout}>
       <TimelineScroller
         ref={scroller}
         nameWidth={nameWidth}
@@ -78,6 +87,7 @@ export default function Timeline({ ref, rows, anchorDate, today, widths, footer,
         {deferredFrames.map((frame) => (
           <FreeDays key={frame.row.apartment.id} {...frame} dates={deferredDates} axis={axis} />
         ))}
+        <IdleSpanContext value={idleSpan}>
         {visibleFrames.map((frame) => (
           <TimelineRow
             key={frame.row.apartment.id}
@@ -87,8 +97,9 @@ export default function Timeline({ ref, rows, anchorDate, today, widths, footer,
             axis={axis}
           />
         ))}
+</IdleSpanContext>
       </TimelineScroller>
       <OlderStays firstDate={firstDate} lastDate={lastDate} today={today} />
-    </IdleScrollXContext>
+    </View>
   );
 }

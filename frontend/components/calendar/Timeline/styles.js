@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { COLORS, LAYOUT, RADII, SHADOWS, SPACE, TONES } from '@/styles/theme';
-import { COMPACT_LANE_HEIGHT } from '../geometry';
+import { DOT_TARGET_HEIGHT } from '../geometry';
 
 const FULL_HEIGHT = { position: 'absolute', top: 0, bottom: 0 };
 const CENTRED = { alignItems: 'center', justifyContent: 'center' };
 
 export default StyleSheet.create({
+  timeline: { flex: 1 },
   monthButton: { flex: 1, justifyContent: 'center', paddingLeft: LAYOUT.gutter },
   dayHeading: { ...FULL_HEIGHT, ...CENTRED },
   todayHeading: {
@@ -26,8 +27,8 @@ export default StyleSheet.create({
     paddingRight: SPACE.xs,
   },
   freeDay: { position: 'absolute', ...CENTRED },
-  dots: { position: 'absolute', flexDirection: 'row', height: COMPACT_LANE_HEIGHT },
-  dot: { flex: 1, ...CENTRED, borderRadius: RADII.tile },
+  // The padding moves the dot towards the stay that it belongs to.
+  dot: { position: 'absolute', ...CENTRED, height: DOT_TARGET_HEIGHT, paddingBottom: SPACE.xs, borderRadius: RADII.tile },
   floatingNotice: {
     position: 'absolute',
     alignSelf: 'center',

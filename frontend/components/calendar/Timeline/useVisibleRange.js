@@ -1,34 +1,45 @@
-import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useDeferredValue, useMemo } from 'react';
 import { addDays } from '#domain/rules/stays.js';
 import { DAY_COUNT } from '../geometry';
+import { useTransitionState } from './useTransitionState';
 
 // The range moves in steps, so that most scroll events render nothing and the others render little.
-const VERTICAL_STEP = 70;
-const OVERSCAN_COLUMNS = 6;
-// Below the viewport, the height of the screen's header serves as the overscan.
-const OVERSCAN_ABOVE = 210;
+const VERTICAL_STEP = 80;
+const OVERSCAN = { columnCount: 5, height: 160 };
+const NO_OVERSCAN = { columnCount: 0, height: 0 };
+
+function listDates(originDate, firstColumn, lastColumn) {
+  const start = Math.max(0, firstColumn);
+  const end = Math.min(DAY_COUNT - 1, lastColumn);
+  return Array.from({ length: end - start + 1 }, (_, index) => addDays(originDate, start + index));
+}
 
 /**
- * The dates and the vertical band (`top`, `bottom`) to render for the reported scroll offsets, and the
- * `month` of the second visible column. The window's size is an upper bound of the timeline's.
+ * What to render for the reported scroll offsets in a viewport of `width` × `height`: the `dates`, and the rows from
+ * `top` to `bottom`. `visibleDates` are the `dates` without the overscan, which follows the first render.
+ * `month` is that of the second visible column.
  */
-export function useVisibleRange({ originDate, dayWidth, nameWidth }, initialX) {
-  const { width, height } = useWindowDimensions();
-  const [leadingColumn, setLeadingColumn] = useState(initialX / dayWidth);
-  const [steppedY, setSteppedY] = useState(0);
+export function useVisibleRange({ originDate, dayWidth }, { width, height }, initialX) {
+  // Transitions render in slices, so that new rows and columns do not block the frames of a scroll.
+  const [firstColumn, setFirstColumn] = useTransitionState(initialX / dayWidth);
+  const [steppedY, setSteppedY] = useTransitionState(0);
+  const overscan = useDeferredValue(OVERSCAN, NO_OVERSCAN);
+  const lastColumn = firstColumn + Math.ceil(width / dayWidth);
 
-  const firstColumn = Math.max(0, leadingColumn - OVERSCAN_COLUMNS);
-  const visibleColumnCount = Math.ceil((width - nameWidth) / dayWidth);
-  const lastColumn = Math.min(DAY_COUNT - 1, leadingColumn + visibleColumnCount + OVERSCAN_COLUMNS);
+  // `firstColumn` is rounded, so half of the column before it may be visible.
+  const visibleDates = useMemo(() => listDates(originDate, firstColumn - 1, lastColumn), [originDate, firstColumn, lastColumn]);
+  const dates = useMemo(
+    () => listDates(originDate, firstColumn - overscan.columnCount, lastColumn + overscan.columnCount),
+    [originDate, firstColumn, lastColumn, overscan],
+  );
 
   return {
-    month: addDays(originDate, leadingColumn + 1).slice(0, 'YYYY-MM'.length),
-    firstDate: addDays(originDate, firstColumn),
-    lastDate: addDays(originDate, lastColumn),
-    top: steppedY - OVERSCAN_ABOVE,
-    bottom: steppedY + height,
-    onScrollX: (x) => setLeadingColumn(Math.round(x / dayWidth)),
-    onScrollY: (y) => setSteppedY(Math.floor(y / VERTICAL_STEP) * VERTICAL_STEP),
+    dates,
+    visibleDates,
+    month: addDays(originDate, firstColumn + 1).slice(0, 'YYYY-MM'.length),
+    top: steppedY - overscan.height,
+    bottom: steppedY + height + overscan.height,
+    onScrollX: (x) => setFirstColumn(Math.round(x / dayWidth)),
+    onScrollY: (y) => setSteppedY(Math.round(y / VERTICAL_STEP) * VERTICAL_STEP),
   };
 }

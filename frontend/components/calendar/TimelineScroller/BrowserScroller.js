@@ -57,10 +57,10 @@ export function BrowserScroller({
   );
 }
 
-export function BrowserPinnedLabel({ nameWidth, children }) {
+export function BrowserPinnedLabel({ nameWidth, style, children }) {
   return (
     <View style={[styles.labelClip, styles.stickyClip]}>
-      <View style={[styles.label, styles.stickyLabel, { left: nameWidth }]}>{children}</View>
+      <View style={[styles.label, styles.stickyLabel, { left: nameWidth }, style]}>{children}</View>
     </View>
   );
 }

@@ -70,7 +70,7 @@ export function PhoneScroller({
   );
 }
 
-export function PhonePinnedLabel({ left, width, children }) {
+export function PhonePinnedLabel({ left, width, style, children }) {
   const translateX = use(ScrollXContext).interpolate({
     inputRange: [left, left + width],
     outputRange: [0, width],
@@ -78,7 +78,7 @@ export function PhonePinnedLabel({ left, width, children }) {
   });
   return (
     <View style={styles.labelClip}>
-      <Animated.View style={[styles.label, { transform: [{ translateX }] }]}>{children}</Animated.View>
+      <Animated.View style={[styles.label, { transform: [{ translateX }] }, style]}>{children}</Animated.View>
     </View>
   );
 }

@@ -14,7 +14,7 @@ export default StyleSheet.create({
   body: { flexDirection: 'row' },
   names: { borderRightWidth: 1, borderRightColor: COLORS.line },
   labelClip: { flex: 1, flexDirection: 'row', marginRight: 6, overflow: 'hidden' },
-  label: { flexDirection: 'row', flexShrink: 1, paddingLeft: SPACE.sm },
+  label: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACE.xs, paddingLeft: SPACE.sm },
 
   // PhoneScroller only.
   datesClip: { flex: 1, overflow: 'hidden' },

@@ -1,10 +1,10 @@
 import { createContext, useEffect, useRef, useState } from 'react';
 
-/** The timeline's horizontal scroll offset, or null while it scrolls. */
-export const IdleScrollXContext = createContext(null);
+/** The visible `{ left, right }` of the time axis in points, or null while it scrolls. */
+export const IdleSpanContext = createContext(null);
 
-/** Returns `[idleScrollX, reportScrollX]`. `idleScrollX` is null until `delayMs` after the last report. */
-export function useIdleScrollX(initialX, delayMs) {
+/** Returns `[idleSpan, reportScrollX]`. `idleSpan` is null until `delayMs` after the last report. */
+export function useIdleSpan(initialX, viewportWidth, delayMs) {
   const [idleScrollX, setIdleScrollX] = useState(initialX);
   const lastX = useRef(initialX);
   const timer = useRef(undefined);
@@ -19,5 +19,6 @@ export function useIdleScrollX(initialX, delayMs) {
     timer.current = setTimeout(() => setIdleScrollX(x), delayMs);
   }
 
-  return [idleScrollX, reportScrollX];
+  const idleSpan = idleScrollX === null ? null : { left: idleScrollX, right: idleScrollX + viewportWidth };
+  return [idleSpan, reportScrollX];
 }
