@@ -6,22 +6,24 @@ import { useIsOffline } from './useRecords';
 // A query that is still being typed, or scrolled past, is never sent.
 const DEBOUNCE_MS = 250;
 
-const INITIAL_PROGRESS = { status: 'loading', cursor: undefined, oldestCheckOut: undefined };
+const STARTED = { status: 'loading' };
+const NOT_STARTED = { status: 'partial' };
 
 /** A device may lack the stays that ended on or before this date. */
 export const getHistoryEndDate = (today) => addDays(today, -WORKING_SET_DAYS);
 
 /**
- * Fetches the bookings that match `query` (the parameters of GET /bookings, or null for none) into the store:
- * one page per `loadMore()`, or every page with `loadsAllPages`.
+ * Fetches the bookings that match `query` (the parameters of GET /bookings, or null for none) into the store.
+ * `prefetch` says which pages load by themselves: 'none', the 'first' or 'all'. `loadMore()` loads the next one.
  * `status` is 'loading', 'partial', 'complete', 'failed' or 'offline'.
  */
-export function useBookingHistory(query, { loadsAllPages = false } = {}) {
+export function useBookingHistory(query, { prefetch = 'first' } = {}) {
   const { fetchRecords } = useServer();
   const offline = useIsOffline();
   const queryKey = JSON.stringify(query);
-  const [storedProgress, setProgress] = useState(INITIAL_PROGRESS);
-  const progress = storedProgress.queryKey === queryKey ? storedProgress : INITIAL_PROGRESS;
+  const [storedProgress, setProgress] = useState(null);
+  const initialProgress = prefetch === 'none' ? NOT_STARTED : STARTED;
+  const progress = storedProgress?.queryKey === queryKey ? storedProgress : initialProgress;
 
   let status = query ? progress.status : 'complete';
   if (status !== 'complete' && offline) status = 'offline';
@@ -30,7 +32,7 @@ export function useBookingHistory(query, { loadsAllPages = false } = {}) {
   useEffect(() => {
     if (!isLoading) return undefined;
     let isCurrent = true;
-    const statusIfMore = loadsAllPages ? 'loading' : 'partial';
+    const statusIfMore = prefetch === 'all' ? 'loading' : 'partial';
     const fetchPage = () =>
       fetchRecords('/bookings', { ...JSON.parse(queryKey), cursor: progress.cursor })
         .then(({ changes, nextCursor }) => ({
@@ -45,7 +47,7 @@ export function useBookingHistory(query, { loadsAllPages = false } = {}) {
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [isLoading, progress, queryKey, loadsAllPages, fetchRecords]);
+  }, [isLoading, progress, queryKey, prefetch, fetchRecords]);
 
   return {
     status,

@@ -25,7 +25,7 @@ function buildQuery(firstDate, lastDate, today) {
 
 /** Fetches the rendered dates' stays that the device does not keep, and says so over the grid until they are in. */
 export default function OlderStays({ firstDate, lastDate, today }) {
-  const history = useBookingHistory(buildQuery(firstDate, lastDate, today), { loadsAllPages: true });
+  const history = useBookingHistory(buildQuery(firstDate, lastDate, today), { prefetch: 'all' });
   const clearance = use(ClearanceContext);
   if (history.status === 'complete') return null;
   return (
