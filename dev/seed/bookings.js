@@ -34,7 +34,12 @@ export async function seedBookings({ clock }, { owner, apartments }) {
     price,
   ] of BOOKINGS) {
     bookings[guestName] = await owner.post('/bookings', {
-      guestName, guestLanguage, guestPhone, adults, children, price,
+      guestName,
+      guestLanguage,
+      guestPhone,
+      adults,
+      children,
+      price,
       guestEmail: `${mailbox}@example.org`,
       apartmentId: apartments[apartment].id,
       checkIn: addDays(today, inDays),

@@ -65,7 +65,10 @@ export async function seedChannelManager({ store, clock }, world) {
     // Not imported, so that a booking there shows how hosts are asked.
     await tx.create(externalProperties, { externalId: generateExternalId(), name: 'Chiado Attic' });
     await tx.create(bookings, {
-      blocked: true, guestName: 'Painting', source: 'other', externalBookingId: generateExternalId(),
+      blocked: true,
+      guestName: 'Painting',
+      source: 'other',
+      externalBookingId: generateExternalId(),
       apartmentId: world.apartments['Harbour Loft'].id,
       checkIn: addDays(today, 4),
       checkOut: addDays(today, 7),

@@ -60,9 +60,7 @@ export function suggestMapping(properties, apartments) {
 
 /** `{ externalId: message }` for the properties that `mapping` assigns to the same apartment. */
 export function findMappingErrors(mapping) {
-  const apartmentIds = Object.values(mapping).filter(
-    (target) => !KEYWORD_TARGETS.includes(target),
-  );
+  const apartmentIds = Object.values(mapping).filter((target) => !KEYWORD_TARGETS.includes(target));
   return Object.fromEntries(
     Object.entries(mapping)
       .filter(([, target]) => apartmentIds.indexOf(target) !== apartmentIds.lastIndexOf(target))

@@ -89,7 +89,7 @@ test('onboarding connects, imports the chosen properties, and ends on the calend
   await expect(getStayButton(page, 'Lucía Ortega')).toBeVisible();
   await expect(getCalendarRow(page, 'Family home')).toHaveCount(0);
 
-  await press(page, /^Get set up: 2 of 4 done/);
+  await press(page, /^Get set up: 1 of 4 done/);
   await press(page, /^Turn on an automatic message/);
   await expect(text(page, 'Nothing is sent until you add it')).toBeVisible();
 });

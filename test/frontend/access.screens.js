@@ -13,10 +13,12 @@ test('a request for access keeps what was typed beside its errors, and leads to 
   expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Ana');
 
   await type('Business name', 'Casa Ana');
-  await type('Email', `${randomUUID()}@example.com`);
+  const email = `${randomUUID()}@example.com`;
+  await type('Email', email);
   await type('Number of apartments', '4');
   await press('Send request');
   await see('Waiting for approval');
+  await see(email);
 });
 
 test('signing out leaves no record and no token on the phone', async () => {

@@ -53,7 +53,10 @@ export function createCodes({ db, clock, secrets, adapters }, throttle) {
         hashCode(email, code),
       ]);
       if (used.rowCount === 0)
-        throw createCodeError('wrong_code', defineText('That’s not the code. Check the newest email from us.'));
+        throw createCodeError(
+          'wrong_code',
+          defineText('That’s not the code. Check the newest email from us.'),
+        );
       await throttle.reset(ADDRESS_LIMITS, email);
     },
   };

@@ -25,10 +25,16 @@ export const createThrottle = ({ db, clock }) => ({
   async count(limit, subject) {
     const { max, windowMs } = LIMITS[limit];
     const now = clock.now();
-    const { rows } = await db.owner.query(INCREMENT_COUNT, [`${limit} ${subject}`, now, new Date(+now + windowMs)]);
+    const { rows } = await db.owner.query(INCREMENT_COUNT, [
+      `${limit} ${subject}`,
+      now,
+      new Date(+now + windowMs),
+    ]);
     if (rows[0].count > max) throw tooMany(rows[0].resets_at - now);
   },
 
   reset: (limits, subject) =>
-    db.owner.query('delete from throttles where key = any ($1)', [limits.map((limit) => `${limit} ${subject}`)]),
+    db.owner.query('delete from throttles where key = any ($1)', [
+      limits.map((limit) => `${limit} ${subject}`),
+    ]),
 });

@@ -19,7 +19,11 @@ export function registerRoutes(app, context) {
 
   async function getStatus(actor) {
     const connection = await store.read(actor, (tx) => findConnection(tx, CHANNEL_MANAGER));
-    const status = { offered: Boolean(adapters.channelManager), kind: CHANNEL_MANAGER, status: 'disconnected' };
+    const status = {
+      offered: Boolean(adapters.channelManager),
+      kind: CHANNEL_MANAGER,
+      status: 'disconnected',
+    };
     return connection ? { ...status, ...connection, webhookUrl: getWebhookUrl(context, connection) } : status;
   }
 

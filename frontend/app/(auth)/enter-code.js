@@ -20,7 +20,7 @@ export default function EnterCodeScreen({ navigation, route }) {
     onSubmit: ({ code }) =>
       account.signIn(email, code).catch((error) => {
         if (!STANDINGS.includes(error.code)) throw error;
-        navigation.replace(error.code);
+        navigation.replace(error.code, { email });
       }),
   });
 

@@ -15,7 +15,7 @@ export default function RequestAccessScreen({ navigation }) {
     initial: { name: '', businessName: '', email: '', apartmentCount: '' },
     async onSubmit(request) {
       await account.requestAccess(request);
-      navigation.replace('pending', { requested: 'yes' });
+      navigation.replace('pending', { email: request.email, requested: 'yes' });
     },
   });
 

@@ -1,8 +1,8 @@
 import Welcome from '@/components/access/Welcome';
-import { Button, IconTile } from '@/components/ui';
+import { Button, IconTile, Notice } from '@/components/ui';
 import { defineText, t } from '@/locales';
 
-const WORDS = {
+const CONTENT_BY_STANDING = {
   pending: {
     icon: 'hourglass-outline',
     tone: 'amber',
@@ -29,10 +29,11 @@ const WORDS = {
   },
 };
 
-/** Why someone is not let in. The route's name says which. */
+/** Explains why a person has no access. The route's name is one of STANDINGS. */
 export default function StandingScreen({ navigation, route }) {
-  const { icon, tone, title, body } = WORDS[route.name];
-  const mayRequest = route.name === 'pending' && !route.params?.requested;
+  const { icon, tone, title, body } = CONTENT_BY_STANDING[route.name];
+  const { email, requested } = route.params ?? {};
+  const mayRequest = route.name === 'pending' && !requested;
   return (
     <Welcome
       leading={<IconTile icon={icon} tone={tone} size={48} />}
@@ -46,6 +47,11 @@ export default function StandingScreen({ navigation, route }) {
         }
       }
     >
+      {Boolean(email) && (
+        <Notice tone="grey" icon="mail-outline">
+          {email}
+        </Notice>
+      )}
       <Button variant="secondary" label={t('Back to sign-in')} onPress={() => navigation.popTo('sign-in')} />
     </Welcome>
   );

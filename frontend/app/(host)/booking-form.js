@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { bookings } from '#domain/records/bookings.js';
 import { isExternal } from '#domain/rules/external-bookings.js';
 import { plainDate } from '#domain/records/fields.js';
@@ -6,20 +7,22 @@ import { addDays } from '#domain/rules/stays.js';
 import ExternalBookingForm from '@/components/bookings/ExternalBookingForm';
 import GuestFields from '@/components/bookings/GuestFields';
 import StayFields, { StayOverlapNotice } from '@/components/bookings/StayFields';
+import { getGuestName } from '@/components/bookings/words';
 import FormScreen from '@/components/forms/FormScreen';
 import Missing from '@/components/navigation/Missing';
 import { EmptyState, Header, Screen } from '@/components/ui';
 import { useDevice } from '@/contexts/DeviceContext';
 import { useWrites } from '@/contexts/WorkspaceContext';
-import { useRecord, useRecords, useWorkspace } from '@/hooks/useRecords';
+import { useRecord, useWorkspace } from '@/hooks/useRecords';
 import { formSchemaOf, useServerForm } from '@/hooks/useServerForm';
 import { useStay } from '@/hooks/useStay';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/locales';
+import { selectApartmentsByName } from '@/store/selectors/apartments';
 
 const schema = formSchemaOf(bookings);
 
-const BLANK = {
+const DEFAULT_VALUES = {
   guestName: '',
   guestPhone: '',
   guestEmail: '',
@@ -34,25 +37,32 @@ const getSenderFields = ({ senderName, senderKind, senderHandle, writesIn }) => 
   guestName: senderName ?? '',
   guestPhone: senderKind === 'phone' ? senderHandle : '',
   guestEmail: senderKind === 'email' ? senderHandle : '',
-  guestLanguage: writesIn ?? BLANK.guestLanguage,
+  guestLanguage: writesIn ?? DEFAULT_VALUES.guestLanguage,
 });
 
-function BookingForm({ navigation, booking, conversationId, apartments, offeredId, offeredCheckIn }) {
+function BookingForm({
+  navigation,
+  booking,
+  conversationId,
+  apartments,
+  initialApartmentId,
+  initialCheckIn,
+}) {
   const writes = useWrites();
   const today = useToday();
   const { currency } = useWorkspace();
   const conversation = useRecord('conversations', conversationId);
   const senderFields = conversation && getSenderFields(conversation);
-  // One id for every try, so that saving again after a lost answer makes no second booking.
+  // One id for every attempt, so that a retry after a lost response creates no second booking.
   const [id] = useState(useDevice().newId);
-  const apartmentId = apartments.length === 1 ? apartments[0].id : (offeredId ?? null);
-  const checkIn = plainDate.safeParse(offeredCheckIn).data ?? today;
-  // Only the night of `offeredCheckIn` is known to be free.
-  const checkOut = addDays(checkIn, offeredCheckIn ? 1 : 3);
+  const apartmentId = apartments.length === 1 ? apartments[0].id : (initialApartmentId ?? null);
+  const checkIn = plainDate.safeParse(initialCheckIn).data ?? today;
+  // Only the night of `initialCheckIn` is known to be free.
+  const checkOut = addDays(checkIn, initialCheckIn ? 1 : 3);
 
   const form = useServerForm({
     schema,
-    initial: booking ?? { ...BLANK, ...senderFields, apartmentId, currency, checkIn, checkOut },
+    initial: booking ?? { ...DEFAULT_VALUES, ...senderFields, apartmentId, currency, checkIn, checkOut },
     onSubmit: (values, changed) =>
       booking ? writes.edit('bookings', booking.id, changed) : writes.create('bookings', { ...values, id }),
   });
@@ -66,15 +76,14 @@ function BookingForm({ navigation, booking, conversationId, apartments, offeredI
       .filter(({ params }) => params?.id !== conversationId);
     navigation.reset({ index: routes.length, routes: [...routes, { name: 'thread', params: { id } }] });
   }
-  const done = booking ? navigation.goBack : openNewBooking;
 
   return (
     <FormScreen
       form={form}
       title={booking ? t('Edit booking') : t('New booking')}
-      subtitle={booking?.guestName}
+      subtitle={booking && getGuestName(booking)}
       notice={<StayOverlapNotice form={form} bookingId={booking?.id ?? id} />}
-      onSaved={done}
+      onSaved={booking ? navigation.goBack : openNewBooking}
     >
       <GuestFields form={form} />
       <StayFields form={form} apartments={apartments} />
@@ -85,7 +94,7 @@ function BookingForm({ navigation, booking, conversationId, apartments, offeredI
 export default function BookingFormScreen({ navigation, route }) {
   const id = route.params?.id;
   const { booking, loading } = useStay(id);
-  const apartments = useRecords('apartments').filter(
+  const apartments = useSelector(selectApartmentsByName).filter(
     (apartment) => !apartment.archived || apartment.id === booking?.apartmentId,
   );
 
@@ -99,8 +108,8 @@ export default function BookingFormScreen({ navigation, route }) {
         booking={booking}
         conversationId={route.params?.conversationId}
         apartments={apartments}
-        offeredId={route.params?.apartmentId}
-        offeredCheckIn={route.params?.checkIn}
+        initialApartmentId={route.params?.apartmentId}
+        initialCheckIn={route.params?.checkIn}
       />
     );
   return (

@@ -5,6 +5,7 @@ import KeyForm from '@/components/channel-manager/KeyForm';
 import Introduction from '@/components/onboarding/Introduction';
 import { useSender } from '@/components/senders/useSender';
 import { useWrites } from '@/contexts/WorkspaceContext';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useWorkspace } from '@/hooks/useRecords';
 import { t } from '@/locales';
 
@@ -16,6 +17,8 @@ export default function OnboardingScreen({ navigation }) {
   const writes = useWrites();
   const [hasStarted, setStarted] = useState(Boolean(connection));
   const showIntroduction = () => setStarted(false);
+  // KeyForm handles the button itself, because it may have to ask first.
+  useAndroidBack(hasStarted && connection ? showIntroduction : undefined);
 
   function finishOnboarding() {
     // If this fails, the only effect is that an empty workspace offers onboarding again.

@@ -7,6 +7,7 @@ import CheckInButton from '@/components/bookings/CheckInButton';
 import DoubleBookingNotice from '@/components/bookings/DoubleBookingNotice';
 import GuestContact from '@/components/bookings/GuestContact';
 import StayCard from '@/components/bookings/StayCard';
+import { getGuestName } from '@/components/bookings/words';
 import CallLogSection from '@/components/calls/CallLogSection';
 import DocumentsSection from '@/components/documents/DocumentsSection';
 import GuestPageRow from '@/components/guest-pages/GuestPageRow';
@@ -31,7 +32,7 @@ export default function BookingScreen({ navigation, route }) {
   const stay = { booking, apartment };
   const header = (
     <Header
-      title={booking.guestName}
+      title={getGuestName(booking)}
       subtitle={apartment.name}
       onBack={back}
       actions={rights.host && !booking.blocked && <BookingMenu {...stay} />}

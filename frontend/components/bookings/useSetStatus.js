@@ -2,6 +2,7 @@ import { useToast } from '@/contexts/FeedbackContext';
 import { useWrites } from '@/contexts/WorkspaceContext';
 import { useAttempt } from '@/hooks/useAttempt';
 import { defineText, t } from '@/locales';
+import { getGuestName } from './words';
 
 const UNDOABLE_MESSAGES = {
   checked_in: defineText('{{name}} is checked in'),
@@ -18,7 +19,7 @@ export function useSetStatus(booking) {
   return async function setStatus(status) {
     const isSaved = await saveStatus(status);
     if (!isSaved || !UNDOABLE_MESSAGES[status]) return;
-    toast(t(UNDOABLE_MESSAGES[status], { name: booking.guestName }), {
+    toast(t(UNDOABLE_MESSAGES[status], { name: getGuestName(booking) }), {
       action: { label: t('Undo'), onPress: () => saveStatus(booking.status) },
     });
   };

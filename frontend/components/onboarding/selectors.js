@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { SENDER_KINDS } from '#domain/records/connections.js';
 import { isAutomatic } from '#domain/rules/schedule.js';
 import { defineText } from '@/locales';
 import { selectMe, selectWorkspace } from '@/store/selectors/account';
@@ -14,8 +15,9 @@ export const selectNeedsOnboarding = (state) =>
 export const selectSetupSteps = createSelector(
   selectApartmentsByName,
   (state) => selectRecords(state, 'templates'),
-  (state) => selectWorkspace(state).connectedChannels.length > 0,
-  (allApartments, templates, hasChannel) => {
+  // The platform channel does not count, because it cannot reach the guests of direct bookings.
+  (state) => selectWorkspace(state).connectedChannels.some((channel) => SENDER_KINDS.includes(channel)),
+  (allApartments, templates, hasSender) => {
     const apartments = allApartments.filter(({ archived }) => !archived);
     if (apartments.length === 0) return [];
     const withoutAccess = apartments.find(
@@ -33,9 +35,9 @@ export const selectSetupSteps = createSelector(
       },
       {
         title: defineText('Connect a way to reach guests'),
-        detail: defineText('Smoobu, WhatsApp, SMS or your own email'),
+        detail: defineText('WhatsApp, SMS or your own email'),
         icon: 'chatbubbles-outline',
-        done: hasChannel,
+        done: hasSender,
         route: ['settings'],
       },
       {

@@ -18,7 +18,9 @@ import { deletePickedFile, deleteTemporaryFiles, exportFile } from './private-fi
 import { claimStorage, keychain, openCacheStorage } from './storage';
 
 const DEVICE_NAME =
-  Platform.OS === 'web' ? [DEVICE_NAMES.browser, osName].filter(Boolean).join(' · ') : (modelName ?? undefined);
+  Platform.OS === 'web'
+    ? [DEVICE_NAMES.browser, osName].filter(Boolean).join(' · ')
+    : (modelName ?? undefined);
 
 /** Everything that the app needs from the phone or browser. A browser's server is its own origin. */
 export const createDevice = ({ apiUrl }) => ({

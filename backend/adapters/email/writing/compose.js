@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { envelopeIdOf, messageIdOf, messageIdsIn } from '../message-ids.js';
-import { brandedHtml, guestHtml } from './html.js';
+import { renderBrandedHtml, renderGuestHtml } from './html.js';
 
 const MAX_RECENT_IDS = 15;
 
-function plainText({ body, highlight, action }) {
+function renderPlainText({ body, highlight, action }) {
   const code = highlight && !body.includes(highlight) && highlight;
   const link = action && !body.includes(action.url) && `${action.label}: ${action.url}`;
   return [body, code, link].filter(Boolean).join('\n\n');
@@ -23,8 +23,8 @@ export function composeMail(from, message) {
     to: { name: toName ?? '', address: to },
     replyTo,
     subject,
-    text: plainText(message),
-    html: branded ? brandedHtml(message) : guestHtml(message),
+    text: renderPlainText(message),
+    html: branded ? renderBrandedHtml(message) : renderGuestHtml(message),
     attachments: file ? [{ filename: file.fileName, contentType: file.mimeType, content: file.bytes }] : [],
     messageId,
     inReplyTo: earlier.at(-1),

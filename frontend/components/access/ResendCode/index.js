@@ -4,26 +4,29 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useAttempt } from '@/hooks/useAttempt';
 import { t } from '@/locales';
 
-const WAIT_SECONDS = 30;
+const RESEND_DELAY_MS = 30_000;
 
 /** Offers a new code once the last has had time to arrive. */
 export default function ResendCode({ email, onSent }) {
   const account = useAccount();
   const attempt = useAttempt();
-  const [secondsLeft, setSecondsLeft] = useState(WAIT_SECONDS);
+  // A deadline rather than a counter, because timers stop while the person is in their mail app.
+  const [now, setNow] = useState(Date.now);
+  const [availableAt, setAvailableAt] = useState(now + RESEND_DELAY_MS);
+  const secondsLeft = Math.ceil((availableAt - now) / 1000);
 
   useEffect(() => {
-    const timer = setInterval(() => setSecondsLeft((seconds) => Math.max(0, seconds - 1)), 1000);
+    const timer = setInterval(() => setNow(Date.now()), 1000);
     return () => clearInterval(timer);
   }, []);
 
-  async function resend() {
-    setSecondsLeft(WAIT_SECONDS);
+  async function resendCode() {
+    setAvailableAt(now + RESEND_DELAY_MS);
     if (await attempt(account.askForCode(email), t('A new code is on its way'))) onSent();
-    else setSecondsLeft(0);
+    else setAvailableAt(now);
   }
 
-  if (secondsLeft === 0) return <Button variant="text" label={t('Send a new code')} onPress={resend} />;
+  if (secondsLeft <= 0) return <Button variant="text" label={t('Send a new code')} onPress={resendCode} />;
   return (
     <Text variant="detail" align="center">
       {t('Send a new code in {{time}}', { time: `0:${String(secondsLeft).padStart(2, '0')}` })}

@@ -46,7 +46,9 @@ export function useBookingRows(filters) {
   const { phase, ...serverFilters } = filters;
   const maxCheckOut = getHistoryEndDate(today);
   const query = !phase || phase === 'past' ? { ...serverFilters, maxCheckOut } : null;
-  const history = useBookingHistory(query, { prefetch: bookingCount > MAX_ROWS_FOR_PREFETCH ? 'none' : 'first' });
+  const history = useBookingHistory(query, {
+    prefetch: bookingCount > MAX_ROWS_FOR_PREFETCH ? 'none' : 'first',
+  });
   // The device may hold isolated older stays. Listing them before paging reaches them would hide the gap above.
   const isPaging = history.status === 'loading' || history.status === 'partial';
   const minCheckOut = isPaging ? (history.oldestCheckOut ?? maxCheckOut) : '';

@@ -9,7 +9,7 @@ import { useOpen } from '@/hooks/useOpen';
 import { defineText, t } from '@/locales';
 import { dotted, formatStayDates } from '@/locales/format';
 import { useSetStatus } from '../useSetStatus';
-import { STATUS_ACTIONS } from '../words';
+import { getGuestName, STATUS_ACTIONS } from '../words';
 
 const UNDO = { icon: 'arrow-undo-outline', tone: 'grey' };
 const CHECK_IN = { ...STATUS_ACTIONS.checked_in, value: 'checked_in' };
@@ -83,7 +83,7 @@ export default function BookingMenu({ booking, apartment }) {
       <ChoiceSheet
         open={isOpen}
         onClose={() => setIsOpen(false)}
-        title={booking.guestName}
+        title={getGuestName(booking)}
         subtitle={dotted(apartment.name, formatStayDates(booking))}
         options={getOptions(booking, today)}
         onChange={handleChoice}

@@ -5,12 +5,13 @@ import { useToday } from '@/hooks/useToday';
 import { t } from '@/locales';
 import { dotted, formatStayDates } from '@/locales/format';
 import { selectApartmentNames, selectBookingsByPhase } from '@/store/selectors/bookings';
+import { getGuestName } from '../words';
 
 /** A ChoiceSheet option. Its getters run only for the rows that are rendered or searched, out of thousands. */
 class BookingOption {
   constructor(booking, apartmentName) {
     this.value = booking.id;
-    this.label = booking.guestName;
+    this.label = getGuestName(booking);
     this.booking = booking;
     this.apartmentName = apartmentName;
   }

@@ -4,7 +4,7 @@ import { useNow } from '@/contexts/WorkspaceContext';
 import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { dotted, formatStayDates } from '@/locales/format';
-import { SOURCES, formatStayTiming } from '../words';
+import { formatStayTiming, getGuestName, SOURCES } from '../words';
 
 export default function BookingRow({ booking, ...rest }) {
   const apartment = useRecord('apartments', booking.apartmentId);
@@ -14,8 +14,8 @@ export default function BookingRow({ booking, ...rest }) {
       lines={2}
       chevron={false}
       struck={isCancelled(booking)}
-      leading={<Avatar name={booking.guestName} />}
-      title={booking.guestName}
+      leading={<Avatar name={getGuestName(booking)} />}
+      title={getGuestName(booking)}
       detail={dotted(apartment?.name, formatStayDates(booking))}
       trailing={
         apartment && (

@@ -3,6 +3,7 @@ import { Notice } from '@/components/ui';
 import { useRecordsBy } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { formatStayDates } from '@/locales/format';
+import { getGuestName } from '../words';
 
 /** Names a booking that shares a night with `stay`, if there is one. `onOpen(booking)` adds a button to it. */
 export default function DoubleBookingNotice({ stay, onOpen }) {
@@ -16,7 +17,7 @@ export default function DoubleBookingNotice({ stay, onOpen }) {
       action={onOpen && { label: t('Open'), onPress: () => onOpen(overlapping) }}
     >
       {t('{{guest}} has this apartment {{dates}}.', {
-        guest: overlapping.guestName,
+        guest: getGuestName(overlapping),
         dates: formatStayDates(overlapping),
       })}
     </Notice>

@@ -6,12 +6,13 @@ import { useWrites } from '@/contexts/WorkspaceContext';
 import { useServerForm } from '@/hooks/useServerForm';
 import { t } from '@/locales';
 import GuestFields from '../GuestFields';
+import { getGuestName } from '../words';
 
 const schema = bookings.editSchema.pick({ guestPhone: true, guestEmail: true, guestLanguage: true });
 
 /** Edits the fields that a host may override on a booking from the channel manager. */
 export default function ExternalBookingForm({ booking }) {
-  const { id, guestName, guestPhone, guestEmail, guestLanguage } = booking;
+  const { id, guestPhone, guestEmail, guestLanguage } = booking;
   const phoneToComplete = getPhoneToComplete(booking);
   const writes = useWrites();
   const form = useServerForm({
@@ -21,7 +22,7 @@ export default function ExternalBookingForm({ booking }) {
   });
 
   return (
-    <FormScreen form={form} title={t('Guest details')} subtitle={guestName}>
+    <FormScreen form={form} title={t('Guest details')} subtitle={getGuestName(booking)}>
       {phoneToComplete && (
         <Notice tone="amber">
           {t('Your channel manager has {{number}}. Enter it with its country code.', {

@@ -17,9 +17,9 @@ function DateColumn({ label, date, time, struck, align }) {
 /** `start` and `end`, each `{ label, date, time }`, with children between them. */
 export default function StayDates({ start, end, struck, children }) {
   return (
-    <Stack row justify="between" gap="xs">
+    <Stack row align="start" justify="between" gap="xs">
       <DateColumn {...start} struck={struck} />
-      {children}
+      <Stack style={styles.between}>{children}</Stack>
       <DateColumn {...end} struck={struck} align="end" />
     </Stack>
   );

@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { ascending } from '#domain/rules/order.js';
 import { addDays } from '#domain/rules/stays.js';
 import FormField from '@/components/forms/FormField';
 import { Card, DateField, Notice, Section, SelectField, Stack, Stepper } from '@/components/ui';
@@ -17,7 +16,7 @@ export function StayOverlapNotice({ form, bookingId }) {
 
 export default function StayFields({ form, apartments }) {
   const [checkIn, checkOut] = useWatch({ control: form.control, name: ['checkIn', 'checkOut'] });
-  const options = [...apartments].sort(ascending('name')).map(({ id, name }) => ({ value: id, label: name }));
+  const options = apartments.map(({ id, name }) => ({ value: id, label: name }));
 
   function keepCheckOutAfter(date) {
     if (date && date >= checkOut) form.setValue('checkOut', addDays(date, 1), { shouldDirty: true });

@@ -64,7 +64,9 @@ export default memo(function StayBar({
     >
       <View testID="stay-bar" style={[styles.bar, isCompact && styles.compact, style]}>
         {fitsName ? (
-          <FittedLabel {...span} nameWidth={axis.nameWidth} icon={iconElement}>{textElement}</FittedLabel>
+          <FittedLabel {...span} nameWidth={axis.nameWidth} icon={iconElement}>
+            {textElement}
+          </FittedLabel>
         ) : (
           (iconElement ?? textElement)
         )}

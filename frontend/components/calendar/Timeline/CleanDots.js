@@ -46,7 +46,15 @@ export default function CleanDots({ apartment, firstDate, lastDate, top, axis })
       const column = measureDay(date, axis);
       const width = column.width / cleans.length;
       return cleans.map((task, index) => (
-        <CleanDot key={task.id} task={task} apartment={apartment} date={date} top={top} left={column.left + index * width} width={width} />
+        <CleanDot
+          key={task.id}
+          task={task}
+          apartment={apartment}
+          date={date}
+          top={top}
+          left={column.left + index * width}
+          width={width}
+        />
       ));
     });
 }

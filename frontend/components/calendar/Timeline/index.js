@@ -38,7 +38,11 @@ export default function Timeline({ ref, rows, anchorDate, today, widths, footer,
   const { width, height } = measuredSize ?? windowSize;
   const viewport = { width: width - nameWidth, height: height - HEADER_HEIGHT };
 
-  const { month, dates, visibleDates, top, bottom, onScrollX, onScrollY } = useVisibleRange(axis, viewport, anchorX);
+  const { month, dates, visibleDates, top, bottom, onScrollX, onScrollY } = useVisibleRange(
+    axis,
+    viewport,
+    anchorX,
+  );
   const [firstDate, lastDate] = [dates[0], dates.at(-1)];
   const { frames, totalHeight } = useMemo(() => measureRows(rows), [rows]);
   const visibleFrames = useMemo(
@@ -88,16 +92,16 @@ export default function Timeline({ ref, rows, anchorDate, today, widths, footer,
           <FreeDays key={frame.row.apartment.id} {...frame} dates={deferredDates} axis={axis} />
         ))}
         <IdleSpanContext value={idleSpan}>
-        {visibleFrames.map((frame) => (
-          <TimelineRow
-            key={frame.row.apartment.id}
-            {...frame}
-            firstDate={firstDate}
-            lastDate={lastDate}
-            axis={axis}
-          />
-        ))}
-</IdleSpanContext>
+          {visibleFrames.map((frame) => (
+            <TimelineRow
+              key={frame.row.apartment.id}
+              {...frame}
+              firstDate={firstDate}
+              lastDate={lastDate}
+              axis={axis}
+            />
+          ))}
+        </IdleSpanContext>
       </TimelineScroller>
       <OlderStays firstDate={firstDate} lastDate={lastDate} today={today} />
     </View>

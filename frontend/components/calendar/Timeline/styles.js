@@ -28,7 +28,13 @@ export default StyleSheet.create({
   },
   freeDay: { position: 'absolute', ...CENTRED },
   // The padding moves the dot towards the stay that it belongs to.
-  dot: { position: 'absolute', ...CENTRED, height: DOT_TARGET_HEIGHT, paddingBottom: SPACE.xs, borderRadius: RADII.tile },
+  dot: {
+    position: 'absolute',
+    ...CENTRED,
+    height: DOT_TARGET_HEIGHT,
+    paddingBottom: SPACE.xs,
+    borderRadius: RADII.tile,
+  },
   floatingNotice: {
     position: 'absolute',
     alignSelf: 'center',

@@ -27,7 +27,10 @@ export function useVisibleRange({ originDate, dayWidth }, { width, height }, ini
   const lastColumn = firstColumn + Math.ceil(width / dayWidth);
 
   // `firstColumn` is rounded, so half of the column before it may be visible.
-  const visibleDates = useMemo(() => listDates(originDate, firstColumn - 1, lastColumn), [originDate, firstColumn, lastColumn]);
+  const visibleDates = useMemo(
+    () => listDates(originDate, firstColumn - 1, lastColumn),
+    [originDate, firstColumn, lastColumn],
+  );
   const dates = useMemo(
     () => listDates(originDate, firstColumn - overscan.columnCount, lastColumn + overscan.columnCount),
     [originDate, firstColumn, lastColumn, overscan],

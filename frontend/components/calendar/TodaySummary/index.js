@@ -1,6 +1,7 @@
 import { useDeferredValue, useState } from 'react';
 import { useSelector } from 'react-redux';
 import BookingRow from '@/components/bookings/BookingRow';
+import { getGuestName } from '@/components/bookings/words';
 import { Sheet } from '@/components/modals';
 import TaskRow from '@/components/tasks/TaskRow';
 import { EmptyState, List, RowGroup, Stack } from '@/components/ui';
@@ -78,7 +79,7 @@ function GroupSheet({ groupName, records, today, onClose }) {
   );
 }
 
-const listGuestNames = (bookings) => bookings.map((booking) => booking.guestName).join(', ');
+const listGuestNames = (bookings) => bookings.map(getGuestName).join(', ');
 
 /** Today's arrivals, departures and cleans as counts. Each opens its list. */
 export default function TodaySummary({ today }) {

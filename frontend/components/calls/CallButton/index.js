@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ascending } from '#domain/rules/order.js';
 import { formatPhone } from '#domain/rules/phone.js';
+import { getGuestName } from '@/components/bookings/words';
 import { ChoiceSheet } from '@/components/modals';
 import { Avatar, Button, IconButton } from '@/components/ui';
 import { useCall } from '@/hooks/useCall';
@@ -14,11 +15,11 @@ const GUEST = 'guest';
 const isProviderOf = (member, apartmentId) =>
   member.role === 'provider' && member.status !== 'revoked' && member.apartmentIds.includes(apartmentId);
 
-const getGuestOption = ({ guestName, guestPhone }) => ({
+const getGuestOption = (booking) => ({
   value: GUEST,
-  label: guestName,
-  detail: dotted(t('Guest'), guestPhone ? formatPhone(guestPhone) : t('Add a phone number')),
-  leading: <Avatar name={guestName} />,
+  label: getGuestName(booking),
+  detail: dotted(t('Guest'), booking.guestPhone ? formatPhone(booking.guestPhone) : t('Add a phone number')),
+  leading: <Avatar name={getGuestName(booking)} />,
 });
 
 const getProviderOption = ({ id, displayName, phone }) => ({

@@ -45,7 +45,11 @@ export function useMapping(properties, apartments, onSaved) {
   }
 
   return {
-    ...{ mapping, setTarget, saveMapping, isSaving, problem },
+    mapping,
+    setTarget,
+    saveMapping,
+    isSaving,
+    problem,
     errors: findMappingErrors(mapping),
     importCount: Object.values(mapping).filter((target) => !EXCLUDED_TARGETS.includes(target)).length,
   };

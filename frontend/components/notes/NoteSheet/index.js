@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { MAX_NOTE_LENGTH, notes } from '#domain/records/notes.js';
+import { getGuestName } from '@/components/bookings/words';
 import FormField from '@/components/forms/FormField';
 import FormSheet from '@/components/forms/FormSheet';
 import { Button, RowGroup, SwitchRow } from '@/components/ui';
@@ -66,7 +67,7 @@ export default function NoteSheet({ booking, note, onClose }) {
       icon="create-outline"
       tone="amber"
       title={note ? t('Edit note') : t('New note')}
-      subtitle={booking.guestName}
+      subtitle={getGuestName(booking)}
     >
       <NoteTextField form={form} />
       <RowGroup>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { isHost } from '#domain/records/members.js';
 import { Card, Chip, ChipRow, Pill, Row, RowGroup, Section, Text } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
@@ -5,18 +6,24 @@ import { t } from '@/locales';
 import { describeAccess, PERMISSIONS } from '../labels';
 import { useApartmentsByIds } from '../useApartmentsByIds';
 
+const COLLAPSED_CHIP_COUNT = 8;
+
 export default function AccessSummary({ member }) {
   const apartments = useApartmentsByIds(member.apartmentIds);
   const open = useOpen();
+  const [chipLimit, setChipLimit] = useState(COLLAPSED_CHIP_COUNT);
   return (
     <Section title={t('Access')}>
       <Card>
         <Text tone="soft">{describeAccess(member, apartments)}</Text>
         {!isHost(member) && apartments.length > 0 && (
           <ChipRow wrap>
-            {apartments.map(({ id, name }) => (
+            {apartments.slice(0, chipLimit).map(({ id, name }) => (
               <Chip key={id} icon="home-outline" label={name} onPress={() => open('apartment', { id })} />
             ))}
+            {apartments.length > chipLimit && (
+              <Chip label={t('Show all')} onPress={() => setChipLimit(Infinity)} />
+            )}
           </ChipRow>
         )}
       </Card>
