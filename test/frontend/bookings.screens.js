@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
+import { formatStayTiming } from '@/components/bookings/words';
 import { waitUntil } from '../support/wait-until';
 import { launch, press, see, signIn, type } from './support/app';
 import { createPhone } from './support/phone';
@@ -205,4 +206,15 @@ describe('calls', () => {
     expect(phone.copy).toHaveBeenCalledWith('+44 7700 900101');
     expect(screen.queryByText('You called the guest')).toBeNull();
   });
+});
+
+test.each([
+  ['confirmed', '2027-07-15', 'arrives today'],
+  ['checked_in', '2027-07-15', 'staying'],
+  ['checked_in', '2027-07-19', 'leaves today'],
+  ['checked_out', '2027-07-19', 'checked out'],
+  ['checked_out', '2027-07-20', 'left yesterday'],
+])('a %s stay of 15–19 July is described on %s as "%s"', (status, today, expected) => {
+  const booking = { status, checkIn: '2027-07-15', checkOut: '2027-07-19' };
+  expect(formatStayTiming(booking, { timeZone: 'UTC' }, Date.parse(today))).toBe(expected);
 });

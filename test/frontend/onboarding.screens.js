@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { launch, press, see, signIn, type } from './support/app';
 import { createChannelManagerAccount } from './support/server';
 
@@ -17,3 +18,16 @@ test('a new owner connects Smoobu, imports, and dismisses the checklist on the c
   await press('Hide the checklist');
   await waitFor(() => expect(screen.queryAllByText(/Get set up/).length).toBe(0));
 });
+
+if (Platform.OS === 'android') {
+  test('the back button leaves the key form for the introduction, after asking about a typed key', async () => {
+    const { email, apiKey } = await createChannelManagerAccount();
+    await launch();
+    await signIn(email);
+    await press('Connect Smoobu');
+    await type('API key', apiKey);
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress', {}));
+    await press('Discard');
+    await see('Skip, and add apartments by hand');
+  });
+}

@@ -19,7 +19,7 @@ export default function WorkspaceFormScreen() {
   });
 
   return (
-    <FormScreen form={form} title={t('Name and defaults')} subtitle={name}>
+    <FormScreen form={form} title={t('Name and defaults|short')} subtitle={name}>
       <Card gap="lg">
         <FormField form={form} name="name" label={t('Workspace name')} icon="business-outline" />
         <FormField

@@ -40,7 +40,9 @@ export function formatStayTiming(booking, apartment, now) {
   const daysToArrival = daysBetween(today, booking.checkIn);
   const daysToDeparture = daysBetween(today, booking.checkOut);
   if (daysToArrival > 1) return t('in {{count}} days', { count: daysToArrival });
-  if (daysToArrival >= 0) return daysToArrival === 0 ? t('arrives today') : t('arrives tomorrow');
+  if (daysToArrival === 1) return t('arrives tomorrow');
+  if (daysToArrival === 0 && booking.status === 'confirmed') return t('arrives today');
+  if (daysToDeparture >= 0 && booking.status === 'checked_out') return t('checked out');
   if (daysToDeparture > 1) return t('staying');
   if (daysToDeparture >= 0) return daysToDeparture === 0 ? t('leaves today') : t('leaves tomorrow');
   return t('left {{count}} days ago', { count: -daysToDeparture, defaultValue_one: 'left yesterday' });
