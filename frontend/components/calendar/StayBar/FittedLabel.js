@@ -17,11 +17,11 @@ function getFittedStyle(span, { left, width }, minWidth) {
   return maxWidth < minWidth ? styles.hiddenLabel : { maxWidth };
 }
 
-/** A pinned label that fits the visible part of its bar (`left`, `width`), and so ends in an ellipsis. */
-export default function FittedLabel({ icon, children, ...frame }) {
-  const style = getFittedStyle(use(IdleSpanContext), frame, MIN_LABEL_WIDTH + (icon ? ICON_WIDTH : 0));
+/** A PinnedLabel that fits the visible part of its bar (`left`, `width`), and so ends in an ellipsis. */
+export default function FittedLabel({ icon, children, ...barProps }) {
+  const style = getFittedStyle(use(IdleSpanContext), barProps, MIN_LABEL_WIDTH + (icon ? ICON_WIDTH : 0));
   return (
-    <PinnedLabel {...frame} style={style}>
+    <PinnedLabel {...barProps} style={style}>
       {icon}
       {children}
     </PinnedLabel>

@@ -31,6 +31,7 @@ export default memo(function StayBar({
   lane,
   isCompact,
   isClashing,
+  isPinned,
   apartmentName,
   compactTop,
   axis,
@@ -64,7 +65,7 @@ export default memo(function StayBar({
     >
       <View testID="stay-bar" style={[styles.bar, isCompact && styles.compact, style]}>
         {fitsName ? (
-          <FittedLabel {...span} nameWidth={axis.nameWidth} icon={iconElement}>
+          <FittedLabel {...span} nameWidth={axis.nameWidth} isPinned={isPinned} icon={iconElement}>
             {textElement}
           </FittedLabel>
         ) : (

@@ -6,7 +6,7 @@ import StayBar from '../StayBar';
 import CleanDots from './CleanDots';
 import styles from './styles';
 
-export default memo(function TimelineRow({ row, top, height, firstDate, lastDate, axis }) {
+export default memo(function TimelineRow({ row, top, height, firstDate, lastDate, pinnedRange, axis }) {
   const { apartment, bars, clashes, laneCount } = row;
   const isRendered = (stay) => isInDateRange(stay, { firstDate, lastDate });
   const lanesHeight = laneCount * LANE_HEIGHT;
@@ -22,6 +22,7 @@ export default memo(function TimelineRow({ row, top, height, firstDate, lastDate
           <StayBar
             key={bar.booking.id}
             {...bar}
+            isPinned={isInDateRange(bar.booking, pinnedRange)}
             apartmentName={apartment.name}
             compactTop={lanesHeight}
             axis={axis}

@@ -38,7 +38,7 @@ export default function Timeline({ ref, rows, anchorDate, today, widths, footer,
   const { width, height } = measuredSize ?? windowSize;
   const viewport = { width: width - nameWidth, height: height - HEADER_HEIGHT };
 
-  const { month, dates, visibleDates, top, bottom, onScrollX, onScrollY } = useVisibleRange(
+  const { month, dates, visibleDates, pinnedRange, top, bottom, onScrollX, onScrollY } = useVisibleRange(
     axis,
     viewport,
     anchorX,
@@ -98,6 +98,7 @@ export default function Timeline({ ref, rows, anchorDate, today, widths, footer,
               {...frame}
               firstDate={firstDate}
               lastDate={lastDate}
+              pinnedRange={pinnedRange}
               axis={axis}
             />
           ))}

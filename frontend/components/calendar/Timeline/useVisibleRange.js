@@ -7,6 +7,8 @@ import { useTransitionState } from './useTransitionState';
 const VERTICAL_STEP = 80;
 const OVERSCAN = { columnCount: 5, height: 160 };
 const NO_OVERSCAN = { columnCount: 0, height: 0 };
+// Each pinned label costs a compositor layer or a native animation, so only bars near the left edge have one.
+const PINNED_COLUMNS_EACH_SIDE = 2;
 
 function listDates(originDate, firstColumn, lastColumn) {
   const start = Math.max(0, firstColumn);
@@ -17,7 +19,7 @@ function listDates(originDate, firstColumn, lastColumn) {
 /**
  * What to render for the reported scroll offsets in a viewport of `width` × `height`: the `dates`, and the rows from
  * `top` to `bottom`. `visibleDates` are the `dates` without the overscan, which follows the first render.
- * `month` is that of the second visible column.
+ * `month` is that of the second visible column, and bars in `pinnedRange` keep their label in view.
  */
 export function useVisibleRange({ originDate, dayWidth }, { width, height }, initialX) {
   // Transitions render in slices, so that new rows and columns do not block the frames of a scroll.
@@ -35,10 +37,18 @@ export function useVisibleRange({ originDate, dayWidth }, { width, height }, ini
     () => listDates(originDate, firstColumn - overscan.columnCount, lastColumn + overscan.columnCount),
     [originDate, firstColumn, lastColumn, overscan],
   );
+  const pinnedRange = useMemo(
+    () => ({
+      firstDate: addDays(originDate, firstColumn - PINNED_COLUMNS_EACH_SIDE),
+      lastDate: addDays(originDate, firstColumn + PINNED_COLUMNS_EACH_SIDE),
+    }),
+    [originDate, firstColumn],
+  );
 
   return {
     dates,
     visibleDates,
+    pinnedRange,
     month: addDays(originDate, firstColumn + 1).slice(0, 'YYYY-MM'.length),
     top: steppedY - overscan.height,
     bottom: steppedY + height + overscan.height,

@@ -57,10 +57,11 @@ export function BrowserScroller({
   );
 }
 
-export function BrowserPinnedLabel({ nameWidth, style, children }) {
+export function BrowserPinnedLabel({ nameWidth, isPinned, style, children }) {
+  const pinnedStyle = isPinned && [styles.stickyLabel, { left: nameWidth }];
   return (
     <View style={[styles.labelClip, styles.stickyClip]}>
-      <View style={[styles.label, styles.stickyLabel, { left: nameWidth }, style]}>{children}</View>
+      <View style={[styles.label, pinnedStyle, style]}>{children}</View>
     </View>
   );
 }

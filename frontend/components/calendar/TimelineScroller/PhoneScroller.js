@@ -70,15 +70,17 @@ export function PhoneScroller({
   );
 }
 
-export function PhonePinnedLabel({ left, width, style, children }) {
-  const translateX = use(ScrollXContext).interpolate({
-    inputRange: [left, left + width],
-    outputRange: [0, width],
-    extrapolate: 'clamp',
-  });
+export function PhonePinnedLabel({ left, width, isPinned, style, children }) {
+  const scrollX = use(ScrollXContext);
+  const translateX = isPinned
+    ? scrollX.interpolate({ inputRange: [left, left + width], outputRange: [0, width], extrapolate: 'clamp' })
+    : 0;
   return (
     <View style={styles.labelClip}>
-      <Animated.View style={[styles.label, { transform: [{ translateX }] }, style]}>{children}</Animated.View>
+      {/* The key drops the last offset that the native driver set on the view. */}
+      <Animated.View key={isPinned} style={[styles.label, { transform: [{ translateX }] }, style]}>
+        {children}
+      </Animated.View>
     </View>
   );
 }

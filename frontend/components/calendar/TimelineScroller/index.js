@@ -9,5 +9,5 @@ import { PhonePinnedLabel, PhoneScroller } from './PhoneScroller';
  */
 export const TimelineScroller = Platform.OS === 'web' ? BrowserScroller : PhoneScroller;
 
-/** Keeps a bar's label in view while the start of the bar (`left`, `width`) is scrolled under the names. */
+/** With `isPinned`, keeps a label in view while the start of its bar (`left`, `width`) is scrolled under the names. */
 export const PinnedLabel = Platform.OS === 'web' ? BrowserPinnedLabel : PhonePinnedLabel;
