@@ -54,6 +54,11 @@ test('a messenger PDF is stored unchanged under its own name', async () => {
   assert.deepEqual(Buffer.from(await response.arrayBuffer()), pdf.bytes);
 });
 
+test('a messenger photo, which has no file name, is named after the guest', async () => {
+  const { attachment } = await receiveByMessenger(photo);
+  assert.equal(attachment.fileName, 'Lucía Ortega.jpg');
+});
+
 test('a search finds a message by its file name', async () => {
   const { owner, attachment } = await receiveByMessenger(createPdf('Billete.pdf'));
   const { found } = await owner.get('/search/messages?q=billete');

@@ -3,9 +3,9 @@ import { AddressRefused } from '../address-guard.js';
 import { accepted, refused, retry, unknown } from '../outcomes.js';
 
 // A server may check a mail at length before it answers, and giving up early leaves its fate unknown.
-const PATIENCE = 6;
+const SOCKET_TIMEOUT_FACTOR = 6;
 
-function refusalReason({ code, command, response, responseCode }) {
+function getRefusalReason({ code, command, response, responseCode }) {
   if (code === 'EAUTH' || [530, 534, 535].includes(responseCode)) return 'bad_credentials';
   if (command === 'DATA') return responseCode === 552 ? 'too_long' : 'content_refused';
   // Many servers judge the sender only once they have heard the recipient.
@@ -15,7 +15,7 @@ function refusalReason({ code, command, response, responseCode }) {
 
 export function smtpFailure(error, handedOver = false) {
   if (error instanceof AddressRefused) return refused('account_problem', error.message);
-  if (error.permanent) return refused(refusalReason(error), error.message);
+  if (error.permanent) return refused(getRefusalReason(error), error.message);
   if (error.code === 'EENVELOPE' && !error.responseCode) return refused('bad_address', error.message);
   const askedToWait = error.responseCode >= 400;
   return handedOver && !askedToWait ? unknown(error.message) : retry(error.message);
@@ -25,7 +25,7 @@ export function openSmtp(options, timeoutMs) {
   const transport = createTransport({
     connectionTimeout: timeoutMs,
     greetingTimeout: timeoutMs,
-    socketTimeout: timeoutMs * PATIENCE,
+    socketTimeout: timeoutMs * SOCKET_TIMEOUT_FACTOR,
     ...options,
   });
 
@@ -51,4 +51,4 @@ export function openSmtp(options, timeoutMs) {
 }
 
 /** A deadline for a whole send, since a server that trickles its answers never trips the other timeouts. */
-export const sendDeadline = (timeoutMs) => AbortSignal.timeout(timeoutMs * (PATIENCE + 2));
+export const sendDeadline = (timeoutMs) => AbortSignal.timeout(timeoutMs * (SOCKET_TIMEOUT_FACTOR + 2));

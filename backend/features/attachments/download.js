@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { attachments } from '#domain/records/attachments.js';
+import { bookings } from '#domain/records/bookings.js';
 import { ATTACHMENT_TYPES } from '#domain/rules/attachments.js';
 import { systemOf } from '../../core/db/transaction.js';
 import { Refusal } from '../../core/refusals.js';
@@ -19,17 +20,19 @@ async function findPendingDownload(context, tx, id) {
     'select channel, source from attachment_sources where id = $1',
     [id],
   );
-  return { attachment, channel, source, connection: await openConnection(context, tx, channel) };
+  // A photo from the messenger or an MMS has no file name, so it takes the guest's.
+  const fileName = attachment.fileName ?? (await tx.find(bookings, attachment.conversationId))?.guestName ?? '';
+  return { attachment, fileName, channel, source, connection: await openConnection(context, tx, channel) };
 }
 
 /** Returns the fault that prevented storing the file, or null. */
-async function fetchAndStore(context, system, { attachment, channel, source, connection }) {
+async function fetchAndStore(context, system, { attachment, fileName, channel, source, connection }) {
   if (!connection) return 'unavailable';
   const { bytes, fault } = await context.adapters[channel].downloadFile(connection.credentials, source);
   if (fault) return fault;
   try {
     await storeFile(context, system, Readable.from([bytes]), async (prepare) => {
-      const file = await prepare(attachment.fileName ?? '', ATTACHMENT_TYPES);
+      const file = await prepare(fileName, ATTACHMENT_TYPES);
       return context.store.write(system, (tx) => {
         tx.query('delete from attachment_sources where id = $1', [attachment.id]);
         return tx.update(attachments, attachment.id, { ...file, status: 'stored' });

@@ -67,7 +67,7 @@ async function updateReach(tx, channel, event, { handle, stays, sentAt }) {
 }
 
 /** What came with or instead of the text. "Yes" lifts a STOP, and from anyone else is just an answer. */
-async function contentOf(tx, { content, attachments, optOut }, handle) {
+async function getContent(tx, { content, attachments, optOut }, handle) {
   if (content) return content;
   if (attachments?.length > 0) return describeFiles(attachments);
   if (optOut) return { type: 'opt_out' };
@@ -96,7 +96,7 @@ async function receiveMessage(tx, channel, event) {
   const [booking, linkedFrom, content] = await Promise.all([
     tx.find(bookings, conversation.id),
     linkedSender(tx, conversation.id, handle),
-    contentOf(tx, event, handle),
+    getContent(tx, event, handle),
   ]);
   const { body, subject, automatic, externalId, quoted } = event;
   const address = event.newAddress ?? event.address;
@@ -122,19 +122,10 @@ const ATTEMPT_OF_RECEIPT = `
     or (address = $4 and created_at > $5::timestamptz - interval '6 days'))
   order by id = $2 desc nulls last, created_at desc limit 1`;
 
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
-
 async function receiveReceipt(tx, channel, receipt) {
-  // Another program that sends from the same account may use references of its own.
-  const reference = UUID.test(receipt.reference) ? receipt.reference : null;
-  const onlyAddress = !receipt.reference && !receipt.externalId ? receipt.address : null;
-  const [attempt] = await tx.query(ATTEMPT_OF_RECEIPT, [
-    channel,
-    reference,
-    receipt.externalId,
-    onlyAddress,
-    tx.now,
-  ]);
+  const { reference, externalId } = receipt;
+  const address = reference || externalId ? null : receipt.address;
+  const [attempt] = await tx.query(ATTEMPT_OF_RECEIPT, [channel, reference, externalId, address, tx.now]);
   if (attempt) await advanceAttempt(tx, attempt.id, receipt);
 }
 
@@ -142,13 +133,9 @@ const RECEIVERS = { message: receiveMessage, receipt: receiveReceipt, verdict: r
 
 export const receiveEvent = (tx, channel, event) => RECEIVERS[event.kind]?.(tx, channel, event);
 
-// PostgreSQL stores neither NUL nor half of a surrogate pair, and a guest's message is not lost over one.
-const storable = (_, value) =>
-  typeof value === 'string' ? value.replaceAll('\0', '').toWellFormed() : value;
-
 /** Stores what a channel reported, a job for each event: in order, and so that a bad one holds up no other. */
 export async function enqueueEvents(tx, channel, events) {
-  for (const event of JSON.parse(JSON.stringify(events.map(truncateTexts), storable))) {
+  for (const event of events.map(truncateTexts)) {
     if (isSuccessReceipt(event)) await storeReceipt(tx, channel, event);
     else tx.enqueue('receive_event', { channel, event }, { queue: `receive ${tx.workspaceId}` });
   }

@@ -31,8 +31,8 @@ async function moveMessages(tx, moved, { id: conversationId, bookingId }, fields
   for (const { id, postedAt } of moved) {
     const target = await tx.get(conversations, conversationId);
     // They join at the end, or the later messages there would make them look read and answered.
-    const place = target.lastMessageAt >= postedAt ? nextPostedAt(tx, target) : postedAt;
-    await tx.update(messages, id, { ...fields, conversationId, bookingId, postedAt: place });
+    const targetPostedAt = target.lastMessageAt >= postedAt ? nextPostedAt(tx, target) : postedAt;
+    await tx.update(messages, id, { ...fields, conversationId, bookingId, postedAt: targetPostedAt });
   }
 }
 

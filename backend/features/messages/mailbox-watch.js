@@ -10,7 +10,7 @@ const MAILBOXES = `
   where kind = 'email' and reads_replies and fault ->> 'use' is distinct from 'reading'`;
 
 /**
- * Keeps a line open to each connected mailbox, so that a reply shows within seconds. It only wakes the job
+ * Keeps an IMAP connection to each connected mailbox, so that a reply shows within seconds. It only wakes the job
  * that reads, which also runs every minute. Gives the function that stops it.
  */
 export function watchMailboxes(context) {
@@ -18,7 +18,7 @@ export function watchMailboxes(context) {
   const watchers = new Map();
   const warn = (err) => log.warn({ err }, 'Watching mailboxes failed');
 
-  async function watch({ key, workspace_id: workspaceId }) {
+  async function startWatcher({ key, workspace_id: workspaceId }) {
     const connection = await store.read(systemOf(workspaceId), (tx) => openConnection(context, tx, 'email'));
     if (!connection?.readsReplies) return;
     const onMail = () => queueForConnections(db, 'read_mailbox', 'email', { workspaceId }).catch(warn);
@@ -28,18 +28,18 @@ export function watchMailboxes(context) {
     );
   }
 
-  async function keepOnly(wanted) {
+  async function syncWatchers(mailboxes) {
     for (const [key, watcher] of watchers) {
-      if (wanted.some((mailbox) => mailbox.key === key)) continue;
+      if (mailboxes.some((mailbox) => mailbox.key === key)) continue;
       watchers.delete(key);
       await watcher.close();
     }
-    for (const mailbox of wanted) if (!watchers.has(mailbox.key)) await watch(mailbox);
+    for (const mailbox of mailboxes) if (!watchers.has(mailbox.key)) await startWatcher(mailbox);
   }
 
-  let turn = Promise.resolve();
+  let lastSync = Promise.resolve();
   const recheck = () =>
-    (turn = turn.then(async () => keepOnly((await db.owner.query(MAILBOXES)).rows)).catch(warn));
+    (lastSync = lastSync.then(async () => syncWatchers((await db.owner.query(MAILBOXES)).rows)).catch(warn));
   const onChange = (_, table) => table === 'connections' && recheck();
   const timer = setInterval(recheck, RECHECK_MS);
   changes.on('change', onChange);
@@ -48,7 +48,7 @@ export function watchMailboxes(context) {
   return async () => {
     clearInterval(timer);
     changes.off('change', onChange);
-    await turn;
-    await keepOnly([]);
+    await lastSync;
+    await syncWatchers([]);
   };
 }

@@ -19,12 +19,12 @@ const SUMMARY = `
         and posted_at > (select up_to from answered)) as "waitingSince",
     (select detected_language from thread where detected_language is not null
       order by posted_at desc limit 1) as "writesIn",
-    (select json_build_object('body', left(body, 140), 'direction', direction, 'channel', channel, 'status', status,
-        'authorId', author_id, 'automatic', automatic, 'contentType', content ->> 'type')
+    (select json_build_object('body', left(body, 140), 'hostBody', left(host_body, 140), 'direction', direction,
+        'channel', channel, 'status', status, 'authorId', author_id, 'automatic', automatic, 'contentType', content ->> 'type')
       from thread order by posted_at desc limit 1) as "lastMessage"
   from thread having exists (select from marks)`;
 
-async function summarise(tx, id) {
+async function updateSummary(tx, id) {
   const [summary] = await tx.query(SUMMARY, [id]);
   if (!summary) return;
   await tx.update(conversations, id, {
@@ -34,15 +34,15 @@ async function summarise(tx, id) {
   });
 }
 
-const differ = (before, after, fields) => fields.some((field) => before?.[field] !== after?.[field]);
+const differsIn = (before, after, fields) => fields.some((field) => before?.[field] !== after?.[field]);
 
 export async function updateSummaryOnMessage(tx, { before, after }) {
   if (!before?.postedAt && !after?.postedAt) return;
-  if (!differ(before, after, ['conversationId', 'postedAt', 'status', 'channel', 'body', 'dismissed']))
+  if (!differsIn(before, after, ['conversationId', 'postedAt', 'status', 'channel', 'body', 'dismissed']))
     return;
-  for (const id of new Set([before?.conversationId, after?.conversationId])) if (id) await summarise(tx, id);
+  for (const id of new Set([before?.conversationId, after?.conversationId])) if (id) await updateSummary(tx, id);
 }
 
 export async function updateSummaryOnMark(tx, { before, after }) {
-  if (before && after && differ(before, after, ['readUpTo', 'handledUpTo'])) await summarise(tx, after.id);
+  if (before && after && differsIn(before, after, ['readUpTo', 'handledUpTo'])) await updateSummary(tx, after.id);
 }

@@ -60,7 +60,7 @@ export async function loadThread(tx, conversationId) {
   };
 }
 
-/** The next place in a timeline. It always rises, so that a read mark can't cover a later message. */
+/** The `postedAt` of a conversation's next message. It always increases, so that a read mark can't cover a later message. */
 export const nextPostedAt = (tx, { lastMessageAt }) =>
   new Date(Math.max(tx.now, lastMessageAt ? Date.parse(lastMessageAt) + 1 : 0)).toISOString();
 

@@ -3,8 +3,8 @@ import { renderTemplate } from '#domain/rules/placeholders.js';
 import { detailsIn } from '#domain/rules/stay-details.js';
 
 /** A template's text for a stay, as a message's fields. */
-export function renderWording(template, stay, wantedLanguage) {
-  const { body, subject, language, empty } = renderTemplate(template, stay, wantedLanguage);
+export function renderWording(template, stay, preferredLanguage) {
+  const { body, subject, language, empty } = renderTemplate(template, stay, preferredLanguage);
   return {
     body,
     subject,

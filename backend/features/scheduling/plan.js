@@ -9,7 +9,7 @@ import { renderWording } from '../messages/index.js';
 import { loadStays } from './stays.js';
 import { decideTiming } from './timing.js';
 
-function contentOf(template, stay, planned, at) {
+function getContent(template, stay, planned, at) {
   const wording = planned?.edited ? { body: planned.body } : renderWording(template, stay);
   // The likely channel. The real one is chosen when the message goes.
   const { channel } = chooseChannel(template.channels, stay.reach, new Date(at), wording);
@@ -21,7 +21,7 @@ function contentOf(template, stay, planned, at) {
   };
 }
 
-const timeFor = (template, stay) => (stay && appliesTo(template, stay) ? +sendTimeOf(template, stay) : null);
+const getSendTimeMs = (template, stay) => (stay && appliesTo(template, stay) ? +sendTimeOf(template, stay) : null);
 
 /** The unsent messages that a stay should have: `{ templateId, planned, fields }` for each. */
 function listExpectedMessages(stay, triggered, { now, since = now, was = stay }) {
@@ -29,25 +29,25 @@ function listExpectedMessages(stay, triggered, { now, since = now, was = stay })
     const own = stay.messages.filter(({ templateId }) => templateId === template.id);
     if (own.some(usesUpTemplate)) return [];
     const planned = own.find(isPlanned);
-    const moved = was !== stay && timeFor(template, was) !== timeFor(template, stay);
+    const moved = was !== stay && getSendTimeMs(template, was) !== getSendTimeMs(template, stay);
     const timing = decideTiming(template, stay, planned, { now, since, moved });
     if (!timing) return [];
-    const content = contentOf(template, stay, planned, timing.scheduledAt ?? planned.scheduledAt);
+    const content = getContent(template, stay, planned, timing.scheduledAt ?? planned.scheduledAt);
     return { templateId: template.id, planned, fields: { ...timing, ...content } };
   });
 }
 
-/** Makes a stay's unsent messages the `wanted` ones, and writes only what differs. */
-async function save(tx, stay, wanted) {
+/** Makes a stay's unsent messages the `expected` ones, and writes only what differs. */
+async function saveMessages(tx, stay, expected) {
   const { id: bookingId } = stay.booking;
-  if (wanted.length > 0 && !stay.conversation) await tx.create(conversations, { id: bookingId, bookingId });
+  if (expected.length > 0 && !stay.conversation) await tx.create(conversations, { id: bookingId, bookingId });
   const inThread = { conversationId: bookingId, bookingId, direction: 'out', automatic: true };
-  const unwanted = stay.messages.filter(
-    (message) => isPlanned(message) && !wanted.some(({ planned }) => planned === message),
+  const obsolete = stay.messages.filter(
+    (message) => isPlanned(message) && !expected.some(({ planned }) => planned === message),
   );
   await Promise.all([
-    ...unwanted.map(({ id }) => tx.remove(messages, id)),
-    ...wanted.map(({ templateId, planned, fields }) => {
+    ...obsolete.map(({ id }) => tx.remove(messages, id)),
+    ...expected.map(({ templateId, planned, fields }) => {
       if (!planned) return tx.create(messages, { ...inThread, templateId, ...fields });
       return isDeepStrictEqual(planned, { ...planned, ...fields }) || tx.update(messages, planned.id, fields);
     }),
@@ -56,7 +56,7 @@ async function save(tx, stay, wanted) {
 
 export const WAITING = `status = 'queued' and posted_at is null`;
 
-/** A workspace has one alarm, set for its next message, so a change of plan leaves no job behind. */
+/** A workspace has one `release_due` job, due with its next message, so a change of plan leaves no job behind. */
 export async function enqueueRelease(tx) {
   const [next] = await tx.query(`select scheduled_at from messages where ${WAITING} order by 1 limit 1`);
   if (next) tx.enqueue('release_due', {}, { at: next.scheduled_at, key: `release ${tx.workspaceId}` });
@@ -73,7 +73,7 @@ export async function planStays(tx, someBookings, { since, was, templateId } = {
     loadStays(tx, someBookings, templateId),
   ]);
   await Promise.all(
-    stays.map((stay) => save(tx, stay, listExpectedMessages(stay, triggered, { now: tx.now, since, was }))),
+    stays.map((stay) => saveMessages(tx, stay, listExpectedMessages(stay, triggered, { now: tx.now, since, was }))),
   );
   if (triggered.length > 0) await enqueueRelease(tx);
 }

@@ -62,7 +62,7 @@ export async function releaseDue(tx) {
   await enqueueRelease(tx);
 }
 
-/** Rings for workspaces whose alarm went off while they were suspended. */
+/** Enqueues `release_due` for workspaces whose job ran while they were suspended. */
 export const enqueueOverdueReleases = (db, now) =>
   db.owner.query(
     `select graphile_worker.add_job('release_due', json_build_object('workspaceId', id), job_key => 'release ' || id)

@@ -4,16 +4,16 @@ import { graphError } from './errors.js';
 const PARAMETER = /\{\{(\w+)\}\}/g;
 const MAX_LENGTH = 1024;
 
-const namesIn = (text) => [...new Set([...text.matchAll(PARAMETER)].map(([, name]) => name))];
+const listParameterNames = (text) => [...new Set([...text.matchAll(PARAMETER)].map(([, name]) => name))];
 
 export const findTemplate = (account, name, language) =>
   account.templates.find((template) => template.name === name && template.language.startsWith(language));
 
-function refusalOf(account, { name, language }, { text, example }) {
+function getRefusal(account, { name, language }, { text, example }) {
   const refuse = (subcode, words) => graphError(100, { error_subcode: subcode, error_user_msg: words });
-  const names = namesIn(text);
-  const hasExample = (wanted) =>
-    example?.body_text_named_params?.some((given) => given.param_name === wanted && given.example);
+  const names = listParameterNames(text);
+  const hasExample = (parameterName) =>
+    example?.body_text_named_params?.some((given) => given.param_name === parameterName && given.example);
 
   if (!/^[a-z\d_]{1,512}$/.test(name)) return refuse(undefined, 'The template name is not valid.');
   if (!names.every(hasExample)) return refuse(undefined, 'Each variable needs an example.');
@@ -26,8 +26,8 @@ function refusalOf(account, { name, language }, { text, example }) {
   return isMostlyVariables ? refuse(2388293, 'Too many variables for its length.') : null;
 }
 
-function rejectionReason(account, template) {
-  if (namesIn(template.text).some((name) => /code|wifi|password/.test(name))) return 'INCORRECT_CATEGORY';
+function getRejectionReason(account, template) {
+  if (listParameterNames(template.text).some((name) => /code|wifi|password/.test(name))) return 'INCORRECT_CATEGORY';
   const isCopy = account.templates.some(
     (other) => other !== template && other.language === template.language && other.text === template.text,
   );
@@ -37,13 +37,13 @@ function rejectionReason(account, template) {
 export function takeTemplate(account, request) {
   const { name, language, category, components } = request;
   const body = components.find(({ type }) => type.toUpperCase() === 'BODY');
-  const refusal = refusalOf(account, request, body);
+  const refusal = getRefusal(account, request, body);
   if (refusal) return refusal;
 
   const id = digitsFor(15, account.name, name, language);
   const template = { id, name, language, text: body.text, status: 'PENDING' };
   account.templates.push(template);
-  const reason = rejectionReason(account, template);
+  const reason = getRejectionReason(account, template);
   return {
     json: { id, status: 'PENDING', category },
     afterwards: () =>
@@ -74,12 +74,12 @@ export function textForGuest(account, { name, language, components = [] }) {
 
   const parameters = components.find(({ type }) => type === 'body')?.parameters ?? [];
   const values = new Map(parameters.map(({ parameter_name, text }) => [parameter_name, text]));
-  const names = namesIn(template.text);
+  const names = listParameterNames(template.text);
   if (parameters.length !== names.length) return { code: 132000 };
-  if (!names.every((wanted) => values.has(wanted))) return { code: 100 };
+  if (!names.every((parameterName) => values.has(parameterName))) return { code: 100 };
   if (parameters.some(({ text }) => !text)) return { code: 131008 };
   if (parameters.some(({ text }) => /[\n\t]| {5}/.test(text))) return { code: 132018 };
 
-  const body = template.text.replace(PARAMETER, (_, wanted) => values.get(wanted));
+  const body = template.text.replace(PARAMETER, (_, parameterName) => values.get(parameterName));
   return body.length > MAX_LENGTH ? { code: 132005 } : { body };
 }
