@@ -1,4 +1,5 @@
 import { defineText } from '../locales/texts.js';
+import { hasFallbackName } from './external-bookings.js';
 import { getFirstName } from './first-name.js';
 import { dateInLanguage, timeInLanguage } from './guest-dates.js';
 import { STAY_LINK_MARK } from './guest-page.js';
@@ -7,11 +8,14 @@ import { chooseListingText } from './listing-texts.js';
 import { countNights } from './stays.js';
 import { isolatedIn } from './text.js';
 
+// The channel manager may withhold a guest's name, and nobody should be greeted as "Guest".
+const getKnownName = (booking) => (hasFallbackName(booking) ? '' : booking.guestName);
+
 /** Each placeholder's label, and its value for a stay: `{ booking, apartment, hostName }`. */
 export const PLACEHOLDERS = {
   guest_first_name: {
     label: defineText('First name'),
-    value: ({ booking }) => getFirstName(booking.guestName),
+    value: ({ booking }) => getFirstName(getKnownName(booking)),
   },
   door_code: { label: defineText('Door code'), value: ({ apartment }) => apartment.doorCode },
   wifi: {
@@ -42,9 +46,12 @@ export const PLACEHOLDERS = {
     value: ({ apartment }, language) => chooseListingText(apartment, 'accessInstructions', language).text,
   },
   nights: { label: defineText('Nights'), value: ({ booking }) => String(countNights(booking)) },
-  guest_name: { label: defineText('Full name'), value: ({ booking }) => booking.guestName },
+  guest_name: { label: defineText('Full name'), value: ({ booking }) => getKnownName(booking) },
   host_name: { label: defineText('Your name'), value: ({ hostName }) => hostName },
 };
+
+/** Whether the empty placeholder `name` can be filled in on the apartment's form. A guest's name can't. */
+export const canHostFillIn = (name) => !name.startsWith('guest_');
 
 const PLACEHOLDER = /\{\s*(\w+)\s*\}/g;
 
@@ -68,16 +75,16 @@ export function fillIn(text, stay, language) {
 }
 
 /** A template as one guest would get it: `{ language, body, subject, empty, unknown }`. */
-export function renderTemplate(template, stay, wantedLanguage = stay.booking.guestLanguage) {
-  const language = chooseLanguage(wantedLanguage, template.languages);
+export function renderTemplate(template, stay, preferredLanguage = stay.booking.guestLanguage) {
+  const language = chooseLanguage(preferredLanguage, template.languages);
   const body = fillIn(template.bodies[language], stay, language);
   const subject = fillIn(template.subjects[language] ?? '', stay, language);
-  const inEither = (kind) => [...new Set([...body[kind], ...subject[kind]])];
+  const mergeNames = (kind) => [...new Set([...body[kind], ...subject[kind]])];
   return {
     language,
     body: body.text,
     subject: subject.text || null,
-    empty: inEither('empty'),
-    unknown: inEither('unknown'),
+    empty: mergeNames('empty'),
+    unknown: mergeNames('unknown'),
   };
 }

@@ -19,14 +19,14 @@ export function searchableText({ body, hostBody, subject, content }) {
 export const searchableGuest = (conversation, booking) =>
   booking?.guestName ?? [conversation.senderName, conversation.senderHandle].filter(Boolean).join(' ');
 
-function foundPlaces(characters, words) {
+function findMatchIndexes(characters, words) {
   const folded = characters.map((character) => (character === ' ' ? ' ' : foldText(character)));
-  const placeOf = folded.flatMap((piece, place) => Array(piece.length).fill(place));
+  const characterIndexes = folded.flatMap((piece, index) => Array(piece.length).fill(index));
   const line = folded.join('');
   return new Set(
     words.flatMap((word) => {
       const at = line.indexOf(word);
-      return at < 0 ? [] : placeOf.slice(at, at + word.length);
+      return at < 0 ? [] : characterIndexes.slice(at, at + word.length);
     }),
   );
 }
@@ -37,17 +37,17 @@ export function excerptOf(text, words) {
   const firstLine = lines.findIndex((line) => words.some((word) => foldText(line).includes(word)));
   const rest = lines.slice(Math.max(0, firstLine)).join(' ');
   const characters = rest.normalize('NFC').replace(/\s+/g, ' ').match(CHARACTER) ?? [];
-  const places = foundPlaces(characters, words);
-  const first = places.size > 0 ? Math.min(...places) : 0;
+  const matchIndexes = findMatchIndexes(characters, words);
+  const first = matchIndexes.size > 0 ? Math.min(...matchIndexes) : 0;
   const earliest = Math.max(0, first - LEAD_IN);
   const space = characters.indexOf(' ', earliest);
   const start = earliest > 0 && space >= 0 && space < first ? space + 1 : earliest;
 
   const pieces = start > 0 ? [{ text: '…', found: false }] : [];
-  for (let place = start; place < characters.length; place++) {
-    const found = places.has(place);
-    if (pieces.at(-1)?.found === found) pieces.at(-1).text += characters[place];
-    else pieces.push({ text: characters[place], found });
+  for (let index = start; index < characters.length; index++) {
+    const found = matchIndexes.has(index);
+    if (pieces.at(-1)?.found === found) pieces.at(-1).text += characters[index];
+    else pieces.push({ text: characters[index], found });
   }
   return pieces;
 }

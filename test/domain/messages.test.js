@@ -44,6 +44,11 @@ test('an empty placeholder renders empty and is reported, and a value is never r
   });
 });
 
+test('a guest whose name the channel manager withholds is not greeted as "Guest"', () => {
+  const { text, empty } = fillIn('Hola {guest_first_name}', { booking: { guestName: 'Guest' } }, 'es');
+  assert.deepEqual([text, empty], ['Hola ', ['guest_first_name']]);
+});
+
 test('receipts end in the same status in any order', () => {
   const receipts = fc.array(fc.constantFrom('sent', 'failed', 'delivered', 'unconfirmed'), { minLength: 1 });
   const after = (statuses) => statuses.reduce((from, to) => (movesForward(from, to) ? to : from), 'sending');

@@ -57,6 +57,8 @@ test('the first name is found however the full name was typed', () => {
     ['jean-luc martin', 'Jean-Luc'],
     ['Prof. Dr. Anna Weber', 'Anna'],
     ['Müller, Hans', 'Hans'],
+    ['DUBOIS Camille', 'Camille'],
+    ['DE LA CRUZ María', 'María'],
     ['Ana, Rui and Tom', 'Ana'],
     ['Mrs Smith', 'Mrs Smith'],
     ['DeShawn Cole', 'DeShawn'],
