@@ -2,36 +2,36 @@ import { useEffect, useState } from 'react';
 import { useServer } from '@/contexts/WorkspaceContext';
 import { useIsOffline } from './useRecords';
 
-const TYPING_PAUSE_MS = 250;
+const DEBOUNCE_MS = 250;
 
-const NOT_ASKED = { found: [], pages: 0, pagesWanted: 1, more: false, failed: false };
+const INITIAL_RESULT = { found: [], pageCount: 0, requestedPageCount: 1, more: false, failed: false };
 
-/** Searches every message on the server once typing pauses. `next` fetches a further page, or tries again. */
+/** Searches every message on the server once typing pauses. `loadMore` fetches a further page, or tries again. */
 export function useHistorySearch(q, apartmentId) {
   const { fetchRecords } = useServer();
   const offline = useIsOffline();
   const key = `${apartmentId} ${q}`;
-  const [latest, setLatest] = useState(NOT_ASKED);
-  const answer = latest.key === key ? latest : NOT_ASKED;
-  const searching = Boolean(q) && !offline && answer.pages < answer.pagesWanted;
+  const [lastResult, setLastResult] = useState(INITIAL_RESULT);
+  const result = lastResult.key === key ? lastResult : INITIAL_RESULT;
+  const searching = Boolean(q) && !offline && result.pageCount < result.requestedPageCount;
 
   useEffect(() => {
     if (!searching) return undefined;
-    let stillWanted = true;
-    const page = answer.pages;
-    const ask = () =>
+    let isCurrent = true;
+    const page = result.pageCount;
+    const fetchPage = () =>
       fetchRecords('/search/messages', { q, apartmentId, page })
-        .then(({ found, more }) => ({ found: [...answer.found, ...found], more, pages: page + 1 }))
-        .catch(() => ({ failed: true, pagesWanted: page }))
-        .then((news) => stillWanted && setLatest({ ...answer, ...news, key }));
-    const timer = setTimeout(ask, page === 0 ? TYPING_PAUSE_MS : 0);
+        .then(({ found, more }) => ({ found: [...result.found, ...found], more, pageCount: page + 1 }))
+        .catch(() => ({ failed: true, requestedPageCount: page }))
+        .then((update) => isCurrent && setLastResult({ ...result, ...update, key }));
+    const timer = setTimeout(fetchPage, page === 0 ? DEBOUNCE_MS : 0);
     return () => {
-      stillWanted = false;
+      isCurrent = false;
       clearTimeout(timer);
     };
-  }, [searching, answer, key, q, apartmentId, fetchRecords]);
+  }, [searching, result, key, q, apartmentId, fetchRecords]);
 
-  const { found, more, failed } = answer;
-  const next = () => setLatest({ ...answer, key, failed: false, pagesWanted: answer.pages + 1 });
-  return { found, more, failed, searching, offline, next };
+  const { found, more, failed } = result;
+  const loadMore = () => setLastResult({ ...result, key, failed: false, requestedPageCount: result.pageCount + 1 });
+  return { found, more, failed, searching, offline, loadMore };
 }

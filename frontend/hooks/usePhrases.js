@@ -3,24 +3,24 @@ import { loadPhrasesIn } from '#domain/phrases/index.js';
 
 /** The library's `phrases` by language, null while they load. A browser fetches them, which may have `failed`. */
 export function usePhrases(languages) {
-  const wanted = languages.join(' ');
-  const [loaded, setLoaded] = useState(null);
-  const current = loaded?.wanted === wanted ? loaded : null;
+  const key = languages.join(' ');
+  const [lastResult, setLastResult] = useState(null);
+  const result = lastResult?.key === key ? lastResult : null;
 
   useEffect(() => {
-    if (current) return undefined;
-    let stillWanted = true;
-    loadPhrasesIn(wanted.split(' ').filter(Boolean))
+    if (result || !key) return undefined;
+    let isCurrent = true;
+    loadPhrasesIn(key.split(' '))
       .catch(() => null)
-      .then((phrases) => stillWanted && setLoaded({ wanted, phrases }));
+      .then((phrases) => isCurrent && setLastResult({ key, phrases }));
     return () => {
-      stillWanted = false;
+      isCurrent = false;
     };
-  }, [wanted, current]);
+  }, [key, result]);
 
   return {
-    phrases: current?.phrases ?? null,
-    failed: current?.phrases === null,
-    retry: () => setLoaded(null),
+    phrases: result?.phrases ?? null,
+    failed: result?.phrases === null,
+    retry: () => setLastResult(null),
   };
 }

@@ -6,32 +6,32 @@ import { useIsOffline, useRecord } from './useRecords';
 
 /**
  * A conversation's messages. The device starts with the recent ones; `loadOlder` fetches a page of the rest.
- * The first page goes back as far as `foundAt`, and the thread is `opening` while it has nothing to show without it.
+ * The first page goes back as far as `foundAt`, and `isOpening` is true while there is nothing to show without it.
  */
 export function useTimeline(id, foundAt) {
   const { fetchRecords } = useServer();
-  const offline = useIsOffline();
+  const isOffline = useIsOffline();
   const messages = useSelector((state) => selectTimeline(state, id), shallowEqual);
-  const total = useRecord('conversations', id)?.messageCount ?? 0;
-  const hasOlder = messages.filter(({ postedAt }) => postedAt).length < total;
+  const messageCount = useRecord('conversations', id)?.messageCount ?? 0;
+  const hasOlder = messages.filter(({ postedAt }) => postedAt).length < messageCount;
 
   // Paging goes by what was fetched, since the device may hold a stray old message, such as a failed one.
-  const fetchedDownTo = useRef(undefined);
-  const [pagesWanted, setPagesWanted] = useState(1);
-  const [pagesTried, setPagesTried] = useState(0);
-  const loading = hasOlder && !offline && pagesTried < pagesWanted;
+  const cursor = useRef(undefined);
+  const [requestedPageCount, setRequestedPageCount] = useState(1);
+  const [settledPageCount, setSettledPageCount] = useState(0);
+  const isLoading = hasOlder && !isOffline && settledPageCount < requestedPageCount;
 
   useEffect(() => {
-    if (!loading) return;
-    const before = fetchedDownTo.current;
+    if (!isLoading) return;
+    const before = cursor.current;
     fetchRecords(`/sync/threads/${id}`, before ? { before } : { reaching: foundAt })
-      .then(({ changes }) => (fetchedDownTo.current = changes.messages.at(-1)?.postedAt))
-      // The way to older messages stays on offer.
+      .then(({ changes }) => (cursor.current = changes.messages.at(-1)?.postedAt))
+      // `hasOlder` stays true, so the member can request the page again.
       .catch(() => {})
-      .finally(() => setPagesTried(pagesWanted));
-  }, [loading, pagesWanted, id, foundAt, fetchRecords]);
+      .finally(() => setSettledPageCount(requestedPageCount));
+  }, [isLoading, requestedPageCount, id, foundAt, fetchRecords]);
 
-  const opening =
-    loading && pagesTried === 0 && !messages.some(({ postedAt }) => !foundAt || postedAt === foundAt);
-  return { messages, hasOlder, loading, opening, loadOlder: () => setPagesWanted(pagesTried + 1) };
+  const isOpening =
+    isLoading && settledPageCount === 0 && !messages.some(({ postedAt }) => !foundAt || postedAt === foundAt);
+  return { messages, hasOlder, isLoading, isOpening, loadOlder: () => setRequestedPageCount(settledPageCount + 1) };
 }

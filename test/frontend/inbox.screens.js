@@ -53,6 +53,8 @@ test('a host takes up the guest’s language, and sends an everyday reply in it'
   expect(screen.getByText('The door code is 4821.')).toBeOnTheScreen();
   const [sent] = (await stay.asOwner('GET', `/sync/threads/${stay.booking.id}`)).changes.messages;
   expect(sent).toMatchObject({ language: 'de', body: expect.stringMatching(/Türcode.*4821/) });
+  await press('Back');
+  await see('You: The door code is 4821.');
 });
 
 test('a link in a guest’s message opens without its trailing punctuation', async () => {

@@ -22,6 +22,7 @@ async function start() {
 test('a host skips, restores, edits and sends a queued message, then passes on a new door code', async () => {
   const { stay } = await start();
   await press(/¿Cómo entro\?/);
+  await press('1 scheduled');
   await see('Left empty for this stay: Wifi');
   await press('Skip');
   await see(/Skipped, was due/);

@@ -3,39 +3,44 @@ import { messageBody } from '#domain/records/messages.js';
 import { nativeLanguageName } from '#domain/rules/language.js';
 import { renderTemplate } from '#domain/rules/placeholders.js';
 import { isPlanned } from '#domain/rules/schedule.js';
+import { getGuestName } from '@/components/bookings/words';
 import Missing from '@/components/navigation/Missing';
+import { formatPlannedStatus } from '@/components/scheduling/labels';
 import PlannedWarnings from '@/components/scheduling/PlannedWarnings';
 import { useExpectedDelivery } from '@/components/scheduling/useExpectedDelivery';
 import { usePlannedActions } from '@/components/scheduling/usePlannedActions';
 import StuckWrite from '@/components/sync/StuckWrite';
 import { Avatar, Button, Field, Header, Notice, Row, RowGroup, Screen, Stack } from '@/components/ui';
+import { useNow } from '@/contexts/WorkspaceContext';
+import { useHostName } from '@/hooks/useHostName';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useOpen } from '@/hooks/useOpen';
-import { useRecord, useWorkspace } from '@/hooks/useRecords';
+import { useRecord } from '@/hooks/useRecords';
 import { useStay } from '@/hooks/useStay';
 import { t } from '@/locales';
 import { dotted, formatStayDates } from '@/locales/format';
 
-function PlannedMessage({ navigation, message, stay, settled }) {
+function PlannedMessage({ navigation, message, stay, readOnlyReason }) {
   const { booking, apartment } = stay;
   const open = useOpen();
   const template = useRecord('templates', message.templateId);
-  const owner = useRecord('members', useWorkspace().ownerId);
-  const { channelLabel, standing, warnings } = useExpectedDelivery(message, stay);
-  const { sendNow, aside, reword, followTemplate } = usePlannedActions(message);
+  const hostName = useHostName();
+  const now = useNow();
+  const { channelLabel, isPaused, warnings } = useExpectedDelivery(message, stay);
+  const { sendNow, secondaryAction, reword, followTemplate } = usePlannedActions(message);
   const [typed, setTyped] = useState(null);
   const { data: body, error } = messageBody.safeParse(typed ?? message.body);
   const unsaved = typed !== null && body !== message.body;
   const leave = useLeaveGuard(unsaved);
 
-  function saveAnd(next) {
+  function saveAndLeave(afterSave) {
     if (unsaved) reword(body);
-    next?.();
+    afterSave?.();
     leave();
   }
   function undoEdit() {
     setTyped(null);
-    followTemplate(renderTemplate(template, { ...stay, hostName: owner.displayName }).body);
+    followTemplate(renderTemplate(template, { ...stay, hostName }).body);
   }
 
   const header = (
@@ -43,9 +48,9 @@ function PlannedMessage({ navigation, message, stay, settled }) {
       title={message.templateName}
       subtitle={t('Scheduled message')}
       onBack={navigation.goBack}
-      actions={!settled && <Button small label={t('Save')} disabled={!body} onPress={() => saveAnd()} />}
+      actions={!readOnlyReason && <Button small label={t('Save')} disabled={!body} onPress={() => saveAndLeave()} />}
     >
-      {settled && <Notice tone="amber">{settled}</Notice>}
+      {readOnlyReason && <Notice tone="amber">{readOnlyReason}</Notice>}
     </Header>
   );
 
@@ -53,21 +58,21 @@ function PlannedMessage({ navigation, message, stay, settled }) {
     <Screen header={header}>
       <RowGroup>
         <Row
-          leading={<Avatar name={booking.guestName} size={40} />}
-          title={booking.guestName}
+          leading={<Avatar name={getGuestName(booking)} size={40} />}
+          title={getGuestName(booking)}
           detail={dotted(apartment.name, formatStayDates(booking))}
           onPress={() => open('thread', { id: booking.id })}
         />
-        {!settled && (
+        {!readOnlyReason && (
           <Row
             icon="time-outline"
             tone="amber"
-            title={standing}
+            title={formatPlannedStatus(message, apartment, { now, isPaused })}
             detail={dotted(channelLabel, nativeLanguageName(message.language))}
           />
         )}
       </RowGroup>
-      {!settled && <PlannedWarnings warnings={warnings} />}
+      {!readOnlyReason && <PlannedWarnings warnings={warnings} />}
       <Field
         multiline
         label={t('What the guest gets')}
@@ -77,7 +82,7 @@ function PlannedMessage({ navigation, message, stay, settled }) {
         onChange={setTyped}
       />
       <StuckWrite record={message} />
-      {!settled && (
+      {!readOnlyReason && (
         <Stack row>
           <Button
             variant="secondary"
@@ -85,19 +90,19 @@ function PlannedMessage({ navigation, message, stay, settled }) {
             icon="paper-plane-outline"
             label={t('Send now')}
             disabled={!body}
-            onPress={() => saveAnd(sendNow)}
+            onPress={() => saveAndLeave(sendNow)}
           />
-          {aside && <Button variant="secondary" grow {...aside} />}
+          {secondaryAction && <Button variant="secondary" grow {...secondaryAction} />}
         </Stack>
       )}
-      {!settled && message.edited && template && (
+      {!readOnlyReason && message.edited && template && (
         <Button variant="text" label={t('Use the template’s text again')} onPress={undoEdit} />
       )}
     </Screen>
   );
 }
 
-function whySettled(message) {
+function getReadOnlyReason(message) {
   if (!message) return t('This message is no longer scheduled.');
   return isPlanned(message) ? null : t('This message has already gone.');
 }
@@ -117,7 +122,7 @@ export default function ScheduledMessageScreen({ navigation, route }) {
       navigation={navigation}
       message={message}
       stay={stay}
-      settled={whySettled(current)}
+      readOnlyReason={getReadOnlyReason(current)}
     />
   );
 }

@@ -1,51 +1,31 @@
-import { useState } from 'react';
-import { useSelector } from 'react-redux';
-import { matcherFor } from '#domain/rules/text.js';
+import { useDeferredValue, useState } from 'react';
 import PauseSwitch from '@/components/scheduling/PauseSwitch';
 import ScheduledRow from '@/components/scheduling/ScheduledRow';
-import { dayName } from '@/components/scheduling/labels';
+import { useScheduledRows } from '@/components/scheduling/useScheduledRows';
+import { formatRelativeDate } from '@/components/tasks/labels';
 import { EmptyState, Header, List, Screen, SearchField, Section } from '@/components/ui';
-import { useNow } from '@/contexts/WorkspaceContext';
 import { useBack, useOpen } from '@/hooks/useOpen';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/locales';
-import { selectMissed, selectQueued } from '@/store/selectors/scheduling';
-
-const under = (heading, entries) => (entries.length > 0 ? [heading, ...entries] : []);
-
-function byDay(entries) {
-  const days = {};
-  for (const entry of entries) (days[entry.day] ??= []).push(entry);
-  return Object.keys(days)
-    .sort()
-    .flatMap((day) => under({ id: day, day }, days[day]));
-}
 
 export default function ScheduledScreen() {
   const open = useOpen();
-  const now = useNow();
   const today = useToday();
   const refresh = useRefresh();
-  const queued = useSelector(selectQueued);
-  const missed = useSelector((state) => selectMissed(state, now));
   const [search, setSearch] = useState('');
-
-  const matches = matcherFor(search);
-  const found = ({ message, booking, apartment }) =>
-    matches(booking.guestName, apartment.name, message.templateName);
-  const rows = [...under({ id: 'missed' }, missed.filter(found)), ...byDay(queued.filter(found))];
+  const { rows, scheduledCount, loadMore } = useScheduledRows(useDeferredValue(search));
 
   const header = (
     <Header
       title={t('Scheduled')}
       subtitle={t('{{count}} messages queued', {
-        count: queued.length,
+        count: scheduledCount,
         defaultValue_one: '1 message queued',
       })}
       onBack={useBack()}
     >
-      {(rows.length > 0 || search !== '') && (
+      {(scheduledCount > 0 || rows.length > 0 || search !== '') && (
         <SearchField label={t('Search guests, apartments, templates')} value={search} onChange={setSearch} />
       )}
     </Header>
@@ -64,7 +44,7 @@ export default function ScheduledScreen() {
     item.message ? (
       <ScheduledRow entry={item} onPress={() => open('scheduled-message', { id: item.id })} />
     ) : (
-      <Section title={item.day ? dayName(item.day, today) : t('Skipped|plural')} />
+      <Section title={item.day ? formatRelativeDate(item.day, today) : t('Skipped|plural')} />
     );
 
   return (
@@ -76,6 +56,7 @@ export default function ScheduledScreen() {
         header={!search && <PauseSwitch />}
         empty={empty}
         renderItem={renderItem}
+        onEndReached={loadMore}
         {...refresh}
       />
     </Screen>

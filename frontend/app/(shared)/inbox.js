@@ -9,23 +9,23 @@ import { IconButton, Screen, SearchField, Stack } from '@/components/ui';
 import { useInbox } from '@/hooks/useInbox';
 import { useOpen } from '@/hooks/useOpen';
 import { t } from '@/locales';
-import { selectWaitingCount } from '@/store/selectors/inbox';
+import { selectWaitingConversations } from '@/store/selectors/inbox';
 
-const EVERYTHING = { view: 'all', apartmentId: null };
+const NO_FILTER = { view: 'all', apartmentId: null };
 
 export default function InboxScreen() {
   const [typed, setTyped] = useState('');
-  const [filter, setFilter] = useState(EVERYTHING);
+  const [filter, setFilter] = useState(NO_FILTER);
   const [picking, setPicking] = useState(false);
-  // The field and the chips answer at once, and the list follows.
+  // The field and the chips update at once, and the list in a later render.
   const search = useDeferredValue(typed);
   const { view, apartmentId } = useDeferredValue(filter);
   const { views, words, history } = useInbox({ search, apartmentId });
-  const count = useSelector(selectWaitingCount);
+  const count = useSelector((state) => selectWaitingConversations(state).length);
   const open = useOpen();
 
   const write = { label: t('Write to a guest'), icon: 'create-outline', onPress: () => setPicking(true) };
-  const showAll = { label: t('Show all'), onPress: () => setFilter(EVERYTHING) };
+  const showAll = { label: t('Show all'), onPress: () => setFilter(NO_FILTER) };
 
   const header = (
     <SectionHeader

@@ -10,7 +10,7 @@ import { useRecord } from '@/hooks/useRecords';
 import { useStay } from '@/hooks/useStay';
 import { t } from '@/locales';
 
-/** With `at`, it opens on the message that a search found at that place. */
+/** `at` is the `postedAt` of a search result, on which the thread opens. */
 export default function ThreadScreen({ route }) {
   const { id, at } = route.params;
   const conversation = useRecord('conversations', id);

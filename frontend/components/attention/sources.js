@@ -1,51 +1,54 @@
 import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
-import { PLACEHOLDERS } from '#domain/rules/placeholders.js';
-import { isOver, isScheduled, SKIP_REASONS, wasMissed } from '#domain/rules/schedule.js';
+import { canHostFillIn } from '#domain/rules/placeholders.js';
+import { isScheduled, SKIP_REASONS } from '#domain/rules/schedule.js';
 import { changedDetails, isAwaitingDoorCode } from '#domain/rules/stay-details.js';
+import { getGuestName } from '@/components/bookings/words';
 import { CHANNEL_MANAGER_SOURCES } from '@/components/channel-manager/attention-sources';
-import { getChannelName, CHANNEL_STYLES, formatPreview } from '@/components/messages/labels';
+import { CHANNEL_STYLES, formatPlaceholderNames, formatPreview, getChannelName } from '@/components/messages/labels';
 import { SCHEDULE_ATTENTION_SOURCES } from '@/components/schedule/attention-sources';
-import { formatSender, describeProblem } from '@/components/senders/labels';
+import { describeProblem, formatSender, hasProblem } from '@/components/senders/labels';
 import { getSupplyName } from '@/components/stock/labels';
 import { TASK_ATTENTION_SOURCES } from '@/components/tasks/attention-sources';
 import { defineText, t } from '@/locales';
 import { formatStayDates } from '@/locales/format';
 import { selectOpenClashes } from '@/store/selectors/calendar';
+import { selectWaitingConversations } from '@/store/selectors/inbox';
+import { selectMissedMessages } from '@/store/selectors/scheduling';
 import { filterByTime, recordsWhere, whoseStay } from '@/store/selectors/where';
 import { selectLowStock } from '@/store/selectors/supplies';
 import { selectReceivedInvites } from '@/store/selectors/team';
 
 const DUE_SOON_MS = 48 * 60 * 60_000;
 
-const undismissed = (status) => recordsWhere('messages', (each) => each.status === status && !each.dismissed);
+const createUndismissedSelector = (status) => recordsWhere('messages', (each) => each.status === status && !each.dismissed);
 
 const isScheduledWithGaps = (message) => isScheduled(message) && message.emptyPlaceholders?.length > 0;
 
 const isDueSoon = (message, now) => Date.parse(message.scheduledAt) - now <= DUE_SOON_MS;
 
-const holdsOldDetails = (conversation, stay, now) =>
+const hasOldDetails = (conversation, stay, now) =>
   changedDetails({ conversation, ...stay }, now).length > 0;
 
-const inThread = (message, detail) => ({
+const describeMessage = (message, detail) => ({
   conversationId: message.conversationId,
   detail,
   about: message.templateName,
   to: ['thread', { id: message.conversationId }],
 });
 
-const describeFailure = (message) => inThread(message, t(FAILURE_REASONS[message.reason]));
+const describeFailure = (message) => describeMessage(message, t(FAILURE_REASONS[message.reason]));
 
 const describeMiss = (message) => ({
-  ...inThread(message, t(SKIP_REASONS[message.skipReason])),
+  ...describeMessage(message, t(SKIP_REASONS[message.skipReason])),
   to: ['scheduled-message', { id: message.id }],
 });
 
 function describeGaps(message) {
-  const names = message.emptyPlaceholders.map((name) => t(PLACEHOLDERS[name].label)).join(', ');
-  // Only an apartment's details can be empty.
+  const { id, apartmentId, emptyPlaceholders } = message;
+  const names = formatPlaceholderNames(emptyPlaceholders);
   return {
-    ...inThread(message, t('Not filled in: {{names}}', { names })),
-    to: ['apartment-form', { id: message.apartmentId }],
+    ...describeMessage(message, t('Not filled in: {{names}}', { names })),
+    to: emptyPlaceholders.some(canHostFillIn) ? ['apartment-form', { id: apartmentId }] : ['scheduled-message', { id }],
   };
 }
 
@@ -56,7 +59,7 @@ const describeWait = ({ id, lastMessage }) => ({
 });
 
 const describeOldDetails = ({ id }) =>
-  inThread({ conversationId: id }, t('The dates, apartment or door code changed after you wrote.'));
+  describeMessage({ conversationId: id }, t('The dates, apartment or door code changed after you wrote.'));
 
 const describeMissingDoorCode = ({ id, apartmentId }) => ({
   conversationId: id,
@@ -65,7 +68,7 @@ const describeMissingDoorCode = ({ id, apartmentId }) => ({
 });
 
 const describeClash = (clash) => ({
-  title: t('{{first}} and {{second}}', { first: clash.first.guestName, second: clash.second.guestName }),
+  title: t('{{first}} and {{second}}', { first: getGuestName(clash.first), second: getGuestName(clash.second) }),
   detail: t('Both have the apartment {{dates}}.', { dates: formatStayDates(clash) }),
   to: ['booking', { id: clash.second.id }],
 });
@@ -107,7 +110,7 @@ export const SOURCES = [
     heading: defineText('Channels to mend'),
     icon: 'unlink-outline',
     tone: 'red',
-    select: recordsWhere('connections', (each) => each.kind in CHANNEL_STYLES && describeProblem(each)),
+    select: recordsWhere('connections', (each) => each.kind in CHANNEL_STYLES && hasProblem(each)),
     describe: describeSender,
   },
   {
@@ -122,7 +125,7 @@ export const SOURCES = [
     heading: defineText('Failed to send'),
     icon: 'alert-circle-outline',
     tone: 'red',
-    select: undismissed('failed'),
+    select: createUndismissedSelector('failed'),
     at: 'postedAt',
     describe: describeFailure,
   },
@@ -142,7 +145,7 @@ export const SOURCES = [
     heading: defineText('Waiting for a reply'),
     icon: 'time-outline',
     tone: 'amber',
-    select: recordsWhere('conversations', ({ waitingSince }) => waitingSince),
+    select: selectWaitingConversations,
     at: 'waitingSince',
     describe: describeWait,
   },
@@ -151,7 +154,7 @@ export const SOURCES = [
     icon: 'play-skip-forward-outline',
     tone: 'amber',
     hostsOnly: true,
-    select: whoseStay(recordsWhere('messages', wasMissed), (_, stay, now) => !isOver(stay, now)),
+    select: selectMissedMessages,
     at: 'scheduledAt',
     describe: describeMiss,
   },
@@ -159,7 +162,7 @@ export const SOURCES = [
     heading: defineText('Never confirmed'),
     icon: 'help-circle-outline',
     tone: 'amber',
-    select: undismissed('unconfirmed'),
+    select: createUndismissedSelector('unconfirmed'),
     at: 'postedAt',
     describe: describeFailure,
   },
@@ -173,7 +176,7 @@ export const SOURCES = [
         'conversations',
         ({ lastMessageAt, told }) => lastMessageAt && Object.keys(told ?? {}).length > 0,
       ),
-      holdsOldDetails,
+      hasOldDetails,
     ),
     describe: describeOldDetails,
   },

@@ -1,7 +1,8 @@
 import { withNumbersIntact } from '#domain/rules/direction.js';
 import { getFirstName } from '#domain/rules/first-name.js';
 import { formatPhone } from '#domain/rules/phone.js';
-import { SOURCES } from '@/components/bookings/words';
+import { PLACEHOLDERS } from '#domain/rules/placeholders.js';
+import { getGuestName, SOURCES } from '@/components/bookings/words';
 import { defineText, t } from '@/locales';
 import { dotted } from '@/locales/format';
 
@@ -82,14 +83,16 @@ export const getSenderAddress = ({ senderKind, senderHandle }) =>
 
 /** Who a conversation is with: the guest, or whatever is known of an unmatched sender. */
 export const getContactName = (conversation, booking) =>
-  booking?.guestName || conversation.senderName || getSenderAddress(conversation) || t('Guest');
+  booking ? getGuestName(booking) : conversation.senderName || getSenderAddress(conversation) || t('Guest');
+
+export const formatPlaceholderNames = (names) => names.map((name) => t(PLACEHOLDERS[name].label)).join(', ');
 
 // Their text is a keyword, which says less than their label.
 const KEYWORD_CONTENT_TYPES = ['opt_out', 'opt_in'];
 
-/** A message in one line. */
-export function formatPreview({ body, contentType }) {
-  const line = withNumbersIntact(body.replace(/\s+/g, ' '));
+/** A message in one line. An everyday reply is shown in the language that the team picked it in. */
+export function formatPreview({ body, hostBody, contentType }) {
+  const line = withNumbersIntact((hostBody || body).replace(/\s+/g, ' '));
   if (!contentType) return line;
   const label = t(getContentStyle(contentType).label);
   return KEYWORD_CONTENT_TYPES.includes(contentType) ? dotted(line, label) : line || label;

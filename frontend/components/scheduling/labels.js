@@ -1,5 +1,6 @@
 import moment from 'moment-timezone';
-import { getDateInZone, daysBetween } from '#domain/rules/stays.js';
+import { getDateInZone } from '#domain/rules/stays.js';
+import { zoneCity } from '@/components/forms/TimeZoneField';
 import { defineText, t } from '@/locales';
 import { formatDate } from '@/locales/format';
 
@@ -14,25 +15,20 @@ const DETAIL_LABELS = {
 
 export const formatDetailNames = (details) => details.map((detail) => t(DETAIL_LABELS[detail])).join(', ');
 
-/** "Today", "Tomorrow" or "Thu 15 Jul". */
-export function dayName(day, today) {
-  const names = { [-1]: t('Yesterday'), 0: t('Today'), 1: t('Tomorrow') };
-  return names[daysBetween(today, day)] ?? formatDate(day);
-}
-
 /** "13:00", or "13:00 in Lisbon" on a device whose clock differs. */
 export function formatSendClock({ scheduledAt }, { timeZone }) {
-  const there = moment.tz(scheduledAt, timeZone);
-  const time = there.format('HH:mm');
-  if (there.utcOffset() === moment(scheduledAt).utcOffset()) return time;
-  return t('{{time}} in {{place}}', { time, place: timeZone.split('/').pop().replaceAll('_', ' ') });
+  const deviceTime = moment(new Date(scheduledAt));
+  const apartmentTime = deviceTime.clone().tz(timeZone);
+  const time = apartmentTime.format('HH:mm');
+  if (apartmentTime.utcOffset() === deviceTime.utcOffset()) return time;
+  return t('{{time}} in {{place}}', { time, place: zoneCity(timeZone) });
 }
 
 /** "Queued for 13:00", "Queued for Thu 15 Jul, 13:00", "Paused" or "Skipped". */
-export function formatPlannedStatus(message, apartment, { now, paused }) {
+export function formatPlannedStatus(message, apartment, { now, isPaused }) {
   const day = getDateInZone(apartment.timeZone, message.scheduledAt);
   const clock = formatSendClock(message, apartment);
   const when = day === getDateInZone(apartment.timeZone, now) ? clock : `${formatDate(day)}, ${clock}`;
   if (message.status === 'skipped') return t('Skipped, was due {{when}}', { when });
-  return paused ? t('Paused, due {{when}}', { when }) : t('Queued for {{when}}', { when });
+  return isPaused ? t('Paused, due {{when}}', { when }) : t('Queued for {{when}}', { when });
 }

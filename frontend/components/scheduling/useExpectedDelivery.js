@@ -1,55 +1,63 @@
 import { isApproved } from '#domain/rules/approvals.js';
 import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
 import { chooseChannel } from '#domain/rules/fallback.js';
-import { PLACEHOLDERS } from '#domain/rules/placeholders.js';
+import { canHostFillIn } from '#domain/rules/placeholders.js';
 import { SKIP_REASONS, wasMissed } from '#domain/rules/schedule.js';
 import { outdatedIn } from '#domain/rules/stay-details.js';
-import { useRemedy } from '@/components/messages/Composer/useRemedy';
-import { getChannelName } from '@/components/messages/labels';
+import { formatPlaceholderNames, getChannelName } from '@/components/messages/labels';
+import { useRemedy } from '@/components/messages/useRemedy';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { useOpen } from '@/hooks/useOpen';
 import { useReach } from '@/hooks/useReach';
 import { useRecord, useRecords, useWorkspace } from '@/hooks/useRecords';
 import { t } from '@/locales';
-import { formatDetailNames, formatPlannedStatus } from './labels';
+import { formatDetailNames } from './labels';
 
-/** How a planned message will fare as things stand: its `channel`, its `standing`, and `warnings` with their remedies. */
+/** The `channel` that a planned message is expected to use, whether it `isPaused`, and `warnings` with their remedies. */
 export function useExpectedDelivery(message, { booking, apartment }) {
   const now = useNow();
   const open = useOpen();
-  const remedyFor = useRemedy(booking);
-  const paused = useWorkspace().automaticPaused;
+  const { automaticPaused } = useWorkspace();
   const reach = useReach({ booking, conversation: useRecord('conversations', booking.id) });
-  const template = useRecord('templates', message.templateId);
   const approvals = useRecords('approvals');
+  // An approval covers only the template's own text.
+  const template = useRecord('templates', message.edited ? null : message.templateId);
+  const getRemedy = useRemedy(
+    booking,
+    template && { label: t('Get approval'), onPress: () => open('template', { id: template.id }) },
+  );
 
-  const approved = Boolean(template) && !message.edited && isApproved(approvals, template, message.language);
-  const goesAt = Math.max(now, Date.parse(message.scheduledAt));
-  const { channel, passedOver } = chooseChannel(message.channels, reach, goesAt, {
-    body: message.body,
-    approved,
-  });
-  const last = passedOver.at(-1);
-  const empty = message.emptyPlaceholders.map((name) => t(PLACEHOLDERS[name].label)).join(', ');
-  const outdated = message.edited && formatDetailNames(outdatedIn(message.carried, { booking, apartment }));
+  const { body, language, emptyPlaceholders } = message;
+  const approved = Boolean(template) && isApproved(approvals, template, language);
+  const sendTime = Math.max(now, Date.parse(message.scheduledAt));
+  const { channel, passedOver } = chooseChannel(message.channels, reach, sendTime, { body, approved });
+  const outdatedNames =
+    message.edited && formatDetailNames(outdatedIn(message.carried, { booking, apartment }));
+
+  function describeObstacle() {
+    const obstacles = passedOver.map(({ channel: blockedChannel, reason }) => ({
+      text: t('This can’t go yet. {{reason}}', { reason: t(FAILURE_REASONS[reason]) }),
+      action: getRemedy(blockedChannel, reason),
+    }));
+    return obstacles.findLast(({ action }) => action) ?? obstacles.at(-1);
+  }
 
   const warnings = [
     wasMissed(message) && { text: t(SKIP_REASONS[message.skipReason]) },
-    !channel && {
-      text: t('This can’t go yet. {{reason}}', { reason: t(FAILURE_REASONS[last.reason]) }),
-      action: remedyFor(last.channel, last.reason),
+    !channel && describeObstacle(),
+    emptyPlaceholders.length > 0 && {
+      text: t('Left empty for this stay: {{names}}', { names: formatPlaceholderNames(emptyPlaceholders) }),
+      action: emptyPlaceholders.some(canHostFillIn) && {
+        label: t('Fill in'),
+        onPress: () => open('apartment-form', { id: apartment.id }),
+      },
     },
-    empty && {
-      text: t('Left empty for this stay: {{names}}', { names: empty }),
-      action: { label: t('Fill in'), onPress: () => open('apartment-form', { id: apartment.id }) },
-    },
-    outdated && { text: t('Changed since this was edited: {{names}}', { names: outdated }) },
+    outdatedNames && { text: t('Changed since this was edited: {{names}}', { names: outdatedNames }) },
   ];
   return {
     channel: channel ?? message.channel,
     channelLabel: getChannelName(channel ?? message.channel, booking),
-    standing: formatPlannedStatus(message, apartment, { now, paused }),
-    held: paused && message.status === 'queued',
+    isPaused: automaticPaused && message.status === 'queued',
     warnings: warnings.filter(Boolean),
   };
 }

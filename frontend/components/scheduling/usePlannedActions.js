@@ -3,7 +3,7 @@ import { useNow, useWrites } from '@/contexts/WorkspaceContext';
 import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/locales';
 
-/** What a host can do with a planned message. `aside` is whichever of Skip, Put back and Dismiss fits, if any. */
+/** What a host can do with a planned message. `secondaryAction` is whichever of Skip, Put back and Dismiss fits, if any. */
 export function usePlannedActions(message) {
   const writes = useWrites();
   const toast = useToast();
@@ -16,7 +16,7 @@ export function usePlannedActions(message) {
     act('skip', { status: 'skipped', skipReason: 'host' });
     toast(t('Skipped for this guest'), { action: { label: t('Undo'), onPress: putBack } });
   }
-  function aside() {
+  function getSecondaryAction() {
     if (message.status === 'queued') return { label: t('Skip'), onPress: skip };
     if (Date.parse(message.scheduledAt) > now) return { label: t('Put back'), onPress: putBack };
     return !message.dismissed && { label: t('Dismiss'), onPress: () => act('dismiss', { dismissed: true }) };
@@ -28,7 +28,7 @@ export function usePlannedActions(message) {
 
   return {
     sendNow,
-    aside: aside(),
+    secondaryAction: getSecondaryAction(),
     reword: (body) => act('reword', { body, edited: true, emptyPlaceholders: [], carried: {} }, { body }),
     followTemplate: (body) => act('reword', { body, edited: false }, { body: null }),
   };

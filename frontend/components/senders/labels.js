@@ -24,13 +24,12 @@ export function getStatusPillProps({ status, awaitsWebhook }) {
 /** The number, name or address that guests see. */
 export const formatSender = ({ sender }) => (readPhone(sender) ? formatPhone(readPhone(sender)) : sender);
 
-/** What is wrong with a connection, as `{ tone, title, body }`, or null. */
-export function describeProblem(connection) {
-  if (!isLive(connection)) return null;
-  const { fault, awaitsWebhook } = connection;
+export const hasProblem = (connection) => isLive(connection) && Boolean(connection.fault || connection.awaitsWebhook);
+
+/** `{ tone, title, body }` for a connection that `hasProblem`. */
+export function describeProblem({ fault }) {
   if (fault)
     return { tone: 'red', title: t(FAULT_TITLES[fault.use]), body: t(FAILURE_REASONS[fault.reason]) };
-  if (!awaitsWebhook) return null;
   return {
     tone: 'amber',
     title: t('Guests’ messages can’t arrive yet'),

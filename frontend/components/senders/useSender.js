@@ -16,14 +16,14 @@ export function useSender(kind) {
   const [record] = useRecordsBy('connections', 'kind', kind);
   const [setup, setSetup] = useState(null);
   const [failed, setFailed] = useState(false);
-  const [tries, setTries] = useState(0);
+  const [retryCount, setRetryCount] = useState(0);
   const url = `/connections/${kind}`;
 
   useEffect(() => {
     if (!offline) request({ url }).then(setSetup, () => setFailed(true));
-  }, [url, record?.id, offline, tries, request]);
+  }, [url, record?.id, offline, retryCount, request]);
 
-  async function change(method, data) {
+  async function sendChange(method, data) {
     setSetup(await request({ method, url, data, timeout: CHECK_TIMEOUT_MS }));
     await pull();
   }
@@ -33,8 +33,11 @@ export function useSender(kind) {
     connection: isLive(record) ? record : null,
     setup,
     unavailable: !setup && (offline || failed),
-    reload: () => setTries(tries + 1),
-    connect: (credentials) => change('put', credentials),
-    disconnect: () => change('delete'),
+    reload() {
+      setFailed(false);
+      setRetryCount(retryCount + 1);
+    },
+    connect: (credentials) => sendChange('put', credentials),
+    disconnect: () => sendChange('delete'),
   };
 }

@@ -1,4 +1,5 @@
 import moment from 'moment-timezone';
+import { zoneCity } from '@/components/forms/TimeZoneField';
 import { getChannelName } from '@/components/messages/labels';
 import { defineText, t } from '@/locales';
 import { formatMoment } from '@/locales/format';
@@ -44,10 +45,10 @@ export const formatChannels = (channels) => channels.map((channel) => getChannel
 export const formatSendTime = (at, { timeZone }) =>
   t('{{time}} in {{place}}', {
     time: formatMoment(moment.tz(at, timeZone), 'ddd D MMM, HH:mm'),
-    place: timeZone.split('/').pop().replaceAll('_', ' '),
+    place: zoneCity(timeZone),
   });
 
-/** Puts what `wouldQueue` gave in a sentence or two. */
+/** `queued` is the result of `wouldQueue`. */
 export function formatQueueSummary(queued) {
   if (queued.length === 0)
     return t('Nothing is queued for the bookings you have now. New bookings will get it.');

@@ -3,16 +3,17 @@ import { wouldQueue } from '#domain/rules/schedule.js';
 import { shouldSendLate } from '#domain/rules/template-advice.js';
 import { useConfirm } from '@/contexts/FeedbackContext';
 import { useNow } from '@/contexts/WorkspaceContext';
+import { useToday } from '@/hooks/useToday';
 import { t } from '@/locales';
 import { selectRecords } from '@/store/selectors/records';
-import { useStays } from './useStays';
+import { selectStandingStays } from '@/store/selectors/standing-stays';
 import { formatQueueSummary } from './labels';
 
 /** What a host is asked before a template starts sending. Each question gives the fields to save with it. */
 export function useQuestions() {
   const confirm = useConfirm();
   const store = useStore();
-  const stays = useStays();
+  const today = useToday();
   const now = useNow();
 
   async function askSendLate(template) {
@@ -29,9 +30,11 @@ export function useQuestions() {
     return { sendLate };
   }
 
-  /** Null if the host would rather not. */
+  /** Resolves to null if the host declines. */
   async function askToTurnOn(template, { title, confirmLabel }) {
-    const queued = wouldQueue(template, stays, now, selectRecords(store.getState(), 'messages'));
+    // Read on demand, since every template's row uses this hook and the stays number thousands.
+    const state = store.getState();
+    const queued = wouldQueue(template, selectStandingStays(state, today), now, selectRecords(state, 'messages'));
     const agreed = await confirm({
       title,
       confirmLabel,

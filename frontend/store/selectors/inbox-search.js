@@ -1,54 +1,60 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { descending } from '#domain/rules/order.js';
 import { searchableGuest, searchableText } from '#domain/rules/search.js';
 import { foldText } from '#domain/rules/text.js';
+import { groupByField } from './arrays';
 import { selectGuestBookings } from './bookings';
-import { selectRecord, selectRecordGroups } from './records';
+import { selectInbox } from './inbox';
+import { recordsWhere, selectBookingsById } from './where';
 
 // A record is replaced when it changes, so each version of it is folded once.
-function foldedOnce(textOf) {
-  const known = new WeakMap();
+function memoizeFolded(getText) {
+  const cache = new WeakMap();
   return (record) => {
-    if (!known.has(record)) known.set(record, foldText(textOf(record)));
-    return known.get(record);
+    if (!cache.has(record)) cache.set(record, foldText(getText(record)));
+    return cache.get(record);
   };
 }
 
-const textOfMessage = foldedOnce(searchableText);
-const nameOfSender = foldedOnce(searchableGuest);
-const nameOfGuest = foldedOnce((booking) => booking.guestName);
+const getMessageText = memoizeFolded(searchableText);
+const getSenderText = memoizeFolded(searchableGuest);
+const getGuestText = memoizeFolded((booking) => booking.guestName);
 
-function newestHolding(messages, words) {
-  let newest;
-  for (const message of messages) {
-    if (!message.postedAt || newest?.postedAt > message.postedAt) continue;
-    const text = textOfMessage(message);
-    if (words.every((word) => text.includes(word))) newest = message;
-  }
-  return newest;
-}
+const includesAll = (text, words) => words.every((word) => text.includes(word));
 
 /**
- * The `conversations` in which the guest's name and one message together hold every word, each with that
- * message as `found`, and then guests of that name who have no message yet. `fromServer` are messages that
- * the server found, which the device may lack.
+ * Returns a selector of the conversations in which the guest's name and one message together contain all `words`,
+ * each with its newest such message as `found`, and then of guests of that name who have no message yet.
+ * `serverMatches` are messages that the server found, which the device may lack.
  */
-export function searchInbox(state, conversations, words, fromServer) {
-  const messagesByConversation = selectRecordGroups(state, 'messages', 'conversationId');
-  const older = new Map(fromServer.map((message) => [message.conversationId, message]));
-  const matches = conversations.flatMap((conversation) => {
-    const { id, bookingId } = conversation;
-    const booking = selectRecord(state, 'bookings', bookingId);
-    const name = booking ? nameOfGuest(booking) : nameOfSender(conversation);
-    const rest = words.filter((word) => !name.includes(word));
-    if (rest.length === 0) return conversation;
-    const found = newestHolding(messagesByConversation.get(id) ?? [], rest) ?? older.get(id);
-    return found ? { ...conversation, found } : [];
-  });
+export function createInboxSearch(words, serverMatches) {
+  const serverMatchesById = new Map(serverMatches.map((message) => [message.conversationId, message]));
+  const selectCandidates = recordsWhere(
+    'messages',
+    (message) => message.postedAt && words.some((word) => getMessageText(message).includes(word)),
+  );
 
-  const listed = new Set(matches.map(({ id }) => id));
-  const silentGuests = selectGuestBookings(state)
-    .filter(
-      (booking) => !listed.has(booking.id) && words.every((word) => nameOfGuest(booking).includes(word)),
-    )
-    .map(({ id, apartmentId }) => ({ id, bookingId: id, apartmentId }));
-  return [...matches, ...silentGuests];
+  return createSelector(
+    [selectInbox, selectCandidates, selectBookingsById, selectGuestBookings],
+    (conversations, candidates, bookingsById, guestBookings) => {
+      const candidatesById = groupByField(candidates, 'conversationId');
+      const matches = conversations.flatMap((conversation) => {
+        const { id, bookingId } = conversation;
+        const booking = bookingsById.get(bookingId);
+        const name = booking ? getGuestText(booking) : getSenderText(conversation);
+        const remainingWords = words.filter((word) => !name.includes(word));
+        if (remainingWords.length === 0) return conversation;
+        const [found = serverMatchesById.get(id)] = (candidatesById.get(id) ?? [])
+          .filter((message) => includesAll(getMessageText(message), remainingWords))
+          .sort(descending('postedAt'));
+        return found ? { ...conversation, found } : [];
+      });
+
+      const matchedIds = new Set(matches.map(({ id }) => id));
+      const guestsWithoutMessages = guestBookings
+        .filter((booking) => !matchedIds.has(booking.id) && includesAll(getGuestText(booking), words))
+        .map(({ id, apartmentId }) => ({ id, bookingId: id, apartmentId }));
+      return [...matches, ...guestsWithoutMessages];
+    },
+  );
 }

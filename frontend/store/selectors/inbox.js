@@ -6,6 +6,7 @@ import { isCancelled } from '#domain/rules/stays.js';
 import { sortByField } from './arrays';
 import { selectUploadingMessages } from './file-messages';
 import { selectRecord, selectRecords, selectRecordsBy } from './records';
+import { recordsWhere } from './where';
 
 /** Whether a draft has words in it, and not only a choice of channel or language. */
 export const hasDraftContent = (draft) => Boolean(draft?.text?.trim() ?? draft?.templateId ?? draft?.reply);
@@ -40,7 +41,7 @@ const selectUnsentMessageEntries = createSelector(
 );
 
 /** Conversations that have a message, newest first. One that waits in the outbox counts already. */
-const selectBegun = createSelector(
+const selectStartedConversations = createSelector(
   (state) => selectRecords(state, 'conversations'),
   selectSortedConversations,
   selectUnsentMessageEntries,
@@ -70,29 +71,30 @@ const selectBegun = createSelector(
 );
 
 /** First messages that are still drafts, and then every conversation. */
-export const selectInbox = createSelector(selectStaysWithOnlyADraft, selectBegun, (drafted, begun) => [
+export const selectInbox = createSelector(selectStaysWithOnlyADraft, selectStartedConversations, (drafted, started) => [
   ...drafted
-    .filter(({ id }) => !begun.some((conversation) => conversation.id === id))
+    .filter(({ id }) => !started.some((conversation) => conversation.id === id))
     .map(({ id, apartmentId }) => ({ id, bookingId: id, apartmentId })),
-  ...begun,
+  ...started,
 ]);
+
+const isWaiting = (conversation) => Boolean(conversation.waitingSince);
 
 export const INBOX_VIEWS = {
   all: (conversations) => conversations,
   waiting: (conversations) =>
-    conversations.filter(({ waitingSince }) => waitingSince).sort(ascending('waitingSince')),
+    conversations.filter(isWaiting).sort(ascending('waitingSince')),
   failed: (conversations) => conversations.filter(({ failedCount }) => failedCount > 0),
   unmatched: (conversations) => conversations.filter(({ bookingId }) => !bookingId),
 };
 
-export const selectWaitingCount = createSelector(selectBegun, (begun) => INBOX_VIEWS.waiting(begun).length);
+export const selectWaitingConversations = recordsWhere('conversations', isWaiting);
 
 export const isUnread = (conversation) => conversation.unreadCount > 0 || conversation.markedUnread;
 
-export const selectUnreadCount = createSelector(
-  (state) => selectRecords(state, 'conversations'),
-  (conversations) => conversations.filter(isUnread).length,
-);
+const selectUnreadConversations = recordsWhere('conversations', isUnread);
+
+export const selectUnreadCount = (state) => selectUnreadConversations(state).length;
 
 /** A conversation's messages in order, and after them those that the server does not have yet. */
 export const selectTimeline = createSelector(
@@ -117,7 +119,7 @@ export const listLinkedSenders = (messages) => [
   ).values(),
 ];
 
-function hasGuestOf({ guestPhone, guestEmail } = {}) {
+function createGuestMatcher({ guestPhone, guestEmail } = {}) {
   const numbers = guestPhone ? phoneSpellings(guestPhone) : [];
   return (other) => numbers.includes(other.guestPhone) || (guestEmail && other.guestEmail === guestEmail);
 }
@@ -127,7 +129,7 @@ export const selectEarlierStays = createSelector(
   (_, booking) => booking,
   (bookings, booking) =>
     bookings
-      .filter(hasGuestOf(booking))
+      .filter(createGuestMatcher(booking))
       .filter((other) => other.checkIn < booking.checkIn && !isCancelled(other))
       .sort(descending('checkIn')),
 );

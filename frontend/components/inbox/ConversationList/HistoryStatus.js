@@ -1,8 +1,8 @@
 import { Button, Notice, Text } from '@/components/ui';
 import { t } from '@/locales';
 
-/** How the search of older messages, which only the server has, is getting on. */
-export default function HistoryStatus({ history: { offline, searching, failed, more, next } }) {
+/** The state of the search through older messages, which only the server has. */
+export default function HistoryStatus({ history: { offline, searching, failed, more, loadMore } }) {
   if (offline) {
     return (
       <Notice tone="amber" icon="cloud-offline-outline">
@@ -12,12 +12,12 @@ export default function HistoryStatus({ history: { offline, searching, failed, m
   }
   if (failed) {
     return (
-      <Notice tone="amber" action={{ label: t('Try again'), onPress: next }}>
+      <Notice tone="amber" action={{ label: t('Try again'), onPress: loadMore }}>
         {t('Older messages could not be searched.')}
       </Notice>
     );
   }
-  if (more) return <Button variant="text" label={t('Search further back')} busy={searching} onPress={next} />;
+  if (more) return <Button variant="text" label={t('Search further back')} busy={searching} onPress={loadMore} />;
   return (
     searching && (
       <Text role="status" variant="detail" align="center">

@@ -60,11 +60,11 @@ function Facts({ message, booking }) {
   );
 }
 
-/** One message. `found` rings the one that a search led to. */
-export default function Bubble({ message, thread, found }) {
+/** One message. `isFound` highlights it as a search result. */
+export default function Bubble({ message, thread, isFound }) {
   const { id, direction, content, subject, body, hostBody, quoted, errorDetail, upload } = message;
   const { host } = useRights();
-  const troubled = canRetry(message) || message.refusal || message.held;
+  const hasFailed = canRetry(message) || message.refusal || message.held;
   const Files = upload ? PendingAttachment : Attachments;
   const files = hasAttachments(message) && <Files key={`${id} files`} message={message} />;
   // A caption goes under its file, while a mail's files follow its text.
@@ -79,8 +79,8 @@ export default function Bubble({ message, thread, found }) {
         side,
         files && styles.withFiles,
         showsFilesFirst && styles.filesFirst,
-        troubled && styles.troubled,
-        found && styles.found,
+        hasFailed && styles.failed,
+        isFound && styles.found,
       ]}
     >
       <Heading message={message} />

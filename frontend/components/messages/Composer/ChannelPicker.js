@@ -7,13 +7,11 @@ import { useNow } from '@/contexts/WorkspaceContext';
 import { t } from '@/locales';
 import { formatSpan } from '@/locales/format';
 import { CHANNEL_STYLES, getChannelName } from '../labels';
-import { useRemedy } from './useRemedy';
 
-/** Each channel with where it leads, or why it can't be used and what would mend that. */
-export default function ChannelPicker({ composer, booking, pickTemplate, onClose, ...rest }) {
+/** Each channel with its destination, or with its obstacle and the remedy. */
+export default function ChannelPicker({ composer, booking, getRemedy, onClose, ...rest }) {
   const { reach, outgoing, change } = composer;
   const now = useNow();
-  const remedyFor = useRemedy(booking, pickTemplate);
   const closeAnd = (action) => () => {
     onClose();
     action();
@@ -34,8 +32,7 @@ export default function ChannelPicker({ composer, booking, pickTemplate, onClose
     const obstacle = obstacleOn(channel, reach, now, outgoing);
     if (obstacle === 'no_platform') return null;
     if (obstacle) {
-      // An approved template can be sent outside the 24-hour window, but cannot carry a file.
-      const remedy = outgoing.content && obstacle === 'window_shut' ? null : remedyFor(channel, obstacle);
+      const remedy = getRemedy(channel, obstacle);
       const action = remedy && (
         <Button variant="text" small label={remedy.label} onPress={closeAnd(remedy.onPress)} />
       );

@@ -1,25 +1,22 @@
 import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
 import { nativeLanguageName } from '#domain/rules/language.js';
-import { PLACEHOLDERS } from '#domain/rules/placeholders.js';
 import { Notice } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useRecords';
 import { t } from '@/locales';
-import { useRemedy } from './useRemedy';
+import { formatPlaceholderNames } from '../labels';
 
-/** The one thing that most needs saying before this message goes. */
+/** The most important warning about the draft, if there is one. */
 export default function Remarks({
   composer: { channel, obstacle, rendered, template, language, files },
-  booking,
-  pickTemplate,
+  getRemedy,
   pickChannel,
 }) {
   const { readsEmailReplies } = useWorkspace();
-  const remedyFor = useRemedy(booking, pickTemplate);
 
   if (obstacle) {
     const action = files.content
       ? { label: t('Change'), onPress: pickChannel }
-      : remedyFor(channel, obstacle);
+      : getRemedy(channel, obstacle);
     return (
       <Notice tone="amber" action={action}>
         {t(FAILURE_REASONS[obstacle])}
@@ -27,7 +24,7 @@ export default function Remarks({
     );
   }
   if (rendered?.empty.length > 0) {
-    const names = rendered.empty.map((name) => t(PLACEHOLDERS[name].label)).join(', ');
+    const names = formatPlaceholderNames(rendered.empty);
     return <Notice tone="amber">{t('Left empty for this stay: {{names}}', { names })}</Notice>;
   }
   if (rendered && rendered.language !== language) {
@@ -42,7 +39,7 @@ export default function Remarks({
   }
   if (channel === 'email' && !readsEmailReplies) {
     return (
-      <Notice action={remedyFor('email', 'not_connected')}>
+      <Notice action={getRemedy('email', 'not_connected')}>
         {t('Email replies won’t appear here until your mailbox is connected.')}
       </Notice>
     );

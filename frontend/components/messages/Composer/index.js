@@ -11,6 +11,7 @@ import { useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { getLanguageName } from '@/locales/names';
 import { CHANNEL_STYLES, getChannelName } from '../labels';
+import { useRemedy } from '../useRemedy';
 import ChannelHint from './ChannelHint';
 import ChannelPicker from './ChannelPicker';
 import DraftFiles from './DraftFiles';
@@ -29,8 +30,15 @@ export default function Composer({ thread }) {
   const { booking } = thread;
   const { host } = useRights();
   const [picker, setPicker] = useState(null);
-  const sheet = (name) => ({ open: picker === name, onClose: () => setPicker(null) });
+  const closePicker = () => setPicker(null);
   const pickTemplate = () => setPicker('template');
+  // An approved template can be sent outside the messenger's 24-hour window, but cannot carry a file.
+  const canUseApproved =
+    booking && !files.content && composer.approvals.some(({ status }) => status === 'approved');
+  const getRemedy = useRemedy(
+    booking,
+    canUseApproved ? { label: t('Use a template'), onPress: pickTemplate } : undefined,
+  );
   const filePicker = useFilePicker({
     title: t('Attach a photo or PDF'),
     types: ATTACHMENT_TYPES,
@@ -47,10 +55,7 @@ export default function Composer({ thread }) {
   return (
     <Stack gap="sm" style={styles.composer}>
       <LanguageOffer thread={thread} composer={composer} />
-      <Remarks
-        composer={composer}
-        booking={booking}
-        pickTemplate={pickTemplate}
+      <Remarks composer={composer} getRemedy={getRemedy}
         pickChannel={() => setPicker('channel')}
       />
       <DraftFiles files={files} />
@@ -116,15 +121,10 @@ export default function Composer({ thread }) {
       <ChannelHint composer={composer} />
 
       {filePicker.pickerSheet}
-      <ChannelPicker
-        {...sheet('channel')}
-        composer={composer}
-        booking={booking}
-        pickTemplate={pickTemplate}
-      />
+      {picker === 'channel' && <ChannelPicker open onClose={closePicker} {...{ composer, booking, getRemedy }} />}
       {picker === 'language' && (
         <ChoiceSheet
-          {...sheet('language')}
+          open onClose={closePicker}
           title={t('Language')}
           subtitle={t('Templates and replies go in this language. What you type goes as typed.')}
           icon="language"
@@ -134,9 +134,9 @@ export default function Composer({ thread }) {
           onChange={(code) => change({ language: code })}
         />
       )}
-      {picker === 'template' && <TemplatePicker {...sheet('template')} composer={composer} />}
+      {picker === 'template' && <TemplatePicker open onClose={closePicker} composer={composer} />}
       {picker === 'reply' && (
-        <ReplyPicker {...sheet('reply')} composer={composer} onChangeReading={() => setPicker('reading')} />
+        <ReplyPicker open onClose={closePicker} composer={composer} onChangeReading={() => setPicker('reading')} />
       )}
       {picker === 'reading' && <ReadingPicker open onClose={() => setPicker('reply')} />}
     </Stack>

@@ -2,12 +2,13 @@ import { useDispatch, useSelector } from 'react-redux';
 import { isApproved } from '#domain/rules/approvals.js';
 import { MAX_CAPTION_LENGTH } from '#domain/rules/attachments.js';
 import { withNumbersIntact } from '#domain/rules/direction.js';
-import { CHANNELS, chooseChannel, obstacleOn } from '#domain/rules/fallback.js';
+import { chooseChannel, listReplyChannels, obstacleOn } from '#domain/rules/fallback.js';
 import { renderTemplate } from '#domain/rules/placeholders.js';
 import { useNow, useWrites } from '@/contexts/WorkspaceContext';
+import { useHostName } from '@/hooks/useHostName';
 import { useMayDiscard } from '@/hooks/useLeaveGuard';
 import { useReach } from '@/hooks/useReach';
-import { useMe, useRecord, useRecords, useWorkspace } from '@/hooks/useRecords';
+import { useMe, useRecord, useRecords } from '@/hooks/useRecords';
 import { draftKept } from '@/store/drafts';
 import { useDraftFiles } from './useDraftFiles';
 import { useReplies } from './useReplies';
@@ -25,7 +26,7 @@ export function useComposer(thread) {
   const me = useMe();
   const now = useNow();
   const reach = useReach(thread);
-  const owner = useRecord('members', useWorkspace().ownerId);
+  const hostName = useHostName();
   const draft = useSelector((state) => state.drafts.byId[id] ?? NO_DRAFT);
   const template = useRecord('templates', draft.templateId);
   const approvals = useRecords('approvals');
@@ -33,43 +34,42 @@ export function useComposer(thread) {
   const files = useDraftFiles(id);
   const hasFiles = files.attached.length > 0;
 
-  const stay = { booking, apartment, hostName: owner.displayName };
+  const stay = { booking, apartment, hostName };
   const language = draft.language ?? booking?.guestLanguage ?? conversation.writesIn ?? 'en';
   const replies = useReplies(stay, language, Boolean(draft.reply));
   const rendered = template ? renderTemplate(template, stay, language) : replies.render(draft.reply?.key);
   const body = draft.text ?? rendered?.body ?? '';
-  const asRendered = Boolean(rendered) && body.trim() === rendered.body.trim();
-  const sentBody = asRendered ? body.trim() : withNumbersIntact(body.trim());
+  const isUnedited = Boolean(rendered) && body.trim() === rendered.body.trim();
+  const sentBody = isUnedited ? body.trim() : withNumbersIntact(body.trim());
   // Once a reply is reworded, its translation is no longer what the guest reads.
-  const hostBody = asRendered ? rendered.hostBody : undefined;
+  const hostBody = isUnedited ? rendered.hostBody : undefined;
   const approved =
-    !hasFiles && asRendered && Boolean(template) && isApproved(approvals, template, rendered.language);
+    !hasFiles && isUnedited && Boolean(template) && isApproved(approvals, template, rendered.language);
   const outgoing = { body: sentBody, approved, content: files.content };
 
-  // Free text answers where the conversation last was.
   const lastChannel = conversation?.lastMessage?.channel;
-  const likely = template?.channels ?? [lastChannel, ...CHANNELS].filter(Boolean);
+  const candidates = template?.channels ?? listReplyChannels(conversation);
   const channel =
-    draft.channel ?? chooseChannel(likely, reach, now, outgoing).channel ?? lastChannel ?? likely.at(-1);
+    draft.channel ?? chooseChannel(candidates, reach, now, outgoing).channel ?? lastChannel ?? candidates.at(-1);
   const obstacle = obstacleOn(channel, reach, now, outgoing);
 
-  const keep = (next) => dispatch(draftKept({ id, draft: next }));
-  const change = (fields) => keep({ ...draft, ...fields });
+  const saveDraft = (next) => dispatch(draftKept({ id, draft: next }));
+  const change = (fields) => saveDraft({ ...draft, ...fields });
   const canSend = (Boolean(sentBody) || hasFiles) && !obstacle;
 
-  /** Puts a template or a reply in the box. */
+  /** Replaces the draft's text with a template or a reply. */
   async function startFrom({ templateId, reply }) {
-    if (!body.trim() || asRendered || (await mayDiscard())) change({ templateId, reply, text: undefined });
+    if (!body.trim() || isUnedited || (await mayDiscard())) change({ templateId, reply, text: undefined });
   }
 
-  // Emptying the box lets go of the template or reply.
+  // Clearing the text also clears the template or reply.
   const type = (text) =>
     change(text ? { text } : { text: undefined, templateId: undefined, reply: undefined });
 
   function sendText() {
     const to = booking ? { bookingId: id } : { conversationId: id };
     const what = template
-      ? { templateId: template.id, channel: draft.channel, body: asRendered ? undefined : sentBody, language }
+      ? { templateId: template.id, channel: draft.channel, body: isUnedited ? undefined : sentBody, language }
       : { channel, body: sentBody, hostBody, language: rendered?.language ?? language };
     const shown = {
       conversationId: id,
@@ -88,7 +88,7 @@ export function useComposer(thread) {
     const isCaption = hasFiles && !template && !hostBody && sentBody.length <= MAX_CAPTION_LENGTH;
     if (sentBody && !isCaption) sendText();
     files.send({ channel, language, caption: isCaption ? sentBody : '' });
-    keep(draft.language ? { language } : null);
+    saveDraft(draft.language ? { language } : null);
   }
 
   const message = { template, rendered, body, sentBody, hostBody, language, channel, outgoing, files };

@@ -19,13 +19,13 @@ export function useReadingLanguage() {
 }
 
 /**
- * The everyday replies, loaded once `wanted`. `render(key)` gives one as the guest gets it (`body`) and, where
+ * The everyday replies, loaded while `isEnabled`. `render(key)` gives one as the guest gets it (`body`) and, where
  * that differs, as the member reads it (`hostBody`). One that needs a stay gives nothing for a sender with none.
  */
-export function useReplies(stay, guestLanguage, wanted = true) {
+export function useReplies(stay, guestLanguage, isEnabled = true) {
   const reading = useReadingLanguage();
   const language = chooseLanguage(guestLanguage, PHRASE_LANGUAGES);
-  const { phrases, failed, retry } = usePhrases(wanted ? [reading, language] : []);
+  const { phrases, failed, retry } = usePhrases(isEnabled ? [reading, language] : []);
 
   function render(key) {
     const text = phrases?.[language]?.replies[key];

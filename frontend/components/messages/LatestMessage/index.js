@@ -10,6 +10,7 @@ import { CHANNEL_STYLES, getChannelName, formatPreview } from '../labels';
 /** A booking's newest message, its scheduled count and any that failed, leading to its thread. */
 export default function LatestMessage({ conversationId: id }) {
   const conversation = useRecord('conversations', id);
+  const booking = useRecord('bookings', id);
   const messages = useRecordsBy('messages', 'conversationId', id);
   const failed = messages.find(({ error, dismissed }) => error && !dismissed);
   const scheduledCount = messages.filter(isScheduled).length;
@@ -30,7 +31,7 @@ export default function LatestMessage({ conversationId: id }) {
             tone={CHANNEL_STYLES[lastMessage.channel].tone}
             title={formatPreview(lastMessage)}
             detail={dotted(
-              getChannelName(lastMessage.channel),
+              getChannelName(lastMessage.channel, booking),
               formatWhen(lastMessageAt, now),
               scheduledText,
             )}

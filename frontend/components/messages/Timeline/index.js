@@ -8,49 +8,52 @@ import Entries from './Entries';
 import styles from './styles';
 import Waiting from './Waiting';
 
+function EmptyTimeline({ thread, hasOlder }) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
+      {hasOlder ? (
+        <EmptyState
+          icon="cloud-offline-outline"
+          tone="amber"
+          title={t('Waiting for a connection')}
+          body={t('Earlier messages need a connection.')}
+        />
+      ) : (
+        <EmptyState
+          icon="chatbubble-ellipses-outline"
+          title={t('No messages yet')}
+          body={t('Write below to start the conversation.')}
+        />
+      )}
+      <ScheduledMessages thread={thread} />
+    </ScrollView>
+  );
+}
+
 /** A thread's messages. It opens at its end, or on the message that was posted at `foundAt`. */
 export default function Timeline({ thread, foundAt }) {
-  const { messages, hasOlder, loading, opening, loadOlder } = useTimeline(thread.id, foundAt);
-  const offline = useIsOffline();
+  const { messages, hasOlder, isLoading, isOpening, loadOlder } = useTimeline(thread.id, foundAt);
+  const isOffline = useIsOffline();
 
-  if (opening) {
+  if (isOpening) {
     return (
       <Stack pad="lg">
         <Skeleton rows={4} />
       </Stack>
     );
   }
-  if (messages.length === 0 && (!hasOlder || offline)) {
-    const emptyState = hasOlder
-      ? {
-          icon: 'cloud-offline-outline',
-          tone: 'amber',
-          title: t('Waiting for a connection'),
-          body: t('Earlier messages need a connection.'),
-        }
-      : {
-          icon: 'chatbubble-ellipses-outline',
-          title: t('No messages yet'),
-          body: t('Write below to start the conversation.'),
-        };
-    return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, styles.fills]}>
-        <Stack justify="center" style={styles.fills}>
-          <EmptyState {...emptyState} />
-        </Stack>
-        <ScheduledMessages thread={thread} />
-      </ScrollView>
-    );
+  if (messages.length === 0 && (!hasOlder || isOffline)) {
+    return <EmptyTimeline thread={thread} hasOlder={hasOlder} />;
   }
 
-  const older = offline ? (
+  const header = isOffline ? (
     <Text variant="caption" align="center">
       {t('Earlier messages need a connection.')}
     </Text>
   ) : (
-    <Button variant="text" label={t('Earlier messages')} busy={loading} onPress={loadOlder} />
+    <Button variant="text" label={t('Earlier messages')} busy={isLoading} onPress={loadOlder} />
   );
-  const foot = (
+  const footer = (
     <>
       {thread.conversation?.waitingSince && <Waiting conversation={thread.conversation} />}
       <ScheduledMessages thread={thread} />
@@ -59,8 +62,8 @@ export default function Timeline({ thread, foundAt }) {
 
   return (
     <Entries
-      {...{ messages, thread, foundAt, foot }}
-      ListHeaderComponent={hasOlder ? older : null}
+      {...{ messages, thread, foundAt, footer }}
+      ListHeaderComponent={hasOlder ? header : null}
       onStartReached={loadOlder}
     />
   );

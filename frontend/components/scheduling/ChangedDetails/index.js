@@ -1,4 +1,4 @@
-import { CHANNELS, chooseChannel } from '#domain/rules/fallback.js';
+import { chooseChannel, listReplyChannels } from '#domain/rules/fallback.js';
 import { detailsOf, updateFor } from '#domain/rules/stay-details.js';
 import { getChannelName } from '@/components/messages/labels';
 import { Button, Card, IconTile, Stack, Text } from '@/components/ui';
@@ -15,16 +15,16 @@ export default function ChangedDetails({ thread, changed }) {
   const writes = useWrites();
   const me = useMe();
   const update = updateFor(changed, thread);
-  const likely = [conversation.lastMessage?.channel, ...CHANNELS].filter(Boolean);
-  const channel = chooseChannel(likely, useReach(thread), useNow(), update).channel ?? likely[0];
+  const candidates = listReplyChannels(conversation);
+  const channel = chooseChannel(candidates, useReach(thread), useNow(), update).channel ?? candidates[0];
   const messages = useRecordsBy('messages', 'conversationId', id);
   if (messages.some(({ body, status }) => status === 'queued' && body === update.body)) return null;
 
-  function send() {
+  function sendUpdate() {
     const shown = { conversationId: id, direction: 'out', status: 'queued', authorId: me.id };
     writes.create('messages', { ...update, bookingId: id, channel }, { shown });
   }
-  function waive() {
+  function waiveUpdate() {
     const details = detailsOf(thread);
     writes.act('conversations', id, 'waive', { details }, { shown: { waived: details } });
   }
@@ -48,9 +48,9 @@ export default function ChangedDetails({ thread, changed }) {
           small
           grow
           label={t('Send update by {{channel}}', { channel: getChannelName(channel, booking) })}
-          onPress={send}
+          onPress={sendUpdate}
         />
-        <Button variant="text" small tone="grey" label={t('Not needed')} onPress={waive} />
+        <Button variant="text" small tone="grey" label={t('Not needed')} onPress={waiveUpdate} />
       </Stack>
     </Card>
   );

@@ -10,13 +10,13 @@ export default function PauseSwitch() {
   const { id, automaticPaused } = useWorkspace();
   const writes = useWrites();
   const attempt = useAttempt();
-  const [wanted, setWanted] = useState(null);
-  const paused = wanted ?? automaticPaused;
+  const [pendingValue, setPendingValue] = useState(null);
+  const paused = pendingValue ?? automaticPaused;
 
-  async function change(next) {
-    setWanted(next);
+  async function savePaused(next) {
+    setPendingValue(next);
     await attempt(writes.edit('workspaces', id, { automaticPaused: next }));
-    setWanted(null);
+    setPendingValue(null);
   }
 
   return (
@@ -31,7 +31,7 @@ export default function PauseSwitch() {
             : t('Not paused. Messages go on time.')
         }
         value={paused}
-        onChange={change}
+        onChange={savePaused}
       />
     </RowGroup>
   );

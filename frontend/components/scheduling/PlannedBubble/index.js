@@ -2,10 +2,12 @@ import { View } from 'react-native';
 import { wasMissed } from '#domain/rules/schedule.js';
 import StuckWrite from '@/components/sync/StuckWrite';
 import { Button, Icon, Stack, Text } from '@/components/ui';
+import { useNow } from '@/contexts/WorkspaceContext';
 import { useOpen } from '@/hooks/useOpen';
 import { useIsOffline, useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { dotted } from '@/locales/format';
+import { formatPlannedStatus } from '../labels';
 import PlannedWarnings from '../PlannedWarnings';
 import { useExpectedDelivery } from '../useExpectedDelivery';
 import { usePlannedActions } from '../usePlannedActions';
@@ -15,12 +17,13 @@ import styles from './styles';
 export default function PlannedBubble({ message, thread }) {
   const { host } = useRights();
   const open = useOpen();
+  const now = useNow();
   const offline = useIsOffline();
-  const { channelLabel, standing, held, warnings } = useExpectedDelivery(message, thread);
-  const { sendNow, aside } = usePlannedActions(message);
+  const { channelLabel, isPaused, warnings } = useExpectedDelivery(message, thread);
+  const { sendNow, secondaryAction } = usePlannedActions(message);
   const skipped = message.status === 'skipped';
-  const tone = held ? 'amber' : 'soft';
-  const icon = held ? 'pause-circle-outline' : 'time-outline';
+  const tone = isPaused ? 'amber' : 'soft';
+  const icon = isPaused ? 'pause-circle-outline' : 'time-outline';
 
   return (
     <View
@@ -37,7 +40,7 @@ export default function PlannedBubble({ message, thread }) {
         <Stack row gap="xs" style={styles.facts}>
           <Icon name={skipped ? 'play-skip-forward-outline' : icon} size={14} tone={tone} />
           <Text variant="caption" tone={tone} style={styles.facts}>
-            {standing}
+            {formatPlannedStatus(message, thread.apartment, { now, isPaused })}
           </Text>
         </Stack>
       </Stack>
@@ -56,7 +59,7 @@ export default function PlannedBubble({ message, thread }) {
             label={t('Edit')}
             onPress={() => open('scheduled-message', { id: message.id })}
           />
-          {aside && <Button variant="text" small {...aside} />}
+          {secondaryAction && <Button variant="text" small {...secondaryAction} />}
         </Stack>
       )}
       <StuckWrite record={message} />

@@ -12,9 +12,22 @@ import ChangedDetails from '../ChangedDetails';
 import PlannedBubble from '../PlannedBubble';
 import styles from './styles';
 
-/** The foot of a thread. Only the next message and missed ones show at first, to keep the guest's last words in view. */
+const DUE_SOON_MS = 24 * 3_600_000;
+
+/** The `planned` messages that show before the list is expanded: missed ones, and the next if it is due by `until`. */
+function listCollapsed(planned, now, until) {
+  // One that was just skipped stays, or the next one's Skip would slide under the finger.
+  const next = planned.find((message) => isScheduled(message) || Date.parse(message.scheduledAt) > now);
+  const nextToSend = planned.find(isScheduled);
+  return planned.filter(
+    (message) =>
+      wasMissed(message) || ([next, nextToSend].includes(message) && Date.parse(message.scheduledAt) <= until),
+  );
+}
+
+/** The end of a thread. It starts collapsed, and more so while the guest waits, to keep their message in view. */
 export default function ScheduledMessages({ thread }) {
-  const [unfolded, setUnfolded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   const { host } = useRights();
   const now = useNow();
   const isKeyboardOpen = useKeyboardInset() > 0;
@@ -26,21 +39,20 @@ export default function ScheduledMessages({ thread }) {
   // Above a phone's keyboard, one scheduled message would hide the message that is being answered.
   if (isKeyboardOpen) return null;
 
-  // One that was just skipped keeps its place, or the next one's Skip would slide under the finger.
-  const next = planned.find((message) => isScheduled(message) || Date.parse(message.scheduledAt) > now);
-  const nextToGo = planned.find(isScheduled);
-  const first = planned.filter((message) => message === next || message === nextToGo || wasMissed(message));
-  const count = planned.length - first.length;
+  const collapsed = listCollapsed(planned, now, thread.conversation?.waitingSince ? now + DUE_SOON_MS : Infinity);
+  const shown = isExpanded ? planned : collapsed;
+  const count = planned.length - collapsed.length;
+  const expandLabel = collapsed.length > 0 ? t('Show {{count}} more', { count }) : t('{{count}} scheduled', { count });
 
   return (
     <Stack gap="sm" style={styles.foot}>
       {changed.length > 0 && <ChangedDetails thread={thread} changed={changed} />}
-      {planned.length > 0 && (
+      {shown.length > 0 && (
         <Text variant="tag" tone="muted" align="center" style={styles.heading}>
           {t('Scheduled')}
         </Text>
       )}
-      {(unfolded ? planned : first).map((message) => (
+      {shown.map((message) => (
         <PlannedBubble key={message.id} message={message} thread={thread} />
       ))}
       {count > 0 && (
@@ -48,10 +60,10 @@ export default function ScheduledMessages({ thread }) {
           variant="text"
           small
           tone="grey"
-          icon={unfolded ? 'chevron-up' : 'chevron-down'}
-          label={unfolded ? t('Show fewer') : t('Show {{count}} more', { count })}
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          label={isExpanded ? t('Show fewer') : expandLabel}
           style={styles.fold}
-          onPress={() => setUnfolded(!unfolded)}
+          onPress={() => setIsExpanded(!isExpanded)}
         />
       )}
     </Stack>

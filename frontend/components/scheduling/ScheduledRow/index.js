@@ -1,3 +1,4 @@
+import { getGuestName } from '@/components/bookings/words';
 import { CHANNEL_STYLES } from '@/components/messages/labels';
 import { Avatar, Icon, Row, Stack, Text } from '@/components/ui';
 import { t } from '@/locales';
@@ -7,22 +8,23 @@ import { formatSendClock } from '../labels';
 
 export default function ScheduledRow({ entry, onPress }) {
   const { message, booking, apartment, day } = entry;
-  const { channel, channelLabel, held, warnings } = useExpectedDelivery(message, entry);
+  const { channel, channelLabel, isPaused, warnings } = useExpectedDelivery(message, entry);
+  const guestName = getGuestName(booking);
   const { icon, tone } = CHANNEL_STYLES[channel];
   return (
     <Row
-      leading={<Avatar name={booking.guestName} icon={icon} iconTone={tone} />}
+      leading={<Avatar name={guestName} icon={icon} iconTone={tone} />}
       chevron={false}
       onPress={onPress}
     >
       <Stack row gap="sm">
         <Text variant="strong" lines={1} grow>
-          {booking.guestName}
+          {guestName}
         </Text>
-        <Text variant="label" tone={held ? 'amber' : 'soft'}>
+        <Text variant="label" tone={isPaused ? 'amber' : 'soft'}>
           {message.status === 'skipped'
             ? formatDate(day)
-            : dotted(held && t('Paused'), formatSendClock(message, apartment))}
+            : dotted(isPaused && t('Paused'), formatSendClock(message, apartment))}
         </Text>
       </Stack>
       <Text variant="detail" tone="soft" lines={1} userText>

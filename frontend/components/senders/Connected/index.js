@@ -2,6 +2,7 @@ import { CHANNEL_STYLES, getChannelName } from '@/components/messages/labels';
 import { Notice, Row, RowGroup } from '@/components/ui';
 import { useConfirm } from '@/contexts/FeedbackContext';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useOpen } from '@/hooks/useOpen';
 import { defineText, t } from '@/locales';
 import Replies from '../Replies';
 import TestSend from '../TestSend';
@@ -14,13 +15,14 @@ const WITHOUT_CHANNEL = defineText(
   'Nothing more is sent or received this way, and templates use their next channel. Your conversations are kept.',
 );
 
-/** A channel that has credentials: how it stands, how replies get in, a test, and the ways out. */
+/** A channel that has credentials: its status, its webhook, a test, and the actions that change or remove it. */
 export default function Connected({ sender, onChange }) {
   const { kind, connection } = sender;
   const confirm = useConfirm();
   const attempt = useAttempt();
+  const open = useOpen();
   const { icon, tone } = CHANNEL_STYLES[kind];
-  const trouble = describeProblem(connection);
+  const problem = hasProblem(connection) && describeProblem(connection);
 
   async function disconnect() {
     const agreed = await confirm({
@@ -43,16 +45,28 @@ export default function Connected({ sender, onChange }) {
           detail={t('What guests see as the sender')}
         />
       </RowGroup>
-      {trouble && (
+      {problem && (
         <Notice
-          tone={trouble.tone}
-          title={trouble.title}
+          tone={problem.tone}
+          title={problem.title}
           action={connection.fault && { label: t('Update'), onPress: onChange }}
         >
-          {trouble.body}
+          {problem.body}
         </Notice>
       )}
       <Replies sender={sender} />
+      {kind === 'messenger' && (
+        <RowGroup>
+          <Row
+            icon="shield-checkmark-outline"
+            tone="emerald"
+            lines={5}
+            title={t('Get your templates approved')}
+            detail={t('Until then, WhatsApp only carries them to guests who wrote in the last 24 hours.')}
+            onPress={() => open('templates')}
+          />
+        </RowGroup>
+      )}
       <TestSend connection={connection} />
       <RowGroup>
         <Row icon="create-outline" tone="blue" title={t('Change details')} onPress={onChange} />

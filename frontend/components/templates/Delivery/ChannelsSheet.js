@@ -10,17 +10,17 @@ import { dotted } from '@/locales/format';
 export default function ChannelsSheet({ plan: { channels }, onChange, ...sheet }) {
   const { connectedChannels } = useWorkspace();
   const toast = useToast();
-  const without = (channel) => channels.filter((other) => other !== channel);
-  const places = [t('First'), t('Second'), t('Third'), t('Fourth')];
+  const omitChannel = (channel) => channels.filter((other) => other !== channel);
+  const ordinals = [t('First'), t('Second'), t('Third'), t('Fourth')];
 
-  function toggle(channel, used) {
-    if (used || channels.length > 1) onChange({ channels: used ? [...channels, channel] : without(channel) });
+  function toggleChannel(channel, used) {
+    if (used || channels.length > 1) onChange({ channels: used ? [...channels, channel] : omitChannel(channel) });
     else toast(t('Choose at least one channel.'), { tone: 'amber' });
   }
 
-  function moveTo(channel, place) {
-    const others = without(channel);
-    onChange({ channels: [...others.slice(0, place), channel, ...others.slice(place)] });
+  function moveChannel(channel, index) {
+    const others = omitChannel(channel);
+    onChange({ channels: [...others.slice(0, index), channel, ...others.slice(index)] });
   }
 
   return (
@@ -33,7 +33,7 @@ export default function ChannelsSheet({ plan: { channels }, onChange, ...sheet }
       {...sheet}
     >
       <RowGroup>
-        {[...new Set([...channels, ...CHANNELS])].map((channel, place) => {
+        {[...new Set([...channels, ...CHANNELS])].map((channel, index) => {
           const name = getChannelName(channel);
           const used = channels.includes(channel);
           const connected = channel === 'email' || connectedChannels.includes(channel);
@@ -41,19 +41,19 @@ export default function ChannelsSheet({ plan: { channels }, onChange, ...sheet }
             <Row
               key={channel}
               control={
-                <Checkbox compact label={name} value={used} onChange={(next) => toggle(channel, next)} />
+                <Checkbox compact label={name} value={used} onChange={(next) => toggleChannel(channel, next)} />
               }
               icon={CHANNEL_STYLES[channel].icon}
               tone={used ? CHANNEL_STYLES[channel].tone : 'grey'}
               title={name}
-              detail={dotted(used ? places[place] : t('Not used'), !connected && t('not connected'))}
+              detail={dotted(used ? ordinals[index] : t('Not used'), !connected && t('not connected'))}
               action={
                 used &&
-                place > 0 && (
+                index > 0 && (
                   <IconButton
                     icon="arrow-up"
                     label={t('Try {{name}} earlier', { name })}
-                    onPress={() => moveTo(channel, place - 1)}
+                    onPress={() => moveChannel(channel, index - 1)}
                   />
                 )
               }

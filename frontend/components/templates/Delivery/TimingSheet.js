@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { MAX_OFFSET_HOURS, sendTimeOf, TRIGGERS } from '#domain/rules/schedule.js';
+import { getGuestName } from '@/components/bookings/words';
 import { Sheet } from '@/components/modals';
 import {
   Button,
@@ -18,17 +19,17 @@ import { selectApartmentsByName } from '@/store/selectors/apartments';
 import { useStays } from '../useStays';
 import { formatSendTime, formatTiming, TRIGGER_STYLES } from '../labels';
 
-const offsetFor = (trigger, span) => TRIGGER_STYLES[trigger].sign * Math.min(span, MAX_OFFSET_HOURS) || 0;
+const getOffsetHours = (trigger, span) => TRIGGER_STYLES[trigger].sign * Math.min(span, MAX_OFFSET_HOURS) || 0;
 
 function Offset({ plan, onChange }) {
   const [stay] = useStays(plan.apartmentIds);
   const span = Math.abs(plan.offsetHours);
   // Kept as entered, so that typing 120 hours is not regrouped into days halfway through.
   const [parts, setParts] = useState({ days: Math.floor(span / 24), hours: span % 24 });
-  const enter = (part) => {
+  const changeOffset = (part) => {
     const { days, hours } = { ...parts, ...part };
     setParts({ days, hours });
-    onChange({ offsetHours: offsetFor(plan.trigger, days * 24 + hours) });
+    onChange({ offsetHours: getOffsetHours(plan.trigger, days * 24 + hours) });
   };
   return (
     <Card gap="sm">
@@ -36,19 +37,19 @@ function Offset({ plan, onChange }) {
         label={t('Days')}
         max={MAX_OFFSET_HOURS / 24}
         value={parts.days}
-        onChange={(days) => enter({ days })}
+        onChange={(days) => changeOffset({ days })}
       />
       <Stepper
         label={t('Hours')}
         max={MAX_OFFSET_HOURS}
         value={parts.hours}
-        onChange={(hours) => enter({ hours })}
+        onChange={(hours) => changeOffset({ hours })}
         hint={span === MAX_OFFSET_HOURS && t('30 days is the longest.')}
       />
       {stay && plan.trigger !== 'booking_confirmed' && (
         <Text variant="detail">
           {t('For {{guest}}, that is {{when}}.', {
-            guest: stay.booking.guestName,
+            guest: getGuestName(stay.booking),
             when: formatSendTime(sendTimeOf(plan, stay), stay.apartment),
           })}
         </Text>
@@ -74,10 +75,10 @@ function Apartments({ value, onChange }) {
 }
 
 export default function TimingSheet({ plan, onChange, ...sheet }) {
-  const choose = (trigger) =>
+  const chooseTrigger = (trigger) =>
     onChange({
       trigger,
-      offsetHours: offsetFor(trigger, Math.abs(plan.offsetHours)),
+      offsetHours: getOffsetHours(trigger, Math.abs(plan.offsetHours)),
       ...(trigger === 'manual' && { active: true }),
     });
   return (
@@ -96,7 +97,7 @@ export default function TimingSheet({ plan, onChange, ...sheet }) {
             label={t(TRIGGER_STYLES[trigger].label)}
             icon={TRIGGER_STYLES[trigger].icon}
             selected={trigger === plan.trigger}
-            onPress={() => choose(trigger)}
+            onPress={() => chooseTrigger(trigger)}
           />
         ))}
       </ChipRow>

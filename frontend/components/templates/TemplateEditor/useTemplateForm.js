@@ -3,42 +3,42 @@ import { templates } from '#domain/records/templates.js';
 import { useDevice } from '@/contexts/DeviceContext';
 import { useWrites } from '@/contexts/WorkspaceContext';
 import { formSchemaOf, useServerForm } from '@/hooks/useServerForm';
-import { t } from '@/locales';
+import { currentLanguage, t } from '@/locales';
 import { asTemplate } from '../useDraft';
 import { useQuestions } from '../useQuestions';
 
 const schema = formSchemaOf({ ...templates, check: (values) => templates.check(asTemplate(values)) });
 
-const BLANK = { ...templates.defaults, name: '', bodies: { en: '' }, subjects: {} };
+const getBlankValues = () => ({ ...templates.defaults, name: '', bodies: { [currentLanguage()]: '' }, subjects: {} });
 
-const valuesOf = (template) => ({
-  ...Object.fromEntries(Object.keys(BLANK).map((field) => [field, template[field]])),
+const getFormValues = (template) => ({
+  ...Object.fromEntries(Object.keys(getBlankValues()).map((field) => [field, template[field]])),
   bodies: Object.fromEntries(template.languages.map((code) => [code, template.bodies[code]])),
 });
 
 // An automatic copy starts off, or guests would get the same words twice.
-const copyOf = (template) => ({
-  ...valuesOf(template),
+const getCopyValues = (template) => ({
+  ...getFormValues(template),
   name: t('{{name}} (copy)', { name: template.name }),
   active: template.trigger === 'manual',
 });
 
-const changedIn = (map, before) =>
+const getChangedTexts = (map, before) =>
   Object.fromEntries(Object.entries(map).filter(([code, text]) => text !== before[code]));
 
 export function useTemplateForm({ saved, original }) {
   const writes = useWrites();
   const { askSendLate } = useQuestions();
   const [id] = useState(useDevice().newId);
-  const [initial] = useState(() => (saved && valuesOf(saved)) ?? (original && copyOf(original)) ?? BLANK);
+  const [initial] = useState(() => (saved && getFormValues(saved)) ?? (original && getCopyValues(original)) ?? getBlankValues());
 
   async function onSubmit(values, changed) {
     // A host who has just turned it off has answered.
     const answer = 'sendLate' in changed ? {} : await askSendLate(asTemplate(values));
     if (!saved) return writes.create('templates', { ...values, ...answer, id });
     // Only the languages written here, so that a colleague's work on another is kept.
-    const bodies = changedIn(values.bodies, initial.bodies);
-    const subjects = changedIn(values.subjects, initial.subjects);
+    const bodies = getChangedTexts(values.bodies, initial.bodies);
+    const subjects = getChangedTexts(values.subjects, initial.subjects);
     return writes.edit('templates', saved.id, { ...changed, ...answer, bodies, subjects });
   }
 

@@ -4,6 +4,7 @@ import { exampleStay } from '#domain/rules/example-stay.js';
 import { chooseLanguage } from '#domain/rules/language.js';
 import { renderTemplate } from '#domain/rules/placeholders.js';
 import BookingPicker from '@/components/bookings/BookingPicker';
+import { getGuestName } from '@/components/bookings/words';
 import { Card, Section, Text } from '@/components/ui';
 import { useStay } from '@/hooks/useStay';
 import { useToday } from '@/hooks/useToday';
@@ -39,20 +40,20 @@ export default function TemplatePreview({ form, language, onLanguage }) {
   const [picking, setPicking] = useState(false);
   const chosen = useStay(chosenId);
 
-  const languageFor = (booking) => chooseLanguage(booking.guestLanguage, draft.languages) ?? language;
-  const readsThis = ({ booking }) => booking && languageFor(booking) === language;
-  const stay = readsThis(chosen) ? chosen : stays.find(readsThis);
+  const getBodyLanguage = (booking) => chooseLanguage(booking.guestLanguage, draft.languages) ?? language;
+  const getsShownLanguage = ({ booking }) => booking && getBodyLanguage(booking) === language;
+  const stay = getsShownLanguage(chosen) ? chosen : stays.find(getsShownLanguage);
 
-  function choose(id) {
+  function chooseBooking(id) {
     setChosenId(id);
-    onLanguage(languageFor(selectRecord(store.getState(), 'bookings', id)));
+    onLanguage(getBodyLanguage(selectRecord(store.getState(), 'bookings', id)));
   }
 
   return (
     <Section
       title={t('Preview')}
       action={{
-        label: stay?.booking.guestName ?? t('Choose a guest'),
+        label: stay ? getGuestName(stay.booking) : t('Choose a guest'),
         icon: 'swap-horizontal',
         onPress: () => setPicking(true),
       }}
@@ -65,7 +66,7 @@ export default function TemplatePreview({ form, language, onLanguage }) {
         onClose={() => setPicking(false)}
         title={t('Preview for')}
         value={stay?.booking.id ?? null}
-        onChange={choose}
+        onChange={chooseBooking}
       />
     </Section>
   );
