@@ -7,7 +7,10 @@ const MIN_RECASED_LENGTH = 3;
 const hasLowerCase = (name) => name !== name.toUpperCase();
 
 const isUpperCase = (name) =>
-  !hasLowerCase(name) && name !== name.toLowerCase() && name.length >= MIN_RECASED_LENGTH && !name.includes('.');
+  !hasLowerCase(name) &&
+  name !== name.toLowerCase() &&
+  name.length >= MIN_RECASED_LENGTH &&
+  !name.includes('.');
 
 /** A surname comes first before a comma, or in capitals: "Dubois, Camille" and "DUBOIS Camille". */
 function findGivenName(names) {

@@ -32,6 +32,7 @@ export function useHistorySearch(q, apartmentId) {
   }, [searching, result, key, q, apartmentId, fetchRecords]);
 
   const { found, more, failed } = result;
-  const loadMore = () => setLastResult({ ...result, key, failed: false, requestedPageCount: result.pageCount + 1 });
+  const loadMore = () =>
+    setLastResult({ ...result, key, failed: false, requestedPageCount: result.pageCount + 1 });
   return { found, more, failed, searching, offline, loadMore };
 }

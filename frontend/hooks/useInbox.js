@@ -16,7 +16,9 @@ export function useInbox({ search, apartmentId }) {
   const matches = useSelector(selectMatches);
 
   const views = useMemo(() => {
-    const conversations = apartmentId ? matches.filter((match) => match.apartmentId === apartmentId) : matches;
+    const conversations = apartmentId
+      ? matches.filter((match) => match.apartmentId === apartmentId)
+      : matches;
     return Object.fromEntries(
       Object.entries(INBOX_VIEWS).map(([name, filterView]) => [name, filterView(conversations)]),
     );

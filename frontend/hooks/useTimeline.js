@@ -33,5 +33,11 @@ export function useTimeline(id, foundAt) {
 
   const isOpening =
     isLoading && settledPageCount === 0 && !messages.some(({ postedAt }) => !foundAt || postedAt === foundAt);
-  return { messages, hasOlder, isLoading, isOpening, loadOlder: () => setRequestedPageCount(settledPageCount + 1) };
+  return {
+    messages,
+    hasOlder,
+    isLoading,
+    isOpening,
+    loadOlder: () => setRequestedPageCount(settledPageCount + 1),
+  };
 }

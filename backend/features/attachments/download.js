@@ -21,7 +21,8 @@ async function findPendingDownload(context, tx, id) {
     [id],
   );
   // A photo from the messenger or an MMS has no file name, so it takes the guest's.
-  const fileName = attachment.fileName ?? (await tx.find(bookings, attachment.conversationId))?.guestName ?? '';
+  const fileName =
+    attachment.fileName ?? (await tx.find(bookings, attachment.conversationId))?.guestName ?? '';
   return { attachment, fileName, channel, source, connection: await openConnection(context, tx, channel) };
 }
 

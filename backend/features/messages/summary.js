@@ -40,9 +40,11 @@ export async function updateSummaryOnMessage(tx, { before, after }) {
   if (!before?.postedAt && !after?.postedAt) return;
   if (!differsIn(before, after, ['conversationId', 'postedAt', 'status', 'channel', 'body', 'dismissed']))
     return;
-  for (const id of new Set([before?.conversationId, after?.conversationId])) if (id) await updateSummary(tx, id);
+  for (const id of new Set([before?.conversationId, after?.conversationId]))
+    if (id) await updateSummary(tx, id);
 }
 
 export async function updateSummaryOnMark(tx, { before, after }) {
-  if (before && after && differsIn(before, after, ['readUpTo', 'handledUpTo'])) await updateSummary(tx, after.id);
+  if (before && after && differsIn(before, after, ['readUpTo', 'handledUpTo']))
+    await updateSummary(tx, after.id);
 }

@@ -21,7 +21,8 @@ function getContent(template, stay, planned, at) {
   };
 }
 
-const getSendTimeMs = (template, stay) => (stay && appliesTo(template, stay) ? +sendTimeOf(template, stay) : null);
+const getSendTimeMs = (template, stay) =>
+  stay && appliesTo(template, stay) ? +sendTimeOf(template, stay) : null;
 
 /** The unsent messages that a stay should have: `{ templateId, planned, fields }` for each. */
 function listExpectedMessages(stay, triggered, { now, since = now, was = stay }) {
@@ -73,7 +74,9 @@ export async function planStays(tx, someBookings, { since, was, templateId } = {
     loadStays(tx, someBookings, templateId),
   ]);
   await Promise.all(
-    stays.map((stay) => saveMessages(tx, stay, listExpectedMessages(stay, triggered, { now: tx.now, since, was }))),
+    stays.map((stay) =>
+      saveMessages(tx, stay, listExpectedMessages(stay, triggered, { now: tx.now, since, was })),
+    ),
   );
   if (triggered.length > 0) await enqueueRelease(tx);
 }

@@ -10,17 +10,18 @@ import { findConnection } from '../connections/index.js';
 /** Each booking with all that its automatic messages depend on, and its `messages` from `templateId` or any template. */
 export async function loadStays(tx, someBookings, templateId) {
   const ids = someBookings.map(({ id }) => id);
-  const [workspace, [owner], channelManager, stayApartments, stayConversations, fromTemplates] = await Promise.all([
-    tx.get(workspaces, tx.workspaceId),
-    tx.select(members, `role = 'owner'`),
-    findConnection(tx, CHANNEL_MANAGER),
-    tx.select(apartments, 'id = any ($1)', [someBookings.map(({ apartmentId }) => apartmentId)]),
-    tx.select(conversations, 'id = any ($1)', [ids]),
-    tx.select(messages, 'booking_id = any ($1) and template_id = coalesce($2, template_id)', [
-      ids,
-      templateId,
-    ]),
-  ]);
+  const [workspace, [owner], channelManager, stayApartments, stayConversations, fromTemplates] =
+    await Promise.all([
+      tx.get(workspaces, tx.workspaceId),
+      tx.select(members, `role = 'owner'`),
+      findConnection(tx, CHANNEL_MANAGER),
+      tx.select(apartments, 'id = any ($1)', [someBookings.map(({ apartmentId }) => apartmentId)]),
+      tx.select(conversations, 'id = any ($1)', [ids]),
+      tx.select(messages, 'booking_id = any ($1) and template_id = coalesce($2, template_id)', [
+        ids,
+        templateId,
+      ]),
+    ]);
   return someBookings.map((booking) => {
     const conversation = stayConversations.find(({ id }) => id === booking.id);
     return {

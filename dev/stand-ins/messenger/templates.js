@@ -27,7 +27,8 @@ function getRefusal(account, { name, language }, { text, example }) {
 }
 
 function getRejectionReason(account, template) {
-  if (listParameterNames(template.text).some((name) => /code|wifi|password/.test(name))) return 'INCORRECT_CATEGORY';
+  if (listParameterNames(template.text).some((name) => /code|wifi|password/.test(name)))
+    return 'INCORRECT_CATEGORY';
   const isCopy = account.templates.some(
     (other) => other !== template && other.language === template.language && other.text === template.text,
   );

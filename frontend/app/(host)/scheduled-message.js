@@ -48,7 +48,9 @@ function PlannedMessage({ navigation, message, stay, readOnlyReason }) {
       title={message.templateName}
       subtitle={t('Scheduled message')}
       onBack={navigation.goBack}
-      actions={!readOnlyReason && <Button small label={t('Save')} disabled={!body} onPress={() => saveAndLeave()} />}
+      actions={
+        !readOnlyReason && <Button small label={t('Save')} disabled={!body} onPress={() => saveAndLeave()} />
+      }
     >
       {readOnlyReason && <Notice tone="amber">{readOnlyReason}</Notice>}
     </Header>

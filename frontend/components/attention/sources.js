@@ -4,7 +4,12 @@ import { isScheduled, SKIP_REASONS } from '#domain/rules/schedule.js';
 import { changedDetails, isAwaitingDoorCode } from '#domain/rules/stay-details.js';
 import { getGuestName } from '@/components/bookings/words';
 import { CHANNEL_MANAGER_SOURCES } from '@/components/channel-manager/attention-sources';
-import { CHANNEL_STYLES, formatPlaceholderNames, formatPreview, getChannelName } from '@/components/messages/labels';
+import {
+  CHANNEL_STYLES,
+  formatPlaceholderNames,
+  formatPreview,
+  getChannelName,
+} from '@/components/messages/labels';
 import { SCHEDULE_ATTENTION_SOURCES } from '@/components/schedule/attention-sources';
 import { describeProblem, formatSender, hasProblem } from '@/components/senders/labels';
 import { getSupplyName } from '@/components/stock/labels';
@@ -20,14 +25,14 @@ import { selectReceivedInvites } from '@/store/selectors/team';
 
 const DUE_SOON_MS = 48 * 60 * 60_000;
 
-const createUndismissedSelector = (status) => recordsWhere('messages', (each) => each.status === status && !each.dismissed);
+const createUndismissedSelector = (status) =>
+  recordsWhere('messages', (each) => each.status === status && !each.dismissed);
 
 const isScheduledWithGaps = (message) => isScheduled(message) && message.emptyPlaceholders?.length > 0;
 
 const isDueSoon = (message, now) => Date.parse(message.scheduledAt) - now <= DUE_SOON_MS;
 
-const hasOldDetails = (conversation, stay, now) =>
-  changedDetails({ conversation, ...stay }, now).length > 0;
+const hasOldDetails = (conversation, stay, now) => changedDetails({ conversation, ...stay }, now).length > 0;
 
 const describeMessage = (message, detail) => ({
   conversationId: message.conversationId,
@@ -48,7 +53,9 @@ function describeGaps(message) {
   const names = formatPlaceholderNames(emptyPlaceholders);
   return {
     ...describeMessage(message, t('Not filled in: {{names}}', { names })),
-    to: emptyPlaceholders.some(canHostFillIn) ? ['apartment-form', { id: apartmentId }] : ['scheduled-message', { id }],
+    to: emptyPlaceholders.some(canHostFillIn)
+      ? ['apartment-form', { id: apartmentId }]
+      : ['scheduled-message', { id }],
   };
 }
 
@@ -68,7 +75,10 @@ const describeMissingDoorCode = ({ id, apartmentId }) => ({
 });
 
 const describeClash = (clash) => ({
-  title: t('{{first}} and {{second}}', { first: getGuestName(clash.first), second: getGuestName(clash.second) }),
+  title: t('{{first}} and {{second}}', {
+    first: getGuestName(clash.first),
+    second: getGuestName(clash.second),
+  }),
   detail: t('Both have the apartment {{dates}}.', { dates: formatStayDates(clash) }),
   to: ['booking', { id: clash.second.id }],
 });

@@ -24,7 +24,8 @@ export function getStatusPillProps({ status, awaitsWebhook }) {
 /** The number, name or address that guests see. */
 export const formatSender = ({ sender }) => (readPhone(sender) ? formatPhone(readPhone(sender)) : sender);
 
-export const hasProblem = (connection) => isLive(connection) && Boolean(connection.fault || connection.awaitsWebhook);
+export const hasProblem = (connection) =>
+  isLive(connection) && Boolean(connection.fault || connection.awaitsWebhook);
 
 /** `{ tone, title, body }` for a connection that `hasProblem`. */
 export function describeProblem({ fault }) {

@@ -34,7 +34,12 @@ export function useQuestions() {
   async function askToTurnOn(template, { title, confirmLabel }) {
     // Read on demand, since every template's row uses this hook and the stays number thousands.
     const state = store.getState();
-    const queued = wouldQueue(template, selectStandingStays(state, today), now, selectRecords(state, 'messages'));
+    const queued = wouldQueue(
+      template,
+      selectStandingStays(state, today),
+      now,
+      selectRecords(state, 'messages'),
+    );
     const agreed = await confirm({
       title,
       confirmLabel,

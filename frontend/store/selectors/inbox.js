@@ -71,19 +71,22 @@ const selectStartedConversations = createSelector(
 );
 
 /** First messages that are still drafts, and then every conversation. */
-export const selectInbox = createSelector(selectStaysWithOnlyADraft, selectStartedConversations, (drafted, started) => [
-  ...drafted
-    .filter(({ id }) => !started.some((conversation) => conversation.id === id))
-    .map(({ id, apartmentId }) => ({ id, bookingId: id, apartmentId })),
-  ...started,
-]);
+export const selectInbox = createSelector(
+  selectStaysWithOnlyADraft,
+  selectStartedConversations,
+  (drafted, started) => [
+    ...drafted
+      .filter(({ id }) => !started.some((conversation) => conversation.id === id))
+      .map(({ id, apartmentId }) => ({ id, bookingId: id, apartmentId })),
+    ...started,
+  ],
+);
 
 const isWaiting = (conversation) => Boolean(conversation.waitingSince);
 
 export const INBOX_VIEWS = {
   all: (conversations) => conversations,
-  waiting: (conversations) =>
-    conversations.filter(isWaiting).sort(ascending('waitingSince')),
+  waiting: (conversations) => conversations.filter(isWaiting).sort(ascending('waitingSince')),
   failed: (conversations) => conversations.filter(({ failedCount }) => failedCount > 0),
   unmatched: (conversations) => conversations.filter(({ bookingId }) => !bookingId),
 };

@@ -6,9 +6,12 @@ import { recordsWhere } from '@/store/selectors/where';
 const SHOWN_MS = 5000;
 
 const selectLatestIncoming = createSelector(
-  recordsWhere('conversations', ({ lastMessage }) => lastMessage?.direction === 'in' && !lastMessage.automatic),
-  (conversations) => conversations
-      .reduce((last, each) => (last?.lastMessageAt > each.lastMessageAt ? last : each), null),
+  recordsWhere(
+    'conversations',
+    ({ lastMessage }) => lastMessage?.direction === 'in' && !lastMessage.automatic,
+  ),
+  (conversations) =>
+    conversations.reduce((last, each) => (last?.lastMessageAt > each.lastMessageAt ? last : each), null),
 );
 
 const getServerTime = ({ outbox }) => new Date(Date.now() + outbox.clockOffset).toISOString();

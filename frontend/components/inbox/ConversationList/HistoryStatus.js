@@ -17,7 +17,8 @@ export default function HistoryStatus({ history: { offline, searching, failed, m
       </Notice>
     );
   }
-  if (more) return <Button variant="text" label={t('Search further back')} busy={searching} onPress={loadMore} />;
+  if (more)
+    return <Button variant="text" label={t('Search further back')} busy={searching} onPress={loadMore} />;
   return (
     searching && (
       <Text role="status" variant="detail" align="center">

@@ -55,9 +55,7 @@ export default function Composer({ thread }) {
   return (
     <Stack gap="sm" style={styles.composer}>
       <LanguageOffer thread={thread} composer={composer} />
-      <Remarks composer={composer} getRemedy={getRemedy}
-        pickChannel={() => setPicker('channel')}
-      />
+      <Remarks composer={composer} getRemedy={getRemedy} pickChannel={() => setPicker('channel')} />
       <DraftFiles files={files} />
       <ChipRow>
         <Chip
@@ -121,10 +119,13 @@ export default function Composer({ thread }) {
       <ChannelHint composer={composer} />
 
       {filePicker.pickerSheet}
-      {picker === 'channel' && <ChannelPicker open onClose={closePicker} {...{ composer, booking, getRemedy }} />}
+      {picker === 'channel' && (
+        <ChannelPicker open onClose={closePicker} {...{ composer, booking, getRemedy }} />
+      )}
       {picker === 'language' && (
         <ChoiceSheet
-          open onClose={closePicker}
+          open
+          onClose={closePicker}
           title={t('Language')}
           subtitle={t('Templates and replies go in this language. What you type goes as typed.')}
           icon="language"
@@ -136,7 +137,12 @@ export default function Composer({ thread }) {
       )}
       {picker === 'template' && <TemplatePicker open onClose={closePicker} composer={composer} />}
       {picker === 'reply' && (
-        <ReplyPicker open onClose={closePicker} composer={composer} onChangeReading={() => setPicker('reading')} />
+        <ReplyPicker
+          open
+          onClose={closePicker}
+          composer={composer}
+          onChangeReading={() => setPicker('reading')}
+        />
       )}
       {picker === 'reading' && <ReadingPicker open onClose={() => setPicker('reply')} />}
     </Stack>

@@ -50,7 +50,10 @@ export function useComposer(thread) {
   const lastChannel = conversation?.lastMessage?.channel;
   const candidates = template?.channels ?? listReplyChannels(conversation);
   const channel =
-    draft.channel ?? chooseChannel(candidates, reach, now, outgoing).channel ?? lastChannel ?? candidates.at(-1);
+    draft.channel ??
+    chooseChannel(candidates, reach, now, outgoing).channel ??
+    lastChannel ??
+    candidates.at(-1);
   const obstacle = obstacleOn(channel, reach, now, outgoing);
 
   const saveDraft = (next) => dispatch(draftKept({ id, draft: next }));

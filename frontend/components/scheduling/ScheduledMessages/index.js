@@ -21,7 +21,8 @@ function listCollapsed(planned, now, until) {
   const nextToSend = planned.find(isScheduled);
   return planned.filter(
     (message) =>
-      wasMissed(message) || ([next, nextToSend].includes(message) && Date.parse(message.scheduledAt) <= until),
+      wasMissed(message) ||
+      ([next, nextToSend].includes(message) && Date.parse(message.scheduledAt) <= until),
   );
 }
 
@@ -39,10 +40,15 @@ export default function ScheduledMessages({ thread }) {
   // Above a phone's keyboard, one scheduled message would hide the message that is being answered.
   if (isKeyboardOpen) return null;
 
-  const collapsed = listCollapsed(planned, now, thread.conversation?.waitingSince ? now + DUE_SOON_MS : Infinity);
+  const collapsed = listCollapsed(
+    planned,
+    now,
+    thread.conversation?.waitingSince ? now + DUE_SOON_MS : Infinity,
+  );
   const shown = isExpanded ? planned : collapsed;
   const count = planned.length - collapsed.length;
-  const expandLabel = collapsed.length > 0 ? t('Show {{count}} more', { count }) : t('{{count}} scheduled', { count });
+  const expandLabel =
+    collapsed.length > 0 ? t('Show {{count}} more', { count }) : t('{{count}} scheduled', { count });
 
   return (
     <Stack gap="sm" style={styles.foot}>

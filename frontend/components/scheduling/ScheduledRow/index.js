@@ -12,11 +12,7 @@ export default function ScheduledRow({ entry, onPress }) {
   const guestName = getGuestName(booking);
   const { icon, tone } = CHANNEL_STYLES[channel];
   return (
-    <Row
-      leading={<Avatar name={guestName} icon={icon} iconTone={tone} />}
-      chevron={false}
-      onPress={onPress}
-    >
+    <Row leading={<Avatar name={guestName} icon={icon} iconTone={tone} />} chevron={false} onPress={onPress}>
       <Stack row gap="sm">
         <Text variant="strong" lines={1} grow>
           {guestName}

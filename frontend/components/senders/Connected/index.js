@@ -6,7 +6,7 @@ import { useOpen } from '@/hooks/useOpen';
 import { defineText, t } from '@/locales';
 import Replies from '../Replies';
 import TestSend from '../TestSend';
-import { formatSender, describeProblem } from '../labels';
+import { describeProblem, formatSender, hasProblem } from '../labels';
 
 const WITHOUT_MAIL = defineText(
   'Email will go from Innlet’s shared address, and replies will no longer show here. Your conversations are kept.',

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { nativeLanguageName } from '#domain/rules/language.js';
 import { PLACEHOLDERS } from '#domain/rules/placeholders.js';
@@ -39,28 +39,31 @@ export default function Bodies({ form, saved, language, onLanguage }) {
   const subjectField = useRef(null);
   const [inSubject, setInSubject] = useState(false);
   const [adding, setAdding] = useState(false);
+  // MissingLanguages scans every stay, so it renders after the first frame.
+  const hasMounted = useDeferredValue(true, false);
 
   const languages = Object.keys(bodies.texts).filter((code) => bodies.texts[code] !== null);
   const age = saved ? olderBodies(saved, draft) : { older: [] };
   const named = { language: getLanguageName(language) };
   const hasSubject = draft.channels.includes('email');
 
-  function add(code) {
+  function addLanguage(code) {
     if (!languages.includes(code)) bodies.write(code, '');
     onLanguage(code);
   }
 
-  function remove() {
-    const writeBoth = (textOf) =>
-      [bodies, subjects].forEach(({ texts, write }) => write(language, textOf(texts)));
+  function removeLanguage() {
+    const writeBoth = (getText) =>
+      [bodies, subjects].forEach(({ texts, write }) => write(language, getText(texts)));
     writeBoth(() => null);
     onLanguage(languages.find((code) => code !== language));
     const undo = () => writeBoth((texts) => texts[language] ?? null);
     toast(t('{{language}} removed', named), { action: { label: t('Undo'), onPress: undo } });
   }
 
-  const insert = (name) => (inSubject && hasSubject ? subjectField : bodyField).current.insert(`{${name}}`);
-  const fieldOf = ({ texts, write, error }) => ({
+  const insertPlaceholder = (name) =>
+    (inSubject && hasSubject ? subjectField : bodyField).current.insert(`{${name}}`);
+  const getFieldProps = ({ texts, write, error }) => ({
     language,
     error,
     value: texts[language] ?? '',
@@ -90,11 +93,11 @@ export default function Bodies({ form, saved, language, onLanguage }) {
         label={t('Message in {{language}}', named)}
         placeholder={t('Write in {{language}}…', named)}
         onFocus={() => setInSubject(false)}
-        {...fieldOf(bodies)}
+        {...getFieldProps(bodies)}
       />
       <ChipRow>
         {Object.entries(PLACEHOLDERS).map(([name, { label }]) => (
-          <Chip key={name} icon="add" label={t(label)} onPress={() => insert(name)} />
+          <Chip key={name} icon="add" label={t(label)} onPress={() => insertPlaceholder(name)} />
         ))}
       </ChipRow>
       <UnknownPlaceholders fields={[bodies, subjects]} language={language} />
@@ -106,11 +109,11 @@ export default function Bodies({ form, saved, language, onLanguage }) {
           label={t('Email subject')}
           placeholder={t('Optional')}
           onFocus={() => setInSubject(true)}
-          {...fieldOf(subjects)}
+          {...getFieldProps(subjects)}
         />
       )}
       <OlderBodies {...age} language={language} onLanguage={onLanguage} />
-      <MissingLanguages draft={draft} language={language} onAdd={add} />
+      {hasMounted && <MissingLanguages draft={draft} language={language} onAdd={addLanguage} />}
       {languages.length > 1 && (
         <Stack row justify="end">
           <Button
@@ -118,7 +121,7 @@ export default function Bodies({ form, saved, language, onLanguage }) {
             variant="text"
             tone="muted"
             label={t('Remove {{language}}', named)}
-            onPress={remove}
+            onPress={removeLanguage}
           />
         </Stack>
       )}
@@ -129,7 +132,7 @@ export default function Bodies({ form, saved, language, onLanguage }) {
           icon="language"
           title={t('Add language')}
           options={languageOptions().filter(({ value }) => !languages.includes(value))}
-          onChange={add}
+          onChange={addLanguage}
         />
       )}
     </Section>

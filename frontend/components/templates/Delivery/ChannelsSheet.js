@@ -14,7 +14,8 @@ export default function ChannelsSheet({ plan: { channels }, onChange, ...sheet }
   const ordinals = [t('First'), t('Second'), t('Third'), t('Fourth')];
 
   function toggleChannel(channel, used) {
-    if (used || channels.length > 1) onChange({ channels: used ? [...channels, channel] : omitChannel(channel) });
+    if (used || channels.length > 1)
+      onChange({ channels: used ? [...channels, channel] : omitChannel(channel) });
     else toast(t('Choose at least one channel.'), { tone: 'amber' });
   }
 
@@ -41,7 +42,12 @@ export default function ChannelsSheet({ plan: { channels }, onChange, ...sheet }
             <Row
               key={channel}
               control={
-                <Checkbox compact label={name} value={used} onChange={(next) => toggleChannel(channel, next)} />
+                <Checkbox
+                  compact
+                  label={name}
+                  value={used}
+                  onChange={(next) => toggleChannel(channel, next)}
+                />
               }
               icon={CHANNEL_STYLES[channel].icon}
               tone={used ? CHANNEL_STYLES[channel].tone : 'grey'}

@@ -19,7 +19,8 @@ import { selectApartmentsByName } from '@/store/selectors/apartments';
 import { useStays } from '../useStays';
 import { formatSendTime, formatTiming, TRIGGER_STYLES } from '../labels';
 
-const getOffsetHours = (trigger, span) => TRIGGER_STYLES[trigger].sign * Math.min(span, MAX_OFFSET_HOURS) || 0;
+const getOffsetHours = (trigger, span) =>
+  TRIGGER_STYLES[trigger].sign * Math.min(span, MAX_OFFSET_HOURS) || 0;
 
 function Offset({ plan, onChange }) {
   const [stay] = useStays(plan.apartmentIds);

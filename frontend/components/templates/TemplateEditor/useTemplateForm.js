@@ -9,7 +9,12 @@ import { useQuestions } from '../useQuestions';
 
 const schema = formSchemaOf({ ...templates, check: (values) => templates.check(asTemplate(values)) });
 
-const getBlankValues = () => ({ ...templates.defaults, name: '', bodies: { [currentLanguage()]: '' }, subjects: {} });
+const getBlankValues = () => ({
+  ...templates.defaults,
+  name: '',
+  bodies: { [currentLanguage()]: '' },
+  subjects: {},
+});
 
 const getFormValues = (template) => ({
   ...Object.fromEntries(Object.keys(getBlankValues()).map((field) => [field, template[field]])),
@@ -30,7 +35,9 @@ export function useTemplateForm({ saved, original }) {
   const writes = useWrites();
   const { askSendLate } = useQuestions();
   const [id] = useState(useDevice().newId);
-  const [initial] = useState(() => (saved && getFormValues(saved)) ?? (original && getCopyValues(original)) ?? getBlankValues());
+  const [initial] = useState(
+    () => (saved && getFormValues(saved)) ?? (original && getCopyValues(original)) ?? getBlankValues(),
+  );
 
   async function onSubmit(values, changed) {
     // A host who has just turned it off has answered.

@@ -68,11 +68,7 @@ export default function StayPreview({ draft, stay }) {
       />
       {!channel && <Notice tone="red">{t('None of its channels reaches this guest.')}</Notice>}
       {empty.map((name) => (
-        <Notice
-          key={name}
-          tone="amber"
-          action={canHostFillIn(name) && fillInAction}
-        >
+        <Notice key={name} tone="amber" action={canHostFillIn(name) && fillInAction}>
           {t('{{placeholder}} is empty for {{apartment}}.', {
             placeholder: `{${name}}`,
             apartment: apartment.name,
