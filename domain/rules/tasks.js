@@ -32,6 +32,12 @@ export const isSameDayTurnover = (task, apartment) =>
   Boolean(task.nextArrivalAt) &&
   getDateInZone(apartment.timeZone, task.nextArrivalAt) === getDueDate(task, apartment);
 
+/** The instant by which `task` must be done, or null. A repair is not postponed to an arrival on a later day. */
+export function getReadyByInstant(task, apartment) {
+  const hasDeadline = task.type === 'cleaning' || isSameDayTurnover(task, apartment);
+  return hasDeadline ? (task.nextArrivalAt ?? null) : null;
+}
+
 /** Whether the next step of `task` is to start it. A check-in is an appointment, so there is nothing to start. */
 export const canStartTask = ({ status, type }) => status === 'todo' && type !== 'check_in';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { checklistItems } from '#domain/records/tasks.js';
-import { getReadiness, isArrivalImminent, isTaskOverdue } from '#domain/rules/tasks.js';
+import { getReadiness, getReadyByInstant, isArrivalImminent, isTaskOverdue } from '#domain/rules/tasks.js';
 
 const APARTMENT = { timeZone: 'Europe/Lisbon' };
 
@@ -27,6 +27,19 @@ for (const [description, fields, now, expected] of [
 ]) {
   test(`${description} is ${expected ? 'overdue' : 'not overdue'}`, () => {
     assert.equal(isTaskOverdue(createTask(fields), APARTMENT, toEpochMs(now)), expected);
+  });
+}
+
+for (const [type, arrival, expected] of [
+  ['cleaning', '18T15:00', toInstant('18T15:00')],
+  ['maintenance', '15T15:00', toInstant('15T15:00')],
+  ['maintenance', '18T15:00', null],
+]) {
+  test(`${type} on the 15th has ${expected ? 'a' : 'no'} deadline for an arrival at ${arrival}`, () => {
+    assert.equal(
+      getReadyByInstant(createTask({ type, nextArrivalAt: toInstant(arrival) }), APARTMENT),
+      expected,
+    );
   });
 }
 

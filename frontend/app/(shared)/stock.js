@@ -1,11 +1,8 @@
-import { useState } from 'react';
 import Missing from '@/components/navigation/Missing';
-import CountSheet from '@/components/stock/CountSheet';
 import NoStock from '@/components/stock/NoStock';
-import StartStockSheet from '@/components/stock/StartStockSheet';
-import StockItemSheet from '@/components/stock/StockItemSheet';
 import StockList from '@/components/stock/StockList';
 import { useLastCount } from '@/components/stock/useLastCount';
+import { useStockSheets } from '@/components/stock/useStockSheets';
 import SyncNotice from '@/components/sync/SyncNotice';
 import { Button, Header, IconButton, Screen } from '@/components/ui';
 import { useRecord, useRecordsBy } from '@/hooks/useRecords';
@@ -17,23 +14,24 @@ export default function StockScreen({ route, navigation }) {
   const apartment = useRecord('apartments', apartmentId);
   const stock = useRecordsBy('stockItems', 'apartmentId', apartmentId);
   const lastCount = useLastCount(stock);
-  const [{ OpenSheet, item }, setSheet] = useState({});
+  const { addItem, addKit, editItem, countItem, sheet } = useStockSheets(apartmentId, stock);
   if (!apartment) return <Missing title={t('Stock')} />;
 
-  const addItemAction = {
-    label: t('Add a stock item'),
-    icon: 'add',
-    onPress: () => setSheet({ OpenSheet: StockItemSheet }),
-  };
-  const addKitAction = { icon: 'cube-outline', onPress: () => setSheet({ OpenSheet: StartStockSheet }) };
-  const footerAction =
-    stock.length > 0 ? { ...addKitAction, label: t('Add from a kit or another apartment') } : addItemAction;
+  const kitButton = (
+    <Button
+      variant="text"
+      small
+      icon="cube-outline"
+      label={t('Add from a kit or another apartment')}
+      onPress={addKit}
+    />
+  );
   const header = (
     <Header
       title={dotted(t('Stock'), apartment.name)}
       subtitle={stock.length > 0 && lastCount}
       onBack={navigation.goBack}
-      actions={<IconButton {...addItemAction} />}
+      actions={<IconButton icon="add" label={t('Add a stock item')} onPress={addItem} />}
     >
       <SyncNotice />
     </Header>
@@ -43,19 +41,12 @@ export default function StockScreen({ route, navigation }) {
       <StockList
         apartmentId={apartmentId}
         stock={stock}
-        onEdit={(selectedItem) => setSheet({ OpenSheet: StockItemSheet, item: selectedItem })}
-        onCount={(selectedItem) => setSheet({ OpenSheet: CountSheet, item: selectedItem })}
-        empty={<NoStock action={{ ...addKitAction, label: t('Start from a kit') }} />}
-        footer={<Button variant="text" small {...footerAction} />}
+        onEdit={editItem}
+        onCount={countItem}
+        empty={<NoStock onAddKit={addKit} onAddItem={addItem} />}
+        footer={stock.length > 0 && kitButton}
       />
-      {OpenSheet && (
-        <OpenSheet
-          apartmentId={apartmentId}
-          stock={stock}
-          item={stock.find(({ id }) => id === item?.id) ?? item}
-          onClose={() => setSheet({})}
-        />
-      )}
+      {sheet}
     </Screen>
   );
 }

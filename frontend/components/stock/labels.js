@@ -26,9 +26,11 @@ export function getSupplyStyle(item) {
   return { icon: supply ? `${supply.icon}-outline` : icon, tone };
 }
 
+export const getUnitName = ({ unit, quantity }) => translateUnit(currentLanguage(), unit, quantity);
+
 /** "12 rolls", or just "12". */
 export const formatAmount = ({ quantity, unit }) =>
-  unit ? `${quantity} ${translateUnit(currentLanguage(), unit, quantity)}` : String(quantity);
+  unit ? `${quantity} ${getUnitName({ unit, quantity })}` : String(quantity);
 
 /** "12 rolls" or "×12", for a line of details in which a bare number would say nothing. */
 export const formatMarkedAmount = (item) => (item.unit ? formatAmount(item) : `×${item.quantity}`);

@@ -37,7 +37,8 @@ export const EXTRA_CLEAN_REASONS = {
   extended: defineText('This clean is done, but the guests have not left yet.'),
 };
 
-const STANDARD_CLEANING_STEPS = [
+/** Stored in English, so that each member reads them in their own language. */
+export const STANDARD_CLEANING_STEPS = [
   defineText('Change the beds'),
   defineText('Clean the bathroom'),
   defineText('Put out fresh towels'),
@@ -48,7 +49,5 @@ const STANDARD_CLEANING_STEPS = [
   defineText('Close windows and lock up'),
 ];
 
-export const getStandardCleaningSteps = () => STANDARD_CLEANING_STEPS.map((text) => t(text));
-
-/** Translates a standard step that was saved in English. Any other step is the team's own text. */
+/** Translates a standard step. Any other step is the team's own text. */
 export const translateChecklistStep = ({ text }) => (STANDARD_CLEANING_STEPS.includes(text) ? t(text) : text);

@@ -9,12 +9,14 @@ export function useTaskSelection(rows) {
   useAndroidBack(isActive ? endSelection : undefined);
 
   function setSelected(tasks, isSelected) {
-    const nextIds = new Set(selectedIds);
-    for (const { id } of tasks) {
-      if (isSelected) nextIds.add(id);
-      else nextIds.delete(id);
-    }
-    setSelectedIds(nextIds);
+    setSelectedIds((previousIds) => {
+      const nextIds = new Set(previousIds);
+      for (const { id } of tasks) {
+        if (isSelected) nextIds.add(id);
+        else nextIds.delete(id);
+      }
+      return nextIds;
+    });
   }
 
   return {

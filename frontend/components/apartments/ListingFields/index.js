@@ -9,7 +9,7 @@ import styles from './styles';
 function Swatches({ label, value, onChange, error }) {
   return (
     <Labelled label={label} error={error}>
-      <Stack row wrap gap="xxs" role="radiogroup" aria-label={label}>
+      <Stack row wrap gap="none" role="radiogroup" aria-label={label} style={styles.swatches}>
         {APARTMENT_COLOURS.map((colour) => {
           const chosen = colour.hex === value.toUpperCase();
           return (

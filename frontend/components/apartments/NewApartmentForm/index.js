@@ -73,7 +73,7 @@ export default function NewApartmentForm({ original: firstOriginal, opensListing
         />
         {existingApartments.length > 0 && (
           <SelectField
-            label={t('Start from')}
+            label={t('Start from|listing')}
             icon="duplicate-outline"
             hint={
               original &&

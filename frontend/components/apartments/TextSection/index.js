@@ -1,15 +1,16 @@
 import { useState } from 'react';
 import { getListingLanguages, getListingTexts } from '#domain/rules/listing-texts.js';
 import { Card, Text } from '@/components/ui';
+import { currentLanguage } from '@/locales';
 import LanguageTabs from '../LanguageTabs';
 import { PARTS } from '../parts';
 import PartSection from '../PartSection';
 
 const TEXT_STYLES = { title: { variant: 'subheading', tone: 'text' } };
 
-/** A part whose texts are per language, read one language at a time. */
+/** A part whose texts are per language, shown one at a time, starting with the member's own. */
 export default function TextSection({ apartment, part, ...rest }) {
-  const [selectedLanguage, setSelectedLanguage] = useState();
+  const [selectedLanguage, setSelectedLanguage] = useState(currentLanguage());
   const { texts } = PARTS[part];
   const languages = getListingLanguages(apartment, texts);
   const language = languages.includes(selectedLanguage) ? selectedLanguage : languages[0];

@@ -25,6 +25,7 @@ export default function AlbumSection({ album, canAdd, prompt, title, action }) {
         <RowGroup>
           <Row
             title={addLabel}
+            lines={3}
             chevron={false}
             trailing={<Icon name="add" tone="emerald" />}
             {...prompt}

@@ -27,12 +27,12 @@ export default function DayList({ plan, date, today, placeholder }) {
     ...buildGroup('unassigned', t('Unassigned'), plan.unassigned),
     ...buildGroup(
       'done',
-      t('Done|task'),
+      t('Done|plural'),
       plan.closed.filter((task) => task.status === 'done'),
     ),
     ...buildGroup(
       'cancelled',
-      t('Cancelled'),
+      t('Cancelled|plural'),
       plan.closed.filter((task) => task.status === 'cancelled'),
     ),
   ];

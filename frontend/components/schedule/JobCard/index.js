@@ -1,4 +1,5 @@
 import { getDateInZone } from '#domain/rules/stays.js';
+import { getReadyByInstant } from '#domain/rules/tasks.js';
 import StuckWrite from '@/components/sync/StuckWrite';
 import TaskActions from '@/components/task-detail/TaskActions';
 import TaskChecklist from '@/components/task-detail/TaskChecklist';
@@ -19,8 +20,10 @@ import styles from './styles';
 function ReadyBy({ task, apartment, date }) {
   if (!task.nextArrivalAt) return null;
   if (task.type === 'check_in') return <Text variant="detail">{formatPartySize(task)}</Text>;
-  const time = formatApartmentTime(task.nextArrivalAt, apartment);
-  const arrivalDate = getDateInZone(apartment.timeZone, task.nextArrivalAt);
+  const readyBy = getReadyByInstant(task, apartment);
+  if (!readyBy) return null;
+  const time = formatApartmentTime(readyBy, apartment);
+  const arrivalDate = getDateInZone(apartment.timeZone, readyBy);
   const deadline =
     arrivalDate === date
       ? t('Ready by {{time}}', { time })

@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import { shoppingItems } from '#domain/records/shopping-items.js';
 import FormField from '@/components/forms/FormField';
 import FormSheet from '@/components/forms/FormSheet';
-import { getSupplyStyle, getSupplyName } from '@/components/stock/labels';
+import { getSupplyStyle, getSupplyName, getUnitName } from '@/components/stock/labels';
 import UnitField from '@/components/stock/UnitField';
 import { Button, RowGroup, SelectField, Stack, SwitchRow } from '@/components/ui';
 import { useToast } from '@/contexts/FeedbackContext';
@@ -24,10 +24,17 @@ export default function ItemSheet({ item, onClose }) {
   const apartments = useSelector(selectActiveApartments);
   const author = useSelector(selectMemberNames)[item.createdBy];
   const name = getSupplyName(item);
-  const { quantity, unit, apartmentId, note, urgent } = item;
+  const { quantity, apartmentId, note, urgent } = item;
   const form = useServerForm({
     schema: shoppingItems.createSchema,
-    initial: { name, quantity: String(quantity), unit, apartmentId: apartmentId ?? '', note, urgent },
+    initial: {
+      name,
+      quantity: String(quantity),
+      unit: getUnitName(item),
+      apartmentId: apartmentId ?? '',
+      note,
+      urgent,
+    },
     onSubmit: async (_, changed) => Object.keys(changed).length > 0 && shopping.edit(item, changed),
   });
   const origin = item.suggested

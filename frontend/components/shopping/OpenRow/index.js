@@ -31,7 +31,7 @@ function useDetail({ items }, stock, omitsApartment) {
   return dotted(!omitsApartment && getDestinationName(apartmentNames, apartmentId), origin);
 }
 
-/** One thing to buy, for one apartment or several. `omitsApartment` is for under an apartment's own heading. */
+/** One supply to buy, for one apartment or several. `omitsApartment` is for rows under an apartment's heading. */
 function OpenRow({ line, omitsApartment, onTick, onOpen }) {
   const { items, urgent } = line;
   const stock = useRecord('stockItems', items[0].stockItemId);
@@ -71,7 +71,12 @@ function OpenRow({ line, omitsApartment, onTick, onOpen }) {
         chevron={false}
         onPress={() => onOpen(line)}
         trailing={
-          <Stack row wrap gap="sm" rowGap="xs" justify="end" style={styles.trailing}>
+          <Stack
+            row={!line.unit}
+            gap={line.unit ? 'xs' : 'sm'}
+            align={line.unit ? 'end' : 'center'}
+            style={styles.trailing}
+          >
             {items.some(({ waiting }) => waiting) && <WaitingMark />}
             {urgent && <Pill tone="red" label={t('Urgent')} />}
             {!urgent && stock && isLow(stock) && items.length === 1 && <Pill tone="amber" label={t('Low')} />}

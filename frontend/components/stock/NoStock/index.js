@@ -1,7 +1,7 @@
 import { EmptyState } from '@/components/ui';
 import { t } from '@/locales';
 
-export default function NoStock({ action }) {
+export default function NoStock({ onAddKit, onAddItem }) {
   return (
     <EmptyState
       icon="cube-outline"
@@ -9,7 +9,8 @@ export default function NoStock({ action }) {
       body={t(
         'Keep count of this apartment’s supplies, and whatever runs low goes on the shopping list by itself.',
       )}
-      action={action}
+      action={{ icon: 'cube-outline', label: t('Start from a kit'), onPress: onAddKit }}
+      secondaryAction={{ icon: 'add', label: t('Add a stock item'), onPress: onAddItem }}
     />
   );
 }

@@ -10,14 +10,14 @@ import { useServerForm } from '@/hooks/useServerForm';
 import { useStock } from '@/hooks/useSupplies';
 import { defineText, t } from '@/locales';
 import Completions from '../Completions';
-import { CATEGORY_STYLES, getSupplyStyle, getSupplyName } from '../labels';
+import { CATEGORY_STYLES, getSupplyStyle, getSupplyName, getUnitName } from '../labels';
 import UnitField from '../UnitField';
 
 const EMPTY_VALUES = { name: '', unit: '', quantity: '', minimum: '1', target: '', category: '' };
 
 const toFormValues = (item) => ({
   name: getSupplyName(item),
-  unit: item.unit,
+  unit: getUnitName({ unit: item.unit }),
   minimum: String(item.minimum),
   target: String(item.target ?? ''),
   category: item.category ?? '',

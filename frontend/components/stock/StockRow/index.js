@@ -12,7 +12,7 @@ import WaitingMark from '../WaitingMark';
 import { formatAmount, formatRefill, getSupplyName } from '../labels';
 import styles from './styles';
 
-/** A stock item with − and +. Its lines never wrap, so that no count changes its height. */
+/** A stock item with − and +. Two lines of name fit beside the buttons, so no count changes its height. */
 export default function StockRow({ item, onEdit, onCount }) {
   const { step } = useStock();
   const refill = useSelector((state) => selectRefills(state)[item.id], shallowEqual);
@@ -29,7 +29,7 @@ export default function StockRow({ item, onEdit, onCount }) {
       <Stack row gap="none" style={styles.row}>
         <Tappable onPress={() => onEdit(item)} style={styles.about}>
           <Stack row gap="sm">
-            <Text variant="strong" lines={1} style={styles.name}>
+            <Text variant="strong" lines={2} style={styles.name}>
               {label}
             </Text>
             {item.waiting && <WaitingMark />}

@@ -9,6 +9,7 @@ import LowRow from '../LowRow';
 import NoStock from '../NoStock';
 import OnItsWay, { useDeliveries } from '../OnItsWay';
 import { useLastCount } from '../useLastCount';
+import { useStockSheets } from '../useStockSheets';
 
 /** An apartment's Stock tab: a link to its stock, its purchases in transit, and its low items. */
 export default function StockSummary({ apartment: { id: apartmentId } }) {
@@ -16,10 +17,18 @@ export default function StockSummary({ apartment: { id: apartmentId } }) {
   const stock = useRecordsBy('stockItems', 'apartmentId', apartmentId);
   const deliveries = useDeliveries(apartmentId);
   const lastCount = useLastCount(stock);
-  const low = stock.filter(isLow).sort(createNameComparator(currentLanguage()));
+  const { addItem, addKit, sheet } = useStockSheets(apartmentId, stock);
+  const lowItems = stock.filter(isLow).sort(createNameComparator(currentLanguage()));
   const openStock = () => open('stock', { id: apartmentId });
 
-  if (stock.length === 0) return <NoStock action={{ label: t('Set up the stock'), onPress: openStock }} />;
+  if (stock.length === 0) {
+    return (
+      <>
+        <NoStock onAddKit={addKit} onAddItem={addItem} />
+        {sheet}
+      </>
+    );
+  }
   return (
     <Stack>
       <RowGroup>
@@ -34,10 +43,10 @@ export default function StockSummary({ apartment: { id: apartmentId } }) {
         />
       </RowGroup>
       <OnItsWay items={deliveries} />
-      {low.length > 0 && (
+      {lowItems.length > 0 && (
         <Section title={t('Below minimum')}>
           <RowGroup>
-            {low.map((item) => (
+            {lowItems.map((item) => (
               <LowRow key={item.id} item={item} onPress={openStock} />
             ))}
           </RowGroup>

@@ -15,7 +15,7 @@ function StatusButton({ task }) {
     return <Button grow variant="secondary" icon="arrow-undo" label={t('Reopen')} onPress={reopenTask} />;
   }
   if (canStartTask(task)) {
-    return <Button grow icon="play" label={t('Start')} onPress={() => editTask({ status: 'in_progress' })} />;
+    return <Button grow label={t('Start')} onPress={() => editTask({ status: 'in_progress' })} />;
   }
   return <Button grow label={t('Mark done')} onPress={finishTask} />;
 }

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import { getDateInZone } from '#domain/rules/stays.js';
-import { isSameDayTurnover, isTaskOpen } from '#domain/rules/tasks.js';
+import { getReadyByInstant, isSameDayTurnover, isTaskOpen } from '#domain/rules/tasks.js';
 import { zoneCity } from '@/components/forms/TimeZoneField';
 import { formatApartmentTime, formatRelativeDate } from '@/components/tasks/labels';
 import { Stack, Text } from '@/components/ui';
@@ -25,6 +25,7 @@ function Fact({ label, value, detail, tone }) {
 export default function TaskFacts({ task, apartment }) {
   const today = useToday();
   const isCheckIn = task.type === 'check_in';
+  const readyBy = getReadyByInstant(task, apartment);
   const isInOtherZone =
     moment.tz(task.dueAt, apartment.timeZone).utcOffset() !== moment(task.dueAt).utcOffset();
   const formatInstant = (instant) => ({
@@ -35,14 +36,16 @@ export default function TaskFacts({ task, apartment }) {
     <>
       <Stack row align="start">
         <Fact label={isCheckIn ? t('Meet at') : t('Start from')} {...formatInstant(task.dueAt)} />
-        {Boolean(task.nextArrivalAt) && !isCheckIn && (
+        {readyBy && (
           <Fact
             label={t('Ready by')}
             tone={isSameDayTurnover(task, apartment) ? 'amber' : undefined}
-            {...formatInstant(task.nextArrivalAt)}
+            {...formatInstant(readyBy)}
           />
         )}
-        {task.nextGuestCount > 0 && <Fact label={t('Next guests')} value={task.nextGuestCount} />}
+        {task.type !== 'maintenance' && task.nextGuestCount > 0 && (
+          <Fact label={t('Next guests')} value={task.nextGuestCount} />
+        )}
       </Stack>
       {task.type === 'cleaning' && isTaskOpen(task) && !task.nextArrivalAt && (
         <Text variant="detail">{t('No next guests are booked yet.')}</Text>

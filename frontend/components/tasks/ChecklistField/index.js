@@ -4,6 +4,7 @@ import { moveItem } from '#domain/rules/gallery.js';
 import { Button, Field, IconButton, Labelled, Stack } from '@/components/ui';
 import { useDevice } from '@/contexts/DeviceContext';
 import { t } from '@/locales';
+import { translateChecklistStep } from '../labels';
 
 /** Edits checklist items (`{ id, text }`). While there are none, it offers the texts in `suggestions`. */
 export default function ChecklistField({ value: items, onChange, error, hint, suggestions }) {
@@ -39,7 +40,7 @@ export default function ChecklistField({ value: items, onChange, error, hint, su
             multiline
             label={t('Step {{number}}', { number: index + 1 })}
             placeholder={t('What needs doing?')}
-            value={text}
+            value={translateChecklistStep({ text })}
             autoFocus={id === focusedId}
             onChange={(nextText) => setItemText(id, nextText)}
             trailing={

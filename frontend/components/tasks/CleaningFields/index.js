@@ -2,7 +2,7 @@ import FormField from '@/components/forms/FormField';
 import { Card, Section, SelectField } from '@/components/ui';
 import { t } from '@/locales';
 import ChecklistField from '../ChecklistField';
-import { getStandardCleaningSteps } from '../labels';
+import { STANDARD_CLEANING_STEPS } from '../labels';
 import { useAssigneeOptions } from '../useAssigneeOptions';
 
 /** The apartment form's fields for its default cleaner and checklist. */
@@ -27,7 +27,7 @@ export default function CleaningFields({ form, apartment }) {
           name="cleaningChecklist"
           as={ChecklistField}
           hint={t('Changes apply to every clean that has not started.')}
-          suggestions={getStandardCleaningSteps()}
+          suggestions={STANDARD_CLEANING_STEPS}
         />
       </Section>
     </>

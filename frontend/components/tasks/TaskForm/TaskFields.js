@@ -6,7 +6,7 @@ import { Card, Chip, ChipRow, DateField, Notice, Section, SelectField, TimeField
 import { useRecords } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import ChecklistField from '../ChecklistField';
-import { getStandardCleaningSteps, getTaskTypeLabel, TASK_TYPE_STYLES } from '../labels';
+import { STANDARD_CLEANING_STEPS, getTaskTypeLabel, TASK_TYPE_STYLES } from '../labels';
 import { useAssigneeOptions } from '../useAssigneeOptions';
 import { getSuggestedValues } from './values';
 
@@ -27,7 +27,7 @@ function TypeChips({ value, onChange }) {
   );
 }
 
-export default function TaskFields({ form, task, apartments }) {
+export default function TaskFields({ form, task, apartments, defaultTime }) {
   const [type, apartmentId] = useWatch({ control: form.control, name: ['type', 'apartmentId'] });
   const members = useRecords('members');
   const assigneeOptions = useAssigneeOptions(apartmentId ? [apartmentId] : []);
@@ -38,8 +38,8 @@ export default function TaskFields({ form, task, apartments }) {
   /** On a new task, values that are still the suggested ones follow its type and apartment. */
   function updateSuggestions(nextType, nextApartment) {
     if (task) return;
-    const previous = getSuggestedValues(type, apartment);
-    for (const [name, value] of Object.entries(getSuggestedValues(nextType, nextApartment))) {
+    const previous = getSuggestedValues(type, apartment, defaultTime);
+    for (const [name, value] of Object.entries(getSuggestedValues(nextType, nextApartment, defaultTime))) {
       if (JSON.stringify(form.getValues(name)) === JSON.stringify(previous[name])) setField(name, value);
     }
   }
@@ -105,7 +105,7 @@ export default function TaskFields({ form, task, apartments }) {
           form={form}
           name="checklistItems"
           as={ChecklistField}
-          suggestions={type === 'cleaning' ? getStandardCleaningSteps() : undefined}
+          suggestions={type === 'cleaning' ? STANDARD_CLEANING_STEPS : undefined}
         />
       </Section>
     </>

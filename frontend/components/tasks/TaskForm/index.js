@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useStore } from 'react-redux';
 import { isActiveStay } from '#domain/rules/stays.js';
 import FormScreen from '@/components/forms/FormScreen';
 import { useToast } from '@/contexts/FeedbackContext';
-import { useWrites } from '@/contexts/WorkspaceContext';
+import { useNow, useWrites } from '@/contexts/WorkspaceContext';
+import { useWorkspace } from '@/hooks/useRecords';
 import { useServerForm } from '@/hooks/useServerForm';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/locales';
@@ -11,7 +13,14 @@ import { selectRecordsBy } from '@/store/selectors/records';
 import { closeIssue } from '../closeIssue';
 import CancelTaskButton from '../CancelTaskButton';
 import TaskFields from './TaskFields';
-import { getDueAt, getEditValues, getIssuePrefill, getNewValues, taskFormSchema } from './values';
+import {
+  getDefaultTime,
+  getDueAt,
+  getEditValues,
+  getIssuePrefill,
+  getNewValues,
+  taskFormSchema,
+} from './values';
 
 /** A new task belongs to the prefilled booking while it is in that apartment, and a check-in to that day's arrival. */
 function findBookingId(state, { type, apartmentId, date }, prefilledId) {
@@ -26,6 +35,7 @@ export default function TaskForm({ task, issueTask, prefill, apartments }) {
   const writes = useWrites();
   const toast = useToast();
   const today = useToday();
+  const [defaultTime] = useState(getDefaultTime(useWorkspace().timeZone, useNow()));
   const findApartment = (apartmentId) => apartments.find(({ id }) => id === apartmentId);
 
   async function createTask(values) {
@@ -46,7 +56,7 @@ export default function TaskForm({ task, issueTask, prefill, apartments }) {
     schema: taskFormSchema,
     initial: task
       ? getEditValues(task, findApartment(task.apartmentId))
-      : getNewValues(issueTask ? getIssuePrefill(issueTask) : prefill, apartments, today),
+      : getNewValues(issueTask ? getIssuePrefill(issueTask) : prefill, apartments, { today, defaultTime }),
     onSubmit: task ? editTask : createTask,
   });
 
@@ -57,7 +67,7 @@ export default function TaskForm({ task, issueTask, prefill, apartments }) {
       title={task ? t('Edit task') : t('New task')}
       subtitle={task && findApartment(task.apartmentId).name}
     >
-      <TaskFields form={form} task={task} apartments={apartments} />
+      <TaskFields form={form} task={task} apartments={apartments} defaultTime={defaultTime} />
       {task && task.status !== 'done' && <CancelTaskButton task={task} onChanged={navigation.goBack} />}
     </FormScreen>
   );

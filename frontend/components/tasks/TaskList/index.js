@@ -24,11 +24,11 @@ function getSelectAction(section, selection) {
   };
 }
 
-function SelectableTaskRow({ task, showsDate, selection }) {
-  const isSelected = selection.isSelected(task);
-  const toggleSelection = () => selection.setSelected([task], !isSelected);
-  if (!isTaskOpen(task)) return <TaskRow task={task} showsDate={showsDate} disabled={selection.isActive} />;
-  if (!selection.isActive) return <TaskRow task={task} showsDate={showsDate} onLongPress={toggleSelection} />;
+// Takes no `selection` object, which changes with every task edit and would render every row again.
+function SelectableTaskRow({ task, showsDate, isSelecting, isSelected, onSelect }) {
+  const toggleSelection = () => onSelect([task], !isSelected);
+  if (!isTaskOpen(task)) return <TaskRow task={task} showsDate={showsDate} disabled={isSelecting} />;
+  if (!isSelecting) return <TaskRow task={task} showsDate={showsDate} onLongPress={toggleSelection} />;
   return (
     <TaskRow
       task={task}
@@ -68,7 +68,13 @@ export default function TaskList({ rows, filters, selection, onFiltersChange, on
   function renderRow({ item }) {
     if (!isSection(item))
       return (
-        <SelectableTaskRow task={item} showsDate={overduePreviewTasks.includes(item)} selection={selection} />
+        <SelectableTaskRow
+          task={item}
+          showsDate={overduePreviewTasks.includes(item)}
+          isSelecting={selection.isActive}
+          isSelected={selection.isSelected(item)}
+          onSelect={selection.setSelected}
+        />
       );
     const title = item.date
       ? dotted(getRelativeDayName(item.date, today), formatDate(item.date))
