@@ -1,8 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useFlashListContext } from '@shopify/flash-list';
+import { FlashList, useFlashListContext } from '@shopify/flash-list';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { Button, CodeField, DateField, Screen, SelectField, Stepper, SwitchRow } from '@/components/ui';
+import { Button, CodeField, DateField, List, Screen, SelectField, Stepper, SwitchRow } from '@/components/ui';
 import ListCell from '@/components/ui/ListCell';
 import { FeedbackProvider, useConfirm, useToast } from '@/contexts/FeedbackContext';
 
@@ -108,4 +108,13 @@ test.each([
   await renderAsync(<ListCell testID="cell" index={index} onLayout={onLayout} />);
   fireEvent(screen.getByTestId('cell'), 'layout', {});
   expect(onLayout).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('a list draws nothing for an index that only a discarded render had', async () => {
+  const props = { data: [], isHeading: (item) => item.heading, renderItem: ({ item }) => item.content };
+  await renderAsync(<List inCard {...props} />);
+  const { keyExtractor, getItemType, renderItem } = screen.UNSAFE_getByType(FlashList).props;
+  expect(keyExtractor(undefined, 3)).toBe('3');
+  expect(getItemType(undefined, 3)).toBe('row');
+  expect(renderItem({ item: undefined, index: 3 })).toBeNull();
 });

@@ -9,7 +9,9 @@ import { pullToRefresh } from '../Screen/pullToRefresh';
 import styles from './styles';
 import { VIRTUALIZATION_PROPS } from './virtualization';
 
-const byId = (item) => item.id;
+// FlashList updates its indices while it renders. After React discards a deferred render, it can therefore pass an
+// undefined `item` to `keyExtractor`, `getItemType` and `renderItem`, until that render is repeated.
+const getItemKey = (item, index) => item?.id ?? String(index);
 const never = () => false;
 // FlashList would otherwise hold the old first row in place and hide a new one above it.
 const SHOW_NEW_FIRST_ROWS = { disabled: true };
@@ -38,12 +40,13 @@ export default function List({
   const isRow = (index) => index >= 0 && index < data.length && !isHeading(data[index]);
 
   const renderCell = (cell) => {
+    if (!cell.item) return null;
     if (!inCard || isHeading(cell.item)) return <View style={styles.apart}>{renderItem(cell)}</View>;
-    const first = !isRow(cell.index - 1);
+    const isLast = !isRow(cell.index + 1);
     return (
-      <View style={[styles.joined, first && styles.first, !isRow(cell.index + 1) && styles.last]}>
-        {!first && <Divider inset />}
+      <View style={[styles.joined, !isRow(cell.index - 1) && styles.first, isLast && styles.last]}>
         {renderItem(cell)}
+        {!isLast && <Divider inset />}
       </View>
     );
   };
@@ -55,8 +58,8 @@ export default function List({
       {...VIRTUALIZATION_PROPS}
       data={items}
       renderItem={renderCell}
-      keyExtractor={byId}
-      getItemType={(item) => (isHeading(item) ? 'heading' : 'row')}
+      keyExtractor={getItemKey}
+      getItemType={(item) => (item && isHeading(item) ? 'heading' : 'row')}
       ListHeaderComponent={slot(header)}
       ListFooterComponent={slot(footer)}
       ListEmptyComponent={slot(empty)}
