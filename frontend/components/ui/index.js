@@ -8,6 +8,7 @@ export { default as ChipRow } from './ChipRow';
 export { default as CodeField } from './CodeField';
 export { default as Count } from './Count';
 export { default as DateField } from './DateField';
+export { default as Deferred } from './Deferred';
 export { default as Divider } from './Divider';
 export { default as EmptyState } from './EmptyState';
 export { default as Field } from './Field';

@@ -7,7 +7,7 @@ import ToastOutlet from '../ToastOutlet';
 import FocusRestorer from './FocusRestorer';
 import styles from './styles';
 
-// Above 0, so that the very first frame responds to the tap, while a sheet is still measuring itself.
+// Above 0, so that the very first frame responds to the tap, while a sheet is still rendering its content.
 const SCRIM_INITIAL_OPACITY = 0.3;
 
 /**

@@ -1,12 +1,15 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { createContext, use, useEffect, useRef, useState } from 'react';
-import { Platform, View } from 'react-native';
-import { Easing } from 'react-native-reanimated';
-import { MOTION } from '@/styles/theme';
+import { Platform, useWindowDimensions, View } from 'react-native';
+import { Easing, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ANIMATED_LAYER, MOTION, SPACE } from '@/styles/theme';
 import styles from './styles';
 
-const SLIDE = { duration: MOTION.calm, easing: Easing.out(Easing.cubic) };
-const USUAL_HANDLE_HEIGHT = 76;
+const SLIDE_ANIMATION = { duration: MOTION.calm, easing: Easing.out(Easing.cubic) };
+// The height with a one-line title, so that measuring it seldom causes a second render.
+const DEFAULT_HANDLE_HEIGHT = 76;
+const ZERO_OFFSET = { top: 0, bottom: 0, left: 0, right: 0 };
 // A browser scrolls even hidden overflow to a field that takes focus while the sheet is still rising.
 // Detached, the sheet leaves its clipping to the Overlay, which cannot scroll.
 const BROWSER_PROPS = Platform.select({ web: { detached: true, enableOverDrag: false } });
@@ -15,24 +18,37 @@ const BROWSER_PROPS = Platform.select({ web: { detached: true, enableOverDrag: f
 const HandleContext = createContext(null);
 const Handle = () => use(HandleContext);
 // The library's own background announces itself as a slider.
-const Ground = ({ style }) => <View style={[style, styles.ground]} />;
+const Background = ({ style }) => <View style={[style, styles.background]} />;
 
-/** A phone's sheet: as tall as its content, up to `room`, and dragged shut by its `head`. */
-export default function Drawer({ head, room, tall, onClose, children }) {
+/**
+ * A phone's sheet: as tall as its content, or as the window allows with `isTall`. Dragging its `header` closes it.
+ *
+ * The library avoids the keyboard only for its BottomSheetTextInput, and ignores it for the app's own fields. So the
+ * content is padded by `keyboardInset`, and dynamic sizing raises the sheet.
+ */
+export default function Drawer({ header, isTall, keyboardInset, onClose, children }) {
   const sheet = useRef(null);
-  const [handleHeight, setHandleHeight] = useState(USUAL_HANDLE_HEIGHT);
-  const [timesDraggedShut, setTimesDraggedShut] = useState(0);
+  const { height: windowHeight } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const [handleHeight, setHandleHeight] = useState(DEFAULT_HANDLE_HEIGHT);
+  const [dragCloseCount, setDragCloseCount] = useState(0);
+  // Without an initial height, the slide starts a frame later.
+  const containerLayout = useSharedValue({ height: windowHeight, offset: ZERO_OFFSET });
 
-  // Still here after being dragged shut: its owner kept it open, perhaps to ask about unsaved text.
+  // Still mounted after a drag closed it: `onClose` kept it open, for example to ask about unsaved text.
   useEffect(() => {
-    if (timesDraggedShut > 0) sheet.current.expand();
-  }, [timesDraggedShut]);
+    if (dragCloseCount > 0) sheet.current.expand();
+  }, [dragCloseCount]);
 
-  const maxHeight = room - handleHeight;
+  const maxHeight = windowHeight - insets.top - SPACE.xxl - handleHeight;
+  const contentStyle = {
+    [isTall ? 'height' : 'maxHeight']: maxHeight,
+    paddingBottom: keyboardInset || insets.bottom,
+  };
   const handle = (
     <View onLayout={(event) => setHandleHeight(event.nativeEvent.layout.height)}>
       <View style={styles.grip} />
-      {head}
+      {header}
     </View>
   );
 
@@ -44,18 +60,22 @@ export default function Drawer({ head, room, tall, onClose, children }) {
         accessibilityRole="none"
         accessibilityLabel={null}
         {...BROWSER_PROPS}
-        animationConfigs={SLIDE}
+        containerLayoutState={containerLayout}
+        animationConfigs={SLIDE_ANIMATION}
         enablePanDownToClose
         enableContentPanningGesture={false}
         handleComponent={Handle}
-        backgroundComponent={Ground}
+        backgroundComponent={Background}
+        style={ANIMATED_LAYER}
         onClose={() => {
           onClose();
-          setTimesDraggedShut((times) => times + 1);
+          setDragCloseCount((count) => count + 1);
         }}
       >
         <BottomSheetView>
-          <View style={tall ? { height: maxHeight } : { maxHeight }}>{children}</View>
+          <View testID="sheet-drawer" style={contentStyle}>
+            {children}
+          </View>
         </BottomSheetView>
       </BottomSheet>
     </HandleContext>

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { COLORS, LAYOUT, RADII, SPACE, SURFACES } from '@/styles/theme';
 
 export default StyleSheet.create({
-  ground: {
+  background: {
     backgroundColor: COLORS.card,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
@@ -16,9 +16,9 @@ export default StyleSheet.create({
     borderRadius: RADII.pill,
     backgroundColor: COLORS.lineStrong,
   },
-  head: { paddingHorizontal: LAYOUT.gutter, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
+  header: { paddingHorizontal: LAYOUT.gutter, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
   content: { gap: SPACE.lg, padding: LAYOUT.gutter, paddingTop: SPACE.xs },
-  bare: { flex: 1 },
+  fill: { flex: 1 },
   footer: { borderTopWidth: 1, borderTopColor: COLORS.line },
   centre: {
     flex: 1,
