@@ -13,7 +13,7 @@ import styles from './styles';
 export default function Header({ title, subtitle, large, onBack, leading, titleAction, actions, children }) {
   const titles = (
     <Stack grow gap={large ? 'xxs' : 'none'}>
-      <Text variant={large ? 'title' : 'subheading'} role="heading" lines={1}>
+      <Text variant={large ? 'title' : 'subheading'} role="heading" lines={large ? 1 : 2}>
         {title}
       </Text>
       {!!subtitle && (
