@@ -3,6 +3,8 @@ import { SOURCE_LANGUAGE, translate } from '#domain/locales/texts.js';
 export { defineText } from '#domain/locales/texts.js';
 
 const listeners = new Set();
+// A screen has dozens of texts without values, and i18next takes about 0.1 ms for each.
+const translationCache = new Map();
 let language = SOURCE_LANGUAGE;
 
 /**
@@ -10,7 +12,11 @@ let language = SOURCE_LANGUAGE;
  * A plural gives its singular beside it: `t('{{count}} nights', { count, defaultValue_one: '1 night' })`.
  * A word with two meanings takes a context, which is never shown: `t('Open|verb')`.
  */
-export const t = (text, values) => translate(language, text, values);
+export function t(text, values) {
+  if (values) return translate(language, text, values);
+  if (!translationCache.has(text)) translationCache.set(text, translate(language, text));
+  return translationCache.get(text);
+}
 
 /** The member's language, as an ISO 639-1 code. */
 export const currentLanguage = () => language;
@@ -19,6 +25,7 @@ export const currentLanguage = () => language;
 export function setCurrentLanguage(nextLanguage) {
   if (nextLanguage === language) return;
   language = nextLanguage;
+  translationCache.clear();
   listeners.forEach((listener) => listener());
 }
 

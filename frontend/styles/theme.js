@@ -53,7 +53,6 @@ export const TONES = {
 export const inkOf = (tone) => TONES[tone]?.ink ?? COLORS[tone];
 
 export const GRADIENTS = {
-  accent: [COLORS.accentBright, COLORS.accent],
   intoPage: [`${COLORS.page}00`, COLORS.page, COLORS.page],
 };
 
@@ -77,6 +76,9 @@ export const LAYOUT = {
 };
 
 export const MOTION = { quick: 160, calm: 240 };
+
+/** For a view that Reanimated moves or fades. Without it, a browser rebuilds all of the page's layers on every frame. */
+export const ANIMATED_LAYER = Platform.select({ web: { willChange: 'transform, opacity' } });
 
 export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
 
@@ -119,7 +121,14 @@ export const SHADOWS = {
   focus: '0 0 0 3px rgba(16, 185, 129, 0.18)',
 };
 
+const BACKGROUND_IMAGE = Platform.OS === 'web' ? 'backgroundImage' : 'experimental_backgroundImage';
+
 export const SURFACES = {
+  accent: {
+    backgroundColor: COLORS.accent,
+    [BACKGROUND_IMAGE]: `linear-gradient(135deg, ${COLORS.accentBright}, ${COLORS.accent})`,
+    boxShadow: SHADOWS.glow,
+  },
   // As dark as a card, so that tinted pills and avatars on it keep a contrast of 4.5.
   selected: { backgroundColor: '#0A2725', boxShadow: `inset 3px 0 0 ${COLORS.accent}` },
   glass: {

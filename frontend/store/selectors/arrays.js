@@ -24,6 +24,10 @@ export function sortByField(records, field, { isDescending = false } = {}) {
   const values = [...groups.keys()].sort();
   if (isDescending) values.reverse();
   const sorted = [];
-  for (const value of values) for (const record of groups.get(value).sort(compareIds)) sorted.push(record);
+  for (const value of values) {
+    const group = groups.get(value);
+    if (group.length === 1) sorted.push(group[0]);
+    else for (const record of group.sort(compareIds)) sorted.push(record);
+  }
   return sorted;
 }

@@ -21,7 +21,7 @@ function getCountryOptions() {
 }
 
 // An incomplete national number gets its code too, so that the error says what is really wrong with it.
-const withCountry = (typed, country) =>
+const addCountryCode = (typed, country) =>
   readPhone(typed, country) ??
   (typed.trim() && country && !hasCountryCode(typed) ? `+${getCountryCallingCode(country)} ${typed}` : typed);
 
@@ -30,14 +30,14 @@ export default function PhoneField({ value, onChange, hint, ...rest }) {
   const { region } = useDevice();
   const [typed, setTyped] = useState(value ? formatPhone(value) : '');
   const [country, setCountry] = useState(isSupportedCountry(region) ? region : undefined);
-  const [picking, setPicking] = useState(false);
+  const [isPickerOpen, setPickerOpen] = useState(false);
   const number = readPhone(typed, country);
-  const international = hasCountryCode(typed);
+  const isInternational = hasCountryCode(typed);
 
   function change(nextTyped, nextCountry) {
     setTyped(nextTyped);
     setCountry(nextCountry);
-    onChange(withCountry(nextTyped, nextCountry));
+    onChange(addCountryCode(nextTyped, nextCountry));
   }
 
   return (
@@ -47,10 +47,10 @@ export default function PhoneField({ value, onChange, hint, ...rest }) {
         inputMode="tel"
         value={typed}
         onChange={(text) => change(text, country)}
-        hint={number && !international ? t('Saved as {{number}}', { number: formatPhone(number) }) : hint}
+        hint={number && !isInternational ? t('Saved as {{number}}', { number: formatPhone(number) }) : hint}
         trailing={
-          !international && (
-            <Tappable label={t('Country code')} onPress={() => setPicking(true)} style={styles.country}>
+          !isInternational && (
+            <Tappable label={t('Country code')} onPress={() => setPickerOpen(true)} style={styles.country}>
               <Text variant="strong" tone="soft">
                 {country ? `${getEmojiFlag(country)} +${getCountryCallingCode(country)}` : t('Country')}
               </Text>
@@ -61,11 +61,11 @@ export default function PhoneField({ value, onChange, hint, ...rest }) {
         {...rest}
       />
       <ChoiceSheet
-        open={picking}
-        onClose={() => setPicking(false)}
+        open={isPickerOpen}
+        onClose={() => setPickerOpen(false)}
         title={t('Country')}
         icon="globe-outline"
-        options={getCountryOptions()}
+        options={isPickerOpen ? getCountryOptions() : []}
         value={country ?? null}
         onChange={(next) => change(typed, next)}
       />

@@ -25,7 +25,16 @@ function Panel({ header, isTall, keyboardInset, children }) {
   );
 }
 
-export default function SheetContent({ onClose, icon, tone, title, subtitle, footer, scroll = true, children }) {
+export default function SheetContent({
+  onClose,
+  icon,
+  tone,
+  title,
+  subtitle,
+  footer,
+  scroll = true,
+  children,
+}) {
   const Container = useWide(LAYOUT.tabletFrom) ? Panel : Drawer;
   const keyboardInset = useKeyboardInset();
 

@@ -1,6 +1,5 @@
 import { ActivityIndicator } from 'react-native';
 import { inkOf } from '@/styles/theme';
-import AccentFill from '../AccentFill';
 import Icon from '../Icon';
 import Tappable from '../Tappable';
 import Text from '../Text';
@@ -40,7 +39,6 @@ export default function Button({
       ]}
       {...rest}
     >
-      {variant === 'primary' && <AccentFill />}
       {icon && <Icon name={icon} tone={ink} size={small ? 16 : 18} style={busy && styles.hidden} />}
       <Text
         variant="strong"

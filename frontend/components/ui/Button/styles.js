@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { COLORS, LAYOUT, RADII, SHADOWS, SPACE, SURFACES, TONES } from '@/styles/theme';
+import { LAYOUT, RADII, SPACE, SURFACES, TONES } from '@/styles/theme';
 
 export default StyleSheet.create({
   button: {
@@ -12,10 +12,9 @@ export default StyleSheet.create({
     paddingHorizontal: SPACE.lg + SPACE.xs,
     paddingVertical: SPACE.xs,
     borderRadius: RADII.control,
-    overflow: 'hidden',
   },
   small: { minHeight: LAYOUT.touch, paddingHorizontal: SPACE.lg },
-  primary: { backgroundColor: COLORS.accent, boxShadow: SHADOWS.glow },
+  primary: SURFACES.accent,
   secondary: SURFACES.inset,
   danger: { backgroundColor: TONES.red.fill, borderWidth: 1, borderColor: TONES.red.rim },
   text: { minHeight: LAYOUT.touch, paddingHorizontal: SPACE.xs },

@@ -1,17 +1,7 @@
 import { View } from 'react-native';
-import { SPACE } from '@/styles/theme';
-import styles, { COLUMN_GAPS, ROW_GAPS } from './styles';
+import styles, { ALIGNMENTS, COLUMN_GAPS, JUSTIFICATIONS, PADDINGS, ROW_GAPS } from './styles';
 
-const PLACES = {
-  start: 'flex-start',
-  center: 'center',
-  end: 'flex-end',
-  between: 'space-between',
-  stretch: 'stretch',
-  baseline: 'baseline',
-};
-
-/** A column, or a centred `row`. `gap`, `rowGap` and `pad` are keys of SPACE; `grow` takes the room that is left. */
+/** A column, or a centred `row`. `gap`, `rowGap` and `pad` are keys of SPACE; `grow` takes the remaining space. */
 export default function Stack({
   row,
   gap = 'md',
@@ -32,9 +22,9 @@ export default function Stack({
         row && styles.row,
         wrap && styles.wrap,
         grow && styles.grow,
-        pad && { padding: SPACE[pad] },
-        align && { alignItems: PLACES[align] },
-        justify && { justifyContent: PLACES[justify] },
+        PADDINGS[pad],
+        ALIGNMENTS[align],
+        JUSTIFICATIONS[justify],
         style,
       ]}
       {...rest}
