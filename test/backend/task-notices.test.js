@@ -24,6 +24,13 @@ async function createNoticeFixture(providerFields) {
     provider,
     listMail,
     assignTask: (dueAt, fields) => fixture.addTask({ dueAt, assigneeId: provider.memberId, ...fields }),
+    addBooking: (checkIn, checkOut) =>
+      fixture.owner.post('/bookings', {
+        apartmentId: fixture.apartment.id,
+        guestName: 'Anna',
+        checkIn,
+        checkOut,
+      }),
     editTask: ({ id }, fields) => fixture.owner.patch(`/tasks/${id}`, fields),
     /** Lets the debounce delay elapse, and returns the subjects of the provider's new mail. */
     async readNewSubjects() {
@@ -62,11 +69,38 @@ for (const [edit, expectedSubject] of [
 }
 
 test('a new default cleaner is told of the cleans that they inherit', async () => {
-  const { owner, apartment, provider, readNewSubjects } = await createNoticeFixture();
-  const dates = { checkIn: '2027-07-12', checkOut: '2027-07-16' };
-  await owner.post('/bookings', { apartmentId: apartment.id, guestName: 'Anna', ...dates });
+  const { owner, apartment, provider, addBooking, readNewSubjects } = await createNoticeFixture();
+  await addBooking('2027-07-12', '2027-07-16');
   await owner.patch(`/apartments/${apartment.id}`, { defaultCleanerId: provider.memberId });
   assert.deepEqual(await readNewSubjects(), ['New: Cleaning at Harbour Loft, Fri 16 Jul 11:00']);
+});
+
+test('a last-minute booking that brings the next arrival forward is announced', async () => {
+  const { addBooking, assignTask, readNewSubjects } = await createNoticeFixture();
+  await addBooking('2027-07-18', '2027-07-20');
+  await assignTask(TODAY);
+  await readNewSubjects();
+  await addBooking('2027-07-15', '2027-07-17');
+  assert.deepEqual(await readNewSubjects(), [
+    'Guests now arrive Thu 15 Jul 15:00. Cleaning at Harbour Loft, Thu 15 Jul 11:00',
+  ]);
+});
+
+test('a new arrival after tomorrow makes no notice', async () => {
+  const { addBooking, assignTask, readNewSubjects } = await createNoticeFixture();
+  await assignTask(TODAY);
+  await readNewSubjects();
+  await addBooking('2027-07-17', '2027-07-20');
+  assert.deepEqual(await readNewSubjects(), []);
+});
+
+test('a postponed arrival makes no notice', async () => {
+  const { owner, addBooking, assignTask, readNewSubjects } = await createNoticeFixture();
+  const booking = await addBooking('2027-07-15', '2027-07-20');
+  await assignTask(TODAY);
+  await readNewSubjects();
+  await owner.patch(`/bookings/${booking.id}`, { checkIn: '2027-07-16' });
+  assert.deepEqual(await readNewSubjects(), []);
 });
 
 test('a series of changes makes one notice', async () => {

@@ -15,13 +15,16 @@ const TYPE_LABELS = {
 const CHANGE_TEXTS = {
   assigned: defineText('New: {{type}} at {{assignment}}'),
   moved: defineText('Moved: {{type}} at {{assignment}} (was {{previous}})'),
+  earlierArrival: defineText('Guests now arrive {{arrival}}. {{type}} at {{assignment}}'),
   cancelled: defineText('Cancelled: {{type}} at {{assignment}}'),
   unassigned: defineText('No longer yours: {{type}} at {{assignment}}'),
 };
 
 // The date is always spelled out, because the notice may be read on the next day.
-const formatDueAt = ({ dueAt, apartment }, language) =>
-  formatInLanguage(moment.tz(dueAt, apartment.timeZone), 'ddd D MMM HH:mm', language);
+const formatInstant = (instant, apartment, language) =>
+  formatInLanguage(moment.tz(instant, apartment.timeZone), 'ddd D MMM HH:mm', language);
+
+const formatDueAt = ({ dueAt, apartment }, language) => formatInstant(dueAt, apartment, language);
 
 const formatAssignment = (assignment, language) =>
   `${assignment.apartment.name}, ${formatDueAt(assignment, language)}`;
@@ -33,6 +36,7 @@ function formatChange({ kind, type, previous, current }, language) {
     type: t(TYPE_LABELS[type]),
     assignment: formatAssignment(current ?? previous, language),
     previous: previous && formatPrevious(previous, language),
+    arrival: current?.nextArrivalAt && formatInstant(current.nextArrivalAt, current.apartment, language),
   });
 }
 

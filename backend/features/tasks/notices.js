@@ -4,7 +4,6 @@ import { tasks } from '#domain/records/tasks.js';
 import { workspaces } from '#domain/records/workspaces.js';
 import { ascending } from '#domain/rules/order.js';
 import { getDateInZone, daysBetween } from '#domain/rules/stays.js';
-import { getDueDate } from '#domain/rules/tasks.js';
 import { notifyMember } from '../alerts/index.js';
 import { formatTaskNotice } from './notice-text.js';
 
@@ -17,24 +16,34 @@ const NOTICE_HORIZON_MS = 50 * 3_600_000;
 /** Where and when `memberId` is expected for `task`, or null when it is cancelled or not theirs. */
 const getAssignment = (task, memberId) =>
   task?.assigneeId === memberId && task.status !== 'cancelled'
-    ? { apartmentId: task.apartmentId, dueAt: task.dueAt }
+    ? { apartmentId: task.apartmentId, dueAt: task.dueAt, nextArrivalAt: task.nextArrivalAt }
     : null;
 
 const isSameAssignment = (a, b) => a?.apartmentId === b?.apartmentId && a?.dueAt === b?.dueAt;
 
+/** Whether a change of assignment concerns a time for which `isSoon(instant, assignment)` holds. */
+function needsNotice(previous, current, isSoon) {
+  if (!isSameAssignment(previous, current)) {
+    return [previous, current].some((assignment) => assignment && isSoon(assignment.dueAt, assignment));
+  }
+  if (!current?.nextArrivalAt) return false;
+  // A last-minute booking does not move the task, but it brings the deadline forward.
+  const isEarlier = !previous.nextArrivalAt || current.nextArrivalAt < previous.nextArrivalAt;
+  return isEarlier && isSoon(current.nextArrivalAt, current);
+}
+
 /** Stores the assignment that each affected member last knew. The job compares it with the task's final state. */
 export function queueTaskNotices(tx, { before, after }) {
-  const isNear = (assignment) =>
-    assignment && Math.abs(Date.parse(assignment.dueAt) - tx.now) < NOTICE_HORIZON_MS;
+  const isNear = (instant) => Math.abs(Date.parse(instant) - tx.now) < NOTICE_HORIZON_MS;
   for (const memberId of new Set([before?.assigneeId, after?.assigneeId])) {
     if (!after || !memberId || memberId === tx.memberId) continue;
     const previous = getAssignment(before, memberId);
     const current = getAssignment(after, memberId);
-    if (isSameAssignment(previous, current) || ![previous, current].some(isNear)) continue;
+    if (!needsNotice(previous, current, isNear)) continue;
     tx.query(
-      `insert into task_notices (member_id, task_id, apartment_id, due_at) values ($1, $2, $3, $4)
-       on conflict do nothing`,
-      [memberId, after.id, previous?.apartmentId, previous?.dueAt],
+      `insert into task_notices (member_id, task_id, apartment_id, due_at, next_arrival_at)
+       values ($1, $2, $3, $4, $5) on conflict do nothing`,
+      [memberId, after.id, previous?.apartmentId, previous?.dueAt, previous?.nextArrivalAt],
     );
     const at = new Date(+tx.now + NOTICE_DELAY_MS);
     tx.enqueue('send_task_notice', { memberId }, { at, key: `task notice ${memberId}` });
@@ -42,9 +51,17 @@ export function queueTaskNotices(tx, { before, after }) {
 }
 
 function getChangeKind(task, previous, current) {
+  if (isSameAssignment(previous, current)) return 'earlierArrival';
   if (current) return previous ? 'moved' : 'assigned';
   return task.status === 'cancelled' ? 'cancelled' : 'unassigned';
 }
+
+const readAssignment = (row) =>
+  row.due_at && {
+    apartmentId: row.apartment_id,
+    dueAt: row.due_at.toISOString(),
+    nextArrivalAt: row.next_arrival_at?.toISOString(),
+  };
 
 /** Removes a member's pending rows, and returns the net changes that affect today or tomorrow. */
 async function claimChanges(tx, memberId) {
@@ -54,24 +71,18 @@ async function claimChanges(tx, memberId) {
     tx.select(apartments),
   ]);
 
-  function describeAssignment(assignment) {
-    if (!assignment) return null;
-    const apartment = apartmentList.find(({ id }) => id === assignment.apartmentId);
-    const dayOffset = daysBetween(
-      getDateInZone(apartment.timeZone, tx.now),
-      getDueDate(assignment, apartment),
+  const addApartment = (assignment) =>
+    assignment && { ...assignment, apartment: apartmentList.find(({ id }) => id === assignment.apartmentId) };
+  const isTodayOrTomorrow = (instant, { apartment: { timeZone } }) =>
+    [0, 1].includes(
+      daysBetween(getDateInZone(timeZone, tx.now), getDateInZone(timeZone, Date.parse(instant))),
     );
-    return { ...assignment, apartment, dayOffset };
-  }
 
   return taskList.sort(ascending('dueAt')).flatMap((task) => {
     const row = rows.find(({ task_id }) => task_id === task.id);
-    const previous = describeAssignment(
-      row.due_at && { apartmentId: row.apartment_id, dueAt: row.due_at.toISOString() },
-    );
-    const current = describeAssignment(getAssignment(task, memberId));
-    const isSoon = [previous, current].some((assignment) => [0, 1].includes(assignment?.dayOffset));
-    if (!isSoon || isSameAssignment(previous, current)) return [];
+    const previous = addApartment(readAssignment(row));
+    const current = addApartment(getAssignment(task, memberId));
+    if (!needsNotice(previous, current, isTodayOrTomorrow)) return [];
     return { kind: getChangeKind(task, previous, current), type: task.type, previous, current };
   });
 }
