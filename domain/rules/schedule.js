@@ -46,6 +46,7 @@ function isNewTo(template, { booking, apartment, connectedAt }) {
 export const appliesTo = (template, stay) =>
   isAutomatic(template) &&
   isActiveStay(stay.booking) &&
+  (stay.booking.status !== 'checked_out' || template.trigger === 'after_checkout') &&
   (template.apartmentIds.length === 0 || template.apartmentIds.includes(stay.booking.apartmentId)) &&
   (template.trigger !== 'booking_confirmed' || isNewTo(template, stay));
 

@@ -143,6 +143,14 @@ test('cancelling removes the queued messages, and a reinstated stay gets back al
   assert.deepEqual(await plan('status'), ['queued', 'queued']);
 });
 
+test('a guest who is marked as checked out keeps only the messages that follow check-out', async () => {
+  const { owner, editBooking, plan } = await february();
+  await addTemplate(owner, { name: 'Reminder', trigger: 'before_checkout', offsetHours: -17 });
+  await addTemplate(owner, { name: 'Thanks', trigger: 'after_checkout', offsetHours: 3 });
+  await editBooking({ status: 'checked_out' });
+  assert.deepEqual(await plan('templateName'), ['Thanks']);
+});
+
 test('an empty placeholder is noted on the queued message until it is filled in', async () => {
   const { owner, editApartment, plan } = await february();
   await addTemplate(owner, { bodies: { en: 'Wifi:{wifi}' } });
