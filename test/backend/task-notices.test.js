@@ -48,6 +48,12 @@ test('a provider is emailed about a job assigned for tomorrow', async () => {
   assert.deepEqual(await readNewSubjects(), ['New: Cleaning at Harbour Loft, Fri 16 Jul 11:00']);
 });
 
+test('a provider is emailed about an overdue job that is assigned to them', async () => {
+  const { assignTask, readNewSubjects } = await createNoticeFixture();
+  await assignTask('2027-07-12T10:00:00Z');
+  assert.deepEqual(await readNewSubjects(), ['New: Cleaning at Harbour Loft, Mon 12 Jul 11:00']);
+});
+
 test('a job after tomorrow in the apartment’s time zone makes no notice', async () => {
   const { assignTask, readNewSubjects } = await createNoticeFixture();
   await assignTask('2027-07-16T23:30:00Z');

@@ -10,7 +10,7 @@ import { formatTaskNotice } from './notice-text.js';
 /** A notice is debounced by this delay, so that a series of changes makes one notice. */
 export const NOTICE_DELAY_MS = 30_000;
 
-// Today and tomorrow, in any time zone, lie within this distance of now.
+// Tomorrow, in any time zone, ends within this time from now.
 const NOTICE_HORIZON_MS = 50 * 3_600_000;
 
 /** Where and when `memberId` is expected for `task`, or null when it is cancelled or not theirs. */
@@ -34,7 +34,7 @@ function needsNotice(previous, current, isSoon) {
 
 /** Stores the assignment that each affected member last knew. The job compares it with the task's final state. */
 export function queueTaskNotices(tx, { before, after }) {
-  const isNear = (instant) => Math.abs(Date.parse(instant) - tx.now) < NOTICE_HORIZON_MS;
+  const isNear = (instant) => Date.parse(instant) - tx.now < NOTICE_HORIZON_MS;
   for (const memberId of new Set([before?.assigneeId, after?.assigneeId])) {
     if (!after || !memberId || memberId === tx.memberId) continue;
     const previous = getAssignment(before, memberId);
@@ -73,16 +73,15 @@ async function claimChanges(tx, memberId) {
 
   const addApartment = (assignment) =>
     assignment && { ...assignment, apartment: apartmentList.find(({ id }) => id === assignment.apartmentId) };
-  const isTodayOrTomorrow = (instant, { apartment: { timeZone } }) =>
-    [0, 1].includes(
-      daysBetween(getDateInZone(timeZone, tx.now), getDateInZone(timeZone, Date.parse(instant))),
-    );
+  // An overdue task is on today's schedule, so past days count too.
+  const isByTomorrow = (instant, { apartment: { timeZone } }) =>
+    daysBetween(getDateInZone(timeZone, tx.now), getDateInZone(timeZone, Date.parse(instant))) <= 1;
 
   return taskList.sort(ascending('dueAt')).flatMap((task) => {
     const row = rows.find(({ task_id }) => task_id === task.id);
     const previous = addApartment(readAssignment(row));
     const current = addApartment(getAssignment(task, memberId));
-    if (!needsNotice(previous, current, isTodayOrTomorrow)) return [];
+    if (!needsNotice(previous, current, isByTomorrow)) return [];
     return { kind: getChangeKind(task, previous, current), type: task.type, previous, current };
   });
 }
