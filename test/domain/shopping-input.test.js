@@ -11,7 +11,7 @@ import {
 import { getCompletions } from '#domain/rules/supplies/completions.js';
 import { parseShoppingList } from '#domain/rules/supplies/parse-list.js';
 
-const read = (text) =>
+const parseItems = (text) =>
   parseShoppingList(text).items?.map(({ quantity, unit, name }) =>
     [quantity, unit, name].filter(Boolean).join('|'),
   );
@@ -32,17 +32,17 @@ test('an amount is understood before or after the name', () => {
     '6;sponges',
     'sponges, 6',
   ];
-  for (const typed of spellings) assert.deepEqual(read(typed), ['6|sponges'], typed);
+  for (const typed of spellings) assert.deepEqual(parseItems(typed), ['6|sponges'], typed);
   for (const typed of ['2 rolls bin bags', '2 rolls of bin bags', 'bin bags 2 rolls', 'bin bags\t2\trolls']) {
-    assert.deepEqual(read(typed), ['2|rolls|bin bags'], typed);
+    assert.deepEqual(parseItems(typed), ['2|rolls|bin bags'], typed);
   }
-  assert.deepEqual(read('3 rollos de papel higiénico'), ['3|rollos|papel higiénico']);
-  assert.deepEqual(read('2 bolsas de basura'), ['2|bolsas de basura']);
-  assert.deepEqual(read('4 60W bulbs'), ['4|60W bulbs']);
+  assert.deepEqual(parseItems('3 rollos de papel higiénico'), ['3|rollos|papel higiénico']);
+  assert.deepEqual(parseItems('2 bolsas de basura'), ['2|bolsas de basura']);
+  assert.deepEqual(parseItems('4 60W bulbs'), ['4|60W bulbs']);
 });
 
 test('a dictated number is a quantity before a known supply or unit', () => {
-  assert.deepEqual(read('Six sponges, duas esponjas, two rolls of tape, three bean salad'), [
+  assert.deepEqual(parseItems('Six sponges, duas esponjas, two rolls of tape, three bean salad'), [
     '6|sponges',
     '2|esponjas',
     '2|rolls|tape',
@@ -64,28 +64,33 @@ test('a number that is part of the name stays there', () => {
     'Kleenex',
     'filtros nº4',
   ]) {
-    assert.deepEqual(read(name), [`1|${name}`]);
+    assert.deepEqual(parseItems(name), [`1|${name}`]);
   }
 });
 
 test('a pasted list loses its headings, bullets, numbering and empty lines', () => {
   const pasted = '\ufeffKitchen:\n- 6 sponges\r\n\r\n• bleach\r\n3. 7up x2\n- [ ] milk, 2 jars jam\n';
-  assert.deepEqual(read(pasted), ['6|sponges', '1|bleach', '2|7up', '1|milk', '2|jars|jam']);
+  assert.deepEqual(parseItems(pasted), ['6|sponges', '1|bleach', '2|7up', '1|milk', '2|jars|jam']);
 });
 
 test('a pasted table loses its column headings and its total', () => {
   const expected = ['6|sponges', '2|rolls|bin bags'];
-  assert.deepEqual(read('Item\tQty\tUnit\nsponges\t6\nbin bags\t2\trolls\nTotal\t8'), expected);
-  assert.deepEqual(read('| Artikel | Menge |\n|---|--:|\n| sponges | 6 |\n| bin bags | 2 rolls |'), expected);
+  assert.deepEqual(parseItems('Item\tQty\tUnit\nsponges\t6\nbin bags\t2\trolls\nTotal\t8'), expected);
+  assert.deepEqual(
+    parseItems('| Artikel | Menge |\n|---|--:|\n| sponges | 6 |\n| bin bags | 2 rolls |'),
+    expected,
+  );
 });
 
 test('a pasted table loses its title rows', () => {
-  assert.deepEqual(read('Harbour Loft, week 12\t\t\nJanuary 2027\t\t\nItem\tQty\nsponges\t6'), ['6|sponges']);
-  assert.deepEqual(read('Shopping list for Monday\t\nsponges\t6'), ['6|sponges']);
+  assert.deepEqual(parseItems('Harbour Loft, week 12\t\t\nJanuary 2027\t\t\nItem\tQty\nsponges\t6'), [
+    '6|sponges',
+  ]);
+  assert.deepEqual(parseItems('Shopping list for Monday\t\nsponges\t6'), ['6|sponges']);
 });
 
 test('items above a pasted table are kept', () => {
-  assert.deepEqual(read('bleach\n2 door stops\nItem\tQty\nsponges\t6'), [
+  assert.deepEqual(parseItems('bleach\n2 door stops\nItem\tQty\nsponges\t6'), [
     '1|bleach',
     '2|door stops',
     '6|sponges',
@@ -93,16 +98,16 @@ test('items above a pasted table are kept', () => {
 });
 
 test('a unit after an empty quantity cell stays with its item', () => {
-  assert.deepEqual(read('bin bags\t\trolls'), ['1|rolls|bin bags']);
+  assert.deepEqual(parseItems('bin bags\t\trolls'), ['1|rolls|bin bags']);
 });
 
 test('lines that are already ticked are not added', () => {
-  assert.deepEqual(read('- [x] milk\n☑ jam\n- [ ] bleach'), ['1|bleach']);
+  assert.deepEqual(parseItems('- [x] milk\n☑ jam\n- [ ] bleach'), ['1|bleach']);
 });
 
 test('messages copied from a chat lose their time, sender and emphasis', () => {
   const pasted = '[09/01, 10:12] Inês: 6 sponges\n[1/9/27, 10:13:05 AM] Inês: *bleach* x2\n**milk**';
-  assert.deepEqual(read(pasted), ['6|sponges', '2|bleach', '1|milk']);
+  assert.deepEqual(parseItems(pasted), ['6|sponges', '2|bleach', '1|milk']);
 });
 
 test('a negative, fractional or absurd quantity, or no name, is named with its line', () => {

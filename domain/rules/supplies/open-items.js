@@ -20,8 +20,11 @@ export function linkToStock(ledger, item) {
   };
 }
 
+// "12 toilet paper" may mean rolls or packs, so it is not added to a quantity that has a unit.
+const hasAmbiguousUnit = (item, other) => !item.unit && item.quantity > 1 && Boolean(other.unit);
+
 const canMerge = (a, b) =>
-  isSameSupply(a, b) ||
+  (isSameSupply(a, b) && !hasAmbiguousUnit(a, b) && !hasAmbiguousUnit(b, a)) ||
   (a.suggested && b.suggested && Boolean(a.stockItemId) && a.stockItemId === b.stockItemId);
 
 /**

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { canStartTask, getDueDate, isTaskOpen } from '#domain/rules/tasks.js';
 import Missing from '@/components/navigation/Missing';
 import SharedNotes from '@/components/notes/SharedNotes';
@@ -17,12 +17,27 @@ import { useCanWorkOn, useTaskWrites } from '@/components/task-detail/useTaskWri
 import CancelTaskButton from '@/components/tasks/CancelTaskButton';
 import { getTaskTypeLabel } from '@/components/tasks/labels';
 import TaskFollowUp from '@/components/tasks/TaskFollowUp';
-import { Button, Card, Header, IconButton, Notice, Screen, Section, Text } from '@/components/ui';
+import { Button, Card, Deferred, Header, IconButton, Notice, Screen, Section, Text } from '@/components/ui';
 import { useBack, useOpen } from '@/hooks/useOpen';
 import { useRights } from '@/hooks/useRecords';
 import { useTask } from '@/hooks/useTask';
 import { t } from '@/locales';
 import { dotted, formatDate } from '@/locales/format';
+
+function WorkSections({ task }) {
+  return (
+    <>
+      {task.checklistItems.length > 0 && (
+        <Section title={t('Checklist')}>
+          <Card>
+            <TaskChecklist task={task} />
+          </Card>
+        </Section>
+      )}
+      <TaskPhotos task={task} />
+    </>
+  );
+}
 
 function TaskSections({ task, apartment }) {
   const rights = useRights();
@@ -30,8 +45,6 @@ function TaskSections({ task, apartment }) {
   const { finishTask } = useTaskWrites(task);
   // Fixed on mount, so that the first tick does not move the checklist.
   const [showsAccessFirst] = useState(!rights.host && task.status === 'todo');
-  // The sections below the first viewport mount after the first paint.
-  const showsAllSections = useDeferredValue(true, false);
   return (
     <>
       {Boolean(task.instructions) && (
@@ -46,27 +59,18 @@ function TaskSections({ task, apartment }) {
       {getNoteGroups(task).map(({ bookingId, title }) => (
         <SharedNotes key={bookingId} bookingIds={[bookingId]} title={title} />
       ))}
-      {showsAccessFirst && <TaskAccess apartment={apartment} />}
-      {task.checklistItems.length > 0 && (
-        <Section title={t('Checklist')}>
-          <Card>
-            <TaskChecklist task={task} />
-          </Card>
-        </Section>
-      )}
-      <TaskPhotos task={task} />
-      {showsAllSections && (
-        <>
-          <TaskComment task={task} />
-          <TaskSupplies apartment={apartment} />
-          {rights.stays && <TaskStays task={task} />}
-          {!showsAccessFirst && <TaskAccess apartment={apartment} />}
-          {canWork && canStartTask(task) && (
-            <Button variant="secondary" icon="checkmark" label={t('Mark done')} onPress={finishTask} />
-          )}
-          {rights.host && isTaskOpen(task) && <CancelTaskButton task={task} />}
-        </>
-      )}
+      {showsAccessFirst ? <TaskAccess apartment={apartment} /> : <WorkSections task={task} />}
+      <Deferred>
+        {showsAccessFirst && <WorkSections task={task} />}
+        <TaskComment task={task} />
+        <TaskSupplies apartment={apartment} />
+        {rights.stays && <TaskStays task={task} />}
+        {!showsAccessFirst && <TaskAccess apartment={apartment} />}
+        {canWork && canStartTask(task) && (
+          <Button variant="secondary" icon="checkmark" label={t('Mark done')} onPress={finishTask} />
+        )}
+        {rights.host && isTaskOpen(task) && <CancelTaskButton task={task} />}
+      </Deferred>
     </>
   );
 }

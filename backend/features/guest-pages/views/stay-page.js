@@ -45,8 +45,9 @@ function renderAddressCard({ address, addressNotes }, { mapsLink, words }) {
 export function renderStayPage(page) {
   const { words } = page;
   const listing = getGuestListing(page, page.language);
+  const firstName = PLACEHOLDERS.guest_first_name.value(page);
   return renderHomePage(page, listing, words.yourStay, [
-    renderHeading(words.welcome(PLACEHOLDERS.guest_first_name.value(page)), listing.title),
+    renderHeading(firstName ? words.welcome(firstName) : words.yourStay, listing.title),
     renderDates(page),
     renderCodesCard(page),
     renderAddressCard(listing, page),

@@ -1,8 +1,7 @@
-import { useDeferredValue } from 'react';
 import { listAmenities } from '#domain/rules/amenities.js';
 import CopyRow from '@/components/forms/CopyRow';
 import PhotoSection from '@/components/photos/PhotoSection';
-import { Card, Icon, RowGroup, Stack, Text } from '@/components/ui';
+import { Card, Deferred, Icon, RowGroup, Stack, Text } from '@/components/ui';
 import { useRights } from '@/hooks/useRecords';
 import { useWide } from '@/hooks/useWide';
 import { t } from '@/locales';
@@ -65,8 +64,6 @@ function ListingDetails({ apartment }) {
 
 export default function ListingPanel({ apartment }) {
   const { host } = useRights();
-  // The details are below the first viewport, so they mount after the first paint.
-  const showsDetails = useDeferredValue(true, false);
   return (
     <>
       {host && <ListingChecklist apartment={apartment} />}
@@ -76,7 +73,9 @@ export default function ListingPanel({ apartment }) {
         title={t('About')}
         prompt={{ title: t('Describe the apartment'), detail: t('In as many languages as you like') }}
       />
-      {showsDetails && <ListingDetails apartment={apartment} />}
+      <Deferred>
+        <ListingDetails apartment={apartment} />
+      </Deferred>
     </>
   );
 }

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { BUY_PART_FIELDS } from '#domain/records/shopping-items.js';
-import { formatAmount } from '@/components/stock/labels';
+import { formatAmount, getSupplyName } from '@/components/stock/labels';
 import { Button, Card, Field, Stack, Text } from '@/components/ui';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useShopping } from '@/hooks/useSupplies';
 import { t } from '@/locales';
+import { dotted } from '@/locales/format';
 
 /** For when the shop had fewer than the list asks for, or only a bigger pack. */
 export default function BuyPart({ item, onDone }) {
@@ -18,11 +19,11 @@ export default function BuyPart({ item, onDone }) {
     if (fault) return setError(t(fault.issues[0].message));
     shopping.buyPart(item, count);
     const rest = item.quantity - count;
-    toast(
+    const summary =
       rest > 0
         ? t('Bought {{count}} · {{rest}} still to buy', { count, rest })
-        : t('Bought {{count}}', { count }),
-    );
+        : t('Bought {{count}}', { count });
+    toast(dotted(getSupplyName(item), summary));
     onDone();
   }
 

@@ -1,6 +1,6 @@
 import AddressCard from '@/components/apartments/AddressCard';
 import SecretRow from '@/components/apartments/SecretRow';
-import { Card, Row, RowGroup, Section, Text } from '@/components/ui';
+import { Card, Deferred, Row, RowGroup, Section, Text } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
 import { useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
@@ -33,7 +33,7 @@ export default function TaskAccess({ apartment }) {
           </Text>
         </Card>
       )}
-      {!host && <CallHostRows />}
+      <Deferred>{!host && <CallHostRows />}</Deferred>
     </Section>
   );
 }
