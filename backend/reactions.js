@@ -22,6 +22,7 @@ import { indexGuestName, indexMessage, indexSenderName } from './features/search
 import {
   planTasksOnApartment,
   planTasksOnBooking,
+  queueIssueAlert,
   queueTaskNotices,
   refreshOnTask,
   releaseTasksOnMember,
@@ -47,7 +48,7 @@ export const REACTIONS = {
     hideStayLinks,
   ],
   photos: [updateTaskPhotoPaths],
-  tasks: [queueTaskNotices, refreshOnTask],
+  tasks: [queueTaskNotices, queueIssueAlert, refreshOnTask],
   templates: [planOnTemplate],
   workspaces: [planOnWorkspace, followAlertSettings],
 };

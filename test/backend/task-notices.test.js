@@ -154,3 +154,29 @@ test('a notice and its date are in the provider’s language', async () => {
   await assignTask(TOMORROW);
   assert.deepEqual(await readNewSubjects(), ['Novo: Limpeza em Harbour Loft, sex 16 jul 11:00']);
 });
+
+/** A provider reports an issue and then finishes the task. Returns the mail that the owner got meanwhile. */
+async function reportIssue(workspaceSettings) {
+  const { owner, provider, assignTask } = await createNoticeFixture({ displayName: 'Ana' });
+  await owner.patch(`/workspaces/${owner.workspaceId}`, workspaceSettings);
+  const { id } = await assignTask(NEXT_WEEK);
+  const { serverMail } = server.standIns.mail;
+  const sentCount = serverMail.length;
+  await provider.patch(`/tasks/${id}`, { status: 'issue', issueText: 'K-4821 does not open the door' });
+  await provider.patch(`/tasks/${id}`, { status: 'done' });
+  await server.settle();
+  return serverMail.slice(sentCount).filter(({ to }) => to === owner.email);
+}
+
+test('a reported issue alerts the owner once, without its text', async () => {
+  const alerts = await reportIssue({ alertsOn: true });
+  assert.deepEqual(
+    alerts.map(({ subject }) => subject),
+    ['Ana reported an issue (Harbour Loft)'],
+  );
+  assert.doesNotMatch(JSON.stringify(alerts), /K-4821/);
+});
+
+test('a reported issue alerts nobody while alerts are off', async () => {
+  assert.deepEqual(await reportIssue({ alertsOn: false }), []);
+});

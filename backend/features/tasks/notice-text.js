@@ -60,7 +60,7 @@ export function formatTaskNotice(changes, { workspace, url, language }) {
           : t('{{count}} changes to your jobs at {{workspaceName}}', { count: lines.length, workspaceName }),
       body: [
         t('Your schedule at {{workspaceName}} has changed.', { workspaceName }),
-        lines.join('\n'),
+        ...lines,
         t('You can choose how you hear about changes in Settings.'),
       ].join('\n\n'),
       action: { label: t('Open your schedule'), url },

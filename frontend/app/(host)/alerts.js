@@ -28,7 +28,7 @@ export default function AlertsScreen() {
           icon="notifications-outline"
           tone="blue"
           label={t('Send alerts')}
-          hint={t('When a guest is left waiting, or an automatic message fails')}
+          hint={t('When a guest is left waiting, an automatic message fails or an issue is reported')}
           value={settings.alertsOn}
           onChange={(alertsOn) => save({ alertsOn })}
         />
