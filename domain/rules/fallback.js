@@ -20,10 +20,6 @@ export const reachOf = ({ workspace, booking, conversation }) => ({
   smsOptedOut: conversation?.smsOptedOut ?? false,
 });
 
-/** The channels for free text, in order of preference: the conversation's last one comes first. */
-export const listReplyChannels = (conversation) =>
-  conversation?.lastMessage ? [conversation.lastMessage.channel, ...CHANNELS] : CHANNELS;
-
 const CONTACT_OBSTACLES = {
   platform: (reach) => !reach.onPlatform && 'no_platform',
   // A guest who writes under a username can be answered without a number.

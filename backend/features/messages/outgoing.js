@@ -39,7 +39,7 @@ export async function dispatch(tx, message, thread) {
   return saveProgress(tx, message, { attempts });
 }
 
-async function conversationFor(tx, { bookingId, conversationId }) {
+async function resolveConversation(tx, { bookingId, conversationId }) {
   if (!bookingId && !conversationId)
     throw invalid({ bookingId: defineText('Choose the guest to write to.') });
   if (!bookingId) return tx.get(conversations, conversationId);
@@ -47,7 +47,7 @@ async function conversationFor(tx, { bookingId, conversationId }) {
   return tx.asSystem(() => conversationOfStay(tx, bookingId));
 }
 
-function freeText({ channel, body, subject, hostBody, language, content }, { booking }) {
+function getFreeTextFields({ channel, body, subject, hostBody, language, content }, { booking }) {
   if (!body && !content) throw invalid({ body: defineText('Write the message first.') });
   if (!channel) throw invalid({ channel: defineText('Choose a channel.') });
   return {
@@ -61,7 +61,7 @@ function freeText({ channel, body, subject, hostBody, language, content }, { boo
 }
 
 /** A `channel` is tried ahead of the template's own, and a `body` is the host's edit of its text. */
-async function fromTemplate(tx, { templateId, channel, body, language }, thread) {
+async function getTemplateFields(tx, { templateId, channel, body, language }, thread) {
   await tx.require('host');
   const template = await tx.find(templates, templateId);
   if (!template) throw invalid({ templateId: defineText('This template no longer exists.') });
@@ -85,9 +85,9 @@ async function fromTemplate(tx, { templateId, channel, body, language }, thread)
 /** A member writes to a guest. */
 export async function queueMessage(tx, request) {
   await tx.require('messages');
-  const conversation = await conversationFor(tx, request);
+  const conversation = await resolveConversation(tx, request);
   const thread = await tx.asSystem(() => loadThread(tx, conversation.id));
-  const content = request.templateId ? await fromTemplate(tx, request, thread) : freeText(request, thread);
+  const content = request.templateId ? await getTemplateFields(tx, request, thread) : getFreeTextFields(request, thread);
   const message = await tx.create(messages, {
     ...content,
     id: request.id,

@@ -6,7 +6,6 @@ import { isPlanned } from '#domain/rules/schedule.js';
 import { getGuestName } from '@/components/bookings/words';
 import Missing from '@/components/navigation/Missing';
 import { formatPlannedStatus } from '@/components/scheduling/labels';
-import PlannedWarnings from '@/components/scheduling/PlannedWarnings';
 import { useExpectedDelivery } from '@/components/scheduling/useExpectedDelivery';
 import { usePlannedActions } from '@/components/scheduling/usePlannedActions';
 import StuckWrite from '@/components/sync/StuckWrite';
@@ -74,7 +73,7 @@ function PlannedMessage({ navigation, message, stay, readOnlyReason }) {
           />
         )}
       </RowGroup>
-      {!readOnlyReason && <PlannedWarnings warnings={warnings} />}
+      {!readOnlyReason && warnings.map(({ text, action }) => (<Notice key={text} tone="amber" action={action}>{text}</Notice>))}
       <Field
         multiline
         label={t('What the guest gets')}

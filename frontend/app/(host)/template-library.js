@@ -31,10 +31,13 @@ export default function TemplateLibraryScreen() {
   const back = useBack();
   const [language, setLanguage] = useState(currentLanguage);
 
+  // The member's own language is first, so that its selected chip is in view.
+  const languages = [...new Set([currentLanguage(), ...PHRASE_LANGUAGES])];
+
   const header = (
     <Header title={t('Library')} subtitle={t('Nothing is sent until you add it')} onBack={back}>
       <ChipRow>
-        {PHRASE_LANGUAGES.map((code) => (
+        {languages.map((code) => (
           <Chip
             key={code}
             label={nativeLanguageName(code)}

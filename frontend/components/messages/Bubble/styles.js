@@ -9,7 +9,7 @@ export default StyleSheet.create({
   found: { boxShadow: `0 0 0 2px ${TONES.amber.ink}` },
   link: { textDecorationLine: 'underline' },
   ruled: { marginTop: SPACE.xxs, paddingTop: 6, borderTopWidth: 1, borderTopColor: COLORS.lineStrong },
-  actions: { marginTop: -SPACE.xs },
+  actions: { marginTop: -SPACE.xs, marginLeft: -SPACE.xs },
   inlineActions: { marginVertical: -SPACE.sm, marginLeft: -SPACE.xs },
   shrinks: { flexShrink: 1 },
   kind: { paddingVertical: SPACE.xs },

@@ -2,7 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { isApproved } from '#domain/rules/approvals.js';
 import { MAX_CAPTION_LENGTH } from '#domain/rules/attachments.js';
 import { withNumbersIntact } from '#domain/rules/direction.js';
-import { chooseChannel, listReplyChannels, obstacleOn } from '#domain/rules/fallback.js';
+import { chooseChannel,  obstacleOn } from '#domain/rules/fallback.js';
 import { renderTemplate } from '#domain/rules/placeholders.js';
 import { useNow, useWrites } from '@/contexts/WorkspaceContext';
 import { useHostName } from '@/hooks/useHostName';
@@ -10,6 +10,7 @@ import { useMayDiscard } from '@/hooks/useLeaveGuard';
 import { useReach } from '@/hooks/useReach';
 import { useMe, useRecord, useRecords } from '@/hooks/useRecords';
 import { draftKept } from '@/store/drafts';
+import { useReplyChannels } from '../useReplyChannels';
 import { useDraftFiles } from './useDraftFiles';
 import { useReplies } from './useReplies';
 
@@ -26,6 +27,7 @@ export function useComposer(thread) {
   const me = useMe();
   const now = useNow();
   const reach = useReach(thread);
+  const replyChannels = useReplyChannels(id);
   const hostName = useHostName();
   const draft = useSelector((state) => state.drafts.byId[id] ?? NO_DRAFT);
   const template = useRecord('templates', draft.templateId);
@@ -48,7 +50,7 @@ export function useComposer(thread) {
   const outgoing = { body: sentBody, approved, content: files.content };
 
   const lastChannel = conversation?.lastMessage?.channel;
-  const candidates = template?.channels ?? listReplyChannels(conversation);
+  const candidates = template?.channels ?? replyChannels;
   const channel =
     draft.channel ??
     chooseChannel(candidates, reach, now, outgoing).channel ??

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import CallMarker from '@/components/calls/CallMarker';
+import ScheduledMessages from '@/components/scheduling/ScheduledMessages';
 import { Appear, Stack, Text } from '@/components/ui';
 import { VIRTUALIZATION_PROPS } from '@/components/ui/List/virtualization';
 import ListCell from '@/components/ui/ListCell';
@@ -11,6 +12,7 @@ import Bubble from '../Bubble';
 import { listTimelineRows } from './rows';
 import styles from './styles';
 import { useScrolling } from './useScrolling';
+import Waiting from './Waiting';
 
 // A row like the others, since the list would push its own footer out of view in a short thread.
 const FOOTER_ROW = { id: 'footer', type: 'footer' };
@@ -38,18 +40,19 @@ function Entry({ row: { id, time, startsDay, message, callLog }, thread, isNew, 
   );
 }
 
-export default function Entries({ messages, thread, foundAt, footer, ...rest }) {
+export default function Entries({ messages, thread, foundAt, ...rest }) {
   const callLogs = useRecordsBy('callLogs', 'bookingId', thread.id);
   const rows = [...listTimelineRows(messages, callLogs), FOOTER_ROW];
   const lastId = messages.at(-1)?.id;
   const [initialLastId] = useState(lastId);
   const [foundIndex] = useState(() => rows.findIndex(({ message, time }) => message && time === foundAt));
-  const scrollingProps = useScrolling(messages, foundIndex);
+  const { scrollingProps, revealAfterResize } = useScrolling(messages, foundIndex);
 
   const renderRow = ({ item: row }) =>
-    row === FOOTER_ROW ? (
-      footer
-    ) : (
+    row === FOOTER_ROW ? (<>
+{thread.conversation?.waitingSince && <Waiting conversation={thread.conversation} />}
+<ScheduledMessages thread={thread} onExpand={() => revealAfterResize(rows.length - 1)} />
+</>) : (
       <Entry
         row={row}
         thread={thread}

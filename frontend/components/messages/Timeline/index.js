@@ -6,7 +6,6 @@ import { useTimeline } from '@/hooks/useTimeline';
 import { t } from '@/locales';
 import Entries from './Entries';
 import styles from './styles';
-import Waiting from './Waiting';
 
 function EmptyTimeline({ thread, hasOlder }) {
   return (
@@ -53,16 +52,10 @@ export default function Timeline({ thread, foundAt }) {
   ) : (
     <Button variant="text" label={t('Earlier messages')} busy={isLoading} onPress={loadOlder} />
   );
-  const footer = (
-    <>
-      {thread.conversation?.waitingSince && <Waiting conversation={thread.conversation} />}
-      <ScheduledMessages thread={thread} />
-    </>
-  );
 
   return (
     <Entries
-      {...{ messages, thread, foundAt, footer }}
+      {...{ messages, thread, foundAt }}
       ListHeaderComponent={hasOlder ? header : null}
       onStartReached={loadOlder}
     />

@@ -1,31 +1,44 @@
 import { useEffect, useRef } from 'react';
 
-const FOLLOW_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
-const NEAR_THE_END = 80;
+const STICK_TO_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
+const END_THRESHOLD = 80;
 
-/** The list props that keep the right part of a thread in view. `foundIndex` is a message to open on, or -1. */
+/**
+ * The list's `scrollingProps`, which keep the right part of a thread in view. `foundIndex` is a row to open on, or -1.
+ * `revealAfterResize(index)` scrolls to a row that is about to grow, once it has.
+ */
 export function useScrolling(messages, foundIndex) {
   const list = useRef(null);
-  const atEnd = useRef(foundIndex < 0);
+  const isAtEnd = useRef(foundIndex < 0);
   const height = useRef(0);
+  const indexToReveal = useRef(null);
 
-  // What one has just written comes into view, however far up one had scrolled.
-  const justWritten = messages.findLast(({ version }) => !version)?.id;
+  // A message that the member has just sent comes into view, from any scroll offset.
+  const unsentId = messages.findLast(({ version }) => !version)?.id;
   useEffect(() => {
-    if (justWritten) list.current?.scrollToEnd();
-  }, [justWritten]);
+    if (unsentId) list.current?.scrollToEnd();
+  }, [unsentId]);
 
-  return {
+  const scrollingProps = {
     ref: list,
     initialScrollIndex: foundIndex < 0 ? undefined : foundIndex,
-    maintainVisibleContentPosition: FOLLOW_THE_END,
+    maintainVisibleContentPosition: STICK_TO_END,
     onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-      atEnd.current = contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_THE_END;
+      isAtEnd.current = contentSize.height - contentOffset.y - layoutMeasurement.height < END_THRESHOLD;
     },
-    // A keyboard or a growing composer must not cover the words that are being answered.
+    // A keyboard or a growing composer must not cover the message that is being answered.
     onLayout({ nativeEvent: { layout } }) {
-      if (atEnd.current && layout.height < height.current) list.current?.scrollToEnd({ animated: false });
+      if (isAtEnd.current && layout.height < height.current) list.current?.scrollToEnd({ animated: false });
       height.current = layout.height;
     },
+    onContentSizeChange() {
+      if (indexToReveal.current === null) return;
+      list.current?.scrollToIndex({ index: indexToReveal.current, animated: true });
+      indexToReveal.current = null;
+    },
   };
+  function revealAfterResize(index) {
+    indexToReveal.current = index;
+  }
+  return { scrollingProps, revealAfterResize };
 }

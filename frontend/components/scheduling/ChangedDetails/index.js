@@ -1,6 +1,7 @@
-import { chooseChannel, listReplyChannels } from '#domain/rules/fallback.js';
+import { chooseChannel } from '#domain/rules/fallback.js';
 import { detailsOf, updateFor } from '#domain/rules/stay-details.js';
 import { getChannelName } from '@/components/messages/labels';
+import { useReplyChannels } from '@/components/messages/useReplyChannels';
 import { Button, Card, IconTile, Stack, Text } from '@/components/ui';
 import { useNow, useWrites } from '@/contexts/WorkspaceContext';
 import { useReach } from '@/hooks/useReach';
@@ -11,11 +12,11 @@ import styles from './styles';
 
 /** Says that the guest holds details that have `changed`, and sends them the new ones in one tap. */
 export default function ChangedDetails({ thread, changed }) {
-  const { id, booking, conversation } = thread;
+  const { id, booking } = thread;
   const writes = useWrites();
   const me = useMe();
   const update = updateFor(changed, thread);
-  const candidates = listReplyChannels(conversation);
+  const candidates = useReplyChannels(id);
   const channel = chooseChannel(candidates, useReach(thread), useNow(), update).channel ?? candidates[0];
   const messages = useRecordsBy('messages', 'conversationId', id);
   if (messages.some(({ body, status }) => status === 'queued' && body === update.body)) return null;

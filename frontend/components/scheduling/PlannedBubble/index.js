@@ -8,9 +8,9 @@ import { useIsOffline, useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { dotted } from '@/locales/format';
 import { formatPlannedStatus } from '../labels';
-import PlannedWarnings from '../PlannedWarnings';
 import { useExpectedDelivery } from '../useExpectedDelivery';
 import { usePlannedActions } from '../usePlannedActions';
+import WarningLine from '../WarningLine';
 import styles from './styles';
 
 /** An automatic message that waits for its time, or was skipped. */
@@ -49,10 +49,11 @@ export default function PlannedBubble({ message, thread }) {
           {t('Your change takes effect once you’re connected.')}
         </Text>
       )}
-      {host && <PlannedWarnings warnings={warnings} />}
+      {host && warnings.map(({ text }) => <WarningLine key={text} text={text} />)}
       {host && !message.refusal && (
         <Stack row wrap gap="sm" rowGap="none" style={styles.actions}>
-          <Button variant="text" small label={t('Send now')} onPress={sendNow} />
+          {warnings.map(({ text, action }) => action && <Button key={text} variant="text" small tone="amber" {...action} />)}
+<Button variant="text" small label={t('Send now')} onPress={sendNow} />
           <Button
             variant="text"
             small

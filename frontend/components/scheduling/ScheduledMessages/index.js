@@ -27,7 +27,7 @@ function listCollapsed(planned, now, until) {
 }
 
 /** The end of a thread. It starts collapsed, and more so while the guest waits, to keep their message in view. */
-export default function ScheduledMessages({ thread }) {
+export default function ScheduledMessages({ thread, onExpand }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const { host } = useRights();
   const now = useNow();
@@ -40,18 +40,20 @@ export default function ScheduledMessages({ thread }) {
   // Above a phone's keyboard, one scheduled message would hide the message that is being answered.
   if (isKeyboardOpen) return null;
 
-  const collapsed = listCollapsed(
-    planned,
-    now,
-    thread.conversation?.waitingSince ? now + DUE_SOON_MS : Infinity,
-  );
+  const needsAction = Boolean(thread.conversation?.waitingSince) || changed.length > 0;
+  const collapsed = listCollapsed(planned, now, needsAction ? now + DUE_SOON_MS : Infinity);
   const shown = isExpanded ? planned : collapsed;
   const count = planned.length - collapsed.length;
   const expandLabel =
     collapsed.length > 0 ? t('Show {{count}} more', { count }) : t('{{count}} scheduled', { count });
 
+  function toggleExpanded() {
+    if (!isExpanded) onExpand?.();
+    setIsExpanded(!isExpanded);
+  }
+
   return (
-    <Stack gap="sm" style={styles.foot}>
+ <Stack gap="sm" style={styles.foot}>
       {changed.length > 0 && <ChangedDetails thread={thread} changed={changed} />}
       {shown.length > 0 && (
         <Text variant="tag" tone="muted" align="center" style={styles.heading}>
@@ -69,7 +71,7 @@ export default function ScheduledMessages({ thread }) {
           icon={isExpanded ? 'chevron-up' : 'chevron-down'}
           label={isExpanded ? t('Show fewer') : expandLabel}
           style={styles.fold}
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={toggleExpanded}
         />
       )}
     </Stack>

@@ -1,10 +1,11 @@
 import { getGuestName } from '@/components/bookings/words';
 import { CHANNEL_STYLES } from '@/components/messages/labels';
-import { Avatar, Icon, Row, Stack, Text } from '@/components/ui';
+import { Avatar, Row, Stack, Text } from '@/components/ui';
 import { t } from '@/locales';
 import { dotted, formatDate } from '@/locales/format';
 import { useExpectedDelivery } from '../useExpectedDelivery';
 import { formatSendClock } from '../labels';
+import WarningLine from '../WarningLine';
 
 export default function ScheduledRow({ entry, onPress }) {
   const { message, booking, apartment, day } = entry;
@@ -29,14 +30,7 @@ export default function ScheduledRow({ entry, onPress }) {
       <Text variant="caption" lines={1}>
         {dotted(message.templateName, apartment.name, channelLabel)}
       </Text>
-      {warnings.length > 0 && (
-        <Stack row gap="xs" align="start">
-          <Icon name="warning-outline" tone="amber" size={14} />
-          <Text variant="caption" tone="amber" lines={2} grow>
-            {warnings[0].text}
-          </Text>
-        </Stack>
-      )}
+      {warnings.length > 0 && <WarningLine text={warnings[0].text} lines={2} />}
     </Row>
   );
 }

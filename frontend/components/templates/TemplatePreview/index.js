@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'react-redux';
 import { exampleStay } from '#domain/rules/example-stay.js';
+import { getFirstName } from '#domain/rules/first-name.js';
 import { chooseLanguage } from '#domain/rules/language.js';
 import { renderTemplate } from '#domain/rules/placeholders.js';
 import BookingPicker from '@/components/bookings/BookingPicker';
@@ -44,6 +45,8 @@ export default function TemplatePreview({ form, language, onLanguage }) {
   const getsShownLanguage = ({ booking }) => booking && getBodyLanguage(booking) === language;
   const stay = getsShownLanguage(chosen) ? chosen : stays.find(getsShownLanguage);
 
+  const guestName = stay && getGuestName(stay.booking);
+
   function chooseBooking(id) {
     setChosenId(id);
     onLanguage(getBodyLanguage(selectRecord(store.getState(), 'bookings', id)));
@@ -53,7 +56,8 @@ export default function TemplatePreview({ form, language, onLanguage }) {
     <Section
       title={t('Preview')}
       action={{
-        label: stay ? getGuestName(stay.booking) : t('Choose a guest'),
+        label: guestName ? getFirstName(guestName) : t('Choose a guest'),
+        'aria-label': guestName ?? t('Choose a guest'),
         icon: 'swap-horizontal',
         onPress: () => setPicking(true),
       }}
