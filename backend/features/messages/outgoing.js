@@ -87,7 +87,9 @@ export async function queueMessage(tx, request) {
   await tx.require('messages');
   const conversation = await resolveConversation(tx, request);
   const thread = await tx.asSystem(() => loadThread(tx, conversation.id));
-  const content = request.templateId ? await getTemplateFields(tx, request, thread) : getFreeTextFields(request, thread);
+  const content = request.templateId
+    ? await getTemplateFields(tx, request, thread)
+    : getFreeTextFields(request, thread);
   const message = await tx.create(messages, {
     ...content,
     id: request.id,

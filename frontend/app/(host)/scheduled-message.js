@@ -73,7 +73,12 @@ function PlannedMessage({ navigation, message, stay, readOnlyReason }) {
           />
         )}
       </RowGroup>
-      {!readOnlyReason && warnings.map(({ text, action }) => (<Notice key={text} tone="amber" action={action}>{text}</Notice>))}
+      {!readOnlyReason &&
+        warnings.map(({ text, action }) => (
+          <Notice key={text} tone="amber" action={action}>
+            {text}
+          </Notice>
+        ))}
       <Field
         multiline
         label={t('What the guest gets')}

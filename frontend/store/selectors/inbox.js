@@ -117,7 +117,9 @@ export const selectTimeline = createSelector(
 
 /** The channel on which a person last wrote without a failure, else that of the conversation's last message. */
 export function selectReplyChannel(state, id) {
-  const message = selectTimeline(state, id).findLast(({ automatic, status }) => !automatic && status !== 'failed');
+  const message = selectTimeline(state, id).findLast(
+    ({ automatic, status }) => !automatic && status !== 'failed',
+  );
   return (message ?? selectRecord(state, 'conversations', id)?.lastMessage)?.channel;
 }
 

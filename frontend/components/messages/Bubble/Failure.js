@@ -4,20 +4,20 @@ import { canResolveFailure } from '#domain/rules/message-status.js';
 import { Button, Stack } from '@/components/ui';
 import { useNow, useWrites } from '@/contexts/WorkspaceContext';
 import { useReach } from '@/hooks/useReach';
-import { useMe } from '@/hooks/useRecords';
+import { useMe, useRecord } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { getChannelName } from '../labels';
 import styles from './styles';
 
-/** The ways on from a message that failed or was never confirmed. */
-export default function Failure({ message, thread }) {
+/** The actions for a message that failed or was never confirmed. */
+export default function Failure({ message, booking }) {
   const writes = useWrites();
-  const reach = useReach(thread);
+  const reach = useReach({ booking, conversation: useRecord('conversations', message.conversationId) ?? {} });
   const now = useNow();
   const me = useMe();
   if (!canResolveFailure(message, { memberId: me.id, isHost: isHost(me) })) return null;
 
-  const others = CHANNELS.filter(
+  const otherChannels = CHANNELS.filter(
     (channel) => channel !== message.channel && !obstacleOn(channel, reach, now, message),
   );
 
@@ -39,12 +39,12 @@ export default function Failure({ message, thread }) {
         label={message.status === 'failed' ? t('Retry') : t('Send again')}
         onPress={() => retry()}
       />
-      {others.map((channel) => (
+      {otherChannels.map((channel) => (
         <Button
           key={channel}
           variant="text"
           small
-          label={t('Send by {{channel}}', { channel: getChannelName(channel, thread.booking) })}
+          label={t('Send by {{channel}}', { channel: getChannelName(channel, booking) })}
           onPress={() => retry(channel)}
         />
       ))}

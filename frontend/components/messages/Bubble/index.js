@@ -61,7 +61,7 @@ function Facts({ message, booking }) {
 }
 
 /** One message. `isFound` highlights it as a search result. */
-export default function Bubble({ message, thread, isFound }) {
+export default function Bubble({ message, booking, isFound }) {
   const { id, direction, content, subject, body, hostBody, quoted, errorDetail, upload } = message;
   const { host } = useRights();
   const hasFailed = canRetry(message) || message.refusal || message.held;
@@ -94,12 +94,12 @@ export default function Bubble({ message, thread, isFound }) {
         </View>
       )}
       {Boolean(quoted) && <Folded key={`${id} quoted`} label={t('Quoted text')} text={quoted} />}
-      <Facts message={message} booking={thread.booking} />
-      <Attempts message={message} booking={thread.booking} />
+      <Facts message={message} booking={booking} />
+      <Attempts message={message} booking={booking} />
       {host && Boolean(errorDetail) && (
         <Folded key={id} label={t('What the service said')} text={errorDetail} />
       )}
-      {canRetry(message) && !message.refusal && <Failure message={message} thread={thread} />}
+      {canRetry(message) && !message.refusal && <Failure message={message} booking={booking} />}
       {upload?.refusal ? <UploadRefusal upload={upload} /> : <StuckWrite record={message} />}
     </View>
   );

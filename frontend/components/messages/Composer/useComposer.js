@@ -2,7 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { isApproved } from '#domain/rules/approvals.js';
 import { MAX_CAPTION_LENGTH } from '#domain/rules/attachments.js';
 import { withNumbersIntact } from '#domain/rules/direction.js';
-import { chooseChannel,  obstacleOn } from '#domain/rules/fallback.js';
+import { chooseChannel, obstacleOn } from '#domain/rules/fallback.js';
 import { renderTemplate } from '#domain/rules/placeholders.js';
 import { useNow, useWrites } from '@/contexts/WorkspaceContext';
 import { useHostName } from '@/hooks/useHostName';

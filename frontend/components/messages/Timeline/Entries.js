@@ -26,11 +26,11 @@ function DayHeading({ time }) {
   );
 }
 
-function Entry({ row: { id, time, startsDay, message, callLog }, thread, isNew, isFound }) {
+function Entry({ row: { id, time, startsDay, message, callLog }, booking, isNew, isFound }) {
   const content = callLog ? (
     <CallMarker callLog={callLog} />
   ) : (
-    <Bubble message={message} thread={thread} isFound={isFound} />
+    <Bubble message={message} booking={booking} isFound={isFound} />
   );
   return (
     <Stack gap="sm" style={styles.entry}>
@@ -49,13 +49,15 @@ export default function Entries({ messages, thread, foundAt, ...rest }) {
   const { scrollingProps, revealAfterResize } = useScrolling(messages, foundIndex);
 
   const renderRow = ({ item: row }) =>
-    row === FOOTER_ROW ? (<>
-{thread.conversation?.waitingSince && <Waiting conversation={thread.conversation} />}
-<ScheduledMessages thread={thread} onExpand={() => revealAfterResize(rows.length - 1)} />
-</>) : (
+    row === FOOTER_ROW ? (
+      <>
+        {thread.conversation?.waitingSince && <Waiting conversation={thread.conversation} />}
+        <ScheduledMessages thread={thread} onExpand={() => revealAfterResize(rows.length - 1)} />
+      </>
+    ) : (
       <Entry
         row={row}
-        thread={thread}
+        booking={thread.booking}
         isNew={row.id === lastId && lastId !== initialLastId}
         isFound={row.time === foundAt}
       />

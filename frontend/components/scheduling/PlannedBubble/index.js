@@ -52,8 +52,11 @@ export default function PlannedBubble({ message, thread }) {
       {host && warnings.map(({ text }) => <WarningLine key={text} text={text} />)}
       {host && !message.refusal && (
         <Stack row wrap gap="sm" rowGap="none" style={styles.actions}>
-          {warnings.map(({ text, action }) => action && <Button key={text} variant="text" small tone="amber" {...action} />)}
-<Button variant="text" small label={t('Send now')} onPress={sendNow} />
+          {warnings.map(
+            ({ text, action }) =>
+              action && <Button key={text} variant="text" small tone="amber" {...action} />,
+          )}
+          <Button variant="text" small label={t('Send now')} onPress={sendNow} />
           <Button
             variant="text"
             small

@@ -53,7 +53,7 @@ export default function ScheduledMessages({ thread, onExpand }) {
   }
 
   return (
- <Stack gap="sm" style={styles.foot}>
+    <Stack gap="sm" style={styles.foot}>
       {changed.length > 0 && <ChangedDetails thread={thread} changed={changed} />}
       {shown.length > 0 && (
         <Text variant="tag" tone="muted" align="center" style={styles.heading}>

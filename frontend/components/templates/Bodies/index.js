@@ -1,11 +1,11 @@
-import { useDeferredValue, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { nativeLanguageName } from '#domain/rules/language.js';
 import { PLACEHOLDERS } from '#domain/rules/placeholders.js';
 import { olderBodies } from '#domain/rules/template-advice.js';
 import { languageOptions } from '@/components/forms/languages';
 import { ChoiceSheet } from '@/components/modals';
-import { Button, Chip, ChipRow, Section, Stack } from '@/components/ui';
+import { Button, Chip, ChipRow, Deferred, Section, Stack } from '@/components/ui';
 import { useToast } from '@/contexts/FeedbackContext';
 import { t } from '@/locales';
 import { getLanguageName } from '@/locales/names';
@@ -39,8 +39,6 @@ export default function Bodies({ form, saved, language, onLanguage }) {
   const subjectField = useRef(null);
   const [inSubject, setInSubject] = useState(false);
   const [adding, setAdding] = useState(false);
-  // MissingLanguages scans every stay, so it renders after the first frame.
-  const hasMounted = useDeferredValue(true, false);
 
   const languages = Object.keys(bodies.texts).filter((code) => bodies.texts[code] !== null);
   const age = saved ? olderBodies(saved, draft) : { older: [] };
@@ -113,7 +111,9 @@ export default function Bodies({ form, saved, language, onLanguage }) {
         />
       )}
       <OlderBodies {...age} language={language} onLanguage={onLanguage} />
-      {hasMounted && <MissingLanguages draft={draft} language={language} onAdd={addLanguage} />}
+      <Deferred>
+        <MissingLanguages draft={draft} language={language} onAdd={addLanguage} />
+      </Deferred>
       {languages.length > 1 && (
         <Stack row justify="end">
           <Button

@@ -1,6 +1,7 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import FormField from '@/components/forms/FormField';
 import FormScreen from '@/components/forms/FormScreen';
+import { Deferred } from '@/components/ui';
 import { t } from '@/locales';
 import Approvals from '../Approvals';
 import Bodies from '../Bodies';
@@ -17,8 +18,6 @@ function formatSubtitle({ trigger, active }) {
 export default function TemplateEditor({ saved, original }) {
   const form = useTemplateForm({ saved, original });
   const [language, setLanguage] = useState(() => Object.keys(form.getValues('bodies'))[0]);
-  // The preview is below the first viewport and searches every stay, so it renders after the first frame.
-  const hasMounted = useDeferredValue(true, false);
   const shared = { form, language, onLanguage: setLanguage };
 
   return (
@@ -30,13 +29,11 @@ export default function TemplateEditor({ saved, original }) {
       <FormField form={form} name="name" label={t('Name')} placeholder={t('Only your team sees it')} />
       <Delivery form={form} saved={saved} />
       <Bodies {...shared} saved={saved} />
-      {hasMounted && (
-        <>
-          <TemplatePreview {...shared} />
-          <Approvals form={form} />
-          {saved && <Actions template={saved} form={form} />}
-        </>
-      )}
+      <Deferred>
+        <TemplatePreview {...shared} />
+        <Approvals form={form} />
+        {saved && <Actions template={saved} form={form} />}
+      </Deferred>
     </FormScreen>
   );
 }
