@@ -1,15 +1,14 @@
 import moment from 'moment';
 import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
+import CalendarNotice from '@/components/calendar/CalendarNotice';
 import { PHONE_WIDTHS, WIDE_WIDTHS } from '@/components/calendar/geometry';
 import JumpSheet from '@/components/calendar/JumpSheet';
 import Legend from '@/components/calendar/Legend';
 import Timeline from '@/components/calendar/Timeline';
 import TodaySummary from '@/components/calendar/TodaySummary';
 import Toolbar from '@/components/calendar/Toolbar';
-import ChannelManagerBanner from '@/components/channel-manager/ChannelManagerBanner';
 import SectionHeader from '@/components/navigation/SectionHeader';
-import SetupChecklist from '@/components/onboarding/SetupChecklist';
 import { EmptyState, Screen } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
 import { useRefresh } from '@/hooks/useRefresh';
@@ -45,7 +44,7 @@ export default function CalendarScreen() {
       <Screen
         header={
           <SectionHeader {...titles}>
-            <ChannelManagerBanner />
+            <CalendarNotice />
           </SectionHeader>
         }
         {...refresh}
@@ -62,8 +61,7 @@ export default function CalendarScreen() {
 
   const header = (
     <SectionHeader {...titles}>
-      <ChannelManagerBanner />
-      <SetupChecklist />
+      <CalendarNotice />
       <TodaySummary today={today} />
       <Toolbar onPressToday={() => jumpToDate(today)} refresh={refresh}>
         {fitsLegendInToolbar && <Legend />}
