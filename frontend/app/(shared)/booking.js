@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import BlockedDates from '@/components/bookings/BlockedDates';
 import BookingActions from '@/components/bookings/BookingActions';
 import BookingMenu from '@/components/bookings/BookingMenu';
@@ -15,7 +14,7 @@ import LatestMessage from '@/components/messages/LatestMessage';
 import Missing from '@/components/navigation/Missing';
 import NotesSection from '@/components/notes/NotesSection';
 import SyncNotice from '@/components/sync/SyncNotice';
-import { Header, Screen } from '@/components/ui';
+import { Deferred, Header, Screen } from '@/components/ui';
 import { useBack } from '@/hooks/useOpen';
 import { useRights } from '@/hooks/useRecords';
 import { useStay } from '@/hooks/useStay';
@@ -25,8 +24,6 @@ export default function BookingScreen({ navigation, route }) {
   const { booking, apartment, loading } = useStay(route.params.id);
   const rights = useRights();
   const back = useBack();
-  // The sections below the first viewport follow in a second render.
-  const showsLowerSections = useDeferredValue(true, false);
   if (!booking) return <Missing title={t('Booking')} loading={loading} />;
 
   const stay = { booking, apartment };
@@ -58,15 +55,13 @@ export default function BookingScreen({ navigation, route }) {
       <BookingActions booking={booking} />
       {rights.messages && <LatestMessage conversationId={booking.id} />}
       <NotesSection booking={booking} />
-      {showsLowerSections && (
-        <>
+      <Deferred>
           {rights.documents && <DocumentsSection booking={booking} />}
           <BookingTasks booking={booking} />
           <GuestContact booking={booking} />
           {rights.host && <GuestPageRow {...stay} />}
           <CallLogSection booking={booking} />
-        </>
-      )}
+</Deferred>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { addDays } from '#domain/rules/stays.js';
 import FormField from '@/components/forms/FormField';
-import { Card, DateField, Notice, Section, SelectField, Stack, Stepper } from '@/components/ui';
+import { Card, DateField, Deferred, Notice, Section, SelectField, Stack, Stepper } from '@/components/ui';
 import { t } from '@/locales';
 import DoubleBookingNotice from '../DoubleBookingNotice';
 
@@ -47,6 +47,7 @@ export default function StayFields({ form, apartments }) {
           label={t('Check-out')}
           min={checkIn && addDays(checkIn, 1)}
         />
+<Deferred>
         <FormField form={form} name="adults" as={Stepper} label={t('Adults')} min={1} max={100} />
         <FormField form={form} name="children" as={Stepper} label={t('Children')} min={0} max={100} />
         <Stack row align="start">
@@ -60,6 +61,7 @@ export default function StayFields({ form, apartments }) {
             grow
           />
         </Stack>
+</Deferred>
       </Card>
       <Notice>{t('A booking added here does not block these dates on Airbnb or Booking.com.')}</Notice>
     </Section>
