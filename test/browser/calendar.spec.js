@@ -1,5 +1,5 @@
 import { DESKTOP, expect, field, press, test, text } from '../support/browser.js';
-import { getCalendarRow, getStayButton, getTimeline } from '../support/calendar.js';
+import { getCalendarRow, getStayButton, getStayLabel, getTimeline } from '../support/calendar.js';
 import { centreOf, slide } from '../support/gestures.js';
 import { addApartment, addBooking, newOwner, newStay } from '../support/workspace.js';
 
@@ -44,6 +44,17 @@ for (const timezoneId of ['Europe/Lisbon', 'Pacific/Kiritimati', 'Pacific/Pago_P
     expect(bar.x + bar.width).toBeCloseTo((await centreOf(getDayHeading(page, 31))).x, 0);
   });
 }
+
+test('a guest’s name stays inside the viewport while its bar crosses either edge', async ({ server, device }) => {
+  const { owner } = await newStay(server, { channels: [], checkIn: '2027-11-01', checkOut: '2027-11-12' });
+  const page = await device({ as: owner });
+  const label = getStayLabel(page, 'Lucía Ortega');
+  await expect(label).toBeInViewport({ ratio: 1 });
+
+  await getTimeline(page).evaluate((element) => element.scrollBy(400, 0));
+  await expect(getDayHeading(page, 8)).toBeInViewport();
+  await expect(label).toBeInViewport({ ratio: 1 });
+});
 
 test('names stay pinned during a swipe, and Today scrolls back', async ({ server, device }) => {
   const page = await device({ as: await createOwnerWithApartments(server, 8) });

@@ -30,6 +30,7 @@ test('acceptance check 2: a new booking in the channel manager shows in its sour
   const { checkOut } = await account.createBooking(buildStay({ inDays: 0, source: 'platformB' }));
   await expect(getStayBar(page, 'Lucía Ortega')).toHaveCSS('background-color', SOURCE_COLORS.platformB);
   await expect(getCleaningDot(page)).toBeVisible();
+  expect(await getCleaningDot(page).boundingBox()).toMatchObject({ width: 44, height: 44 });
   const dueAt = moment.tz(`${checkOut} 11:00`, 'Europe/Lisbon').toISOString();
   expect(await listRecords('tasks')).toMatchObject([{ type: 'cleaning', status: 'todo', dueAt }]);
 });

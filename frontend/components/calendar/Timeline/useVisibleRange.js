@@ -1,7 +1,6 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { addDays } from '#domain/rules/stays.js';
 import { DAY_COUNT } from '../geometry';
-import { useTransitionState } from './useTransitionState';
 
 // The range moves in steps, so that most scroll events render nothing and the others render little.
 const VERTICAL_STEP = 80;
@@ -22,9 +21,9 @@ function listDates(originDate, firstColumn, lastColumn) {
  * `month` is that of the second visible column, and bars in `pinnedRange` keep their label in view.
  */
 export function useVisibleRange({ originDate, dayWidth }, { width, height }, initialX) {
-  // Transitions render in slices, so that new rows and columns do not block the frames of a scroll.
-  const [firstColumn, setFirstColumn] = useTransitionState(initialX / dayWidth);
-  const [steppedY, setSteppedY] = useTransitionState(0);
+  // Not transitions: scrolling does not wait for JavaScript, so a sliced render only leaves the grid empty for longer.
+  const [firstColumn, setFirstColumn] = useState(initialX / dayWidth);
+  const [steppedY, setSteppedY] = useState(0);
   const overscan = useDeferredValue(OVERSCAN, NO_OVERSCAN);
   const lastColumn = firstColumn + Math.ceil(width / dayWidth);
 
