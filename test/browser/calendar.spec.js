@@ -45,7 +45,10 @@ for (const timezoneId of ['Europe/Lisbon', 'Pacific/Kiritimati', 'Pacific/Pago_P
   });
 }
 
-test('a guest’s name stays inside the viewport while its bar crosses either edge', async ({ server, device }) => {
+test('a guest’s name stays inside the viewport while its bar crosses either edge', async ({
+  server,
+  device,
+}) => {
   const { owner } = await newStay(server, { channels: [], checkIn: '2027-11-01', checkOut: '2027-11-12' });
   const page = await device({ as: owner });
   const label = getStayLabel(page, 'Lucía Ortega');

@@ -56,12 +56,12 @@ export default function BookingScreen({ navigation, route }) {
       {rights.messages && <LatestMessage conversationId={booking.id} />}
       <NotesSection booking={booking} />
       <Deferred>
-          {rights.documents && <DocumentsSection booking={booking} />}
-          <BookingTasks booking={booking} />
-          <GuestContact booking={booking} />
-          {rights.host && <GuestPageRow {...stay} />}
-          <CallLogSection booking={booking} />
-</Deferred>
+        {rights.documents && <DocumentsSection booking={booking} />}
+        <BookingTasks booking={booking} />
+        <GuestContact booking={booking} />
+        {rights.host && <GuestPageRow {...stay} />}
+        <CallLogSection booking={booking} />
+      </Deferred>
     </Screen>
   );
 }

@@ -47,21 +47,21 @@ export default function StayFields({ form, apartments }) {
           label={t('Check-out')}
           min={checkIn && addDays(checkIn, 1)}
         />
-<Deferred>
-        <FormField form={form} name="adults" as={Stepper} label={t('Adults')} min={1} max={100} />
-        <FormField form={form} name="children" as={Stepper} label={t('Children')} min={0} max={100} />
-        <Stack row align="start">
-          <FormField form={form} name="price" label={t('Total price')} inputMode="decimal" grow />
-          <FormField
-            form={form}
-            name="currency"
-            label={t('Currency')}
-            autoCapitalize="characters"
-            maxLength={3}
-            grow
-          />
-        </Stack>
-</Deferred>
+        <Deferred>
+          <FormField form={form} name="adults" as={Stepper} label={t('Adults')} min={1} max={100} />
+          <FormField form={form} name="children" as={Stepper} label={t('Children')} min={0} max={100} />
+          <Stack row align="start">
+            <FormField form={form} name="price" label={t('Total price')} inputMode="decimal" grow />
+            <FormField
+              form={form}
+              name="currency"
+              label={t('Currency')}
+              autoCapitalize="characters"
+              maxLength={3}
+              grow
+            />
+          </Stack>
+        </Deferred>
       </Card>
       <Notice>{t('A booking added here does not block these dates on Airbnb or Booking.com.')}</Notice>
     </Section>

@@ -11,25 +11,25 @@ export default function AccountSettings() {
   const otherWorkspaceNames = useSelector(selectOtherMemberships).map(({ workspaceName }) => workspaceName);
   const signOut = useSignOut();
   return (
-      <Section title={t('Account')}>
-        <RowGroup>
-          <LanguageRow />
-          <SettingsRow
-            screen="devices"
-            icon="phone-portrait-outline"
-            tone="cyan"
-            title={t('Linked devices')}
-            detail={t('Where you are signed in')}
-          />
-          <SettingsRow
-            screen="workspaces"
-            icon="swap-horizontal"
-            tone="violet"
-            title={t('Switch workspace')}
-            detail={otherWorkspaceNames.join(', ')}
-          />
-          <Row icon="log-out-outline" tone="grey" title={t('Sign out')} chevron={false} onPress={signOut} />
-        </RowGroup>
-      </Section>
+    <Section title={t('Account')}>
+      <RowGroup>
+        <LanguageRow />
+        <SettingsRow
+          screen="devices"
+          icon="phone-portrait-outline"
+          tone="cyan"
+          title={t('Linked devices')}
+          detail={t('Where you are signed in')}
+        />
+        <SettingsRow
+          screen="workspaces"
+          icon="swap-horizontal"
+          tone="violet"
+          title={t('Switch workspace')}
+          detail={otherWorkspaceNames.join(', ')}
+        />
+        <Row icon="log-out-outline" tone="grey" title={t('Sign out')} chevron={false} onPress={signOut} />
+      </RowGroup>
+    </Section>
   );
 }
