@@ -1,9 +1,8 @@
 import { createContext, use, useCallback, useEffect, useState } from 'react';
 import Dialog from '@/components/modals/Dialog';
-import Toast from '@/components/modals/Toast';
 import { ToastHost } from '@/components/modals/ToastOutlet';
 
-const BRIEF_TOAST_MS = 3000;
+const SHORT_TOAST_MS = 3000;
 // Long enough to read a failure or reach for Undo.
 const LONG_TOAST_MS = 7000;
 
@@ -17,43 +16,40 @@ export const useToast = () => use(ToastContext);
 export const useConfirm = () => use(ConfirmContext);
 
 export function FeedbackProvider({ children }) {
-  const [notice, setNotice] = useState(null);
-  const [question, setQuestion] = useState(null);
+  const [toast, setToast] = useState(null);
+  const [dialog, setDialog] = useState(null);
 
-  const toast = useCallback((text, options) => setNotice(text === null ? null : { text, ...options }), []);
-  const confirm = useCallback((wording) => new Promise((resolve) => setQuestion({ wording, resolve })), []);
+  const showToast = useCallback((text, options) => {
+    setToast(text === null ? null : { text, ...options, onDismiss: () => setToast(null) });
+  }, []);
+  const confirm = useCallback((props) => new Promise((resolve) => setDialog({ props, resolve })), []);
 
   useEffect(() => {
-    if (!notice) return undefined;
-    const timer = setTimeout(
-      () => setNotice(null),
-      notice.action || notice.tone === 'red' ? LONG_TOAST_MS : BRIEF_TOAST_MS,
-    );
+    if (!toast) return undefined;
+    const durationMs = toast.action || toast.tone === 'red' ? LONG_TOAST_MS : SHORT_TOAST_MS;
+    const timer = setTimeout(toast.onDismiss, durationMs);
     return () => clearTimeout(timer);
-  }, [notice]);
+  }, [toast]);
 
-  // A question that another replaces counts as declined.
-  useEffect(() => () => question?.resolve(false), [question]);
+  // A dialog that another replaces counts as cancelled.
+  useEffect(() => () => dialog?.resolve(false), [dialog]);
 
-  const answer = (agreed) => {
-    question.resolve(agreed);
-    setQuestion(null);
-  };
-  const action = notice?.action && {
-    label: notice.action.label,
-    onPress: () => {
-      setNotice(null);
-      notice.action.onPress();
-    },
-  };
+  function closeDialog(isConfirmed) {
+    dialog.resolve(isConfirmed);
+    setDialog(null);
+  }
 
   return (
-    <ToastContext value={toast}>
+    <ToastContext value={showToast}>
       <ConfirmContext value={confirm}>
-        <ToastHost toast={notice && <Toast text={notice.text} tone={notice.tone} action={action} />}>
+        <ToastHost toast={toast}>
           {children}
-          {question && (
-            <Dialog open {...question.wording} onConfirm={() => answer(true)} onClose={() => answer(false)} />
+          {dialog && (
+            <Dialog
+              {...dialog.props}
+              onConfirm={() => closeDialog(true)}
+              onClose={() => closeDialog(false)}
+            />
           )}
         </ToastHost>
       </ConfirmContext>

@@ -8,9 +8,8 @@ import { t } from '@/locales';
 import Overlay from '../Overlay';
 import styles from './styles';
 
-/** A question and its consequence. A red `tone` marks a loss. Ask one with `useConfirm`. */
+/** A question and its consequence. A red `tone` marks a destructive action. Ask one with `useConfirm`. */
 export default function Dialog({
-  open,
   title,
   body,
   icon,
@@ -20,30 +19,29 @@ export default function Dialog({
   onConfirm,
   onClose,
 }) {
-  if (!open) return null;
-  const loss = tone === 'red';
+  const isDestructive = tone === 'red';
   return (
     <Overlay label={title} onClose={onClose}>
       <View style={styles.centre}>
         <Appear style={styles.dialog}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.words}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <IconTile
-              icon={icon ?? (loss ? 'warning-outline' : 'help-circle-outline')}
+              icon={icon ?? (isDestructive ? 'warning-outline' : 'help-circle-outline')}
               tone={tone}
               size={64}
             />
-            <Text variant="heading" role="heading" aria-level={2} align="center" style={styles.line}>
+            <Text variant="heading" role="heading" aria-level={2} align="center" style={styles.text}>
               {title}
             </Text>
             {!!body && (
-              <Text tone="muted" align="center" style={styles.line}>
+              <Text tone="muted" align="center" style={styles.text}>
                 {body}
               </Text>
             )}
           </ScrollView>
           <Stack gap="sm">
             <Button
-              variant={loss ? 'danger' : 'primary'}
+              variant={isDestructive ? 'danger' : 'primary'}
               label={confirmLabel ?? t('Confirm')}
               onPress={onConfirm}
             />

@@ -18,6 +18,6 @@ export default StyleSheet.create({
     padding: SPACE.xl,
     borderRadius: RADII.sheet,
   },
-  words: { alignItems: 'center', gap: SPACE.md, paddingTop: SPACE.xs },
-  line: { alignSelf: 'stretch' },
+  content: { alignItems: 'center', gap: SPACE.md, paddingTop: SPACE.xs },
+  text: { alignSelf: 'stretch' },
 });

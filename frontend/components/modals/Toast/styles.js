@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { COLORS, LAYOUT, RADII, SHADOWS, SPACE } from '@/styles/theme';
 
 export default StyleSheet.create({
-  dock: {
+  container: {
     position: 'absolute',
     left: 0,
     right: 0,
@@ -20,7 +20,7 @@ export default StyleSheet.create({
     paddingHorizontal: 14,
     pointerEvents: 'box-none',
   },
-  ground: {
+  background: {
     position: 'absolute',
     inset: 0,
     borderRadius: RADII.row,
@@ -29,6 +29,6 @@ export default StyleSheet.create({
     boxShadow: SHADOWS.floating,
     pointerEvents: 'none',
   },
-  words: { flex: 1, paddingVertical: 15, pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: 15, pointerEvents: 'none' },
   text: { flex: 1, fontSize: 14 },
 });

@@ -1,9 +1,10 @@
 import { createContext, use, useEffect, useLayoutEffect, useState } from 'react';
+import Toast from '../Toast';
 
 // The value never changes, because React searches every mounted screen for the consumers of a changed context.
 const SetOutletsContext = createContext(null);
 
-/** An overlay covers the whole app, so each has an outlet, and the newest one draws the toast. */
+/** An overlay covers the whole app, so each has an outlet for the toasts that are raised while it is on top. */
 export default function ToastOutlet() {
   const setOutlets = use(SetOutletsContext);
   const [toast, setToast] = useState(null);
@@ -12,21 +13,28 @@ export default function ToastOutlet() {
     setOutlets?.((outlets) => [...outlets, outlet]);
     return () => setOutlets?.((outlets) => outlets.filter((other) => other !== outlet));
   }, [setOutlets]);
-  return toast;
+  return toast && <Toast {...toast} />;
 }
 
-/** Draws `toast` over its children, or hands it to the overlay on top. */
+/**
+ * Draws a Toast with the props `toast` over its children, or in the topmost overlay. An overlay that opens later
+ * covers the toast, whose action would otherwise lie on a tall sheet's Close button.
+ */
 export function ToastHost({ toast, children }) {
   const [outlets, setOutlets] = useState([]);
-  const newestOutlet = outlets.at(-1);
+  const [snapshot, setSnapshot] = useState({ toast, outlets });
+  if (snapshot.toast !== toast) setSnapshot({ toast, outlets });
+  const outlet = snapshot.outlets.findLast((candidate) => outlets.includes(candidate));
+
   useLayoutEffect(() => {
-    newestOutlet?.setToast(toast);
-    return () => newestOutlet?.setToast(null);
-  }, [newestOutlet, toast]);
+    outlet?.setToast(toast);
+    return () => outlet?.setToast(null);
+  }, [outlet, toast]);
+
   return (
     <SetOutletsContext value={setOutlets}>
       {children}
-      {!newestOutlet && toast}
+      {toast && !outlet && <Toast {...toast} />}
     </SetOutletsContext>
   );
 }
