@@ -77,9 +77,6 @@ export const LAYOUT = {
 
 export const MOTION = { quick: 160, calm: 240 };
 
-/** For a view that Reanimated moves or fades. Without it, a browser rebuilds all of the page's layers on every frame. */
-export const ANIMATED_LAYER = Platform.select({ web: { willChange: 'transform, opacity' } });
-
 export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
 
 // A browser would draw the scripts that Inter lacks in a serif.

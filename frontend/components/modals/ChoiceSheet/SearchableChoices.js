@@ -1,10 +1,12 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { foldText } from '#domain/rules/text.js';
+import Deferred from '@/components/ui/Deferred';
 import EmptyState from '@/components/ui/EmptyState';
 import ListCell from '@/components/ui/ListCell';
+import { useProgressiveItems } from '@/components/ui/List/useProgressiveItems';
 import { VIRTUALIZATION_PROPS } from '@/components/ui/List/virtualization';
 import SearchField from '@/components/ui/SearchField';
 import { t } from '@/locales';
@@ -21,9 +23,9 @@ const moveToFront = (options, predicate) => [
   ...options.filter((option) => !predicate(option)),
 ];
 
-/** Labels that start with `search` come first or, before any search, the `pinned` values. */
-function findMatches(options, search, pinned) {
-  if (!search) return moveToFront(options, (option) => pinned.includes(option.value));
+/** Labels that start with `search` come first or, before any search, `pinnedValues`. */
+function findMatches(options, search, pinnedValues) {
+  if (!search) return moveToFront(options, (option) => pinnedValues.includes(option.value));
   const terms = search.split(' ');
   const matches = options.filter((option) =>
     terms.every((term) => getSearchTexts(option).words.includes(term)),
@@ -31,15 +33,38 @@ function findMatches(options, search, pinned) {
   return moveToFront(matches, (option) => getSearchTexts(option).label.startsWith(search));
 }
 
-export default function SearchableChoices({ options, chosen, renderChoice }) {
+function ChoiceList({ ref, options, renderChoice }) {
+  const items = useProgressiveItems(options);
+  return (
+    <FlashList
+      CellRendererComponent={ListCell}
+      {...VIRTUALIZATION_PROPS}
+      ref={ref}
+      data={items}
+      keyExtractor={(option) => String(option.value)}
+      renderItem={({ item }) => renderChoice(item)}
+      ListEmptyComponent={
+        <EmptyState
+          icon="search"
+          tone="grey"
+          title={t('Nothing matches')}
+          body={t('Check the spelling, or try fewer letters.')}
+        />
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.longList}
+    />
+  );
+}
+
+export default function SearchableChoices({ options, selectedValues, renderChoice }) {
   const list = useRef(null);
   const [search, setSearch] = useState('');
   // Fixed on opening, so that a row does not jump away as it is ticked.
-  const [pinned] = useState(chosen);
-  // The sheet has a fixed height, so it can start to open before its rows are rendered.
-  const showsList = useDeferredValue(true, false);
+  const [pinnedValues] = useState(selectedValues);
 
-  const searchFor = (text) => {
+  const changeSearch = (text) => {
     setSearch(text);
     list.current?.scrollToOffset({ offset: 0, animated: false });
   };
@@ -47,29 +72,16 @@ export default function SearchableChoices({ options, chosen, renderChoice }) {
   return (
     <>
       <View style={styles.search}>
-        <SearchField label={t('Search')} value={search} onChange={searchFor} />
+        <SearchField label={t('Search')} value={search} onChange={changeSearch} />
       </View>
-      {showsList && (
-        <FlashList
-          CellRendererComponent={ListCell}
-          {...VIRTUALIZATION_PROPS}
+      {/* The sheet has a fixed height, so it can start to open before its rows are rendered. */}
+      <Deferred>
+        <ChoiceList
           ref={list}
-          data={findMatches(options, foldText(search), pinned)}
-          keyExtractor={(option) => String(option.value)}
-          renderItem={({ item }) => renderChoice(item)}
-          ListEmptyComponent={
-            <EmptyState
-              icon="search"
-              tone="grey"
-              title={t('Nothing matches')}
-              body={t('Check the spelling, or try fewer letters.')}
-            />
-          }
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.longList}
+          options={findMatches(options, foldText(search), pinnedValues)}
+          renderChoice={renderChoice}
         />
-      )}
+      </Deferred>
     </>
   );
 }

@@ -8,7 +8,7 @@ import Choice from './Choice';
 import SearchableChoices from './SearchableChoices';
 import styles from './styles';
 
-const LONGEST_PLAIN_LIST = 10;
+const MAX_OPTIONS_WITHOUT_SEARCH = 10;
 
 /**
  * A Sheet of `options`: { value, label, detail, icon, tone, disabled, keywords }. One choice closes it;
@@ -25,18 +25,22 @@ export default function ChoiceSheet({
   empty,
   ...rest
 }) {
-  const long = options.length > LONGEST_PLAIN_LIST;
-  const chosen = multiple ? (value ?? []) : [value];
+  const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
+  const selectedValues = multiple ? (value ?? []) : [value];
   const singleRole = value === undefined ? 'button' : 'radio';
 
-  const pick = (picked) => {
+  const selectValue = (optionValue) => {
     if (multiple) {
-      onChange(chosen.includes(picked) ? chosen.filter((other) => other !== picked) : [...chosen, picked]);
+      onChange(
+        selectedValues.includes(optionValue)
+          ? selectedValues.filter((other) => other !== optionValue)
+          : [...selectedValues, optionValue],
+      );
       return;
     }
     // Closing comes first, so that a choice can open the next sheet.
     onClose();
-    onChange(picked);
+    onChange(optionValue);
   };
   const dismissSheet = () => {
     onDismiss?.();
@@ -46,20 +50,20 @@ export default function ChoiceSheet({
     <Choice
       option={option}
       role={multiple ? 'checkbox' : singleRole}
-      checked={chosen.includes(option.value)}
-      onPress={() => pick(option.value)}
+      checked={selectedValues.includes(option.value)}
+      onPress={() => selectValue(option.value)}
     />
   );
 
   return (
     <Sheet
       onClose={dismissSheet}
-      scroll={!long}
+      scroll={!isSearchable}
       footer={multiple && <Button label={t('Done')} onPress={() => onClose()} />}
       {...rest}
     >
-      {long ? (
-        <SearchableChoices options={options} chosen={chosen} renderChoice={renderChoice} />
+      {isSearchable ? (
+        <SearchableChoices options={options} selectedValues={selectedValues} renderChoice={renderChoice} />
       ) : (
         <View style={styles.shortList}>
           {options.map((option) => (

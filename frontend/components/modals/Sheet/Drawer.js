@@ -3,7 +3,7 @@ import { createContext, use, useEffect, useRef, useState } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ANIMATED_LAYER, MOTION, SPACE } from '@/styles/theme';
+import { MOTION, SPACE } from '@/styles/theme';
 import styles from './styles';
 
 const SLIDE_ANIMATION = { duration: MOTION.calm, easing: Easing.out(Easing.cubic) };
@@ -66,7 +66,6 @@ export default function Drawer({ header, isTall, keyboardInset, onClose, childre
         enableContentPanningGesture={false}
         handleComponent={Handle}
         backgroundComponent={Background}
-        style={ANIMATED_LAYER}
         onClose={() => {
           onClose();
           setDragCloseCount((count) => count + 1);

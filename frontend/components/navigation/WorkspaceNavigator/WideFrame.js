@@ -4,36 +4,40 @@ import { View } from 'react-native';
 import { Sidebar } from '@/components/ui';
 import { HasListPaneContext, ListPaneContext } from '@/contexts/PaneContext';
 import { useWide } from '@/hooks/useWide';
-import SignedInAs from '../SignedInAs';
 import { focusElement } from '@/services/device/focus';
+import SignedInAs from '../SignedInAs';
 import styles from './styles';
 import { useNavItems } from './useNavItems';
+
+// A component of its own, so that a phone does not compute the sidebar's counts on every write.
+function SectionSidebar({ sections, ...rest }) {
+  return <Sidebar items={useNavItems(sections)} footer={<SignedInAs />} {...rest} />;
+}
 
 /** Puts the sidebar and the current section's list beside the screens, which keep their state across a resize. */
 export default function WideFrame({ state: { routes }, navigation, tabs, pages, screens, children }) {
   const isFullScreen = screens.some(({ name, fullScreen }) => fullScreen && name === routes.at(-1).name);
-  const wide = useWide() && !isFullScreen;
+  const isWide = useWide() && !isFullScreen;
   const sections = [...tabs, ...pages];
   const mainStart = useRef(null);
-  const items = useNavItems(sections);
 
-  // The first screen above the tabs decides, so the list stays put while one goes deeper beside it.
-  const [tabsRoute, opened, next] = routes;
-  const sectionNamed = (name) => sections.find((section) => section.name === name);
+  // The first route above the tabs selects the section, so its list stays while more screens are pushed beside it.
+  const [tabsRoute, firstRoute, secondRoute] = routes;
+  const findSection = (name) => sections.find((section) => section.name === name);
   const section =
-    sectionNamed(opened?.name) ??
-    sectionNamed(screens.find(({ name }) => name === opened?.name)?.section) ??
-    sectionNamed(getFocusedRouteNameFromRoute(tabsRoute)) ??
+    findSection(firstRoute?.name) ??
+    findSection(screens.find(({ name }) => name === firstRoute?.name)?.section) ??
+    findSection(getFocusedRouteNameFromRoute(tabsRoute)) ??
     tabs[0];
 
   const showAboveTabs = (...above) =>
     navigation.reset({ index: above.length, routes: [tabsRoute, ...above] });
-  const select = (name) =>
-    tabs.includes(sectionNamed(name)) ? navigation.popTo('tabs', { screen: name }) : showAboveTabs({ name });
-  const hasListPane = wide && Boolean(section.prompt);
-  const detail = opened?.name === section.name ? next : opened;
+  const selectSection = (name) =>
+    tabs.includes(findSection(name)) ? navigation.popTo('tabs', { screen: name }) : showAboveTabs({ name });
+  const hasListPane = isWide && Boolean(section.prompt);
+  const detailRoute = firstRoute?.name === section.name ? secondRoute : firstRoute;
   const pane = {
-    selectedId: detail?.params?.id ?? detail?.name,
+    selectedId: detailRoute?.params?.id ?? detailRoute?.name,
     open(name, params) {
       // Tab then continues in the opened screen, instead of through the rest of the list.
       focusElement(mainStart.current);
@@ -43,7 +47,7 @@ export default function WideFrame({ state: { routes }, navigation, tabs, pages, 
 
   return (
     <View style={styles.frame}>
-      {wide && <Sidebar items={items} active={section.name} onSelect={select} footer={<SignedInAs />} />}
+      {isWide && <SectionSidebar sections={sections} active={section.name} onSelect={selectSection} />}
       {hasListPane && (
         <View key={section.name} style={styles.list}>
           <ListPaneContext value={pane}>

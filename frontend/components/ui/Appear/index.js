@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { ANIMATED_LAYER, MOTION } from '@/styles/theme';
+import { MOTION } from '@/styles/theme';
+import styles from './styles';
 
 /** Fades its content in while it travels `rise` points upward. Reduced motion shows it at once. */
 export default function Appear({ rise = 10, initialProgress = 0, style, ...rest }) {
@@ -12,5 +13,5 @@ export default function Appear({ rise = 10, initialProgress = 0, style, ...rest 
     opacity: progress.get(),
     transform: [{ translateY: (1 - progress.get()) * rise }],
   }));
-  return <Animated.View style={[ANIMATED_LAYER, style, animatedStyle]} {...rest} />;
+  return <Animated.View style={[styles.fading, style, animatedStyle]} {...rest} />;
 }

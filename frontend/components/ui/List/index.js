@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { use, useDeferredValue } from 'react';
+import { use } from 'react';
 import { View } from 'react-native';
 import { LAYOUT, SPACE } from '@/styles/theme';
 import Divider from '../Divider';
@@ -7,16 +7,15 @@ import ListCell from '../ListCell';
 import { ClearanceContext } from '../Screen/clearance';
 import { pullToRefresh } from '../Screen/pullToRefresh';
 import styles from './styles';
+import { useProgressiveItems } from './useProgressiveItems';
 import { VIRTUALIZATION_PROPS } from './virtualization';
 
 // FlashList updates its indices while it renders. After React discards a deferred render, it can therefore pass an
 // undefined `item` to `keyExtractor`, `getItemType` and `renderItem`, until that render is repeated.
 const getItemKey = (item, index) => item?.id ?? String(index);
-const never = () => false;
+const isNeverHeading = () => false;
 // FlashList would otherwise hold the old first row in place and hide a new one above it.
 const SHOW_NEW_FIRST_ROWS = { disabled: true };
-// FlashList computes a layout for each item before it draws any, so the rest of a long list follows its first frame.
-const INITIAL_ITEM_COUNT = 100;
 
 /**
  * A virtualised list for `<Screen scroll={false}>`; other props go to FlashList. Items stand apart, or
@@ -26,7 +25,7 @@ export default function List({
   data,
   renderItem,
   inCard,
-  isHeading = never,
+  isHeading = isNeverHeading,
   header,
   footer,
   empty,
@@ -35,8 +34,7 @@ export default function List({
   ...rest
 }) {
   const clearance = use(ClearanceContext);
-  const hasMounted = useDeferredValue(true, false);
-  const items = hasMounted || data.length <= INITIAL_ITEM_COUNT ? data : data.slice(0, INITIAL_ITEM_COUNT);
+  const items = useProgressiveItems(data);
   const isRow = (index) => index >= 0 && index < data.length && !isHeading(data[index]);
 
   const renderCell = (cell) => {
@@ -50,7 +48,7 @@ export default function List({
       </View>
     );
   };
-  const slot = (content) => (content ? <View style={styles.apart}>{content}</View> : null);
+  const renderSlot = (content) => (content ? <View style={styles.apart}>{content}</View> : null);
 
   return (
     <FlashList
@@ -60,9 +58,9 @@ export default function List({
       renderItem={renderCell}
       keyExtractor={getItemKey}
       getItemType={(item) => (item && isHeading(item) ? 'heading' : 'row')}
-      ListHeaderComponent={slot(header)}
-      ListFooterComponent={slot(footer)}
-      ListEmptyComponent={slot(empty)}
+      ListHeaderComponent={renderSlot(header)}
+      ListFooterComponent={renderSlot(footer)}
+      ListEmptyComponent={renderSlot(empty)}
       refreshControl={pullToRefresh(onRefresh, refreshing)}
       maintainVisibleContentPosition={SHOW_NEW_FIRST_ROWS}
       keyboardShouldPersistTaps="handled"
