@@ -1,8 +1,11 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { FlashList, useFlashListContext } from '@shopify/flash-list';
-import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
-import { Button, CodeField, DateField, List, Screen, SelectField, Stepper, SwitchRow } from '@/components/ui';
+import { act, fireEvent, renderAsync, screen, within } from '@testing-library/react-native';
+import { useState } from 'react';
+import { DeviceEventEmitter, Dimensions, Keyboard, Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Sheet } from '@/components/modals';
+import { Button, CodeField, DateField, Field, List, Screen, SelectField, Stepper, SwitchRow } from '@/components/ui';
 import ListCell from '@/components/ui/ListCell';
 import { FeedbackProvider, useConfirm, useToast } from '@/contexts/FeedbackContext';
 
@@ -68,11 +71,81 @@ test("a date field reports the day picked in the platform's picker", async () =>
   expect(onChange.mock.calls).toEqual([['2027-07-19']]);
 });
 
+describe('the keyboard in a sheet', () => {
+  const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
+  const COVERED_HEIGHT = 334;
+  // Android reports the height above the navigation bar, and only after the keyboard has moved.
+  const [phase, height] = Platform.select({ ios: ['Will', 334], android: ['Did', 300] });
+  const emitKeyboardEvent = (name) =>
+    act(() => DeviceEventEmitter.emit(name, { endCoordinates: { height } }));
+  const initialWindow = Dimensions.get('window');
+
+  function renderSheet(width) {
+    Dimensions.set({ window: { ...initialWindow, width } });
+    return renderAsync(
+      <SafeAreaProvider initialMetrics={{ insets: INSETS }}>
+        <Sheet open title="Note" footer={<Button label="Save" />}>
+          <Field label="Text" />
+        </Sheet>
+      </SafeAreaProvider>,
+    );
+  }
+
+  afterEach(() => {
+    emitKeyboardEvent('keyboardDidHide');
+    act(() => Dimensions.set({ window: initialWindow }));
+  });
+
+  test('a phone’s sheet ends above the keyboard while that is open, and above the home indicator after', async () => {
+    await renderSheet(390);
+    emitKeyboardEvent(`keyboard${phase}Show`);
+    expect(screen.getByTestId('sheet-drawer')).toHaveStyle({ paddingBottom: COVERED_HEIGHT });
+    emitKeyboardEvent(`keyboard${phase}Hide`);
+    expect(screen.getByTestId('sheet-drawer')).toHaveStyle({ paddingBottom: INSETS.bottom });
+  });
+
+  test('a tablet’s panel is centred above the keyboard', async () => {
+    await renderSheet(820);
+    emitKeyboardEvent(`keyboard${phase}Show`);
+    expect(screen.getByTestId('sheet-panel')).toHaveStyle({ marginBottom: COVERED_HEIGHT });
+  });
+
+  test('opening a sheet dismisses the keyboard of the screen under it', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    emitKeyboardEvent('keyboardDidShow');
+    await renderSheet(390);
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  });
+});
+
 test('a screen makes room for the keyboard', async () => {
   await renderAsync(<Screen footer={<Button label="Save" />} />);
   const shown = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
   act(() => DeviceEventEmitter.emit(shown, { endCoordinates: { height: 300 } }));
   expect(screen.root).toHaveStyle({ paddingBottom: 300 });
+});
+
+function SheetWithToasts() {
+  const toast = useToast();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button label="Toast" onPress={() => toast('Bought')} />
+      <Button label="Open" onPress={() => setOpen(true)} />
+      <Sheet open={isOpen} title="Item" onClose={() => setOpen(false)} />
+    </>
+  );
+}
+
+test.each([
+  ['under a sheet that opens after it', ['Toast', 'Open'], 0],
+  ['above a sheet that was already open', ['Open', 'Toast'], 1],
+])('a toast is %s', async (_, buttonNames, expectedCount) => {
+  await renderAsync(<SheetWithToasts />, { wrapper: FeedbackProvider });
+  for (const name of buttonNames)
+    await act(async () => fireEvent.press(screen.getByText(name, { includeHiddenElements: true })));
+  const [overlay] = screen.UNSAFE_getAllByProps({ accessibilityViewIsModal: true });
+  expect(within(overlay).queryAllByText('Bought')).toHaveLength(expectedCount);
 });
 
 function DeleteButton() {
