@@ -7,7 +7,7 @@ import { createSession } from './session';
 import { openWorkspace } from './workspace';
 
 const ACCOUNT_KEY = 'innlet.account';
-const SIGN_OUT_OWED_KEY = 'innlet.signOutOwed';
+const PENDING_SIGN_OUT_KEY = 'innlet.signOutOwed';
 
 function throwStorageFull(cause) {
   throw new Error(defineText('This device’s storage is full. Free some space, then sign in again.'), {
@@ -28,25 +28,25 @@ export function createAccount(device) {
   let state = { phase: 'starting' };
 
   /** Moves to another phase, closing the workspace that was open. */
-  function become(next, closing) {
+  function changePhase(nextState, closeOptions) {
     const { workspace } = state;
-    state = next;
+    state = nextState;
     listeners.forEach((listener) => listener());
-    return workspace?.close(closing);
+    return workspace?.close(closeOptions);
   }
 
-  async function leave(code) {
+  async function closeSession(code) {
     const standing = STANDINGS.includes(code) ? code : undefined;
     await Promise.all([
-      become({ phase: 'signedOut', standing, isSessionRefused: Boolean(code) }, { erase: true }),
+      changePhase({ phase: 'signedOut', standing, isSessionRefused: Boolean(code) }, { erase: true }),
       settings.removeItem(ACCOUNT_KEY),
     ]);
   }
 
-  async function enter(account, accessToken, closeOptions) {
-    const onEnded = (code) => state.session === session && leave(code);
+  async function openSession(account, accessToken, closeOptions) {
+    const onEnded = (code) => state.session === session && closeSession(code);
     // The previous cache is erased, because this device would not learn of a revocation there.
-    const onSwitched = (grant) => state.session === session && enterWithGrant(grant, { erase: true });
+    const onSwitched = (grant) => state.session === session && openSessionWithGrant(grant, { erase: true });
     const session = createSession({
       send,
       keychain,
@@ -55,7 +55,7 @@ export function createAccount(device) {
       onEnded,
       onSwitched,
     });
-    await become(
+    await changePhase(
       {
         phase: 'signedIn',
         session,
@@ -65,19 +65,19 @@ export function createAccount(device) {
     );
   }
 
-  async function enterWithGrant({ memberId, workspaceId, accessToken }, closeOptions) {
+  async function openSessionWithGrant({ memberId, workspaceId, accessToken }, closeOptions) {
     const account = { memberId, workspaceId };
     await settings
       .setItem(ACCOUNT_KEY, JSON.stringify({ ...account, version: STORE_VERSION }))
       .catch(throwStorageFull);
-    await enter(account, accessToken, closeOptions);
+    await openSession(account, accessToken, closeOptions);
   }
 
   /** Ends the session on the server too. With no connection, that is tried again at the next start. */
-  async function settleSignOut() {
-    if (!(await settings.getItem(SIGN_OUT_OWED_KEY))) return;
+  async function sendPendingSignOut() {
+    if (!(await settings.getItem(PENDING_SIGN_OUT_KEY))) return;
     await post('/auth/logout', { refreshToken: (await keychain?.read()) ?? undefined });
-    await Promise.all([keychain?.clear(), settings.removeItem(SIGN_OUT_OWED_KEY)]);
+    await Promise.all([keychain?.clear(), settings.removeItem(PENDING_SIGN_OUT_KEY)]);
   }
 
   return {
@@ -88,25 +88,25 @@ export function createAccount(device) {
       return () => listeners.delete(listener);
     },
 
-    /** With `takeOver`, another tab that has Innlet open gives way. */
+    /** With `takeOver`, the storage lock is taken from another tab that has Innlet open. */
     async start({ takeOver = false } = {}) {
       await restoreLanguage(device);
-      const standBack = () => become({ phase: 'elsewhere' });
-      if (!(await device.claimStorage({ takeOver, onLost: standBack }))) return standBack();
+      const yieldToOtherTab = () => changePhase({ phase: 'elsewhere' });
+      if (!(await device.claimStorage({ takeOver, onLost: yieldToOtherTab }))) return yieldToOtherTab();
       const account = JSON.parse(await settings.getItem(ACCOUNT_KEY));
-      if (account) return enter(account);
-      become({ phase: 'signedOut' });
-      await settleSignOut().catch(() => {});
+      if (account) return openSession(account);
+      changePhase({ phase: 'signedOut' });
+      await sendPendingSignOut().catch(() => {});
     },
 
-    stop: () => become({ phase: 'starting' }),
+    stop: () => changePhase({ phase: 'starting' }),
 
     requestAccess: (request) => post('/access-requests', request),
 
     askForCode: (email) => post('/auth/code', { email }),
 
     async signIn(email, code) {
-      await settleSignOut();
+      await sendPendingSignOut();
       const { name: deviceName, timeZone } = device;
       const language = await getPreferredLanguage(device);
       const grant = await post('/auth/login', {
@@ -118,7 +118,7 @@ export function createAccount(device) {
         cookie: !keychain,
       });
       await keychain?.write(grant.refreshToken).catch(throwStorageFull);
-      await enterWithGrant(grant);
+      await openSessionWithGrant(grant);
     },
 
     /** Moves this device's session to `memberId`. The previous member's outbox and uploads stay stored. */
@@ -132,12 +132,12 @@ export function createAccount(device) {
     },
 
     async signOut() {
-      const recordSignOut = () => settings.setItem(SIGN_OUT_OWED_KEY, 'yes').catch(() => {});
+      const recordSignOut = () => settings.setItem(PENDING_SIGN_OUT_KEY, 'yes').catch(() => {});
       await recordSignOut();
-      await leave();
+      await closeSession();
       // On a full device, the write only succeeds once the cache has been erased.
       await recordSignOut();
-      await settleSignOut().catch(() => {});
+      await sendPendingSignOut().catch(() => {});
     },
   };
 }

@@ -1,18 +1,18 @@
-const FIRST_MS = 500;
-const LONGEST_MS = 15_000;
+const MIN_DELAY_MS = 500;
+const MAX_DELAY_MS = 15_000;
 
 /** Runs `retry` after a delay that starts at random and doubles, so that devices don't all return at once. */
 export function createBackoff(retry) {
-  let delay = 0;
+  let delayMs = 0;
   let timer;
   return {
-    later() {
-      delay = Math.min(delay * 2 || FIRST_MS * (1 + Math.random()), LONGEST_MS);
+    scheduleRetry() {
+      delayMs = Math.min(delayMs * 2 || MIN_DELAY_MS * (1 + Math.random()), MAX_DELAY_MS);
       clearTimeout(timer);
-      timer = setTimeout(retry, delay);
+      timer = setTimeout(retry, delayMs);
     },
     reset() {
-      delay = 0;
+      delayMs = 0;
       clearTimeout(timer);
     },
   };

@@ -1,7 +1,7 @@
 import { IMAGE_SIZES } from '#domain/rules/files.js';
 import { selectStored } from '@/store/selectors/records';
-import { oneAtATime } from './one-at-a-time';
 import { downloadWithToken } from './private-files';
+import { serializeTask } from './serialize-task';
 
 const LARGEST_FIRST = Object.keys(IMAGE_SIZES).reverse();
 
@@ -33,7 +33,7 @@ export function createPhotoCache({ device, session, store, signal }) {
     await directory.remove(staleKeys);
   }
 
-  const pruneFiles = oneAtATime(() =>
+  const pruneFiles = serializeTask(() =>
     keepOnly((id) => {
       const state = store.getState();
       return !state.records.loaded || selectStored(state, 'photos', id);

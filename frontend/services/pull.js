@@ -1,24 +1,24 @@
 import { clockCompared } from '@/store/outbox';
 import { pageReceived } from '@/store/records';
-import { oneAtATime } from './one-at-a-time';
+import { serializeTask } from './serialize-task';
 
-// A slow answer says too little about when the server read its clock.
-const QUICK_ANSWER_MS = 2000;
+// A slow response says too little about when the server read its clock.
+const MAX_CLOCK_LATENCY_MS = 2000;
 
-/** Gives `pull()`, which resolves once the store has all that the server had when it was called. */
+/** Returns `pull()`, which resolves once the store has all that the server had when it was called. */
 export const createPull = ({ session, store, signal }) =>
-  oneAtATime(async () => {
+  serializeTask(async () => {
     let page;
     do {
-      const askedAt = Date.now();
+      const requestedAt = Date.now();
       page = await session.request({
         url: '/sync',
         params: { since: store.getState().records.cursor },
         signal,
       });
-      const took = Date.now() - askedAt;
-      if (took < QUICK_ANSWER_MS)
-        store.dispatch(clockCompared(Math.round(Date.parse(page.now) - askedAt - took / 2)));
+      const latencyMs = Date.now() - requestedAt;
+      if (latencyMs < MAX_CLOCK_LATENCY_MS)
+        store.dispatch(clockCompared(Math.round(Date.parse(page.now) - requestedAt - latencyMs / 2)));
       store.dispatch(pageReceived(page));
     } while (page.more);
   });

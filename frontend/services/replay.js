@@ -1,22 +1,23 @@
 import { writeHeld, writeLeft, writeRefused } from '@/store/outbox';
 import { createBackoff } from './backoff';
-import { oneAtATime } from './one-at-a-time';
-import { reasonToAsk } from './second-thoughts';
+import { getHoldReason } from './held-writes';
 import { sendWrite } from './send-write';
+import { serializeTask } from './serialize-task';
 
-/** Gives `replay()`, which sends the outbox's writes in order, each only after the one before has its answer. */
+/** Returns `replay()`, which sends the outbox's writes in order, each after the previous one's response. */
 export function createReplay(workspace) {
   const { store, persistor, cache, pull, signal } = workspace;
-  const nextEntry = () => store.getState().outbox.entries.find((entry) => !entry.refusal && !entry.held);
+  const getNextEntry = () => store.getState().outbox.entries.find((entry) => !entry.refusal && !entry.held);
 
-  async function settle(entry) {
-    const reason = reasonToAsk(store.getState(), entry);
+  /** Resolves to the action that holds, removes or refuses `entry`. */
+  async function processEntry(entry) {
+    const reason = getHoldReason(store.getState(), entry);
     if (reason) return writeHeld({ key: entry.key, reason });
     try {
       await sendWrite(workspace, entry);
-      // The answer holds one record. Until the others are here, the waiting write stands in for them.
+      // The response has one record. The entry stays applied until the other changed ones are pulled.
       if (entry.changesOthers) await pull();
-      // Or a restart without a connection would show neither the write nor its result.
+      // Otherwise an offline restart would show neither the write nor its result.
       await cache.save();
       return writeLeft(entry);
     } catch (error) {
@@ -27,18 +28,18 @@ export function createReplay(workspace) {
     }
   }
 
-  const replay = oneAtATime(async () => {
+  const replay = serializeTask(async () => {
     try {
-      // Whether a write should still go depends on what happened while the device was away.
-      if (nextEntry() && store.getState().connection.status !== 'online') await pull();
-      while (nextEntry() && !signal.aborted) {
-        const entry = nextEntry();
+      // `getHoldReason` needs the changes that were made while the device was offline.
+      if (getNextEntry() && store.getState().connection.status !== 'online') await pull();
+      while (getNextEntry() && !signal.aborted) {
+        const entry = getNextEntry();
         await persistor.flush();
-        store.dispatch(await settle(entry));
+        store.dispatch(await processEntry(entry));
       }
       backoff.reset();
     } catch {
-      if (!signal.aborted) backoff.later();
+      if (!signal.aborted) backoff.scheduleRetry();
     }
   });
 

@@ -18,7 +18,7 @@ export function createSaveRetrier() {
       if (failedKeys.size === 0) backoff.reset();
     } catch {
       failedKeys.add(key);
-      backoff.later();
+      backoff.scheduleRetry();
     }
     onResult?.(failedKeys.size > 0);
   }

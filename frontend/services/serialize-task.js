@@ -1,15 +1,15 @@
-/** Keeps `task` from overlapping itself. Calls that come while it runs share the one run that follows. */
-export function oneAtATime(task) {
-  let current = Promise.resolve();
-  let next = null;
+/** Returns a function that runs `task` without overlap. Calls made during a run share the one run that follows. */
+export function serializeTask(task) {
+  let currentRun = Promise.resolve();
+  let nextRun = null;
   return () => {
-    next ??= current
+    nextRun ??= currentRun
       .catch(() => {})
       .then(() => {
-        current = next;
-        next = null;
+        currentRun = nextRun;
+        nextRun = null;
         return task();
       });
-    return next;
+    return nextRun;
   };
 }

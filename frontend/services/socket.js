@@ -1,79 +1,89 @@
 import { statusChanged } from '@/store/connection';
 import { createBackoff } from './backoff';
 
-const PING_EVERY_MS = 25_000;
-const ANSWER_WITHIN_MS = 10_000;
-const TOKEN_REFUSED = [4401, 4403];
+const PING_INTERVAL_MS = 25_000;
+const RESPONSE_TIMEOUT_MS = 10_000;
+const READY_STATE_OPEN = 1;
+const TOKEN_REFUSED_CODES = [4401, 4403];
 
-/** Keeps the store in step with the server, and knows whether the device is online. Events only prompt a pull. */
-export function keepInStep({ device, session, store, pull, onOnline, signal }) {
+/** Keeps the store in sync with the server until `signal` aborts, and sets its online status. Events only prompt a pull. */
+export function startSync({ device, session, store, pull, onOnline, signal }) {
   const backoff = createBackoff(connect);
-  // The present try at a connection. Anything that an earlier one reports is ignored.
-  let line = null;
+  // Callbacks of any earlier connection are ignored.
+  let activeConnection = null;
 
-  function drop(dropped) {
-    if (line !== dropped) return;
-    line = null;
-    clearTimeout(dropped?.deadline);
-    clearInterval(dropped?.pings);
-    dropped?.socket?.close();
+  function closeConnection(connection) {
+    if (connection !== activeConnection) return;
+    activeConnection = null;
+    clearTimeout(connection?.responseTimer);
+    clearInterval(connection?.pingTimer);
+    connection?.socket?.close();
     if (signal.aborted) return backoff.reset();
     store.dispatch(statusChanged('offline'));
-    backoff.later();
+    backoff.scheduleRetry();
   }
 
-  function ping(own) {
-    own.deadline ??= setTimeout(() => drop(own), ANSWER_WITHIN_MS);
-    if (own.isOpen) own.socket.send('ping');
+  function startResponseTimer(connection) {
+    connection.responseTimer ??= setTimeout(() => closeConnection(connection), RESPONSE_TIMEOUT_MS);
   }
 
-  async function hear(own, { type }) {
-    clearTimeout(own.deadline);
-    own.deadline = null;
-    if (type === 'pong' && own.caughtUp) return;
+  function sendPing(connection) {
+    if (connection.socket?.readyState !== READY_STATE_OPEN) return;
+    startResponseTimer(connection);
+    connection.socket.send('ping');
+  }
+
+  async function handleEvent(connection, { type }) {
+    clearTimeout(connection.responseTimer);
+    connection.responseTimer = null;
+    if (type === 'pong' && connection.isSynced) return;
     await pull();
-    if (own.caughtUp || line !== own) return;
-    own.caughtUp = true;
+    if (connection.isSynced || connection !== activeConnection) return;
+    connection.isSynced = true;
     backoff.reset();
     store.dispatch(statusChanged('online'));
     onOnline();
   }
 
-  function open(own, token) {
-    own.socket = device.openSocket(`${device.apiUrl.replace(/^http/, 'ws')}/events`);
-    own.pings = setInterval(() => ping(own), PING_EVERY_MS);
-    ping(own);
-    own.socket.onopen = () => {
-      own.isOpen = true;
-      own.socket.send(JSON.stringify({ token, cursor: store.getState().records.cursor }));
-      ping(own);
+  function openSocket(connection, token) {
+    const socket = device.openSocket(`${device.apiUrl.replace(/^http/, 'ws')}/events`);
+    connection.socket = socket;
+    connection.pingTimer = setInterval(() => sendPing(connection), PING_INTERVAL_MS);
+    startResponseTimer(connection);
+    socket.onopen = () => {
+      socket.send(JSON.stringify({ token, cursor: store.getState().records.cursor }));
+      sendPing(connection);
     };
-    own.socket.onmessage = ({ data }) => hear(own, JSON.parse(data)).catch(() => drop(own));
-    own.socket.onclose = ({ code }) => {
-      // The refresh says whether the token had merely expired or the member is out.
-      if (TOKEN_REFUSED.includes(code)) session.token(token).catch(() => {});
-      drop(own);
+    socket.onmessage = ({ data }) =>
+      handleEvent(connection, JSON.parse(data)).catch(() => closeConnection(connection));
+    socket.onclose = ({ code }) => {
+      // The refresh shows whether the token only expired, or the member's access has ended.
+      if (TOKEN_REFUSED_CODES.includes(code)) session.token(token).catch(() => {});
+      closeConnection(connection);
     };
   }
 
   async function connect() {
     if (signal.aborted) return;
-    if (line) return line.isOpen && ping(line);
-    const own = (line = {});
+    if (activeConnection) return sendPing(activeConnection);
+    const connection = {};
+    activeConnection = connection;
     try {
-      // First, so that records also arrive on a network that lets no socket through.
+      // First, so that records also arrive on a network that blocks WebSockets.
       await pull();
       const token = await session.token();
-      if (line === own) open(own, token);
+      if (connection === activeConnection) openSocket(connection, token);
     } catch {
-      drop(own);
+      closeConnection(connection);
     }
   }
 
-  const stopWatching = device.watchNetwork((mayBeReachable) => (mayBeReachable ? connect() : drop(line)));
+  const stopWatching = device.watchNetwork((mayBeReachable) =>
+    mayBeReachable ? connect() : closeConnection(activeConnection),
+  );
   signal.addEventListener('abort', () => {
     stopWatching();
-    drop(line);
+    closeConnection(activeConnection);
   });
   connect();
 }

@@ -3,9 +3,9 @@ import { defineText } from '@/locales';
 import { recordsReceived } from '@/store/records';
 import { uploadJudged, uploadLeft, uploadProgressed, uploadQueued, uploadSubmitted } from '@/store/uploads';
 import { createBackoff } from './backoff';
+import { isStaleUpload } from './held-writes';
 import { ApiError } from './http';
-import { oneAtATime } from './one-at-a-time';
-import { isStaleUpload } from './second-thoughts';
+import { serializeTask } from './serialize-task';
 
 const TIMEOUT_MS = 5 * 60_000;
 const MAX_SERVER_ATTEMPTS = 5;
@@ -86,12 +86,12 @@ export function createUploads({ device, session, store, persistor, cache, pull, 
     }
   }
 
-  const send = oneAtATime(async () => {
+  const send = serializeTask(async () => {
     try {
       while (getNextEntry() && isOnline() && !signal.aborted) await processEntry(getNextEntry());
       backoff.reset();
     } catch {
-      if (!signal.aborted) backoff.later();
+      if (!signal.aborted) backoff.scheduleRetry();
     }
   });
 

@@ -9,11 +9,11 @@ import { createPrivateFiles } from './private-files';
 import { createPull } from './pull';
 import { createReplay } from './replay';
 import { createSaveRetrier } from './save-retrier';
-import { keepInStep } from './socket';
+import { startSync } from './socket';
 import { createUploads } from './uploads';
 import { createWrites } from './writes';
 
-/** Opens a member's workspace from the device, and starts keeping it in step with the server. */
+/** Opens a member's workspace from the device, and starts syncing it with the server. */
 export async function openWorkspace({ device, session, account }) {
   const saveRetrier = createSaveRetrier();
   const { store, persistor } = await openStore(account, saveRetrier.wrapStorage(device.settings));
@@ -22,8 +22,8 @@ export async function openWorkspace({ device, session, account }) {
     store.dispatch(storageFullChanged(isStorageFull));
   });
   const cache = await openCache(device.cache, store, saveRetrier);
-  const stopper = new AbortController();
-  const { signal } = stopper;
+  const abortController = new AbortController();
+  const { signal } = abortController;
   const pull = createPull({ session, store, signal });
   const workspace = { device, session, store, persistor, cache, pull, signal };
   const replay = createReplay(workspace);
@@ -39,7 +39,7 @@ export async function openWorkspace({ device, session, account }) {
     replay().then(uploads.send);
     refreshMemberships();
   }
-  keepInStep({ ...workspace, onOnline });
+  startSync({ ...workspace, onOnline });
   replay();
 
   return {
@@ -53,16 +53,16 @@ export async function openWorkspace({ device, session, account }) {
     privateFiles: createPrivateFiles(workspace),
     request: session.request,
 
-    /** Gets records that the device lacks from a route that answers `{ changes }`, and keeps them. */
+    /** Gets records that the device lacks from a route that returns `{ changes }`, and keeps them. */
     async fetchRecords(url, params) {
-      const answer = await session.request({ url, params, signal });
-      store.dispatch(recordsReceived(answer));
-      return answer;
+      const response = await session.request({ url, params, signal });
+      store.dispatch(recordsReceived(response));
+      return response;
     },
 
     /** With `erase`, the cached records and photos go. The outbox and uploads stay, for when this member is back. */
     async close({ erase = false } = {}) {
-      stopper.abort();
+      abortController.abort();
       await persistor.flush();
       persistor.pause();
       if (erase) device.deleteTemporaryFiles();

@@ -1,7 +1,7 @@
 import { SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
 import { RECORD_TYPES } from '#domain/records/index.js';
 import { writeDiscarded, writeQueued, writeReleased } from '@/store/outbox';
-import { circumstancesOf } from './second-thoughts';
+import { getHoldContext } from './held-writes';
 import { sendWrite } from './send-write';
 
 /**
@@ -22,7 +22,7 @@ export function createWrites(workspace, replay) {
     const serialized = JSON.parse(JSON.stringify(keyed));
     const action = writeQueued({
       ...serialized,
-      ...circumstancesOf(store.getState(), entry),
+      ...getHoldContext(store.getState(), entry),
       madeAt: Date.now(),
     });
     store.dispatch({ ...action, meta: { [SHOULD_AUTOBATCH]: true } });

@@ -166,6 +166,21 @@ test('a photo taken while Android destroyed the app is uploaded to its album at 
   expect(selectAlbum(state(), stay.apartment.id, 'team')).toMatchObject([{ fileName: 'fuses.jpg' }]);
 });
 
+test('a corrupt cache is loaded again from the server, and the outbox is kept', async () => {
+  const { stay, phone, addNote } = await start();
+  phone.setOnline(false);
+  await addNote('Unsent');
+  await account.stop();
+  const [key] = await phone.cache.keys();
+  await phone.cache.write([[key, '{"truncated']]);
+
+  phone.setOnline(true);
+  await account.start();
+  await drained();
+  expect(selectRecord(state(), 'bookings', stay.booking.id)).toBeDefined();
+  expect(await notesOn(stay)).toEqual(['Unsent']);
+});
+
 describe('a task of a stay that ended long ago, after a restart', () => {
   const PAST_DUE_AT = '2020-01-05T11:00:00Z';
 

@@ -5,7 +5,17 @@ import { useState } from 'react';
 import { DeviceEventEmitter, Dimensions, Keyboard, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Sheet } from '@/components/modals';
-import { Button, CodeField, DateField, Field, List, Screen, SelectField, Stepper, SwitchRow } from '@/components/ui';
+import {
+  Button,
+  CodeField,
+  DateField,
+  Field,
+  List,
+  Screen,
+  SelectField,
+  Stepper,
+  SwitchRow,
+} from '@/components/ui';
 import ListCell from '@/components/ui/ListCell';
 import { FeedbackProvider, useConfirm, useToast } from '@/contexts/FeedbackContext';
 

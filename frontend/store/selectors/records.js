@@ -9,9 +9,9 @@ import { selectSuppliesOverlay } from './supplies-overlay';
 const NONE = [];
 
 /** A record with one waiting write laid over it, or null once it is removed. */
-function layOver(type, record, entry) {
+function applyOutboxEntry(type, record, entry) {
   const { key, id, verb, values, shown, changedAt, refusal, held } = entry;
-  const marks = refusal
+  const flags = refusal
     ? { refusal: { ...refusal, key } }
     : { waiting: true, held: held && { key, reason: held } };
   if (verb === 'create') {
@@ -19,17 +19,17 @@ function layOver(type, record, entry) {
       record ?? {
         ...applyEdit(type, { ...type.defaults, id, createdAt: changedAt }, values),
         ...shown,
-        ...marks,
+        ...flags,
       }
     );
   }
   if (!record) return null;
-  if (refusal) return { ...record, ...marks };
+  if (refusal) return { ...record, ...flags };
   if (verb === 'remove') return null;
-  return { ...(verb === 'edit' ? applyEdit(type, record, values) : record), ...shown, ...marks };
+  return { ...(verb === 'edit' ? applyEdit(type, record, values) : record), ...shown, ...flags };
 }
 
-const keepIfSame = { memoizeOptions: { resultEqualityCheck: haveSameItems } };
+const SAME_WHILE_EQUAL = { memoizeOptions: { resultEqualityCheck: haveSameItems } };
 
 const listBucket = weakMapMemoize((bucket) => Object.values(bucket));
 
@@ -54,31 +54,33 @@ export const findRecordsBy = weakMapMemoize((partitions, field, value) => {
   return records.length > 0 ? records : NONE;
 });
 
-function selectorsFor(type) {
-  const buckets = (state) => state.records.buckets[type.name];
-  // Stock and shopping work out their waiting writes together, which leaves only the refused ones to mark here.
+function createTypeSelectors(type) {
+  const selectBuckets = (state) => state.records.buckets[type.name];
+  // The waiting writes of stock and shopping are applied together, which leaves only the refused ones to flag here.
   const isSupply = isSupplyType(type.name);
-  const workedOut = (state) => (isSupply ? selectSuppliesOverlay(state)?.[type.name] : undefined);
-  const entries = createSelector(
+  const selectSupplyChanges = (state) => (isSupply ? selectSuppliesOverlay(state)?.[type.name] : undefined);
+  const selectEntries = createSelector(
     (state) => state.outbox.entries,
-    (all) => all.filter((entry) => entry.type === type.name && (!isSupply || entry.refusal)),
-    keepIfSame,
+    (entries) => entries.filter((entry) => entry.type === type.name && (!isSupply || entry.refusal)),
+    SAME_WHILE_EQUAL,
   );
-  const edited = createSelector(buckets, entries, workedOut, (stored, waiting, changed) => {
-    const byId = new Map(changed);
-    for (const entry of waiting) {
-      const record = byId.has(entry.id) ? byId.get(entry.id) : stored[bucketOf(entry.id)]?.[entry.id];
-      byId.set(entry.id, layOver(type, record, entry));
-    }
-    return byId;
-  });
-  const partitions = createSelector(buckets, edited, partitionRecords);
-  const all = createSelector(partitions, concatArrays);
-  return { edited, partitions, all };
+  const selectEdited = createSelector(
+    [selectBuckets, selectEntries, selectSupplyChanges],
+    (buckets, entries, supplyChanges) => {
+      const byId = new Map(supplyChanges);
+      for (const entry of entries) {
+        const record = byId.has(entry.id) ? byId.get(entry.id) : buckets[bucketOf(entry.id)]?.[entry.id];
+        byId.set(entry.id, applyOutboxEntry(type, record, entry));
+      }
+      return byId;
+    },
+  );
+  const selectPartitioned = createSelector(selectBuckets, selectEdited, partitionRecords);
+  return { selectEdited, selectPartitioned, selectAll: createSelector(selectPartitioned, concatArrays) };
 }
 
 const SELECTORS = Object.fromEntries(
-  Object.values(RECORD_TYPES).map((type) => [type.name, selectorsFor(type)]),
+  Object.values(RECORD_TYPES).map((type) => [type.name, createTypeSelectors(type)]),
 );
 
 /** The server's copy, without this device's waiting writes. */
@@ -89,18 +91,18 @@ export const selectStored = (state, name, id) => state.records.buckets[name][buc
 
 export function selectRecord(state, name, id) {
   if (!id) return undefined;
-  const edited = SELECTORS[name].edited(state);
+  const edited = SELECTORS[name].selectEdited(state);
   return edited.has(id) ? (edited.get(id) ?? undefined) : selectStored(state, name, id);
 }
 
 /** In no particular order. */
-export const selectRecords = (state, name) => SELECTORS[name].all(state);
+export const selectRecords = (state, name) => SELECTORS[name].selectAll(state);
 
 /**
  * The same records, as up to 64 arrays. A change replaces only its own array, so work that is memoised by array is
  * repeated for a 64th of the type.
  */
-export const selectPartitions = (state, name) => SELECTORS[name].partitions(state);
+export const selectPartitions = (state, name) => SELECTORS[name].selectPartitioned(state);
 
 /** A Map from each value of `field` to the records that have it. For a few values, `selectRecordsBy` is faster. */
 export const selectRecordGroups = (state, name, field) => groupRecords(selectRecords(state, name), field);
