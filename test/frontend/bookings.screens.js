@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
-import { formatStayTiming } from '@/components/bookings/words';
+import { formatStayTiming } from '@/components/bookings/labels';
 import { waitUntil } from '../support/wait-until';
 import { launch, press, see, signIn, type } from './support/app';
 import { createPhone } from './support/phone';

@@ -7,7 +7,7 @@ import { addDays } from '#domain/rules/stays.js';
 import ExternalBookingForm from '@/components/bookings/ExternalBookingForm';
 import GuestFields from '@/components/bookings/GuestFields';
 import StayFields, { StayOverlapNotice } from '@/components/bookings/StayFields';
-import { getGuestName } from '@/components/bookings/words';
+import { getGuestName } from '@/components/bookings/labels';
 import FormScreen from '@/components/forms/FormScreen';
 import Missing from '@/components/navigation/Missing';
 import { EmptyState, Header, Screen } from '@/components/ui';

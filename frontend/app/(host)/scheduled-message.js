@@ -3,7 +3,7 @@ import { messageBody } from '#domain/records/messages.js';
 import { nativeLanguageName } from '#domain/rules/language.js';
 import { renderTemplate } from '#domain/rules/placeholders.js';
 import { isPlanned } from '#domain/rules/schedule.js';
-import { getGuestName } from '@/components/bookings/words';
+import { getGuestName } from '@/components/bookings/labels';
 import Missing from '@/components/navigation/Missing';
 import { formatPlannedStatus } from '@/components/scheduling/labels';
 import { useExpectedDelivery } from '@/components/scheduling/useExpectedDelivery';

@@ -6,7 +6,7 @@ import CheckInButton from '@/components/bookings/CheckInButton';
 import DoubleBookingNotice from '@/components/bookings/DoubleBookingNotice';
 import GuestContact from '@/components/bookings/GuestContact';
 import StayCard from '@/components/bookings/StayCard';
-import { getGuestName } from '@/components/bookings/words';
+import { getGuestName } from '@/components/bookings/labels';
 import CallLogSection from '@/components/calls/CallLogSection';
 import DocumentsSection from '@/components/documents/DocumentsSection';
 import GuestPageRow from '@/components/guest-pages/GuestPageRow';

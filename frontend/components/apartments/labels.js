@@ -2,7 +2,7 @@ import moment from 'moment';
 import { getFirstName } from '#domain/rules/first-name.js';
 import { nativeLanguageName } from '#domain/rules/language.js';
 import { daysBetween } from '#domain/rules/stays.js';
-import { getGuestName } from '@/components/bookings/words';
+import { getGuestName } from '@/components/bookings/labels';
 import { defineText, t } from '@/locales';
 import { dotted, formatDate, formatMoment } from '@/locales/format';
 

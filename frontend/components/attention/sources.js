@@ -2,7 +2,7 @@ import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
 import { canHostFillIn } from '#domain/rules/placeholders.js';
 import { isScheduled, SKIP_REASONS } from '#domain/rules/schedule.js';
 import { changedDetails, isAwaitingDoorCode } from '#domain/rules/stay-details.js';
-import { getGuestName } from '@/components/bookings/words';
+import { getGuestName } from '@/components/bookings/labels';
 import { CHANNEL_MANAGER_SOURCES } from '@/components/channel-manager/attention-sources';
 import {
   CHANNEL_STYLES,

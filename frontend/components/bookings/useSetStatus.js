@@ -2,7 +2,7 @@ import { useToast } from '@/contexts/FeedbackContext';
 import { useWrites } from '@/contexts/WorkspaceContext';
 import { useAttempt } from '@/hooks/useAttempt';
 import { defineText, t } from '@/locales';
-import { getGuestName } from './words';
+import { getGuestName } from './labels';
 
 const UNDOABLE_MESSAGES = {
   checked_in: defineText('{{name}} is checked in'),

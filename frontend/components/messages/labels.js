@@ -2,7 +2,7 @@ import { withNumbersIntact } from '#domain/rules/direction.js';
 import { getFirstName } from '#domain/rules/first-name.js';
 import { formatPhone } from '#domain/rules/phone.js';
 import { PLACEHOLDERS } from '#domain/rules/placeholders.js';
-import { getGuestName, SOURCES } from '@/components/bookings/words';
+import { getGuestName, SOURCES } from '@/components/bookings/labels';
 import { defineText, t } from '@/locales';
 import { dotted } from '@/locales/format';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { RECOMMENDED_PHOTO_COUNT, findListingGaps } from '#domain/rules/listing.js';
-import { getGuestName } from '@/components/bookings/words';
+import { getGuestName } from '@/components/bookings/labels';
 import { Icon, Row, RowGroup } from '@/components/ui';
 import { useOccupancy } from '@/hooks/useOccupancy';
 import { useOpen } from '@/hooks/useOpen';

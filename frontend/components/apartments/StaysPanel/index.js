@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ascending, descending } from '#domain/rules/order.js';
 import { countNights, getStayPhase } from '#domain/rules/stays.js';
 import BookingRow from '@/components/bookings/BookingRow';
-import { formatNights } from '@/components/bookings/words';
+import { formatNights } from '@/components/bookings/labels';
 import { Button, EmptyState, RowGroup, Section } from '@/components/ui';
 import { useOccupancy } from '@/hooks/useOccupancy';
 import { useOpen } from '@/hooks/useOpen';

@@ -2,7 +2,7 @@ import { isCancelled, countNights } from '#domain/rules/stays.js';
 import { Card, Notice, Pill } from '@/components/ui';
 import { t } from '@/locales';
 import StayDates from '../StayDates';
-import { formatNights } from '../words';
+import { formatNights } from '../labels';
 
 /** The detail of a `blocked` booking, which has no guest. */
 export default function BlockedDates({ booking }) {

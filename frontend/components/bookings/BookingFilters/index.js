@@ -3,7 +3,7 @@ import FilterChip from '@/components/forms/FilterChip';
 import { Chip, ChipRow } from '@/components/ui';
 import { t } from '@/locales';
 import { selectApartmentsByName } from '@/store/selectors/apartments';
-import { SOURCES, STAY_PHASES, STAY_STATUSES } from '../words';
+import { SOURCES, STAY_PHASES, STAY_STATUSES } from '../labels';
 
 export const NO_FILTERS = { phase: null, apartmentId: null, source: null, status: null, q: '' };
 

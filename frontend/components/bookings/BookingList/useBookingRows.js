@@ -5,7 +5,7 @@ import { getHistoryEndDate, useBookingHistory } from '@/hooks/useBookingHistory'
 import { useToday } from '@/hooks/useToday';
 import { concatArrays } from '@/store/selectors/arrays';
 import { selectApartmentNames, selectBookingsByPhase } from '@/store/selectors/bookings';
-import { STAY_PHASES } from '../words';
+import { STAY_PHASES } from '../labels';
 
 const EXACT_FILTERS = ['apartmentId', 'source', 'status'];
 

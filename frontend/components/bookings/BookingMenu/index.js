@@ -9,7 +9,7 @@ import { useOpen } from '@/hooks/useOpen';
 import { defineText, t } from '@/locales';
 import { dotted, formatStayDates } from '@/locales/format';
 import { useSetStatus } from '../useSetStatus';
-import { getGuestName, STATUS_ACTIONS } from '../words';
+import { getGuestName, STATUS_ACTIONS } from '../labels';
 
 const UNDO = { icon: 'arrow-undo-outline', tone: 'grey' };
 const CHECK_IN = { ...STATUS_ACTIONS.checked_in, value: 'checked_in' };

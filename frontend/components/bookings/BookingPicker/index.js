@@ -5,7 +5,7 @@ import { useToday } from '@/hooks/useToday';
 import { t } from '@/locales';
 import { dotted, formatStayDates } from '@/locales/format';
 import { selectApartmentNames, selectBookingsByPhase } from '@/store/selectors/bookings';
-import { getGuestName } from '../words';
+import { getGuestName } from '../labels';
 
 /** A ChoiceSheet option. Its getters run only for the rows that are rendered or searched, out of thousands. */
 class BookingOption {

@@ -4,7 +4,7 @@ import { useNow } from '@/contexts/WorkspaceContext';
 import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { dotted, formatStayDates } from '@/locales/format';
-import { formatStayTiming, getGuestName, SOURCES } from '../words';
+import { formatStayTiming, getGuestName, SOURCES } from '../labels';
 
 export default function BookingRow({ booking, ...rest }) {
   const apartment = useRecord('apartments', booking.apartmentId);

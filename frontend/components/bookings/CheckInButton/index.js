@@ -4,7 +4,7 @@ import { Button } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { t } from '@/locales';
 import { useSetStatus } from '../useSetStatus';
-import { STATUS_ACTIONS } from '../words';
+import { STATUS_ACTIONS } from '../labels';
 
 /** Offers check-in or check-out when one is due. BookingMenu offers both from the day of arrival. */
 export default function CheckInButton({ booking, apartment }) {

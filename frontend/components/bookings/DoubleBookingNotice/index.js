@@ -3,7 +3,7 @@ import { Notice } from '@/components/ui';
 import { useRecordsBy } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { formatStayDates } from '@/locales/format';
-import { getGuestName } from '../words';
+import { getGuestName } from '../labels';
 
 /** Names a booking that shares a night with `stay`, if there is one. `onOpen(booking)` adds a button to it. */
 export default function DoubleBookingNotice({ stay, onOpen }) {

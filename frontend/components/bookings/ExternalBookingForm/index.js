@@ -6,7 +6,7 @@ import { useWrites } from '@/contexts/WorkspaceContext';
 import { useServerForm } from '@/hooks/useServerForm';
 import { t } from '@/locales';
 import GuestFields from '../GuestFields';
-import { getGuestName } from '../words';
+import { getGuestName } from '../labels';
 
 const schema = bookings.editSchema.pick({ guestPhone: true, guestEmail: true, guestLanguage: true });
 

@@ -4,7 +4,7 @@ import { Card, Divider, Icon, Pill, Stack, Text } from '@/components/ui';
 import { t } from '@/locales';
 import { formatMoney } from '@/locales/format';
 import StayDates from '../StayDates';
-import { formatNights, formatParty, SOURCES, STAY_STATUSES } from '../words';
+import { formatNights, formatParty, SOURCES, STAY_STATUSES } from '../labels';
 
 /** A stay at a glance. `narrow` suits a side pane. */
 export default function StayCard({ booking, apartment, narrow, children }) {

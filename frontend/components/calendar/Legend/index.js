@@ -1,4 +1,4 @@
-import { SOURCES } from '@/components/bookings/words';
+import { SOURCES } from '@/components/bookings/labels';
 import { Pill, Stack } from '@/components/ui';
 import { t } from '@/locales';
 import { CLEAN_MARKERS } from '../cleanMarkers';

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { isCancelled } from '#domain/rules/stays.js';
 import { initialsOf } from '#domain/rules/text.js';
-import { getGuestName, SOURCES } from '@/components/bookings/words';
+import { getGuestName, SOURCES } from '@/components/bookings/labels';
 import { Icon, Tappable } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
 import { t } from '@/locales';

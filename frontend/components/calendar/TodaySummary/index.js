@@ -1,7 +1,7 @@
 import { useDeferredValue, useState } from 'react';
 import { useSelector } from 'react-redux';
 import BookingRow from '@/components/bookings/BookingRow';
-import { getGuestName } from '@/components/bookings/words';
+import { getGuestName } from '@/components/bookings/labels';
 import { Sheet } from '@/components/modals';
 import TaskRow from '@/components/tasks/TaskRow';
 import { EmptyState, List, RowGroup, Stack } from '@/components/ui';

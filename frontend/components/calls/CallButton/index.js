@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ascending } from '#domain/rules/order.js';
 import { formatPhone } from '#domain/rules/phone.js';
-import { getGuestName } from '@/components/bookings/words';
+import { getGuestName } from '@/components/bookings/labels';
 import { ChoiceSheet } from '@/components/modals';
 import { Avatar, Button, IconButton } from '@/components/ui';
 import { useCall } from '@/hooks/useCall';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { getCodeWindow } from '#domain/rules/guest-page.js';
-import { getGuestName } from '@/components/bookings/words';
+import { getGuestName } from '@/components/bookings/labels';
 import { Sheet } from '@/components/modals';
 import { Row, RowGroup, Text } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';

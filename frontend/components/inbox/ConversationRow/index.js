@@ -1,4 +1,4 @@
-import { formatStayTiming } from '@/components/bookings/words';
+import { formatStayTiming } from '@/components/bookings/labels';
 import { CHANNEL_STYLES, getContactName } from '@/components/messages/labels';
 import { Avatar, Count, Icon, Pill, Stack, Tappable, Text } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';

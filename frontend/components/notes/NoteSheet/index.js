@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { MAX_NOTE_LENGTH, notes } from '#domain/records/notes.js';
-import { getGuestName } from '@/components/bookings/words';
+import { getGuestName } from '@/components/bookings/labels';
 import FormField from '@/components/forms/FormField';
 import FormSheet from '@/components/forms/FormSheet';
 import { Button, RowGroup, SwitchRow } from '@/components/ui';

@@ -1,4 +1,4 @@
-import { getGuestName } from '@/components/bookings/words';
+import { getGuestName } from '@/components/bookings/labels';
 import { CHANNEL_STYLES } from '@/components/messages/labels';
 import { Avatar, Row, Stack, Text } from '@/components/ui';
 import { t } from '@/locales';

@@ -1,5 +1,5 @@
 import BookingRow from '@/components/bookings/BookingRow';
-import { formatParty } from '@/components/bookings/words';
+import { formatParty } from '@/components/bookings/labels';
 import { RowGroup, Section } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
 import { useStay } from '@/hooks/useStay';

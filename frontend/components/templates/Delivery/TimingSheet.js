@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { MAX_OFFSET_HOURS, sendTimeOf, TRIGGERS } from '#domain/rules/schedule.js';
-import { getGuestName } from '@/components/bookings/words';
+import { getGuestName } from '@/components/bookings/labels';
 import { Sheet } from '@/components/modals';
 import {
   Button,

@@ -5,7 +5,7 @@ import { getFirstName } from '#domain/rules/first-name.js';
 import { chooseLanguage } from '#domain/rules/language.js';
 import { renderTemplate } from '#domain/rules/placeholders.js';
 import BookingPicker from '@/components/bookings/BookingPicker';
-import { getGuestName } from '@/components/bookings/words';
+import { getGuestName } from '@/components/bookings/labels';
 import { Card, Section, Text } from '@/components/ui';
 import { useStay } from '@/hooks/useStay';
 import { useToday } from '@/hooks/useToday';
