@@ -7,7 +7,7 @@ import { CONNECTION_PATH, createConnectedAccount, createPlatformStay } from '../
 import { jpeg } from '../support/pictures.js';
 import { addTemplate } from '../support/scheduling.js';
 import { startTestServer } from '../support/server.js';
-import { loadAll, LUCIA } from '../support/workspace.js';
+import { loadAll, LUCIA, newMember } from '../support/workspace.js';
 
 const server = await startTestServer({ startsAt: '2027-05-10T09:00:00Z' });
 after(server.close);
@@ -26,6 +26,18 @@ test('a pushed booking is stored with its source and details', async () => {
     externalReference: '4417',
   };
   assert.deepEqual(booking, { ...booking, ...expected });
+});
+
+test('the channel manager’s note reaches hosts, and no provider', async () => {
+  const { owner, booking } = await createPlatformStay(server, {
+    notice: ' Baby cot, please.\nPaid 480 EUR ',
+  });
+  const provider = await newMember(server, owner, {
+    apartmentIds: [booking.apartmentId],
+    canSeeGuestContact: true,
+  });
+  assert.equal(booking.externalNote, 'Baby cot, please.\nPaid 480 EUR');
+  assert.equal((await provider.get(`/bookings/${booking.id}`)).externalNote, null);
 });
 
 test('a repeated push makes one booking and one confirmation', async () => {

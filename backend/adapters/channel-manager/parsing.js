@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 import { apartments } from '#domain/records/apartments.js';
 import { bookings } from '#domain/records/bookings.js';
 import { currency } from '#domain/records/fields.js';
+import { MAX_NOTE_LENGTH } from '#domain/records/notes.js';
 import { textOfHtml } from '../email/reading/html-text.js';
 import { plain } from '../outcomes.js';
 
@@ -93,6 +94,7 @@ export function parseBooking(row) {
       ...fields,
       ...(checkIn < checkOut && { checkIn, checkOut }),
       ...(hasInvalidPhone && { invalidExternalPhone: parseName(row.phone) }),
+      ...(!blocked && { externalNote: parseText(row.notice).slice(0, MAX_NOTE_LENGTH) || undefined }),
       externalReference: parseName(row['reference-id']) || undefined,
       blocked,
     }),

@@ -1,7 +1,8 @@
 import { useSelector } from 'react-redux';
+import { isHost } from '#domain/records/members.js';
 import SectionHeader from '@/components/navigation/SectionHeader';
 import MemberRow from '@/components/team/MemberRow';
-import { Button, EmptyState, List, Screen, Section } from '@/components/ui';
+import { Button, EmptyState, List, Notice, Screen, Section } from '@/components/ui';
 import { useOpen } from '@/hooks/useOpen';
 import { useRefresh } from '@/hooks/useRefresh';
 import { defineText, t } from '@/locales';
@@ -22,6 +23,12 @@ const groupByStatus = (members) =>
 const renderRow = ({ item }) =>
   item.heading ? <Section title={t(item.heading)} /> : <MemberRow member={item} />;
 
+/** Whether the team has a provider, but no host whom they could call from a job. */
+function lacksHostPhone(members) {
+  const team = members.filter(({ status }) => status !== 'revoked');
+  return !team.every(isHost) && !team.some((member) => isHost(member) && member.phone);
+}
+
 export default function TeamScreen() {
   const members = useSelector(selectSortedMembers);
   const open = useOpen();
@@ -35,6 +42,11 @@ export default function TeamScreen() {
       subtitle={t('{{count}} people', { count, defaultValue_one: 'Just you' })}
       actions={<Button small icon="person-add-outline" label={t('Invite')} onPress={() => open('invite')} />}
     />
+  );
+  const phoneNotice = (
+    <Notice tone="blue" icon="call-outline" action={{ label: t('Add'), onPress: () => open('profile') }}>
+      {t('Providers can’t call you until you add your phone number.')}
+    </Notice>
   );
   const introduction = (
     <EmptyState
@@ -52,6 +64,7 @@ export default function TeamScreen() {
         data={groupByStatus(members)}
         isHeading={(row) => Boolean(row.heading)}
         renderItem={renderRow}
+        header={lacksHostPhone(members) && phoneNotice}
         footer={members.length === 1 ? introduction : undefined}
         {...refresh}
       />

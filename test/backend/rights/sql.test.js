@@ -53,6 +53,7 @@ async function fillRemainingTables() {
   const rowByTable = {
     alerted_messages: { message_id: fixture.guestMessage.id },
     attachment_sources: { id: fixture.attachment.id, channel: 'sms', source: {} },
+    booking_external_notes: { id: fixture.booking.id, external_note: 'Baby cot, please' },
     linked_senders: { booking_id: fixture.booking.id, handle: 'friend@example.org' },
     pending_receipts: { channel: 'sms', event: {} },
     task_notices: { member_id: owner.memberId, task_id: fixture.openTask.id },

@@ -3,6 +3,7 @@ import { descending } from '#domain/rules/order.js';
 import { Row, RowGroup, Section } from '@/components/ui';
 import { useRecordsBy, useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
+import ExternalNote from '../ExternalNote';
 import NoteCard from '../NoteCard';
 import NoteSheet from '../NoteSheet';
 import SharedNotes from '../SharedNotes';
@@ -18,6 +19,7 @@ export default function NotesSection({ booking }) {
   const addAction = { label: t('Add'), 'aria-label': t('Add note'), onPress: addNote };
   return (
     <Section title={t('Notes')} action={notes.length > 0 ? addAction : undefined}>
+      <ExternalNote booking={booking} />
       {[...notes].sort(descending('createdAt')).map((note) => (
         <NoteCard key={note.id} note={note} onEdit={() => setEditor({ note })} />
       ))}
