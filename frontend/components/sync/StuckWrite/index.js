@@ -1,13 +1,14 @@
 import { Button, Stack, Text } from '@/components/ui';
 import { useWrites } from '@/contexts/WorkspaceContext';
 import { defineText, t } from '@/locales';
+import styles from './styles';
 
-const WHY_HELD = {
+const HOLD_MESSAGES = {
   stale: defineText('You wrote this over an hour ago. Should it still go?'),
   twin: defineText('The guest got this template while you were offline. Should it go again?'),
 };
 
-/** Why a record's write was refused or held back, and the two ways on. Draws nothing for any other record. */
+/** Why a record's write was refused or held, with buttons to send or discard it. Renders nothing for any other record. */
 export default function StuckWrite({ record: { refusal, held } }) {
   const { release, discard } = useWrites();
   const key = refusal?.key ?? held?.key;
@@ -15,9 +16,9 @@ export default function StuckWrite({ record: { refusal, held } }) {
   return (
     <Stack gap="none">
       <Text variant="detail" tone={refusal ? 'red' : 'amber'} role="alert">
-        {t(refusal?.message ?? WHY_HELD[held.reason])}
+        {t(refusal?.message ?? HOLD_MESSAGES[held.reason])}
       </Text>
-      <Stack row gap="lg">
+      <Stack row wrap gap="lg" rowGap="none" style={styles.actions}>
         <Button
           variant="text"
           small

@@ -10,18 +10,20 @@ import StuckWrites from '../StuckWrites';
 
 /** Says when the device is offline, can't save, or holds changes that need their author. */
 export default function SyncNotice() {
-  const offline = useIsOffline();
+  const isOffline = useIsOffline();
   const storageWarning = useStorageWarning();
   const unsent = useSelector(selectUnsent);
-  const [reviewing, setReviewing] = useState(false);
+  const [isReviewOpen, setReviewOpen] = useState(false);
   const { discard } = useWrites();
   const finalRefusals = unsent.filter(({ refusal, noRetry }) => refusal && noRetry);
   const stuck = unsent.filter(({ refusal, held, noRetry }) => (refusal && !noRetry) || held);
   const count = unsent.length - finalRefusals.length - stuck.length;
+  // Otherwise the next refusal would open the sheet by itself.
+  if (isReviewOpen && stuck.length === 0) setReviewOpen(false);
 
   return (
     <>
-      {offline && (
+      {isOffline && (
         <Notice tone="amber" icon="cloud-offline-outline">
           {count === 0
             ? t('Offline · showing what is on this device')
@@ -43,14 +45,14 @@ export default function SyncNotice() {
         </Notice>
       ))}
       {stuck.length > 0 && (
-        <Notice tone="red" action={{ label: t('Review'), onPress: () => setReviewing(true) }}>
+        <Notice tone="red" action={{ label: t('Review'), onPress: () => setReviewOpen(true) }}>
           {t('{{count}} changes have not gone through', {
             count: stuck.length,
             defaultValue_one: '1 change has not gone through',
           })}
         </Notice>
       )}
-      <StuckWrites entries={stuck} open={reviewing && stuck.length > 0} onClose={() => setReviewing(false)} />
+      <StuckWrites entries={stuck} open={isReviewOpen} onClose={() => setReviewOpen(false)} />
     </>
   );
 }
