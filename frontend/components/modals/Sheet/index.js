@@ -4,7 +4,8 @@ import SheetContent from './SheetContent';
 
 /**
  * A bottom sheet, or a centred panel from tablet width, with a scrolling body and a pinned `footer`.
- * Its children exist only while it is `open`. With `scroll={false}` it is tall and unpadded, for a List.
+ * Its children mount one render after it opens, so focus a field with `autoFocus`, not in an effect.
+ * With `scroll={false}` it is tall and unpadded, for a List.
  */
 export default function Sheet({ open, title, onClose, ...rest }) {
   if (!open) return null;

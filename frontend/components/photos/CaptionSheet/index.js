@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { MAX_CAPTION_LENGTH } from '#domain/records/photos.js';
 import { Sheet } from '@/components/modals';
 import { Button, Chip, ChipRow, Field, Stack } from '@/components/ui';
@@ -23,9 +23,6 @@ export default function CaptionSheet({ photo, onClose }) {
   const [input, setInput] = useState(photo.caption);
   const caption = input.trim();
   const isChanged = caption !== photo.caption;
-  // Not autoFocus: a menu that closes as this opens would take the focus back.
-  const fieldRef = useRef(null);
-  useEffect(() => fieldRef.current?.focus(), []);
 
   function saveCaption() {
     if (isChanged) writes.edit('photos', photo.id, { caption });
@@ -45,7 +42,7 @@ export default function CaptionSheet({ photo, onClose }) {
         <Field
           grow
           compact
-          ref={fieldRef}
+          autoFocus
           label={t('Caption')}
           placeholder={t('Caption')}
           value={input}
