@@ -1,3 +1,4 @@
+import { getDateInZone } from '#domain/rules/stays.js';
 import { getChecklistProgress, getDueDate, isSameDayTurnover, isTaskOverdue } from '#domain/rules/tasks.js';
 import PendingPill from '@/components/sync/PendingPill';
 import { Pill, Row, Stack } from '@/components/ui';
@@ -22,7 +23,9 @@ function formatProgress(task) {
 function TaskPills({ task, apartment }) {
   const now = useNow();
   const showsStatus = task.status !== 'todo' || isTaskOverdue(task, apartment, now);
-  const showsArrival = isSameDayTurnover(task, apartment);
+  // On a task of an earlier day, a bare arrival time would read as today's.
+  const isPastDay = getDueDate(task, apartment) < getDateInZone(apartment.timeZone, now);
+  const showsArrival = isSameDayTurnover(task, apartment) && !isPastDay;
   if (!showsStatus && !showsArrival && !task.waiting && !task.refusal) return null;
   return (
     <Stack row wrap gap="xs" style={styles.pills}>
