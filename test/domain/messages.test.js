@@ -5,7 +5,7 @@ import { templates } from '#domain/records/templates.js';
 import { dateInLanguage } from '#domain/rules/guest-dates.js';
 import { chooseLanguage } from '#domain/rules/language.js';
 import { applyEdit, keepLatest } from '#domain/rules/merge.js';
-import { movesForward } from '#domain/rules/message-status.js';
+import { getOutcome, movesForward } from '#domain/rules/message-status.js';
 import { fillIn } from '#domain/rules/placeholders.js';
 import { findStayForMessage } from '#domain/rules/stays.js';
 
@@ -90,4 +90,19 @@ test('a message goes to the current stay, else the nearest, and to none on a tie
   assert.equal(pick(past, next, stay('now', '2027-05-08', '2027-05-10')), 'now');
   assert.equal(pick(past, { ...next, status: 'cancelled' }), 'past');
   assert.equal(pick(next, { ...next, id: 'second flat' }), undefined);
+});
+
+test('a failed message gives the reason that explains most, not that of its last channel', () => {
+  const channels = ['sms', 'email', 'platform'];
+  function getReason(...reasons) {
+    const attempts = channels.map((channel, index) => ({
+      channel,
+      round: 0,
+      status: 'failed',
+      reason: reasons[index],
+    }));
+    return getOutcome({ channels, round: 0, attempts }).reason;
+  }
+  assert.equal(getReason('unreachable', 'no_email', 'no_platform'), 'unreachable');
+  assert.equal(getReason('no_phone', 'no_email', 'no_platform'), 'no_email');
 });

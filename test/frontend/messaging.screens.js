@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { launch, press, see, signIn, type } from './support/app';
+import { createPhone } from './support/phone';
 import { newStay } from './support/server';
 
 test('a host reads a guest’s message and answers with a template in her language', async () => {
@@ -47,17 +48,31 @@ test('a message written offline waits, survives a restart, and goes once', async
   expect(changes.messages.map(({ body }) => body)).toEqual(['Ya voy', 'Hola']);
 });
 
-test('a thread shows a notice while the device is offline', async () => {
+/** A phone whose sync brings conversations without their messages, as it does for those over two weeks old. */
+function createPhoneWithoutMessages() {
+  const phone = createPhone();
+  const { httpAdapter } = phone;
+  phone.httpAdapter = async (config) => {
+    const response = await httpAdapter(config);
+    if (config.url === '/sync') delete response.data.changes.messages;
+    return response;
+  };
+  return phone;
+}
+
+test('an offline thread with no cached messages says so, and loads them on reconnecting', async () => {
   const stay = await newStay({ channels: ['sms'] });
   await stay.guestWrites('sms', 'Hola');
-  const phone = await launch();
+  const phone = await launch(createPhoneWithoutMessages());
   await signIn(stay.email);
   await press(/^Inbox/, 'tab');
-  await press(/Hola/);
-  await screen.findByLabelText('Message');
-
   phone.setOnline(false);
+  await press(/Hola/);
+  await see('Earlier messages need a connection.');
   await see('Offline · showing what is on this device');
+
+  phone.setOnline(true);
+  await see('Received');
 });
 
 /** Opens the thread of a guest who wrote by SMS, and attaches a PDF in its composer. */

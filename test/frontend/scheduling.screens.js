@@ -55,6 +55,23 @@ test('a template written offline asks first when its twin went meanwhile', async
   expect(changes.messages.filter(({ templateId }) => templateId)).toHaveLength(1);
 });
 
+test('a queued WhatsApp message that is not approved leads to its template', async () => {
+  const stay = await newStay({ channels: ['messenger'], inDays: 5 });
+  await stay.asOwner('POST', '/templates', {
+    name: 'Welcome',
+    trigger: 'before_checkin',
+    channels: ['messenger'],
+    bodies: { es: 'Hasta pronto' },
+  });
+  await launch();
+  await signIn(stay.email);
+  await press(/^Inbox/, 'tab');
+  await press(/^Scheduled/);
+  await press(/Hasta pronto/);
+  await press('Get approval');
+  await see('0 of 1 language approved');
+});
+
 test('the Scheduled list shows what is queued, and pauses it', async () => {
   await start();
   await press(/^Scheduled/);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { messages } from '#domain/records/messages.js';
 import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
-import { movesForward, outcomeOf } from '#domain/rules/message-status.js';
+import { movesForward, getOutcome } from '#domain/rules/message-status.js';
 import { noteHealth } from '../connections/index.js';
 import { enqueueDelivery } from './delivery-queue.js';
 import { handleOf, rememberGuest } from './handles.js';
@@ -17,7 +17,7 @@ export const findUnsettledAttempt = ({ attempts }) => attempts.find(({ status })
 
 /** Writes a message's attempts, or its round and channels, with the status that they add up to. */
 export function saveProgress(tx, message, fields) {
-  const { status, channel, reason } = outcomeOf({ ...message, ...fields });
+  const { status, channel, reason } = getOutcome({ ...message, ...fields });
   const hasGone = status === 'sent' || status === 'delivered';
   return tx.update(messages, message.id, {
     retryAt: null,

@@ -1,6 +1,6 @@
 import pRetry from 'p-retry';
 import { messages } from '#domain/records/messages.js';
-import { attemptsThisRound, channelsLeft } from '#domain/rules/message-status.js';
+import { listRoundAttempts, listRemainingChannels } from '#domain/rules/message-status.js';
 import { isCancelled } from '#domain/rules/stays.js';
 import { advanceAttempt, findUnsettledAttempt, newAttempt, saveProgress } from './attempts.js';
 import { enqueueDelivery } from './delivery-queue.js';
@@ -34,7 +34,7 @@ async function startAttempt(tx, message, { address, byServerMail = false }) {
 
 /** Ends an automatic message whose stay was cancelled between two tries. Nobody needs to act on that. */
 function callOff(tx, message) {
-  const givenUp = channelsLeft(message).map((channel) =>
+  const givenUp = listRemainingChannels(message).map((channel) =>
     newAttempt(tx, message, { channel, status: 'failed', reason: 'stay_cancelled' }),
   );
   return saveProgress(tx, message, { attempts: [...message.attempts, ...givenUp], dismissed: true });
@@ -72,7 +72,7 @@ async function claim(tx, senders, target) {
 
 /** Fails an attempt that certainly did not go. Its channel is tried again a few times before the next one is. */
 function failForNow(tx, message, attempt, { reason, detail }) {
-  const earlier = attemptsThisRound(message).filter(
+  const earlier = listRoundAttempts(message).filter(
     ({ channel, temporary }) => temporary && channel === attempt.channel,
   );
   const delay = RETRY_DELAYS_MS[earlier.length];

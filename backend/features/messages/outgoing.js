@@ -6,7 +6,7 @@ import { messages } from '#domain/records/messages.js';
 import { templates } from '#domain/records/templates.js';
 import { approvedFormOf } from '#domain/rules/approvals.js';
 import { chooseChannel } from '#domain/rules/fallback.js';
-import { canResolveFailure, canRetry, channelsLeft } from '#domain/rules/message-status.js';
+import { canResolveFailure, canRetry, listRemainingChannels } from '#domain/rules/message-status.js';
 import { renderTemplate } from '#domain/rules/placeholders.js';
 import { detailsIn } from '#domain/rules/stay-details.js';
 import { conflict, forbidden, invalid } from '../../core/refusals.js';
@@ -27,7 +27,12 @@ import { refreshWording } from './wording.js';
 /** The channel to try next (or null), and the message's attempts with those that had to be passed over. */
 export function chooseNextChannel(tx, message, thread) {
   const content = { ...message, approved: Boolean(approvedFormOf(message, thread)) };
-  const { channel, passedOver } = chooseChannel(channelsLeft(message), thread.reach, tx.now, content);
+  const { channel, passedOver } = chooseChannel(
+    listRemainingChannels(message),
+    thread.reach,
+    tx.now,
+    content,
+  );
   const failed = passedOver.map((obstacle) => newAttempt(tx, message, { ...obstacle, status: 'failed' }));
   return { channel, attempts: [...message.attempts, ...failed] };
 }

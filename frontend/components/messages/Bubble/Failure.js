@@ -12,7 +12,7 @@ import styles from './styles';
 /** The actions for a message that failed or was never confirmed. */
 export default function Failure({ message, booking }) {
   const writes = useWrites();
-  const reach = useReach({ booking, conversation: useRecord('conversations', message.conversationId) ?? {} });
+  const reach = useReach({ booking, conversation: useRecord('conversations', message.conversationId) });
   const now = useNow();
   const me = useMe();
   if (!canResolveFailure(message, { memberId: me.id, isHost: isHost(me) })) return null;

@@ -2,17 +2,18 @@ import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
 import { CHANNELS, isWindowOpen, obstacleOn } from '#domain/rules/fallback.js';
 import { formatPhone } from '#domain/rules/phone.js';
 import { Sheet } from '@/components/modals';
-import { Button, Icon, Row, RowGroup, Stack } from '@/components/ui';
+import { Button, Icon, Row, RowGroup } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { t } from '@/locales';
 import { formatSpan } from '@/locales/format';
 import { CHANNEL_STYLES, getChannelName } from '../labels';
+import styles from './styles';
 
 /** Each channel with its destination, or with its obstacle and the remedy. */
 export default function ChannelPicker({ composer, booking, getRemedy, onClose, ...rest }) {
   const { reach, outgoing, change } = composer;
   const now = useNow();
-  const closeAnd = (action) => () => {
+  const closeAndRun = (action) => () => {
     onClose();
     action();
   };
@@ -33,9 +34,6 @@ export default function ChannelPicker({ composer, booking, getRemedy, onClose, .
     if (obstacle === 'no_platform') return null;
     if (obstacle) {
       const remedy = getRemedy(channel, obstacle);
-      const action = remedy && (
-        <Button variant="text" small label={remedy.label} onPress={closeAnd(remedy.onPress)} />
-      );
       return (
         <Row
           key={channel}
@@ -47,7 +45,15 @@ export default function ChannelPicker({ composer, booking, getRemedy, onClose, .
           detailTone="amber"
         >
           {/* Below the reason, which would be truncated beside it at a width of 360. */}
-          {action && <Stack row>{action}</Stack>}
+          {remedy && (
+            <Button
+              variant="text"
+              small
+              label={remedy.label}
+              style={styles.remedy}
+              onPress={closeAndRun(remedy.onPress)}
+            />
+          )}
         </Row>
       );
     }
@@ -63,7 +69,7 @@ export default function ChannelPicker({ composer, booking, getRemedy, onClose, .
         detail={details[channel]}
         chevron={false}
         trailing={chosen && <Icon name="checkmark-circle" tone="emerald" size={22} />}
-        onPress={closeAnd(() => change({ channel }))}
+        onPress={closeAndRun(() => change({ channel }))}
       />
     );
   }

@@ -12,7 +12,7 @@ function DraftFile({ upload: { id, name, mimeType } }) {
   const uri = useUploadUri(id);
   const isImage = mimeType?.startsWith('image/');
   return (
-    <View style={styles.fileTile}>
+    <View style={[styles.fileTile, !isImage && styles.documentTile]}>
       {/* The name stays visible where the image can't be decoded, such as a HEIC in a browser. */}
       <Stack grow pad="sm" justify="between" gap="none">
         <Icon name={isImage ? 'image-outline' : 'document-text'} tone={isImage ? 'blue' : 'pink'} size={22} />

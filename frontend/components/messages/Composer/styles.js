@@ -24,6 +24,7 @@ export default StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: COLORS.surface,
   },
+  documentTile: { width: 136 },
   fileImage: { position: 'absolute', inset: 0 },
   removeTarget: {
     position: 'absolute',
@@ -38,6 +39,7 @@ export default StyleSheet.create({
   fromRight: { writingDirection: 'rtl', textAlign: 'right' },
   hint: { marginVertical: -SPACE.xxs, paddingHorizontal: SPACE.xs },
   offer: { paddingLeft: SPACE.md, borderRadius: RADII.row, backgroundColor: TONES.blue.fill },
+  remedy: { alignSelf: 'flex-start', marginLeft: -SPACE.xs, marginVertical: -SPACE.sm },
   replySearch: { paddingHorizontal: LAYOUT.gutter, paddingBottom: SPACE.sm },
   group: { paddingTop: SPACE.xs, paddingLeft: SPACE.xs },
   reply: { gap: SPACE.xxs, minHeight: LAYOUT.touch, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },

@@ -17,6 +17,8 @@ import Waiting from './Waiting';
 // A row like the others, since the list would push its own footer out of view in a short thread.
 const FOOTER_ROW = { id: 'footer', type: 'footer' };
 
+const isUnsentReply = ({ version, refusal, held }) => !version && !refusal && !held;
+
 function DayHeading({ time }) {
   const now = useNow();
   return (
@@ -48,10 +50,13 @@ export default function Entries({ messages, thread, foundAt, ...rest }) {
   const [foundIndex] = useState(() => rows.findIndex(({ message, time }) => message && time === foundAt));
   const { scrollingProps, revealAfterResize } = useScrolling(messages, foundIndex);
 
+  // The server ends the wait once it has the reply, which may still be in the outbox.
+  const isGuestWaiting = thread.conversation?.waitingSince && !messages.some(isUnsentReply);
+
   const renderRow = ({ item: row }) =>
     row === FOOTER_ROW ? (
       <>
-        {thread.conversation?.waitingSince && <Waiting conversation={thread.conversation} />}
+        {isGuestWaiting && <Waiting conversation={thread.conversation} />}
         <ScheduledMessages thread={thread} onExpand={() => revealAfterResize(rows.length - 1)} />
       </>
     ) : (

@@ -49,13 +49,9 @@ export default function PlannedBubble({ message, thread }) {
           {t('Your change takes effect once you’re connected.')}
         </Text>
       )}
-      {host && warnings.map(({ text }) => <WarningLine key={text} text={text} />)}
+      {host && warnings.map((warning) => <WarningLine key={warning.text} {...warning} />)}
       {host && !message.refusal && (
         <Stack row wrap gap="sm" rowGap="none" style={styles.actions}>
-          {warnings.map(
-            ({ text, action }) =>
-              action && <Button key={text} variant="text" small tone="amber" {...action} />,
-          )}
           <Button variant="text" small label={t('Send now')} onPress={sendNow} />
           <Button
             variant="text"

@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
+import { SPACE } from '@/styles/theme';
 
 export default StyleSheet.create({
-  text: { flexShrink: 1 },
+  content: { flexShrink: 1 },
+  action: { alignSelf: 'flex-start', marginTop: -SPACE.sm, marginLeft: -SPACE.xs },
 });
