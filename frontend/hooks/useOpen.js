@@ -6,7 +6,18 @@ import { HasListPaneContext, ListPaneContext, PagesContext } from '@/contexts/Pa
 export function useOpen() {
   const navigation = useNavigation();
   const pane = use(ListPaneContext);
-  return pane?.open ?? ((name, params) => navigation.navigate(name, params, { pop: true }));
+  const hasListPane = use(HasListPaneContext);
+  const pages = use(PagesContext);
+
+  function openScreen(name, params) {
+    // A page's list shows in the list pane only while the page is the first route above the tabs.
+    if (hasListPane && pages.some((page) => page.name === name)) {
+      navigation.reset({ index: 1, routes: [navigation.getState().routes[0], { name }] });
+    } else {
+      navigation.navigate(name, params, { pop: true });
+    }
+  }
+  return pane?.open ?? openScreen;
 }
 
 /** The id of what a wide layout shows beside this list. */

@@ -56,6 +56,13 @@ test('a message that a last-minute booking missed is listed as skipped, and can 
   await expect(text(page, 'Its time had already passed')).toHaveCount(0);
 });
 
+test('the empty Scheduled list leads to the templates in the wide layout', async ({ server, device }) => {
+  const { owner } = await newStay(server, { channels: [] });
+  const page = await device({ as: owner, at: 'scheduled', ...DESKTOP });
+  await press(page, 'Open templates');
+  await expect(text(page, 'Write it once')).toBeVisible();
+});
+
 test('a message that goes while it is being edited says so, and keeps what was typed', async ({
   server,
   device,

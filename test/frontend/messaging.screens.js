@@ -3,6 +3,17 @@ import { launch, press, see, signIn, type } from './support/app';
 import { createPhone } from './support/phone';
 import { newStay } from './support/server';
 
+/** Signs in, and opens the thread of a guest who wrote by SMS. */
+async function openSmsThread() {
+  const stay = await newStay({ channels: ['sms'] });
+  await stay.guestWrites('sms', 'Hola');
+  const phone = await launch();
+  await signIn(stay.email);
+  await press(/^Inbox/, 'tab');
+  await press(/Hola/);
+  return { stay, phone };
+}
+
 test('a host reads a guest’s message and answers with a template in her language', async () => {
   const stay = await newStay({ channels: ['messenger'] });
   await stay.asOwner('POST', '/templates', {
@@ -25,13 +36,22 @@ test('a host reads a guest’s message and answers with a template in her langua
   expect(screen.getByText('Código 4821')).toBeOnTheScreen();
 });
 
+test('a template with no usable channel goes by the one that the composer shows', async () => {
+  const { stay } = await openSmsThread();
+  await stay.asOwner('POST', '/templates', {
+    name: 'Way in',
+    channels: ['messenger'],
+    bodies: { es: 'Código' },
+  });
+  await press('Templates');
+  await press(/Way in/);
+  await screen.findByRole('button', { name: 'Channel: SMS' });
+  await press('Send');
+  await see('Delivered');
+});
+
 test('a message written offline waits, survives a restart, and goes once', async () => {
-  const stay = await newStay({ channels: ['sms'] });
-  await stay.guestWrites('sms', 'Hola');
-  const phone = await launch();
-  await signIn(stay.email);
-  await press(/^Inbox/, 'tab');
-  await press(/Hola/);
+  const { stay, phone } = await openSmsThread();
   phone.setOnline(false);
   await type('Message', 'Ya voy');
   await press('Send');
@@ -77,12 +97,7 @@ test('an offline thread with no cached messages says so, and loads them on recon
 
 /** Opens the thread of a guest who wrote by SMS, and attaches a PDF in its composer. */
 async function attachPdf() {
-  const stay = await newStay({ channels: ['sms'] });
-  await stay.guestWrites('sms', 'Hola');
-  const phone = await launch();
-  await signIn(stay.email);
-  await press(/^Inbox/, 'tab');
-  await press(/Hola/);
+  const { phone } = await openSmsThread();
   const bytes = Buffer.from('%PDF-1.4\n%%EOF\n');
   phone.pickFiles.mockResolvedValueOnce({
     files: [{ name: 'rules.pdf', mimeType: 'application/pdf', size: bytes.length, bytes }],

@@ -49,13 +49,11 @@ export function useComposer(thread) {
     !hasFiles && isUnedited && Boolean(template) && isApproved(approvals, template, rendered.language);
   const outgoing = { body: sentBody, approved, content: files.content };
 
-  const lastChannel = conversation?.lastMessage?.channel;
   const candidates = template?.channels ?? replyChannels;
-  const channel =
-    draft.channel ??
-    chooseChannel(candidates, reach, now, outgoing).channel ??
-    lastChannel ??
-    candidates.at(-1);
+  // Shown, with its obstacle, when no candidate can be used. A missing platform is the one obstacle without a remedy.
+  const defaultChannel =
+    conversation?.lastMessage?.channel ?? candidates.findLast((each) => each !== 'platform') ?? 'platform';
+  const channel = draft.channel ?? chooseChannel(candidates, reach, now, outgoing).channel ?? defaultChannel;
   const obstacle = obstacleOn(channel, reach, now, outgoing);
 
   const saveDraft = (next) => dispatch(draftKept({ id, draft: next }));
@@ -72,9 +70,11 @@ export function useComposer(thread) {
     change(text ? { text } : { text: undefined, templateId: undefined, reply: undefined });
 
   function sendText() {
-    const to = booking ? { bookingId: id } : { conversationId: id };
-    const what = template
-      ? { templateId: template.id, channel: draft.channel, body: isUnedited ? undefined : sentBody, language }
+    const recipient = booking ? { bookingId: id } : { conversationId: id };
+    // The server tries the template's channels itself, and must be told of any other that the composer shows.
+    const firstChannel = candidates.includes(channel) ? draft.channel : channel;
+    const content = template
+      ? { templateId: template.id, channel: firstChannel, body: isUnedited ? undefined : sentBody, language }
       : { channel, body: sentBody, hostBody, language: rendered?.language ?? language };
     const shown = {
       conversationId: id,
@@ -84,7 +84,7 @@ export function useComposer(thread) {
       authorId: me.id,
       templateName: template?.name,
     };
-    writes.create('messages', { ...to, ...what }, { shown: { ...shown, channel, body: sentBody } });
+    writes.create('messages', { ...recipient, ...content }, { shown: { ...shown, channel, body: sentBody } });
   }
 
   function send() {
