@@ -16,6 +16,13 @@ test('a name is enough: the rest comes from the workspace, and no room count is 
   assert.notEqual(first.color, second.color);
 });
 
+test('an apartment’s texts start in the owner’s language', async () => {
+  const owner = await newOwner(server);
+  await owner.patch(`/members/${owner.memberId}`, { language: 'pt' });
+  const { accessLanguage } = await owner.post('/apartments', { name: 'Casa da Avó' });
+  assert.equal(accessLanguage, 'pt');
+});
+
 test('a provider reads their own apartments’ access details and notes, and edits nothing', async () => {
   const owner = await newOwner(server);
   const own = await addApartment(owner, { teamNotes: 'Linen is in the hall' });

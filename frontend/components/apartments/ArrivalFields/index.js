@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { getListingLanguages } from '#domain/rules/listing-texts.js';
 import FormField from '@/components/forms/FormField';
 import { languageOptions } from '@/components/forms/languages';
 import TimeZoneField from '@/components/forms/TimeZoneField';
@@ -66,6 +67,7 @@ export function TimeFields({ form }) {
 function InstructionFields({ form, apartment }) {
   const instructions = useWatch({ control: form.control, name: 'accessInstructions' });
   const isChanged = apartment && instructions !== apartment.accessInstructions;
+  const isFirstText = !apartment || getListingLanguages(apartment, ['accessInstructions']).length === 0;
   return (
     <Card gap="lg">
       <FormField
@@ -75,7 +77,7 @@ function InstructionFields({ form, apartment }) {
         hint={isChanged ? formatStaleTranslations(Object.keys(apartment.accessTranslations)) : undefined}
         multiline
       />
-      {Boolean(instructions) && !apartment && (
+      {Boolean(instructions) && isFirstText && (
         <FormField
           form={form}
           name="accessLanguage"

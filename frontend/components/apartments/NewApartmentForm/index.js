@@ -10,7 +10,7 @@ import { useDevice } from '@/contexts/DeviceContext';
 import { useWrites } from '@/contexts/WorkspaceContext';
 import { useWorkspace } from '@/hooks/useRecords';
 import { useServerForm } from '@/hooks/useServerForm';
-import { t } from '@/locales';
+import { currentLanguage, t } from '@/locales';
 import { selectApartmentsByName } from '@/store/selectors/apartments';
 import { ArrivalFields } from '../ArrivalFields';
 
@@ -24,7 +24,7 @@ const EMPTY_VALUES = {
   accessInstructions: '',
 };
 
-const getInheritedValues = ({ timeZone, checkInTime, checkOutTime, accessLanguage = 'en' }) => ({
+const getInheritedValues = ({ timeZone, checkInTime, checkOutTime, accessLanguage = currentLanguage() }) => ({
   timeZone,
   checkInTime,
   checkOutTime,
