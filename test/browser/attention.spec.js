@@ -39,8 +39,11 @@ test('a missing door code shows when its message is near, and a missed message a
   await server.pass(24 * HOUR);
   await page.reload();
   await press(page, /Lucía Ortega.*Not filled in: Door code/);
+  await press(page, 'Fill in');
   await field(page, 'Door code').fill('7310');
   await press(page, 'Save');
+  await expect(field(page, 'What the guest gets')).toHaveValue('Código 7310');
+  await press(page, 'Back');
   await expect(text(page, 'All clear')).toBeVisible();
 
   await addBooking(server, owner, {

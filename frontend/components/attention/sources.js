@@ -1,5 +1,4 @@
 import { FAILURE_REASONS } from '#domain/rules/failure-reasons.js';
-import { canHostFillIn } from '#domain/rules/placeholders.js';
 import { isScheduled, SKIP_REASONS } from '#domain/rules/schedule.js';
 import { changedDetails, isAwaitingDoorCode } from '#domain/rules/stay-details.js';
 import { getGuestName } from '@/components/bookings/labels';
@@ -49,13 +48,11 @@ const describeMiss = (message) => ({
 });
 
 function describeGaps(message) {
-  const { id, apartmentId, emptyPlaceholders } = message;
+  const { id, emptyPlaceholders } = message;
   const names = formatPlaceholderNames(emptyPlaceholders);
   return {
     ...describeMessage(message, t('Not filled in: {{names}}', { names })),
-    to: emptyPlaceholders.some(canHostFillIn)
-      ? ['apartment-form', { id: apartmentId }]
-      : ['scheduled-message', { id }],
+    to: ['scheduled-message', { id }],
   };
 }
 
