@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { getRecentPurchases } from '#domain/rules/supplies/grouping.js';
 import SectionHeader from '@/components/navigation/SectionHeader';
@@ -41,9 +41,9 @@ export default function ShoppingScreen() {
 
   // A tapped chip or checkbox is painted first, and the list is regrouped after it.
   const deferred = useDeferredValue({ allItems, byApartment, filterIds });
-  const items = filterByApartments(deferred.allItems, deferred.filterIds);
-  const openItems = items.filter(({ done }) => !done);
-  const sections = useSections(openItems, deferred.byApartment);
+  // React Compiler does not memoise a value that is passed to a hook.
+  const items = useMemo(() => filterByApartments(deferred.allItems, deferred.filterIds), [deferred]);
+  const sections = useSections(items, deferred.byApartment);
 
   function changeFilter(apartmentIds) {
     setFilterIds(apartmentIds);

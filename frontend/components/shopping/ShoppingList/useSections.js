@@ -5,20 +5,21 @@ import { currentLanguage, t } from '@/locales';
 import { selectApartmentNames } from '@/store/selectors/bookings';
 import { selectStockCategories } from '@/store/selectors/supplies';
 
-/** Open items as `{ id, title, lines }`, under categories or apartments. */
+/** The open ones of `items` as `{ id, title, lines }`, under categories or apartments. */
 export function useSections(items, byApartment) {
   const apartmentNames = useSelector(selectApartmentNames);
   const stockCategories = useSelector(selectStockCategories);
+  const openItems = items.filter(({ done }) => !done);
   const context = { language: currentLanguage(), apartmentNames, stockCategories };
   if (byApartment) {
-    return groupLinesByApartment(items, context).map(({ apartmentId, lines }) => ({
+    return groupLinesByApartment(openItems, context).map(({ apartmentId, lines }) => ({
       id: apartmentId ?? 'team',
       title: getDestinationName(apartmentNames, apartmentId),
       omitsApartment: true,
       lines,
     }));
   }
-  return groupLinesByCategory(items, context).map(({ category, lines }) => ({
+  return groupLinesByCategory(openItems, context).map(({ category, lines }) => ({
     id: category,
     title: t(CATEGORY_STYLES[category].label),
     lines,
