@@ -58,7 +58,7 @@ export const GRADIENTS = {
 
 export const SPACE = { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 };
 
-export const RADII = { small: 8, tile: 12, control: 14, row: 16, card: 22, sheet: 28, pill: 999 };
+export const RADII = { tile: 12, control: 14, row: 16, card: 22, sheet: 28, pill: 999 };
 
 export const LAYOUT = {
   gutter: SPACE.lg,

@@ -20,7 +20,6 @@ export { default as Labelled } from './Labelled';
 export { default as List } from './List';
 export { default as Logo } from './Logo';
 export { default as Notice } from './Notice';
-export { default as PickerField } from './PickerField';
 export { default as Pill } from './Pill';
 export { default as ProgressBar } from './ProgressBar';
 export { default as Row } from './Row';
