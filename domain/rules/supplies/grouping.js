@@ -48,6 +48,9 @@ const sortLines = (lines, language) =>
 
 const getLineKey = ({ name, unit }) => `${getNameKey(name)} ${getUnitKey(unit)}`;
 
+/** The number of lines that `groupLinesByCategory` would return, without sorting them. */
+export const countLines = (items) => new Set(items.map(getLineKey)).size;
+
 /** `{ category, lines }` in the shop's order, with each thing totalled across apartments. */
 export function groupLinesByCategory(items, { language, apartmentNames, stockCategories }) {
   const lines = [...groupBy(items, getLineKey)].map(([id, lineItems]) =>

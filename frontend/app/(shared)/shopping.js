@@ -39,7 +39,7 @@ export default function ShoppingScreen() {
   const [filterIds, setFilterIds] = useState([]);
   const [targetApartmentId, setTargetApartmentId] = useState('');
 
-  // A tapped chip or checkbox is painted first, and the list is regrouped after it.
+  // The tally and a tapped chip or checkbox are painted first, and the list is regrouped after it.
   const deferred = useDeferredValue({ allItems, byApartment, filterIds });
   // React Compiler does not memoise a value that is passed to a hook.
   const items = useMemo(() => filterByApartments(deferred.allItems, deferred.filterIds), [deferred]);
@@ -60,7 +60,7 @@ export default function ShoppingScreen() {
   const header = (
     <SectionHeader
       title={t('Shopping')}
-      subtitle={formatTally(sections, items, now)}
+      subtitle={formatTally(filterByApartments(allItems, filterIds), byApartment, now)}
       actions={<LowStockButton />}
     >
       <AddItem apartmentId={targetApartmentId} onApartmentChange={changeTarget}>

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { countLines } from '#domain/rules/supplies/grouping.js';
 import { t } from '@/locales';
 import { dotted } from '@/locales/format';
 
@@ -12,9 +13,10 @@ export const getApartmentOptions = (apartments) =>
   apartments.map(({ id, name }) => ({ value: id, label: name, icon: 'home-outline' }));
 
 /** "5 to buy · 2 bought", of today's purchases. */
-export function formatTally(sections, items, now) {
+export function formatTally(items, byApartment, now) {
   const midnight = moment(now).startOf('day').toISOString();
   const bought = items.filter(({ doneAt }) => doneAt >= midnight).length;
-  const count = sections.reduce((sum, { lines }) => sum + lines.length, 0);
+  const openItems = items.filter(({ done }) => !done);
+  const count = byApartment ? openItems.length : countLines(openItems);
   return dotted(t('{{count}} to buy', { count }), bought > 0 && t('{{count}} bought', { count: bought }));
 }
