@@ -1,17 +1,20 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { choose, DESKTOP, expect, field, press, test, text } from '../support/browser.js';
 import { centreOf, dragMouse, slide } from '../support/gestures.js';
 import { addPhoto, jpeg, plain } from '../support/pictures.js';
 import { addApartment, loadAll, newMember, newOwner } from '../support/workspace.js';
 
-const file = (name, buffer, mimeType = 'image/jpeg') => ({ name, mimeType, buffer });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const rows = (page) => page.getByRole('listitem');
+const createFile = (name, buffer) => ({ name, buffer });
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+const getRows = (page) => page.getByRole('listitem');
 
-async function pick(page, buttonName, files) {
+// Passes paths, because Playwright decodes a buffer inside the page, which takes seconds for 25 MB.
+async function pickFiles(page, buttonName, files) {
+  const paths = files.map(({ name }) => test.info().outputPath(name));
+  await Promise.all(files.map(({ buffer }, index) => writeFile(paths[index], buffer)));
   const chooser = page.waitForEvent('filechooser');
   await choose(page, buttonName, 'Choose files');
-  await (await chooser).setFiles(files);
+  await (await chooser).setFiles(paths);
 }
 
 async function strokeBetween(page, from, to) {
@@ -40,11 +43,14 @@ test('a listing is built from nothing, arranged by touch and by mouse, and is th
   await press(phone, /Describe the apartment/);
   await field(phone, 'Description').fill('A bright loft above the harbour.');
   await press(phone, 'Save');
-  await pick(phone, 'Add photos', [
-    file('sofa.jpg', await plain('teal', 3000, 1500).withMetadata({ orientation: 6 }).jpeg().toBuffer()),
-    file('bed.jpg', await readFile('test/support/red.heic')),
-    file('poster.jpg', Buffer.alloc(25_000_000)),
-    file('notes.jpg', Buffer.from('Not a picture')),
+  await pickFiles(phone, 'Add photos', [
+    createFile(
+      'sofa.jpg',
+      await plain('teal', 3000, 1500).withMetadata({ orientation: 6 }).jpeg().toBuffer(),
+    ),
+    createFile('bed.jpg', await readFile('test/support/red.heic')),
+    createFile('poster.jpg', Buffer.alloc(25_000_000)),
+    createFile('notes.jpg', Buffer.from('Not a picture')),
   ]);
   await expect(text(phone, /larger than 20 MB/)).toBeVisible();
   await expect(text(phone, /Choose a JPEG, PNG or HEIC file/)).toBeVisible();
@@ -63,7 +69,7 @@ test('a listing is built from nothing, arranged by touch and by mouse, and is th
     },
     [...(await jpeg('gold'))],
   );
-  await button(desk, 'Add photos').dispatchEvent('drop', { dataTransfer });
+  await getButton(desk, 'Add photos').dispatchEvent('drop', { dataTransfer });
   for (const page of [phone, desk]) await press(page, 'Arrange');
   for (const [index, caption] of ['Sofa', 'Bed', 'View'].entries()) {
     await press(phone, `Caption photo ${index + 1}`);
@@ -73,7 +79,7 @@ test('a listing is built from nothing, arranged by touch and by mouse, and is th
 
   const bothShow = (...captions) =>
     Promise.all(
-      [phone, desk].map((page) => expect(rows(page)).toHaveText(captions.map((word) => new RegExp(word)))),
+      [phone, desk].map((page) => expect(getRows(page)).toHaveText(captions.map((word) => new RegExp(word)))),
     );
   await slide(phone, await strokeBetween(phone, 3, 1));
   await bothShow('View', 'Sofa', 'Bed');
@@ -102,10 +108,10 @@ test('the cover and the viewer are swiped, zoomed and stepped through', async ({
 
   const phone = await device({ as: owner, at });
   await expect(text(phone, '1 / 3')).toBeVisible();
-  await button(phone, 'View full screen').tap({ trial: true });
+  await getButton(phone, 'View full screen').tap({ trial: true });
   await slide(phone, leftwards(180));
   await expect(text(phone, '2 / 3')).toBeVisible();
-  await button(phone, 'View full screen').tap();
+  await getButton(phone, 'View full screen').tap();
   const viewer = phone.getByRole('dialog');
   await expect(viewer).toContainText('2 of 3');
   await slide(phone, leftwards(300));
@@ -122,7 +128,7 @@ test('the cover and the viewer are swiped, zoomed and stepped through', async ({
     ],
   );
   await press(phone, 'Zoom out');
-  await expect(button(phone, 'Zoom in')).toBeVisible();
+  await expect(getButton(phone, 'Zoom in')).toBeVisible();
   await slide(phone, [
     { x: 200, y: 300 },
     { x: 200, y: 650 },
@@ -151,11 +157,11 @@ test('photos picked offline outlive a restart, and seen ones stay until signing 
   const api = /\/(auth|media|sync)\b/;
   await page.route(api, (route) => route.abort());
   await page.reload();
-  await pick(page, 'Add photos', [file('bed.jpg', await jpeg('gold'))]);
+  await pickFiles(page, 'Add photos', [createFile('bed.jpg', await jpeg('gold'))]);
   await expect(text(page, 'Offline · 1 change waiting for connection')).toBeVisible();
   await page.reload();
   await expect(text(page, /^Waiting for connection/)).toBeVisible();
-  await expect(button(page, 'Photo 1 · Sofa').locator('img').last()).toHaveJSProperty('naturalWidth', 60);
+  await expect(getButton(page, 'Photo 1 · Sofa').locator('img').last()).toHaveJSProperty('naturalWidth', 60);
 
   await page.unroute(api);
   await page.reload();
@@ -177,10 +183,10 @@ test('a provider adds a team photo, gets no other apartment’s file, and keeps 
   const provider = await newMember(server, owner, { role: 'provider', apartmentIds: [apartment.id] });
   const page = await device({ as: provider, at: `apartments/${apartment.id}?tab=listing` });
 
-  await expect(button(page, 'Photo 1 · Sofa')).toBeVisible();
-  await expect(button(page, 'Add photos').or(button(page, 'Arrange'))).toHaveCount(0);
-  await pick(page, 'Add team photos', [file('shelf.jpg', await jpeg('gold'))]);
-  await expect(button(page, 'Photo 1')).toBeVisible();
+  await expect(getButton(page, 'Photo 1 · Sofa')).toBeVisible();
+  await expect(getButton(page, 'Add photos').or(getButton(page, 'Arrange'))).toHaveCount(0);
+  await pickFiles(page, 'Add team photos', [createFile('shelf.jpg', await jpeg('gold'))]);
+  await expect(getButton(page, 'Photo 1')).toBeVisible();
 
   const statusOf = ({ id }) => page.evaluate(async (url) => (await fetch(url)).status, `/media/${id}`);
   expect([await statusOf(own), await statusOf(hidden)]).toEqual([200, 404]);
