@@ -3,7 +3,7 @@ import { PHRASE_LANGUAGES } from '#domain/phrases/index.js';
 import { STARTERS, starterTemplate } from '#domain/phrases/starters.js';
 import { nativeLanguageName } from '#domain/rules/language.js';
 import StarterCard from '@/components/templates/StarterCard';
-import { Chip, ChipRow, EmptyState, Header, Screen, Skeleton, Text } from '@/components/ui';
+import { Chip, ChipRow, Deferred, EmptyState, Header, Screen, Skeleton, Text } from '@/components/ui';
 import { useBack } from '@/hooks/useOpen';
 import { usePhrases } from '@/hooks/usePhrases';
 import { currentLanguage, t } from '@/locales';
@@ -50,7 +50,9 @@ export default function TemplateLibraryScreen() {
   );
   return (
     <Screen header={header}>
-      <Starters language={language} />
+      <Deferred>
+        <Starters language={language} />
+      </Deferred>
       <Text variant="caption" align="center">
         {t('Shown for an example guest. The translations are model-written, and you can change every word.')}
       </Text>

@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { nativeLanguageName } from '#domain/rules/language.js';
-import { PLACEHOLDERS } from '#domain/rules/placeholders.js';
 import { olderBodies } from '#domain/rules/template-advice.js';
 import { languageOptions } from '@/components/forms/languages';
 import { ChoiceSheet } from '@/components/modals';
@@ -12,6 +11,7 @@ import { getLanguageName } from '@/locales/names';
 import BodyField from '../BodyField';
 import { useDraft } from '../useDraft';
 import { MissingLanguages, OlderBodies, UnknownPlaceholders } from './Advice';
+import PlaceholderChips from './PlaceholderChips';
 
 /** A form's text per language. Its error names the language, which may not be the one on screen. */
 function useTexts(form, name) {
@@ -93,11 +93,7 @@ export default function Bodies({ form, saved, language, onLanguage }) {
         onFocus={() => setInSubject(false)}
         {...getFieldProps(bodies)}
       />
-      <ChipRow>
-        {Object.entries(PLACEHOLDERS).map(([name, { label }]) => (
-          <Chip key={name} icon="add" label={t(label)} onPress={() => insertPlaceholder(name)} />
-        ))}
-      </ChipRow>
+      <PlaceholderChips onInsert={insertPlaceholder} />
       <UnknownPlaceholders fields={[bodies, subjects]} language={language} />
       {hasSubject && (
         <BodyField
