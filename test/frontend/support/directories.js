@@ -9,7 +9,7 @@ const formPart = (name, value, more = '') => [
   '\r\n',
 ];
 
-/** The device's `openFolder`, in memory. A picked file brings its own `bytes`. */
+/** The device's `openDirectory`, in memory. A picked file brings its own `bytes`. */
 export function createDirectories(isOnline) {
   const directories = {};
   return (name) => {
