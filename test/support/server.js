@@ -12,7 +12,7 @@ import { waitUntil } from './wait-until.js';
 const BRING_JOBS_FORWARD = `
   select graphile_worker.reschedule_jobs(array[id],
       run_at => case when shifted between now() and now() + interval '500 ms' then now() else shifted end),
-    pg_notify('jobs:insert', '{"count":100}')
+    pg_notify('jobs:insert', '{"count":1}')
   from graphile_worker.jobs, lateral (select run_at - $1 * interval '1 millisecond' as shifted) shift`;
 
 const JOBS_AT_HAND =

@@ -6,6 +6,10 @@ import { createPool } from '../db/connections.js';
 // One connection listens, and the other runs the workers' queries in order.
 const CONNECTION_COUNT = 2;
 
+const POOL_POLL_INTERVAL_MS = 500;
+// Long, because every idle worker queries at this interval. `pollWithOneWorker` finds the jobs that fall due.
+const WORKER_POLL_INTERVAL_MS = 60_000;
+
 // Only batched job updates report a failure, as `pool:fatalError`. Unbatched ones reject unhandled.
 const BATCHED_UPDATES = { completeJobBatchDelay: 0, failJobBatchDelay: 0 };
 
@@ -20,6 +24,16 @@ const createLogger = (log) =>
     log.error(fields, job ? 'A job failed' : 'The job queue reported an error');
   });
 
+/** Wakes one idle worker at each interval and another whenever a job starts, until `graphilePool` shuts down. */
+function pollWithOneWorker(graphilePool, events) {
+  const wakeWorker = () => graphilePool.nudge(1);
+  const timer = setInterval(wakeWorker, POOL_POLL_INTERVAL_MS);
+  events.on('job:start', wakeWorker).once('pool:gracefulShutdown', () => {
+    clearInterval(timer);
+    events.off('job:start', wakeWorker);
+  });
+}
+
 /**
  * Runs one graphile-worker pool with `options` (`taskList`, `parsedCronItems`, `concurrency`). `hasFailed` turns
  * true when one of its queries fails: it may then hold a lock on a job that none of its workers is running.
@@ -29,7 +43,10 @@ export async function startWorkerPool({ db, log }, options) {
   const workerPool = { id: null, options, hasFailed: false, stop };
   const markFailed = () => (workerPool.hasFailed = true);
   const events = new EventEmitter()
-    .on('pool:create', (event) => (workerPool.id = event.workerPool.id))
+    .on('pool:create', (event) => {
+      workerPool.id = event.workerPool.id;
+      pollWithOneWorker(event.workerPool, events);
+    })
     .on('worker:getJob:error', markFailed)
     .on('pool:fatalError', markFailed);
 
@@ -38,7 +55,7 @@ export async function startWorkerPool({ db, log }, options) {
     pgPool,
     events,
     logger: createLogger(log),
-    pollInterval: 1000,
+    pollInterval: WORKER_POLL_INTERVAL_MS,
     noHandleSignals: true,
     forbiddenFlags: waitForBatchTimer,
     preset: { worker: BATCHED_UPDATES },

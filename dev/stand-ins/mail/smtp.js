@@ -25,6 +25,7 @@ export async function startSmtp({ port, signIn, onMail }) {
     disabledCommands: ['STARTTLS'],
     allowInsecureAuth: true,
     disableReverseLookup: true,
+    greetingDelay: 0,
     onAuth({ username, password }, _session, done) {
       const user = signIn(username, password);
       done(user ? null : reply(535, '5.7.8 Username and password not accepted'), { user });
