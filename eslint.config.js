@@ -84,6 +84,8 @@ export default [
     files: ['domain/**', 'frontend/**'],
     rules: { 'no-restricted-properties': ['error', ...MISSING_ON_PHONES] },
   },
+  // Playwright reads a fixture's dependencies from its destructuring pattern, even an empty one.
+  { files: ['test/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   {
     files: ['test/frontend/**', 'test/fixtures/write-device.js'],
     languageOptions: { globals: globals.jest },

@@ -1,7 +1,12 @@
 const SHIPPED_UNCOMPILED =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@shopify|@reduxjs|react-redux|immer';
 
-const project = (os) => ({
+// These test the store and its services, which have no code for either platform.
+const PLATFORM_NEUTRAL_TESTS = ['outbox', 'releases', 'selectors', 'supplies-devices'].map(
+  (name) => `/${name}.test.js`,
+);
+
+const createProject = (os) => ({
   preset: `jest-expo/${os}`,
   displayName: os,
   clearMocks: true,
@@ -11,10 +16,18 @@ const project = (os) => ({
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/frontend/support/setup.js'],
+  transform: { '\\.[jt]sx?$': ['<rootDir>/test/frontend/support/transformer.cjs', { platform: os }] },
   transformIgnorePatterns: [
     `/node_modules/(?!(${SHIPPED_UNCOMPILED}))`,
     '/node_modules/@react-native/babel-preset/',
   ],
 });
 
-export default { projects: ['ios', 'android'].map(project), testTimeout: 60_000, maxWorkers: 2 };
+export default {
+  projects: [
+    createProject('ios'),
+    { ...createProject('android'), testPathIgnorePatterns: PLATFORM_NEUTRAL_TESTS },
+  ],
+  testTimeout: 60_000,
+  maxWorkers: 1,
+};

@@ -1,14 +1,12 @@
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { access, constants, mkdir } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
+import { resolve } from 'node:path';
 import { createAdapters } from './adapters/index.js';
 import { buildServer } from './app.js';
 import { realClock } from './core/clock.js';
 import { readConfig } from './core/config.js';
 import { openDatabase } from './core/db/open.js';
-
-const BUILT_APP = fileURLToPath(new URL('../dist', import.meta.url));
 
 async function checkMediaDirectory(mediaDir) {
   try {
@@ -24,7 +22,7 @@ async function startServer() {
   await checkMediaDirectory(config.mediaDir);
   const db = await openDatabase(config.databaseUrl);
   const adapters = createAdapters(config);
-  const webRoot = existsSync(BUILT_APP) ? BUILT_APP : undefined;
+  const webRoot = existsSync(config.webDir) ? resolve(config.webDir) : undefined;
   const app = await buildServer({ config, db, clock: realClock, adapters, webRoot });
   await app.listen({ port: config.port, host: config.host });
   return { app, adapters, db };

@@ -1,3 +1,5 @@
+import { FormData, request } from 'undici';
+
 /** The body of `POST /media`. */
 export function formWith(fields, bytes, fileName = 'photo.jpg') {
   const form = new FormData();
@@ -13,7 +15,7 @@ export function formWith(fields, bytes, fileName = 'photo.jpg') {
 export function apiClient(url, accessToken) {
   async function call(method, path, body, headers) {
     const isJson = body && !(body instanceof FormData);
-    const response = await fetch(url + path, {
+    const response = await request(url + path, {
       method,
       headers: {
         ...(isJson && { 'content-type': 'application/json' }),
@@ -22,7 +24,7 @@ export function apiClient(url, accessToken) {
       },
       body: isJson ? JSON.stringify(body) : body,
     });
-    return { status: response.status, body: await response.json(), headers: response.headers };
+    return { status: response.statusCode, body: await response.body.json(), headers: response.headers };
   }
 
   const expectingSuccess = (method) => async (path, data, headers) => {

@@ -25,7 +25,7 @@ export function chromiumOptions() {
   const executablePath =
     process.env.CHROMIUM_PATH ?? NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) throw new Error('Chromium was not found: put it on PATH, or set CHROMIUM_PATH.');
-  return { executablePath, args: [`--disable-features=${DISABLED_FEATURES.join(',')}`] };
+  return { executablePath, args: ['--disable-gpu', `--disable-features=${DISABLED_FEATURES.join(',')}`] };
 }
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };

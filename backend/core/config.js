@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import * as z from 'zod';
 import { camelCase } from './names.js';
 
@@ -41,6 +42,7 @@ const SETTINGS = z.object({
   PORT: wholeNumber.min(0).max(65535).default(3000),
   HOST: z.string().default('0.0.0.0'),
   MEDIA_DIR: z.string().default('media'),
+  WEB_DIR: z.string().default(fileURLToPath(new URL('../../dist', import.meta.url))),
   OPERATOR_EMAIL: z.email('must be an email address').optional(),
   MESSENGER_API_URL: webAddress('https://graph.facebook.com/v26.0').optional(),
   CHANNEL_MANAGER_API_URL: webAddress('https://login.smoobu.com').optional(),

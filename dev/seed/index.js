@@ -42,11 +42,11 @@ const requestOf = ({ name, email }, businessName, apartmentCount) => ({
   apartmentCount,
 });
 
-async function seed(stack) {
+async function seed(stack, options) {
   const owner = await openWorkspace(stack, requestOf(LOGINS.owner, 'Lisbon Stays', 6));
   await owner.patch(`/workspaces/${owner.workspaceId}`, { timeZone: 'Europe/Lisbon' });
   await connectChannels(stack, owner);
-  const world = { owner };
+  const world = { owner, ...options };
   for (const part of PARTS) Object.assign(world, await part(stack, world));
 
   await openWorkspace(stack, requestOf(LOGINS.newcomer, 'Casa Marin', 2));
@@ -56,13 +56,13 @@ async function seed(stack) {
 
 /**
  * Seeds the database once. Stand-ins forget everything when they stop, so each start connects them again.
- * Gives the seeded workspace's owner and its stand-in accounts.
+ * Gives the seeded workspace's owner and its stand-in accounts. A small `options.photoWidth` seeds faster.
  */
-export async function prepareWorkspace(stack) {
+export async function prepareWorkspace(stack, options) {
   const { rowCount } = await stack.db.owner.query('select from member_access where email = $1', [
     LOGINS.owner.email,
   ]);
-  const owner = await (rowCount > 0 ? signIn(stack, LOGINS.owner.email) : seed(stack));
+  const owner = await (rowCount > 0 ? signIn(stack, LOGINS.owner.email) : seed(stack, options));
   const accounts = await connectChannels(stack, owner);
   const { rows } = await stack.db.owner.query(
     `select handle, messenger_open_until - interval '24 hours' as wrote_at from guest_handles where messenger_open_until > now()`,

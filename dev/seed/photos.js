@@ -80,27 +80,29 @@ const GALLERIES = {
   ],
 };
 
-const renderJpeg = (svg) =>
-  sharp(Buffer.from(svg)).jpeg({ quality: 95, chromaSubsampling: '4:4:4' }).toBuffer();
+const renderJpeg = (svg, width) =>
+  sharp(Buffer.from(svg)).resize(width).jpeg({ quality: 95, chromaSubsampling: '4:4:4' }).toBuffer();
 
-async function uploadGallery(owner, apartment, [palette, captions]) {
+async function uploadGallery(owner, apartment, [palette, captions], photoWidth) {
   // One after another, since a gallery keeps the order of arrival.
   for (const [index, [room, caption]] of Object.entries(captions).entries()) {
     const drawing = drawRoom(room, palette, { mirrored: index % 2 === 1 });
-    const picture = await renderJpeg(drawing);
+    const picture = await renderJpeg(drawing, photoWidth);
     await owner.upload({ apartmentId: apartment.id, kind: 'photo', caption }, picture, `${room}.jpg`);
   }
 }
 
-export async function seedPhotos(_, { owner, apartments }) {
+export async function seedPhotos(_, { owner, apartments, photoWidth }) {
   await Promise.all(
-    Object.entries(GALLERIES).map(([name, gallery]) => uploadGallery(owner, apartments[name], gallery)),
+    Object.entries(GALLERIES).map(([name, gallery]) =>
+      uploadGallery(owner, apartments[name], gallery, photoWidth),
+    ),
   );
   await owner.put(`/apartments/${apartments['Harbour Loft'].id}/link`, {});
 }
 
 /** Adds two proof photos to each clean that the provider has started or finished. */
-export async function seedProofPhotos({ db }, { provider }) {
+export async function seedProofPhotos({ db }, { provider, photoWidth }) {
   const { rows: cleans } = await db.owner.query(
     `select tasks.id, apartments.name from tasks join apartments on apartments.id = apartment_id
      where assignee_id = $1 and type = 'cleaning' and status in ('in_progress', 'done')`,
@@ -111,7 +113,7 @@ export async function seedProofPhotos({ db }, { provider }) {
     for (const room of ['bedroom', 'bathroom']) {
       await provider.upload(
         { taskId, kind: 'photo' },
-        await renderJpeg(drawRoom(room, palette)),
+        await renderJpeg(drawRoom(room, palette), photoWidth),
         `${room}.jpg`,
       );
     }

@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { askForCode } from '../../dev/accounts.js';
 import { apiClient } from '../../dev/api-client.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { listenAs } from '../support/socket.js';
 import { loadAll, newEmail, newOwner } from '../support/workspace.js';
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 const MINUTE = 60_000;
 const { anonymous } = server;
@@ -141,12 +140,12 @@ test('a browser gets its refresh token only as an HttpOnly cookie', async () => 
   const { email } = await newOwner(server);
   const { body, headers } = await logInRightly(email, { cookie: true });
   assert.equal(body.refreshToken, undefined);
-  assert.match(headers.get('set-cookie'), /HttpOnly; SameSite=Strict/);
+  assert.match(headers['set-cookie'][0], /HttpOnly; SameSite=Strict/);
 
   const refreshed = await anonymous.post(
     '/auth/refresh',
     {},
-    { cookie: headers.get('set-cookie').split(';')[0] },
+    { cookie: headers['set-cookie'][0].split(';')[0] },
   );
   assert.deepEqual(Object.keys(refreshed), ['accessToken', 'memberId', 'workspaceId']);
 });

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { addTemplate, automaticMessages } from '../support/scheduling.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { addApartment, loadAll, newMember, newOwner, newStay } from '../support/workspace.js';
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 test('a name is enough: the rest comes from the workspace, and no room count is guessed', async () => {
   const owner = await newOwner(server);

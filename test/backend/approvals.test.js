@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { loadPhrasesIn, PHRASE_LANGUAGES } from '#domain/phrases/index.js';
 import { STARTERS, starterTemplate } from '#domain/phrases/starters.js';
 import { waitUntil } from '../support/wait-until.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { addBooking, loadAll, newMember, newStay, untilStatus } from '../support/workspace.js';
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 const BODY = 'Hola {guest_first_name}, te esperamos en { Apartment_Name }.';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import sharp from 'sharp';
 import { MAX_FILE_BYTES } from '#domain/rules/files.js';
 import {
@@ -13,11 +13,10 @@ import {
   mailFilesAsGuest,
   sendFilesAsGuest,
 } from '../support/attachments.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { addApartment, loadAll, newMember, newStay, threadOf } from '../support/workspace.js';
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 const STRANGER = '+447700900555';
 const photo = await createPhoto();

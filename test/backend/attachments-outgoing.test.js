@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { formWith } from '../../dev/api-client.js';
 import { createPdf, createPhoto } from '../support/attachments.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { LUCIA, newMember, newStay, untilStatus } from '../support/workspace.js';
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 const photo = await createPhoto();
 const pdf = createPdf('Règles.pdf');

@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { changedDetails, detailsOf, updateFor } from '#domain/rules/stay-details.js';
 import { addDays } from '#domain/rules/stays.js';
 import { addTemplate, automaticMessages, bodiesOf, HOUR, passTimeOf } from '../support/scheduling.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { addApartment, addBooking, LUCIA, newStay, untilStatus } from '../support/workspace.js';
 
 // Lisbon is on UTC for all the weeks that these tests let pass.
-const server = await startTestServer({ startsAt: '2027-11-02T08:00:00Z' });
-after(server.close);
+const server = await getSharedServer({ startsAt: '2027-11-02T08:00:00Z' });
 
 /** At `time` on a new day, a stay that begins in two days and a template for it. */
 async function begin({ time = '09:00', template: fields, ...stayFields } = {}) {

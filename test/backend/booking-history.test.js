@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
-import { startTestServer } from '../support/server.js';
+import { test } from 'node:test';
+import { getSharedServer } from '../support/shared-server.js';
 import { addApartment, addBooking, newMember, newOwner } from '../support/workspace.js';
 
-const server = await startTestServer({ startsAt: '2027-07-10T12:00:00Z' });
-after(server.close);
+const server = await getSharedServer({ startsAt: '2027-07-10T12:00:00Z' });
 
 const owner = await newOwner(server);
 const loft = await addApartment(owner);

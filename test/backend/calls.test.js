@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
-import { startTestServer } from '../support/server.js';
+import { test } from 'node:test';
+import { getSharedServer } from '../support/shared-server.js';
 import { loadAll, LUCIA, newMember, newStay } from '../support/workspace.js';
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 const PROVIDER_PHONE = '+447700900902';
 

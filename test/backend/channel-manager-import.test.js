@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import {
   CONNECTION_PATH,
   createAccount,
@@ -7,12 +7,11 @@ import {
   createPlatformStay,
 } from '../support/channel-manager.js';
 import { addTemplate } from '../support/scheduling.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { waitUntil } from '../support/wait-until.js';
 import { addApartment, addBooking, LUCIA, newMember } from '../support/workspace.js';
 
-const server = await startTestServer({ startsAt: '2027-05-10T09:00:00Z' });
-after(server.close);
+const server = await getSharedServer({ startsAt: '2027-05-10T09:00:00Z' });
 
 const IMPORT_PATH = `${CONNECTION_PATH}/import`;
 

@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { STAY_LINK_MARK } from '#domain/rules/guest-page.js';
 import { createAccount, createConnectedAccount, createPlatformStay } from '../support/channel-manager.js';
 import { HOUR } from '../support/scheduling.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 const LOOKUP_DELAY_MS = 6000;
 

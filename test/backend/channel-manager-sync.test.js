@@ -1,16 +1,15 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { getPhoneToComplete } from '#domain/rules/external-bookings.js';
 import { addDays } from '#domain/rules/stays.js';
 import { RETRY_DELAYS_MS } from '../../backend/features/channel-manager/queue.js';
 import { CONNECTION_PATH, createConnectedAccount, createPlatformStay } from '../support/channel-manager.js';
 import { jpeg } from '../support/pictures.js';
 import { addTemplate } from '../support/scheduling.js';
-import { startTestServer } from '../support/server.js';
 import { loadAll, LUCIA, newMember } from '../support/workspace.js';
+import { getSharedServer } from '../support/shared-server.js';
 
-const server = await startTestServer({ startsAt: '2027-05-10T09:00:00Z' });
-after(server.close);
+const server = await getSharedServer({ startsAt: '2027-05-10T09:00:00Z' });
 
 const PLATFORM_PHONE = '+447700900999';
 const NATIONAL_PHONE = '07700 900999';

@@ -1,15 +1,14 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import fc from 'fast-check';
 import { ascending } from '#domain/rules/order.js';
 import { addDays, getCheckInInstant, getCheckOutInstant, isActiveStay } from '#domain/rules/stays.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { createTaskFixture, listTasks } from '../support/tasks.js';
 import { addApartment, loadAll } from '../support/workspace.js';
 
 // Lisbon is at UTC+1 until 31 October.
-const server = await startTestServer({ startsAt: '2027-10-20T12:00:00Z' });
-after(server.close);
+const server = await getSharedServer({ startsAt: '2027-10-20T12:00:00Z' });
 
 const FUTURE_STAY = { checkIn: '2027-10-24', checkOut: '2027-10-28' };
 const CURRENT_STAY = { checkIn: '2027-10-18', checkOut: '2027-10-23' };

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
-import { startTestServer } from '../support/server.js';
+import { test } from 'node:test';
+import { getSharedServer } from '../support/shared-server.js';
 import { loadAll, newOwner, newStay, untilStatus } from '../support/workspace.js';
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 test('credentials are checked, stored encrypted, and never come back', async () => {
   const { owner, messenger, sms, email } = await newStay(server);

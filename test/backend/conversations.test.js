@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { detectLanguage } from '../../backend/features/messages/detect-language.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { loadAll, LUCIA, newMember, newStay, threadOf, untilStatus } from '../support/workspace.js';
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 const STRANGER = '+447700900555';
 const bodies = async (member, conversation) => (await threadOf(member, conversation)).map(({ body }) => body);

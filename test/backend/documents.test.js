@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { getDeletionDate, MAX_RETENTION_MONTHS } from '#domain/rules/retention.js';
@@ -11,11 +11,10 @@ import { formWith } from '../../dev/api-client.js';
 import { createTextPdf } from '../../dev/seed/specimens.js';
 import { createPdf, fetchMedia, sendFilesAsGuest } from '../support/attachments.js';
 import { jpeg } from '../support/pictures.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { addApartment, loadAll, newMember, newOwner, newStay } from '../support/workspace.js';
 
-const server = await startTestServer({ startsAt: '2027-07-15T09:00:00Z' });
-after(server.close);
+const server = await getSharedServer({ startsAt: '2027-07-15T09:00:00Z' });
 
 const UNKNOWN_NUMBER = '+447700900555';
 const IMAGE = await jpeg('teal');

@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { PAGE_WORDS } from '#domain/phrases/guest-pages/index.js';
 import { AMENITIES } from '#domain/rules/amenities.js';
 import { linkTo, tap, visit } from '../support/guest-pages.js';
 import { addPhoto } from '../support/pictures.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { addApartment, addBooking, newMember, newOwner } from '../support/workspace.js';
 
-const server = await startTestServer({ startsAt: '2027-07-01T03:00:00Z' });
-after(server.close);
+const server = await getSharedServer({ startsAt: '2027-07-01T03:00:00Z' });
 
 const HOME = {
   timeZone: 'Asia/Tokyo',

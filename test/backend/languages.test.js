@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, beforeEach, test } from 'node:test';
+import { beforeEach, test } from 'node:test';
 import { lastCodeFor, resetRateLimits } from '../../dev/accounts.js';
 import { addTemplate, automaticMessages } from '../support/scheduling.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { newEmail, newMember, newOwner, newStay } from '../support/workspace.js';
 
-const server = await startTestServer({ startsAt: '2027-07-11T08:00:00Z' });
-after(server.close);
+const server = await getSharedServer({ startsAt: '2027-07-11T08:00:00Z' });
 beforeEach(() => resetRateLimits(server));
 
 const postInLanguage = async (language, path, body) =>

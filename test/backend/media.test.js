@@ -243,7 +243,7 @@ test('a browser’s media cookie opens files and nothing else, until it signs ou
   const { owner, apartment } = await start();
   const photo = await addPhoto(owner, apartment);
   const login = { email: owner.email, code: await askForCode(server, owner.email), cookie: true };
-  const cookies = (await server.anonymous.call('POST', '/auth/login', login)).headers.getSetCookie();
+  const cookies = (await server.anonymous.call('POST', '/auth/login', login)).headers['set-cookie'];
   assert.match(cookies[1], /^innlet_media=.*Path=\/media; HttpOnly; SameSite=Strict/);
   const [session, media] = cookies.map((cookie) => cookie.split(';')[0]);
   const open = async () =>

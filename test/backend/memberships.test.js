@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { askForCode, signIn } from '../../dev/accounts.js';
 import { apiClient } from '../../dev/api-client.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { listenAs } from '../support/socket.js';
 import { loadAll, newEmail, newMember, newOwner } from '../support/workspace.js';
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 const createClient = ({ accessToken }) => ({
   ...apiClient(server.url, () => accessToken),

@@ -1,16 +1,15 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { after, before, describe, test } from 'node:test';
+import { before, describe, test } from 'node:test';
 import { openWorkspace, signIn } from '../../dev/accounts.js';
 import { prepareWorkspace } from '../../dev/seed/index.js';
 import { addPhoto } from '../support/pictures.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { listenAs } from '../support/socket.js';
 import { loadAll, newEmail, newMember, newOwner, newStay } from '../support/workspace.js';
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 const queryRows = async (text, values) => (await server.db.owner.query(text, values)).rows;
 
@@ -133,7 +132,7 @@ describe('deleting the fully seeded workspace', () => {
   const hasFiles = ({ workspaceId }) => existsSync(join(server.mediaDir, workspaceId));
 
   before(async () => {
-    ({ owner } = await prepareWorkspace(server));
+    ({ owner } = await prepareWorkspace(server, { photoWidth: 60 }));
     neighbour = await newStay(server, { channels: [] });
     await addPhoto(neighbour.owner, neighbour.apartment);
     tablesBefore = await findTablesContaining(owner.workspaceId);

@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { ascending } from '#domain/rules/order.js';
 import { addPhoto } from '../support/pictures.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { addApartment, loadAll, newMember, newOwner } from '../support/workspace.js';
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 async function start(...captions) {
   const owner = await newOwner(server);

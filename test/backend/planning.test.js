@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { addDays } from '#domain/rules/stays.js';
 import { createStore } from '../../backend/core/db/store.js';
 import { systemOf } from '../../backend/core/db/transaction.js';
@@ -7,14 +7,13 @@ import { addBooking as createBooking } from '../../backend/features/bookings/ind
 import { STAYS_PER_BATCH } from '../../backend/features/scheduling/batches.js';
 import { REACTIONS } from '../../backend/reactions.js';
 import { addTemplate, automaticMessages, HOUR } from '../support/scheduling.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { addApartment, addBooking, LUCIA, newMember, newStay } from '../support/workspace.js';
 
 // The server's own zone must never matter.
 process.env.TZ = 'Pacific/Auckland';
 
-const server = await startTestServer({ startsAt: '2027-02-01T12:00:00Z' });
-after(server.close);
+const server = await getSharedServer({ startsAt: '2027-02-01T12:00:00Z' });
 
 const store = createStore({ db: server.db, clock: server.clock, reactions: REACTIONS });
 const bookAsServer = ({ owner, apartment }, fields) =>

@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { waitUntil } from '../support/wait-until.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { listenAs } from '../support/socket.js';
 import { addBooking, loadAll, LUCIA, newStay, threadOf, untilStatus } from '../support/workspace.js';
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 const STRANGER = '+447700900555';
 const bodies = async (member, conversation) => (await threadOf(member, conversation)).map(({ body }) => body);

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
-import { startTestServer } from '../support/server.js';
+import { test } from 'node:test';
+import { getSharedServer } from '../support/shared-server.js';
 import { addBooking, loadAll, newOwner, newStay } from '../support/workspace.js';
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 const ago = (ms) => new Date(server.clock.now() - ms).toISOString();
 

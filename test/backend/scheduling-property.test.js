@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays } from '#domain/rules/stays.js';
 import { connectChannels } from '../../dev/accounts.js';
 import { addTemplate, bodiesOf, HOUR, passTimeOf } from '../support/scheduling.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { addApartment, addBooking, newOwner } from '../support/workspace.js';
 
-const server = await startTestServer({ startsAt: '2027-03-20T08:30:00Z' });
-after(server.close);
+const server = await getSharedServer({ startsAt: '2027-03-20T08:30:00Z' });
 
 // Zones without clock changes, so that this test can work out each time by itself.
 const UTC_OFFSETS = { 'Asia/Tokyo': '+09:00', 'America/Bogota': '-05:00', 'Africa/Abidjan': '+00:00' };

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { SERVER_MAIL_PER_DAY } from '../../backend/features/messages/senders.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { LUCIA, newStay, threadOf, untilStatus } from '../support/workspace.js';
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 const HOUR = 3_600_000;
 const BODIES = {

@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { createItemSnapshot } from '#domain/records/shopping-items.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { newShop } from '../support/supplies.js';
 import { addApartment, loadAll, newOwner } from '../support/workspace.js';
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 const tickOf = (item) => ({ done: true, seen: createItemSnapshot(item, randomUUID()) });
 

@@ -2,16 +2,16 @@ import assert from 'node:assert/strict';
 import { open, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { startProductionStack } from '../../dev/production-stack.js';
 import { waitUntil } from '../support/wait-until.js';
 import { linkTo, tap, visit } from '../support/guest-pages.js';
 import { addTemplate, automaticMessages, bodiesOf } from '../support/scheduling.js';
-import { startTestServer, uniqueName } from '../support/server.js';
+import { uniqueName } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { loadAll, LUCIA, newMember, newStay, threadOf, addBooking } from '../support/workspace.js';
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 const BODIES = { es: 'Tu página: {stay_link}' };
 

@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { NOTICE_DELAY_MS } from '../../backend/features/tasks/index.js';
 import { connectChannels } from '../../dev/accounts.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { createTaskFixture } from '../support/tasks.js';
 
-const server = await startTestServer({ startsAt: '2027-07-15T08:00:00Z' });
-after(server.close);
+const server = await getSharedServer({ startsAt: '2027-07-15T08:00:00Z' });
 
 // 11:00 in Lisbon.
 const TODAY = '2027-07-15T10:00:00Z';

@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { TASK_PHOTO_LIMIT } from '#domain/rules/gallery.js';
 import { addPhoto, jpeg } from '../support/pictures.js';
-import { startTestServer } from '../support/server.js';
+import { getSharedServer } from '../support/shared-server.js';
 import { addApartment, loadAll, newMember, newOwner } from '../support/workspace.js';
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 const addProofPhoto = async (member, task) =>
   member.upload({ taskId: task.id, kind: 'photo' }, await jpeg('teal'));

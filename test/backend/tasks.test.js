@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
-import { startTestServer } from '../support/server.js';
+import { test } from 'node:test';
+import { getSharedServer } from '../support/shared-server.js';
 import { listenAs } from '../support/socket.js';
 import { createTaskFixture, listTasks } from '../support/tasks.js';
 import { waitUntil } from '../support/wait-until.js';
 import { addApartment, loadAll } from '../support/workspace.js';
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 const { owner, apartment, addProvider, addTask, getTask } = await createTaskFixture(server);
 const otherApartment = await addApartment(owner, { name: 'Tile House' });

@@ -35,7 +35,7 @@ test('axe finds nothing serious on the main screens, a sheet and a guest page', 
   const { owner, apartment, booking } = await newStay(server, { channels: ['sms'] });
   await addPhoto(owner, apartment);
   await owner.post('/stock-items', { apartmentId: apartment.id, name: 'Sponges', quantity: 1, minimum: 2 });
-  const page = await device({ as: owner, at: 'calendar', ...DESKTOP, reducedMotion: 'reduce' });
+  const page = await device({ as: owner, at: 'calendar', ...DESKTOP });
   await expectNoSeriousViolations(page, 'Lucía Ortega');
 
   await press(page, /^Lucía Ortega/);
@@ -66,7 +66,7 @@ test('axe finds nothing serious on the main screens, a sheet and a guest page', 
 test('the wide layout works by keyboard alone', async ({ server, device }) => {
   const { owner, apartment } = await newStay(server, { channels: [] });
   await addBooking(server, owner, { apartmentId: apartment.id, guestName: 'Anna Weber', inDays: 10 });
-  const page = await device({ as: owner, at: 'calendar', ...DESKTOP, reducedMotion: 'reduce' });
+  const page = await device({ as: owner, at: 'calendar', ...DESKTOP });
   const addNoteButton = getButton(page, 'Add note');
   const sheet = page.getByRole('dialog');
 

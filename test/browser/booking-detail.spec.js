@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { createTextPdf } from '../../dev/seed/specimens.js';
 import { createPdf, createPhoto, sendFilesAsGuest } from '../support/attachments.js';
@@ -36,8 +37,10 @@ test('acceptance check 7: a 25 MB PDF is refused, and a 2 MB photo appears on a 
   const desktop = await device({ as: owner, at: `bookings/${booking.id}`, ...DESKTOP });
 
   await test.step('the PDF is refused with a size message', async () => {
-    const { fileName, mimeType, bytes } = createPdf('contract.pdf', 25 * MEGABYTE);
-    await pickDocument(phone, { name: fileName, mimeType, buffer: bytes });
+    const { fileName, bytes } = createPdf('contract.pdf', 25 * MEGABYTE);
+    const path = test.info().outputPath(fileName);
+    await writeFile(path, bytes);
+    await pickDocument(phone, path);
     await expect(text(phone, 'This file is larger than 20 MB')).toBeVisible();
   });
   await test.step('the photo opens on the second device at 2,000 px', async () => {

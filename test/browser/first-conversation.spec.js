@@ -68,7 +68,7 @@ test('from an empty workspace to a talk in Spanish on three channels, live on a 
     service.openAccount('marta'),
   );
   const owner = await newOwner(server);
-  const phone = await device({ as: owner });
+  const phone = await device({ as: owner, reducedMotion: 'no-preference' });
   const desk = await device({ ...DESKTOP, as: owner, at: 'inbox' });
   await expect(text(desk, 'No conversations yet')).toBeVisible();
 

@@ -35,8 +35,9 @@ test('“Back to the start” leaves a screen that crashes on every render', asy
   const { owner, booking } = await newStay(server, { channels: [], price: 100, currency: 'EUR' });
   const page = await device({ as: owner, at: 'metadata.json' });
   // The booking screen formats its price with Intl.NumberFormat, and the calendar does not.
-  await page.addInitScript('Intl.NumberFormat = undefined; console.error = () => {};');
+  const crashScript = await page.addInitScript('Intl.NumberFormat = undefined; console.error = () => {};');
   await page.goto(`./bookings/${booking.id}`);
+  await crashScript.dispose();
 
   await press(page, 'Back to the start');
   await expect(page.getByRole('heading', { name: 'Calendar' })).toBeVisible();

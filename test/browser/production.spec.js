@@ -1,15 +1,17 @@
 import { connectChannels, lastCodeFor, openWorkspace } from '../../dev/accounts.js';
 import { createDatabase, dropDatabase } from '../../dev/local-database.js';
 import { startProductionStack } from '../../dev/production-stack.js';
-import { bubble, expect, field, press, test as base, text } from '../support/browser.js';
+import { bubble, expect, field, press, test as base, text, WEB_ROOT } from '../support/browser.js';
 import { uniqueName } from '../support/server.js';
 import { addApartment, addBooking, LUCIA } from '../support/workspace.js';
 
 const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   async server({}, provide) {
     const database = uniqueName('innlet_test');
-    const server = await startProductionStack({ DATABASE_URL: await createDatabase(database) });
+    const server = await startProductionStack({
+      DATABASE_URL: await createDatabase(database),
+      WEB_DIR: WEB_ROOT,
+    });
     await provide(server);
     expect(await server.close(), 'SIGTERM ends the server cleanly').toBe(0);
     await dropDatabase(database);

@@ -1,4 +1,5 @@
-import { DESKTOP, expect, field, press, test, text } from '../support/browser.js';
+import { DESKTOP, expect, field, press, test, text, WEB_ROOT } from '../support/browser.js';
+import { startTestServer } from '../support/server.js';
 import { submitSender } from '../support/senders.js';
 import { newOwner, newStay } from '../support/workspace.js';
 
@@ -47,7 +48,13 @@ test('a failing sender is found from the bell, says why, and is mended there', a
 });
 
 test.describe('on a server with no messenger address', () => {
-  test.use({ settings: { MESSENGER_API_URL: '' } });
+  test.use({
+    async server({}, provide) {
+      const server = await startTestServer({ settings: { MESSENGER_API_URL: '' }, webRoot: WEB_ROOT });
+      await provide(server);
+      await server.close();
+    },
+  });
 
   test('WhatsApp says that it is not offered', async ({ server, device }) => {
     const page = await device({ as: await newOwner(server), at: 'settings' });

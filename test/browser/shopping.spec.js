@@ -129,7 +129,11 @@ test('with answers two seconds late, quick ticks and taps all count and nothing 
       note();
       return values;
     }, pattern);
-    for (const name of FIVE) await work(name);
+    for (const [index, name] of FIVE.entries()) {
+      await work(name);
+      // Otherwise a busy machine renders two taps together.
+      await expect.poll(() => drawn.evaluate((values) => values.length)).toBeGreaterThan(index + 1);
+    }
     await expect.poll(() => answered, { timeout: 30_000 }).toBe(5);
     await page.unrouteAll({ behavior: 'wait' });
     return drawn.jsonValue();

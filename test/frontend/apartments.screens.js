@@ -4,13 +4,12 @@ import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { AMENITIES } from '#domain/rules/amenities.js';
 import { openMaps } from '@/services/device/maps';
-import { launch, press, see, signIn, type } from './support/app';
+import { launchAs, press, see, type } from './support/app';
 import { newStay } from './support/server';
 
 test('a host adds an apartment and fills in its listing part by part', async () => {
   const stay = await newStay();
-  await launch();
-  await signIn(stay.email);
+  await launchAs(stay.email);
   await press('Apartments', 'tab');
   await press('Add apartment');
   await type('Name', 'Alfama Nest');
@@ -54,8 +53,7 @@ test('a provider finds the way in, with codes hidden until tapped and nothing to
     wifiName: 'Loft',
     wifiPassword: 'sardinha',
   });
-  const phone = await launch();
-  await signIn(email);
+  const phone = await launchAs(email);
   await press('Apartments', 'tab');
   await press(/Cais das Gaivotas 12/);
 

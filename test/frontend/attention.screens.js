@@ -1,18 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { launch, press, see, signIn, type } from './support/app';
+import { launchAs, press, see, type } from './support/app';
 import { newStay } from './support/server';
 
 async function openSettings(stay) {
-  await launch();
-  await signIn(stay.email);
+  await launchAs(stay.email);
   await press('Menu');
   await press(/Settings/);
 }
 
 test('a guest’s message raises the banner, and stays behind the bell until it is answered', async () => {
   const stay = await newStay({ channels: ['sms'] });
-  await launch();
-  await signIn(stay.email);
+  await launchAs(stay.email);
   await press('Attention');
   await see('All clear');
 

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
 import { formatStayTiming } from '@/components/bookings/labels';
 import { waitUntil } from '../support/wait-until';
-import { launch, press, see, signIn, type } from './support/app';
+import { launchAs, press, see, type } from './support/app';
 import { createPhone } from './support/phone';
 import { newStay } from './support/server';
 
@@ -11,8 +11,7 @@ const PICKED_FILE = { name: 'scan.heic', bytes, size: bytes.length, mimeType: 'i
 
 async function openBooking(stay, email = stay.email, phone = createPhone()) {
   phone.takeOpeningPath = () => `/app/bookings/${stay.booking.id}`;
-  await launch(phone);
-  await signIn(email);
+  await launchAs(email, phone);
   await see('4 nights');
   return phone;
 }
@@ -41,8 +40,7 @@ async function photographDocument(phone) {
 
 test('a host adds a direct booking with a national number, and cancels it', async () => {
   const stay = await newStay();
-  await launch();
-  await signIn(stay.email);
+  await launchAs(stay.email);
   await press('Add booking');
   await type('Name', 'Beatriz Nunes');
   await type('Phone', '912 345 678');

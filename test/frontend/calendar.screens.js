@@ -2,7 +2,7 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { addDays, getDateInZone } from '#domain/rules/stays.js';
 import { PHONE_WIDTHS } from '@/components/calendar/geometry';
 import { formatDate } from '@/locales/format';
-import { launch, press, see, signIn, type } from './support/app';
+import { launchAs, press, see, type } from './support/app';
 import { newStay } from './support/server';
 
 const TIME_ZONE = 'Europe/Lisbon';
@@ -17,8 +17,7 @@ async function openCalendar(...otherStays) {
     await stay.asOwner('POST', '/bookings', { apartmentId: stay.booking.apartmentId, ...dates, ...fields });
   }
   await stay.asOwner('PATCH', `/workspaces/${stay.booking.workspaceId}`, { timeZone: TIME_ZONE });
-  await launch();
-  await signIn(stay.email);
+  await launchAs(stay.email);
   await screen.findByRole('button', { name: /^Lucía Ortega · / });
   return stay;
 }

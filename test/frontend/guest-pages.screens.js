@@ -1,11 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
-import { launch, press, see, signIn } from './support/app';
+import { launchAs, press, see } from './support/app';
 import { newStay } from './support/server';
 
 async function openApartment() {
   const stay = await newStay({ channels: [], inDays: 2 });
-  const phone = await launch();
-  await signIn(stay.email);
+  const phone = await launchAs(stay.email);
   await press('Apartments', 'tab');
   await press(/Harbour Loft/);
   return { ...stay, phone };

@@ -1,14 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { launch, press, see, signIn, type } from './support/app';
+import { launchAs, press, see, type } from './support/app';
 import { newStay } from './support/server';
 
-const gone = (words) => waitFor(() => expect(screen.queryByText(words)).toBeNull());
+const gone = (words) => waitFor(() => expect(screen.queryAllByText(words).length).toBe(0));
 
 async function openInbox(channel, ...written) {
   const stay = await newStay({ channels: [channel] });
   for (const [body, more] of written) await stay.guestWrites(channel, body, more);
-  const phone = await launch();
-  await signIn(stay.email);
+  const phone = await launchAs(stay.email);
   await press(/^Inbox/, 'tab');
   return { ...stay, phone };
 }
@@ -89,8 +88,7 @@ test.each([
   });
   // SMS is not connected, so the message fails at once.
   await asOwner('POST', '/messages', { bookingId: booking.id, channel: 'sms', body: 'The key is ready' });
-  await launch();
-  await signIn(email);
+  await launchAs(email);
   await press(/^Inbox/, 'tab');
   await press(/The key is ready/);
   await screen.findByRole('button', { name: 'More' });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launch, press, see, signIn, type } from './support/app';
+import { launch, launchAs, press, see, type } from './support/app';
 import { createPhone } from './support/phone';
 import { newStay } from './support/server';
 
@@ -7,8 +7,7 @@ import { newStay } from './support/server';
 async function openSmsThread() {
   const stay = await newStay({ channels: ['sms'] });
   await stay.guestWrites('sms', 'Hola');
-  const phone = await launch();
-  await signIn(stay.email);
+  const phone = await launchAs(stay.email);
   await press(/^Inbox/, 'tab');
   await press(/Hola/);
   return { stay, phone };
@@ -20,8 +19,7 @@ test('a host reads a guest’s message and answers with a template in her langua
     name: 'Way in',
     bodies: { en: 'Code {door_code}', es: 'Código {door_code}' },
   });
-  await launch();
-  await signIn(stay.email);
+  await launchAs(stay.email);
   await press(/^Inbox/, 'tab');
   await stay.guestWrites('messenger', '¿Cómo entro?');
   await press(/¿Cómo entro\?/);
@@ -83,8 +81,7 @@ function createPhoneWithoutMessages() {
 test('an offline thread with no cached messages says so, and loads them on reconnecting', async () => {
   const stay = await newStay({ channels: ['sms'] });
   await stay.guestWrites('sms', 'Hola');
-  const phone = await launch(createPhoneWithoutMessages());
-  await signIn(stay.email);
+  const phone = await launchAs(stay.email, createPhoneWithoutMessages());
   await press(/^Inbox/, 'tab');
   phone.setOnline(false);
   await press(/Hola/);

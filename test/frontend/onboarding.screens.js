@@ -1,12 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { launch, press, see, signIn, type } from './support/app';
+import { launchAs, press, see, type } from './support/app';
 import { createChannelManagerAccount } from './support/server';
 
 test('a new owner connects Smoobu, imports, and dismisses the checklist on the calendar', async () => {
   const { email, apiKey, apiSecret } = await createChannelManagerAccount();
-  await launch();
-  await signIn(email);
+  await launchAs(email);
   await press('Connect Smoobu');
   await type('API key', apiKey);
   await type('API secret', ` ${apiSecret}\n`);
@@ -22,8 +21,7 @@ test('a new owner connects Smoobu, imports, and dismisses the checklist on the c
 if (Platform.OS === 'android') {
   test('the back button leaves the key form for the introduction, after asking about a typed key', async () => {
     const { email, apiKey } = await createChannelManagerAccount();
-    await launch();
-    await signIn(email);
+    await launchAs(email);
     await press('Connect Smoobu');
     await type('API key', apiKey);
     await act(async () => DeviceEventEmitter.emit('hardwareBackPress', {}));

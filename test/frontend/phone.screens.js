@@ -7,7 +7,7 @@ import { Button, Screen, Text } from '@/components/ui';
 import { useNow, WorkspaceProvider } from '@/contexts/WorkspaceContext';
 import { openStore } from '@/store';
 import { COLORS } from '@/styles/theme';
-import { launch, press, see, signIn, type } from './support/app';
+import { launchAs, press, see, type } from './support/app';
 import { createPhone } from './support/phone';
 import { newStay } from './support/server';
 
@@ -79,8 +79,7 @@ describe('a signed-in host', () => {
   let phone;
   beforeEach(async () => {
     const { email } = await newStay();
-    phone = await launch();
-    await signIn(email);
+    phone = await launchAs(email);
   });
 
   /** Android's back button reaches an open Modal as `requestClose`. On iOS, VoiceOver's escape gesture does the same. */

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 import { waitUntil } from '../support/wait-until';
-import { launch, press, see, signIn, type } from './support/app';
+import { launch, launchAs, press, see, type } from './support/app';
 import { createPhone } from './support/phone';
 import { newStay } from './support/server';
 
@@ -11,8 +11,7 @@ const picked = (name, more) => ({ name, bytes, size: bytes.length, mimeType: 'im
 async function openListing(phone = createPhone()) {
   const stay = await newStay();
   phone.takeOpeningPath = () => `/app/apartments/${stay.apartment.id}`;
-  await launch(phone);
-  await signIn(stay.email);
+  await launchAs(stay.email, phone);
   await see('Add photos');
   return { phone, saved: async () => (await stay.asOwner('GET', '/sync')).changes.photos ?? [] };
 }

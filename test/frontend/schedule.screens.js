@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 import { waitUntil } from '../support/wait-until';
-import { launch, press, see, signIn, type } from './support/app';
+import { launch, launchAs, press, see, type } from './support/app';
 import { newStay } from './support/server';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -31,8 +31,7 @@ async function openSchedule({ taskFields, permissions } = {}) {
     checklistItems: CHECKLIST_ITEMS,
     ...taskFields,
   });
-  const phone = await launch();
-  await signIn(email);
+  const phone = await launchAs(email);
   await see('Harbour Loft');
 
   const taskPath = `/tasks/${task.id}`;

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { launch, press, see, signIn, type } from './support/app';
+import { launchAs, press, see, type } from './support/app';
 import { newStay } from './support/server';
 
 /** A phone on the inbox, where Lucía has written and her door code is queued. */
@@ -13,8 +13,7 @@ async function start() {
   });
   const [queued] = (await stay.asOwner('GET', '/sync')).changes.messages;
   await stay.guestWrites('sms', '¿Cómo entro?');
-  const phone = await launch();
-  await signIn(stay.email);
+  const phone = await launchAs(stay.email);
   await press(/^Inbox/, 'tab');
   return { stay, phone, queued };
 }
@@ -63,8 +62,7 @@ test('a queued WhatsApp message that is not approved leads to its template', asy
     channels: ['messenger'],
     bodies: { es: 'Hasta pronto' },
   });
-  await launch();
-  await signIn(stay.email);
+  await launchAs(stay.email);
   await press(/^Inbox/, 'tab');
   await press(/^Scheduled/);
   await press(/Hasta pronto/);

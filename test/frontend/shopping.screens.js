@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { waitUntil } from '../support/wait-until';
-import { launch, press, see, signIn, type } from './support/app';
+import { launchAs, press, see, type } from './support/app';
 import { newStay } from './support/server';
 
 async function openShopping() {
   const stay = await newStay();
-  const phone = await launch();
-  await signIn(stay.email);
+  const phone = await launchAs(stay.email);
   await press(/^Shopping/, 'tab');
   const stored = async (name) => (await stay.asOwner('GET', '/sync')).changes[name];
   return { ...stay, phone, stored };

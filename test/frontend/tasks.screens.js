@@ -1,11 +1,10 @@
 import { waitUntil } from '../support/wait-until';
-import { launch, press, see, signIn, type } from './support/app';
+import { launchAs, press, see, type } from './support/app';
 import { newStay } from './support/server';
 
 async function launchAsOwner() {
   const { email, asOwner } = await newStay();
-  await launch();
-  await signIn(email);
+  await launchAs(email);
   return (predicate) => waitUntil(async () => (await asOwner('GET', '/sync')).changes.tasks.find(predicate));
 }
 

@@ -3,13 +3,12 @@ import { createAccount } from '@/services/account';
 import { restoreLanguage } from '@/services/language';
 import { selectRecords } from '@/store/selectors/records';
 import { waitUntil } from '../support/wait-until';
-import { launch, press, see, signIn, type } from './support/app';
+import { launchAs, press, see, type } from './support/app';
 import { createPhone } from './support/phone';
 import { codeFor, newStay } from './support/server';
 
 async function openPage(stay, pageName) {
-  const phone = await launch();
-  await signIn(stay.email);
+  const phone = await launchAs(stay.email);
   await press('Menu');
   await press(pageName);
   return phone;

@@ -1,10 +1,9 @@
-import { launch, press, see, signIn, type } from './support/app';
+import { launchAs, press, see, type } from './support/app';
 import { newStay } from './support/server';
 
 async function openTemplates() {
   const stay = await newStay({ channels: ['messenger'] });
-  await launch();
-  await signIn(stay.email);
+  await launchAs(stay.email);
   await press(/^Menu/);
   await press(/Templates/);
   await see('Write it once');

@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { signInBrowser } from '../../dev/browser-session.js';
 import { DESKTOP, PHONE } from '../../dev/chromium.js';
+import { createPagePool } from './page-pool.js';
 import { startTestServer } from './server.js';
 
 export { DESKTOP, expect, PHONE };
@@ -9,45 +10,56 @@ export { DESKTOP, expect, PHONE };
 // Refusals and lost connections are what many tests are about, and the browser reports each.
 const NETWORK_NOISE = /Failed to load resource|WebSocket/;
 
+export const WEB_ROOT = resolve(process.env.WEB_DIR ?? '.expo/test-build');
+
 /**
- * `server` serves the built app on a database of the test's own; `test.use({ startsAt, settings })` sets it up.
+ * `server` serves the built app from an empty database; `test.use({ startsAt })` sets its clock.
  * `device({ as, at, ...contextOptions })` opens it on another phone (or a DESKTOP), signed in `as` a member.
  * An error or warning in any page's console fails the test.
  */
 export const test = base.extend({
   startsAt: [undefined, { option: true }],
-  settings: [undefined, { option: true }],
 
-  async server({ startsAt, settings }, provide) {
-    const server = await startTestServer({ startsAt, settings, webRoot: resolve('dist') });
-    await provide(server);
-    await server.close();
+  workerServer: [
+    async ({}, provide) => {
+      const server = await startTestServer({ webRoot: WEB_ROOT });
+      await provide(server);
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  pagePool: [({ browser }, provide) => provide(createPagePool(browser)), { scope: 'worker' }],
+
+  async server({ workerServer, startsAt }, provide) {
+    await workerServer.reset({ startsAt });
+    await provide(workerServer);
   },
 
-  async device({ browser, server }, provide) {
-    const contexts = [];
-    const complaints = [];
+  async device({ pagePool, server }, provide) {
+    const releases = [];
+    const consoleErrors = [];
     await provide(async ({ as, at = '', ...options } = {}) => {
-      const context = await browser.newContext({
+      const { page, release } = await pagePool.acquire({
         ...(!options.viewport && PHONE),
         baseURL: `${server.url}/app/`,
         timezoneId: 'Europe/Lisbon',
         locale: 'en-GB',
+        reducedMotion: 'reduce',
         ...options,
       });
-      contexts.push(context);
-      context.on('weberror', (error) => complaints.push(error.error().stack));
-      context.on('console', (entry) => {
+      releases.push(release);
+      page.context().on('weberror', (error) => consoleErrors.push(error.error().stack));
+      page.context().on('console', (entry) => {
         if (['error', 'warning'].includes(entry.type()) && !NETWORK_NOISE.test(entry.text()))
-          complaints.push(entry.text());
+          consoleErrors.push(entry.text());
       });
-      const page = await context.newPage();
       if (as) await signInBrowser(server, page, as.email);
       await page.goto(`./${at}`);
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
-    expect(complaints).toEqual([]);
+    await Promise.all(releases.map((release) => release()));
+    expect(consoleErrors).toEqual([]);
   },
 });
 

@@ -7,7 +7,7 @@ import { startTestServer } from './server.js';
 import { newStay } from './workspace.js';
 
 const stays = new Map();
-const releaseServers = [];
+let releaseServer;
 
 function addTestRoutes(app) {
   app.post('/test/stays', async ({ body }) => {
@@ -34,13 +34,16 @@ function addTestRoutes(app) {
     return { email: owner.email, ...account.credentials };
   });
   app.post('/test/releases', async ({ body }) => {
-    const releaseServer = await startServerOnRelease(body.version);
-    releaseServers.push(releaseServer);
+    releaseServer = await startServerOnRelease(body.version);
     return { url: releaseServer.url };
+  });
+  app.delete('/test/releases', async () => {
+    await releaseServer.close();
+    return {};
   });
   app.post('/test/code', ({ body }) => ({ code: lastCodeFor(server, body.email) }));
 }
 
 const server = await startTestServer({ extend: addTestRoutes });
 process.exitCode = await runJest(process.argv.slice(2), { TEST_SERVER_URL: server.url });
-await Promise.all([server, ...releaseServers].map(({ close }) => close()));
+await server.close();

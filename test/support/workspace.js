@@ -1,5 +1,6 @@
 import { addDays } from '#domain/rules/stays.js';
-import { connectChannels, openWorkspace, signIn } from '../../dev/accounts.js';
+import { createWorkspace } from '../../backend/features/access/operator.js';
+import { connectChannels, signIn } from '../../dev/accounts.js';
 import { waitUntil } from './wait-until.js';
 import { uniqueName } from './server.js';
 
@@ -18,12 +19,9 @@ const asNewClient = (server) => server.db.owner.query(`delete from throttles whe
 /** The signed-in owner of a new, empty workspace. */
 export async function newOwner(server) {
   await asNewClient(server);
-  return openWorkspace(server, {
-    name: 'Marta Silva',
-    businessName: 'Lisbon Stays',
-    email: newEmail('marta'),
-    apartmentCount: 3,
-  });
+  const email = newEmail('marta');
+  await createWorkspace(server.store, { name: 'Marta Silva', business_name: 'Lisbon Stays', email });
+  return signIn(server, email);
 }
 
 /** Invites a member and signs them in. */

@@ -15,6 +15,15 @@ const SELECT_OWNED_WORKSPACES = `
   select m.workspace_id, m.language from member_access a join members m using (id)
   where a.email = $1 and m.role = 'owner'`;
 
+/** Creates the workspace and its owner for a row of `access_requests`. */
+export function createWorkspace(store, { name, business_name: businessName, email }) {
+  const [id, ownerId] = [randomUUID(), randomUUID()];
+  return store.write(systemOf(id), async (tx) => {
+    await tx.create(workspaces, { id, name: businessName, ownerId });
+    await tx.create(members, { id: ownerId, email, displayName: name, role: 'owner' });
+  });
+}
+
 /** The operator's commands. `approve`, `reject` and `suspend` resolve to `{ email, isNotified }`. */
 export function createOperator({ config, db, store, adapters }) {
   const setWorkspaceStatus = (workspaceIds, status) =>
@@ -24,14 +33,6 @@ export function createOperator({ config, db, store, adapters }) {
 
   const setRequestStatus = (email, status) =>
     db.owner.query('update access_requests set status = $2 where email = $1', [email, status]);
-
-  function createWorkspace({ name, business_name: businessName, email }) {
-    const [id, ownerId] = [randomUUID(), randomUUID()];
-    return store.write(systemOf(id), async (tx) => {
-      await tx.create(workspaces, { id, name: businessName, ownerId });
-      await tx.create(members, { id: ownerId, email, displayName: name, role: 'owner' });
-    });
-  }
 
   /** Makes a command from `decide`, which applies the decision and returns the email that announces it. */
   const defineCommand = (decide) => async (typedEmail) => {
@@ -52,7 +53,9 @@ export function createOperator({ config, db, store, adapters }) {
 
     /** Also lifts a suspension. */
     approve: defineCommand(async ({ email, request, workspaceIds, language }) => {
-      await (workspaceIds.length > 0 ? setWorkspaceStatus(workspaceIds, 'active') : createWorkspace(request));
+      await (workspaceIds.length > 0
+        ? setWorkspaceStatus(workspaceIds, 'active')
+        : createWorkspace(store, request));
       await setRequestStatus(email, 'approved');
       return composeApprovalEmail(language, { publicUrl: config.publicUrl });
     }),

@@ -6,10 +6,10 @@ import { after, before, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import pRetry from 'p-retry';
-import { connectChannels } from '../../../dev/accounts.js';
+import { connectChannels, openWorkspace } from '../../../dev/accounts.js';
 import { createCluster } from '../../support/cluster.js';
 import { waitUntil } from '../../support/wait-until.js';
-import { addApartment, addBooking, loadAll, newOwner } from '../../support/workspace.js';
+import { addApartment, addBooking, loadAll } from '../../support/workspace.js';
 
 const IS_FULL_SIZE = process.argv.includes('--full');
 const ROUND_COUNT = IS_FULL_SIZE ? 10 : 2;
@@ -129,7 +129,12 @@ const listReceivedByGuests = () => listBodies(CHANNELS.flatMap((channel) => acco
 before(async () => {
   await startProcess();
   await startProcess();
-  owner = await newOwner(cluster);
+  owner = await openWorkspace(cluster, {
+    name: 'Ana',
+    businessName: 'Casa',
+    email: 'ana@example.com',
+    apartmentCount: GUEST_COUNT,
+  });
   accounts = await connectChannels(cluster, owner, CHANNELS);
   guests = [];
   for (let index = 0; index < GUEST_COUNT; index += 1) {

@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { signIn } from '../../../dev/accounts.js';
-import { startTestServer } from '../../support/server.js';
+import { getSharedServer } from '../../support/shared-server.js';
 import { listenAs } from '../../support/socket.js';
 import { LUCIA, newEmail, newMember, newOwner, newStay, untilStatus } from '../../support/workspace.js';
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 const { owner, apartment, booking, sms } = await newStay(server, { channels: ['sms'] });
 

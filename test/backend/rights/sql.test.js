@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { createDecoder } from 'fast-jwt';
 import { RECORD_TYPES } from '#domain/records/index.js';
 import {
@@ -9,7 +9,7 @@ import {
   getAllowedNames,
   isInAudience,
 } from '../../support/routes/index.js';
-import { startTestServer } from '../../support/server.js';
+import { getSharedServer } from '../../support/shared-server.js';
 import { ROW_WRITE_AUDIENCES, VALUE_WRITES } from '../../support/sql-writes.js';
 import { newOwner } from '../../support/workspace.js';
 
@@ -36,8 +36,7 @@ const SYSTEM_TABLES = [
   'task_notices',
 ];
 
-const server = await startTestServer();
-after(server.close);
+const server = await getSharedServer();
 
 const fixture = await createRouteFixture(server, await newOwner(server));
 const { owner, actors, workspace } = fixture;

@@ -10,7 +10,7 @@ import { createApp } from '@/app/_layout';
 // Otherwise Jest would transform these modules within the first test's timeout.
 import '@/app/deferred-screens';
 import { createPhone } from './phone';
-import { codeFor } from './server';
+import { codeFor, logIn } from './server';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -35,6 +35,14 @@ export async function launch(phone = createPhone()) {
   const App = createApp(phone);
   await renderAsync(<App />);
   return phone;
+}
+
+/** Starts the app on a phone that holds a session of `email`, and no records yet. */
+export async function launchAs(email, phone = createPhone()) {
+  const { refreshToken, memberId, workspaceId } = await logIn(email, phone);
+  await phone.keychain.write(refreshToken);
+  await phone.settings.setItem('innlet.account', JSON.stringify({ memberId, workspaceId }));
+  return launch(phone);
 }
 
 export async function signIn(email) {

@@ -19,3 +19,9 @@ delete Intl.DisplayNames;
 delete Intl.RelativeTimeFormat;
 delete Intl.ListFormat;
 delete Intl.Segmenter;
+
+// React captures a stack for every element, and Jest raises this limit to 100.
+Error.stackTraceLimit = 6;
+
+// The preset's `performance.now` is a mock that records its calls, and React calls it for every component.
+performance.now = () => Date.now();

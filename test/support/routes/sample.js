@@ -1,10 +1,11 @@
+import { request as sendRequest } from 'undici';
+
 async function sendHttpRequest(server, { method, url, sender, params, query, body, headers }) {
   const path = url.replace(/:(\w+)/g, (_, name) => params[name]);
   const token = await sender.token();
   const isJson = body?.constructor === Object;
-  const response = await fetch(`${server.url}${path}${query ? `?${new URLSearchParams(query)}` : ''}`, {
+  const response = await sendRequest(`${server.url}${path}${query ? `?${new URLSearchParams(query)}` : ''}`, {
     method,
-    redirect: 'manual',
     headers: {
       ...(token && { authorization: `Bearer ${token}` }),
       ...(isJson && { 'content-type': 'application/json' }),
@@ -12,7 +13,11 @@ async function sendHttpRequest(server, { method, url, sender, params, query, bod
     },
     body: isJson ? JSON.stringify(body) : body,
   });
-  return { status: response.status, headers: [...response.headers], text: await response.text() };
+  return {
+    status: response.statusCode,
+    headers: Object.entries(response.headers),
+    text: await response.body.text(),
+  };
 }
 
 /**

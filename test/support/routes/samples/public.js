@@ -21,7 +21,8 @@ function buildSmsReceipt({ smsConnection: { id, webhookUrl } }, authToken) {
   const signature = createHmac('sha1', authToken)
     .update(webhookUrl + [...body].flat().join(''))
     .digest('base64');
-  return { params: { id }, body, headers: { 'x-twilio-signature': signature } };
+  const headers = { 'content-type': 'application/x-www-form-urlencoded', 'x-twilio-signature': signature };
+  return { params: { id }, body: body.toString(), headers };
 }
 
 function buildMessengerBatch({ messengerConnection: { id } }, appSecret) {

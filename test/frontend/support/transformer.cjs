@@ -1,0 +1,38 @@
+// babel-jest with one cache for both platforms. Jest's own cache is per project, so it would compile every file twice.
+const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
+const { join } = require('node:path');
+const { default: createCacheKeyFunction } = require('@jest/create-cache-key-function');
+const babelJest = require('babel-jest');
+
+const hashInputs = createCacheKeyFunction([__filename, 'babel.config.json', 'package-lock.json']);
+
+// The only thing that babel-preset-expo compiles differently for each platform, outside production builds.
+const PLATFORM_VARIABLE = 'EXPO_OS';
+
+exports.createTransformer = ({ platform }) => {
+  // The caller that Metro reports for a phone.
+  const babel = babelJest.createTransformer({
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+  });
+
+  function getCacheKey(source, path, { config, instrument }) {
+    const configString = source.includes(PLATFORM_VARIABLE) ? platform : '';
+    return hashInputs(source + configString, path, { config, instrument });
+  }
+
+  function process(source, path, options) {
+    const directory = join(options.config.cacheDirectory, 'both-platforms');
+    const cachePath = join(directory, getCacheKey(source, path, options));
+    if (existsSync(cachePath)) return JSON.parse(readFileSync(cachePath, 'utf8'));
+
+    const result = babel.process(source, path, options);
+    mkdirSync(directory, { recursive: true });
+    // Renamed into place, so that another worker never reads half a file.
+    const draftPath = `${cachePath}.${globalThis.process.pid}`;
+    writeFileSync(draftPath, JSON.stringify(result));
+    renameSync(draftPath, cachePath);
+    return result;
+  }
+
+  return { canInstrument: true, getCacheKey, process };
+};
