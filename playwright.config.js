@@ -4,7 +4,7 @@ import { chromiumOptions } from './dev/chromium.js';
 const { executablePath, args } = chromiumOptions();
 
 // A test's page closes before optimising its code or collecting its garbage would pay off.
-const SHORT_LIVED_PAGE_FLAGS = '--js-flags=--no-opt --min-semi-space-size=32';
+const SHORT_LIVED_PAGE_FLAGS = '--js-flags=--no-opt --no-maglev --no-flush-bytecode --min-semi-space-size=32';
 
 export default defineConfig({
   testDir: 'test/browser',

@@ -71,6 +71,8 @@ test('acceptance check 11: Call opens the dialer with the number, and adds a cal
   await expect
     .poll(async () => (await loadAll(owner)).callLogs)
     .toMatchObject([{ bookingId: booking.id, memberId: owner.memberId, number: LUCIA.guestPhone }]);
+  // Chromium's prompt for the tel: link would block the next test's input.
+  await page.close();
 });
 
 test('a host reads a PDF page by page, pins it and deletes it', async ({ server, device }) => {

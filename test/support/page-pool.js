@@ -1,16 +1,18 @@
 import { isDeepStrictEqual } from 'node:util';
 
-/** Removes all that a test left in `page`, but keeps the HTTP cache. */
-async function resetPage(page, origin) {
-  const context = page.context();
+const STORAGE_TYPES = 'cookies,local_storage,indexeddb,cache_storage';
+
+/** Removes all that a test left in `context`, but keeps its HTTP cache and its first page. */
+async function resetContext(context, origin) {
+  const [page = await context.newPage(), ...otherPages] = context.pages();
   await context.removeAllListeners();
+  await Promise.all(otherPages.map((otherPage) => otherPage.close()));
   await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await Promise.all(context.pages().map((other) => other !== page && other.close()));
   await context.setOffline(false);
   // A document of the same origin stops the app and keeps the renderer process.
   await page.goto(`${origin}/app/metadata.json`);
   const session = await context.newCDPSession(page);
-  await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+  await session.send('Storage.clearDataForOrigin', { origin, storageTypes: STORAGE_TYPES });
   await session.send('Page.resetNavigationHistory');
   await session.detach();
 }
@@ -24,15 +26,19 @@ export function createPagePool(browser) {
 
   return {
     /** Returns `{ page, release }`. The page has a context of its own with `options`, and no stored data. */
-    async acquire(options) {
+    async acquire({ timezoneId, ...options }) {
       const index = idleEntries.findIndex((entry) => isDeepStrictEqual(entry.options, options));
-      const page =
-        index >= 0
-          ? idleEntries.splice(index, 1)[0].page
-          : await (await browser.newContext(options)).newPage();
+      const context =
+        index >= 0 ? idleEntries.splice(index, 1)[0].context : await browser.newContext(options);
+      const page = context.pages()[0] ?? (await context.newPage());
+      // As a context option, each time zone would need a context of its own.
+      const session = await context.newCDPSession(page);
+      await session.send('Emulation.setTimezoneOverride', { timezoneId });
+
       async function release() {
-        await resetPage(page, new URL(options.baseURL).origin);
-        idleEntries.unshift({ page, options });
+        if (!page.isClosed()) await session.detach();
+        await resetContext(context, new URL(options.baseURL).origin);
+        idleEntries.unshift({ context, options });
       }
       return { page, release };
     },
