@@ -74,7 +74,7 @@ export default function StockItemSheet({ apartmentId, stock, item, onClose }) {
         autoFocus={!item}
       />
       {!item && !!name && (
-        <ChipRow>
+        <ChipRow background="card">
           <Completions
             typed={name}
             onPick={(picked) => form.setValue('name', picked, { shouldDirty: true })}

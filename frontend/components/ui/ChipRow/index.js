@@ -1,13 +1,15 @@
 import { Children } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useWide } from '@/hooks/useWide';
+import ScrollingRow from './ScrollingRow';
 import styles from './styles';
 
 /**
  * Chips that scroll sideways from edge to edge, `wrap`, or fill a grid of `columnCount` equal columns.
  * Wide layouts wrap instead of scrolling, since a mouse cannot swipe.
+ * `background` is the key of COLORS that an overflowing row fades into.
  */
-export default function ChipRow({ wrap, columnCount, children }) {
+export default function ChipRow({ wrap, columnCount, background = 'page', children }) {
   const wide = useWide();
   if (columnCount) {
     // Rounded down, because a sum slightly over 100% would wrap the last column.
@@ -21,15 +23,5 @@ export default function ChipRow({ wrap, columnCount, children }) {
     );
   }
   if (wrap || wide) return <View style={styles.wrapped}>{children}</View>;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.line}
-    >
-      {children}
-    </ScrollView>
-  );
+  return <ScrollingRow background={background}>{children}</ScrollingRow>;
 }
