@@ -6,7 +6,6 @@ export default StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    marginTop: 76,
     alignItems: 'center',
     paddingHorizontal: LAYOUT.gutter,
     pointerEvents: 'box-none',

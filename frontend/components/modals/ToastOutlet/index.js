@@ -13,12 +13,13 @@ export default function ToastOutlet() {
     setOutlets?.((outlets) => [...outlets, outlet]);
     return () => setOutlets?.((outlets) => outlets.filter((other) => other !== outlet));
   }, [setOutlets]);
-  return toast && <Toast {...toast} />;
+  // A sheet's fields and buttons are at the bottom of the window.
+  return toast && <Toast {...toast} isAtTop />;
 }
 
 /**
  * Draws a Toast with the props `toast` over its children, or in the topmost overlay. An overlay that opens later
- * covers the toast, whose action would otherwise lie on a tall sheet's Close button.
+ * covers the toast, whose action would otherwise lie on one of the overlay's buttons.
  */
 export function ToastHost({ toast, children }) {
   const [outlets, setOutlets] = useState([]);
