@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { SOURCE_LANGUAGE } from '../locales/texts.js';
 import { chooseLanguage } from './language.js';
 import { descending } from './order.js';
 import { PLACEHOLDERS } from './placeholders.js';
@@ -66,6 +67,20 @@ export function olderBodies(saved, draft) {
       ? first
       : kept.find((code) => kept.every((other) => timeOf(other) <= timeOf(code)));
   return { edited, older: before(edited) };
+}
+
+const OPTIONAL_APARTMENT_PLACEHOLDERS = ['door_code', 'wifi', 'address', 'access_instructions'];
+
+/** `{ name, apartments }` for each placeholder of `template` that is empty in some of the apartments it is for. */
+export function findEmptyPlaceholders({ bodies, apartmentIds }, allApartments) {
+  const usedNames = Object.values(bodies).flatMap((body) => placeholdersOf(body ?? ''));
+  const apartments = allApartments.filter(({ id }) => apartmentIds.length === 0 || apartmentIds.includes(id));
+  return OPTIONAL_APARTMENT_PLACEHOLDERS.filter((name) => usedNames.includes(name))
+    .map((name) => ({
+      name,
+      apartments: apartments.filter((apartment) => !PLACEHOLDERS[name].value({ apartment }, SOURCE_LANGUAGE)),
+    }))
+    .filter((placeholder) => placeholder.apartments.length > 0);
 }
 
 const WAYS_IN = ['door_code', 'access_instructions'];

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { exampleStay } from '#domain/rules/example-stay.js';
 import { fillIn, PLACEHOLDERS } from '#domain/rules/placeholders.js';
 import {
+  findEmptyPlaceholders,
   missingLanguages,
   olderBodies,
   shouldSendLate,
@@ -88,4 +89,19 @@ test('sending late is advised for whatever gets a guest in', () => {
     { trigger: 'after_checkout' },
   ])
     assert.equal(advised(fields), false);
+});
+
+const WITH_CODE = { ...STAY.apartment, id: 'with-code', address: '' };
+const WITHOUT_CODE = { ...WITH_CODE, id: 'without-code', doorCode: '' };
+const DOOR_CODE_TEMPLATE = { bodies: { en: 'Welcome!', es: 'Código: {door_code}' }, apartmentIds: [] };
+
+test('a placeholder in any language is reported with the apartments where it is empty', () => {
+  assert.deepEqual(findEmptyPlaceholders(DOOR_CODE_TEMPLATE, [WITH_CODE, WITHOUT_CODE]), [
+    { name: 'door_code', apartments: [WITHOUT_CODE] },
+  ]);
+});
+
+test('an empty placeholder is not reported for an apartment that the template is not for', () => {
+  const template = { ...DOOR_CODE_TEMPLATE, apartmentIds: [WITH_CODE.id] };
+  assert.deepEqual(findEmptyPlaceholders(template, [WITH_CODE, WITHOUT_CODE]), []);
 });

@@ -32,6 +32,8 @@ test('a host skips, restores, edits and sends a queued message, then passes on a
   await see('Way in · Edited · SMS');
   await press('Send now');
   await see('Delivered');
+  await press('Why SMS?');
+  await see(/WhatsApp: This channel is not connected/);
 
   await stay.asOwner('PATCH', `/apartments/${stay.apartment.id}`, { doorCode: '9000' });
   await press('Send update by SMS');

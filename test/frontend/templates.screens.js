@@ -16,6 +16,7 @@ test('a host adds the door code from the library, and is asked about late guests
   await press('日本語');
   await see(/ドアの暗証番号は 1234 です/);
   await press('Add Door code');
+  await see(/“Wifi” is not filled in for Harbour Loft/);
   await see(/This queues 1 message/);
   await press('Add and turn on');
   await press('Yes, send late');

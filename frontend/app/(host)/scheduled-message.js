@@ -4,6 +4,7 @@ import { nativeLanguageName } from '#domain/rules/language.js';
 import { renderTemplate } from '#domain/rules/placeholders.js';
 import { isPlanned } from '#domain/rules/schedule.js';
 import { getGuestName } from '@/components/bookings/labels';
+import { localizeStayLink, restoreStayLink } from '@/components/messages/labels';
 import Missing from '@/components/navigation/Missing';
 import { formatPlannedStatus } from '@/components/scheduling/labels';
 import { useExpectedDelivery } from '@/components/scheduling/useExpectedDelivery';
@@ -82,10 +83,10 @@ function PlannedMessage({ navigation, message, stay, readOnlyReason }) {
       <Field
         multiline
         label={t('What the guest gets')}
-        value={typed ?? message.body}
+        value={localizeStayLink(typed ?? message.body)}
         error={error && t(error.issues[0].message)}
         hint={t('An edit is for this guest only, and goes as you wrote it even if the stay changes.')}
-        onChange={setTyped}
+        onChange={(text) => setTyped(restoreStayLink(text))}
       />
       <StuckWrite record={message} />
       {!readOnlyReason && (

@@ -196,7 +196,7 @@ export const SOURCES = [
     describe: describePause,
   },
   {
-    heading: defineText('Going out with a gap'),
+    heading: defineText('Scheduled with missing details'),
     icon: 'create-outline',
     tone: 'blue',
     hostsOnly: true,

@@ -1,5 +1,6 @@
 import { withNumbersIntact } from '#domain/rules/direction.js';
 import { getFirstName } from '#domain/rules/first-name.js';
+import { STAY_LINK_MARK } from '#domain/rules/guest-page.js';
 import { formatPhone } from '#domain/rules/phone.js';
 import { PLACEHOLDERS } from '#domain/rules/placeholders.js';
 import { getGuestName, SOURCES } from '@/components/bookings/labels';
@@ -87,12 +88,18 @@ export const getContactName = (conversation, booking) =>
 
 export const formatPlaceholderNames = (names) => names.map((name) => t(PLACEHOLDERS[name].label)).join(', ');
 
+/** A stored `text` for display, with STAY_LINK_MARK in the member's language. */
+export const localizeStayLink = (text) => text.replaceAll(STAY_LINK_MARK, () => t('[guest page link]'));
+
+/** The inverse of `localizeStayLink`, for edited text. Only STAY_LINK_MARK becomes the guest's link. */
+export const restoreStayLink = (text) => text.replaceAll(t('[guest page link]'), STAY_LINK_MARK);
+
 // Their text is a keyword, which says less than their label.
 const KEYWORD_CONTENT_TYPES = ['opt_out', 'opt_in'];
 
 /** A message in one line. An everyday reply is shown in the language that the team picked it in. */
 export function formatPreview({ body, hostBody, contentType }) {
-  const line = withNumbersIntact((hostBody || body).replace(/\s+/g, ' '));
+  const line = withNumbersIntact(localizeStayLink(hostBody || body).replace(/\s+/g, ' '));
   if (!contentType) return line;
   const label = t(getContentStyle(contentType).label);
   return KEYWORD_CONTENT_TYPES.includes(contentType) ? dotted(line, label) : line || label;

@@ -1,4 +1,5 @@
 import moment from 'moment-timezone';
+import { PLACEHOLDERS } from '#domain/rules/placeholders.js';
 import { zoneCity } from '@/components/forms/TimeZoneField';
 import { getChannelName } from '@/components/messages/labels';
 import { defineText, t } from '@/locales';
@@ -46,6 +47,24 @@ export const formatSendTime = (at, { timeZone }) =>
   t('{{time}} in {{place}}', {
     time: formatMoment(moment.tz(at, timeZone), 'ddd D MMM, HH:mm'),
     place: zoneCity(timeZone),
+  });
+
+const MAX_NAMED_APARTMENTS = 3;
+
+function formatApartmentNames(apartments) {
+  const names = apartments
+    .slice(0, MAX_NAMED_APARTMENTS)
+    .map(({ name }) => name)
+    .join(', ');
+  const omittedCount = apartments.length - MAX_NAMED_APARTMENTS;
+  return omittedCount > 0 ? `${names} ${t('and {{count}} more', { count: omittedCount })}` : names;
+}
+
+/** A warning for one result of `findEmptyPlaceholders`. */
+export const formatEmptyPlaceholder = ({ name, apartments }) =>
+  t('“{{detail}}” is not filled in for {{apartments}}. Guests there would get a blank.', {
+    detail: t(PLACEHOLDERS[name].label),
+    apartments: formatApartmentNames(apartments),
   });
 
 /** `queued` is the result of `wouldQueue`. */

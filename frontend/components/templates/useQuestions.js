@@ -1,13 +1,14 @@
 import { useStore } from 'react-redux';
 import { wouldQueue } from '#domain/rules/schedule.js';
-import { shouldSendLate } from '#domain/rules/template-advice.js';
+import { findEmptyPlaceholders, shouldSendLate } from '#domain/rules/template-advice.js';
 import { useConfirm } from '@/contexts/FeedbackContext';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/locales';
+import { selectActiveApartments } from '@/store/selectors/apartments';
 import { selectRecords } from '@/store/selectors/records';
 import { selectStandingStays } from '@/store/selectors/standing-stays';
-import { formatQueueSummary } from './labels';
+import { formatEmptyPlaceholder, formatQueueSummary } from './labels';
 
 /** What a host is asked before a template starts sending. Each question gives the fields to save with it. */
 export function useQuestions() {
@@ -40,11 +41,14 @@ export function useQuestions() {
       now,
       selectRecords(state, 'messages'),
     );
+    const warnings = findEmptyPlaceholders(template, selectActiveApartments(state)).map(
+      formatEmptyPlaceholder,
+    );
     const agreed = await confirm({
       title,
       confirmLabel,
-      body: formatQueueSummary(queued),
-      icon: 'flash-outline',
+      body: [...warnings, formatQueueSummary(queued)].join('\n\n'),
+      ...(warnings.length > 0 ? { icon: 'warning-outline', tone: 'amber' } : { icon: 'flash-outline' }),
     });
     return agreed ? { active: true, ...(await askSendLate({ ...template, active: true })) } : null;
   }

@@ -23,7 +23,7 @@ function StayLink({ booking, onClose }) {
       link={link}
       label={t('For this guest only')}
       replaceWarning={t(
-        'The link that {{name}} has stops working, so send them the new one. Scheduled messages will carry it by themselves.',
+        'The old link stops working, so send {{name}} the new one. Scheduled messages will carry it by themselves.',
         { name: getGuestName(booking) },
       )}
       onClose={onClose}

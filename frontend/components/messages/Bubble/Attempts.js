@@ -3,6 +3,7 @@ import { canRetry } from '#domain/rules/message-status.js';
 import { Stack, Text } from '@/components/ui';
 import { t } from '@/locales';
 import { getChannelName } from '../labels';
+import Folded from './Folded';
 import styles from './styles';
 
 const formatAttempt = (channel, reason) => (reason.startsWith(channel) ? reason : `${channel}: ${reason}`);
@@ -16,16 +17,25 @@ export default function Attempts({ message, booking }) {
     );
   if (lines.length === 0) return null;
 
+  const countedLines = [...new Set(lines)].map((line) => {
+    const count = lines.filter((other) => other === line).length;
+    return count > 1 ? `${line} (${count}×)` : line;
+  });
+
+  const wentByFallback =
+    ['sent', 'delivered'].includes(message.status) && message.channel !== message.attempts[0].channel;
+  // Every automatic message of a stay falls back for the same reasons.
+  if (message.automatic && wentByFallback) {
+    const label = t('Why {{channel}}?', { channel: getChannelName(message.channel, booking) });
+    return <Folded key={message.id} label={label} text={countedLines.join('\n')} />;
+  }
   return (
     <Stack gap="xxs" style={styles.ruled}>
-      {[...new Set(lines)].map((line) => {
-        const times = lines.filter((other) => other === line).length;
-        return (
-          <Text key={line} variant="caption" tone={canRetry(message) ? 'red' : 'soft'}>
-            {times > 1 ? `${line} (${times}×)` : line}
-          </Text>
-        );
-      })}
+      {countedLines.map((line) => (
+        <Text key={line} variant="caption" tone={canRetry(message) ? 'red' : 'soft'}>
+          {line}
+        </Text>
+      ))}
     </Stack>
   );
 }

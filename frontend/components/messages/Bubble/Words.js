@@ -2,6 +2,7 @@ import { passagesOf } from '#domain/rules/direction.js';
 import { Text } from '@/components/ui';
 import { useDevice } from '@/contexts/DeviceContext';
 import { useAttempt } from '@/hooks/useAttempt';
+import { localizeStayLink } from '../labels';
 import { splitLinks } from './splitLinks';
 import styles from './styles';
 
@@ -19,7 +20,7 @@ function Link({ text, url, ...rest }) {
 export default function Words({ text, ...rest }) {
   const renderSegment = (segment, index) =>
     segment.url ? <Link key={index} {...segment} {...rest} /> : segment.text;
-  return passagesOf(text).map((passage, index) => (
+  return passagesOf(localizeStayLink(text)).map((passage, index) => (
     <Text key={index} userText selectable {...rest}>
       {passage.includes('://') ? splitLinks(passage).map(renderSegment) : passage}
     </Text>

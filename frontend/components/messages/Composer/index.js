@@ -10,7 +10,7 @@ import { useFilePicker } from '@/components/uploads/useFilePicker';
 import { useRights } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { getLanguageName } from '@/locales/names';
-import { CHANNEL_STYLES, getChannelName } from '../labels';
+import { CHANNEL_STYLES, getChannelName, localizeStayLink, restoreStayLink } from '../labels';
 import { useRemedy } from '../useRemedy';
 import ChannelHint from './ChannelHint';
 import ChannelPicker from './ChannelPicker';
@@ -57,7 +57,7 @@ export default function Composer({ thread }) {
       <LanguageOffer thread={thread} composer={composer} />
       <Remarks composer={composer} getRemedy={getRemedy} pickChannel={() => setPicker('channel')} />
       <DraftFiles files={files} />
-      <ChipRow>
+      <ChipRow background="inset">
         <Chip
           menu
           selected
@@ -95,8 +95,8 @@ export default function Composer({ thread }) {
             multiline
             label={t('Message')}
             placeholder={placeholder}
-            value={body}
-            onChange={type}
+            value={localizeStayLink(body)}
+            onChange={(text) => type(restoreStayLink(text))}
             onKeyPress={sendOnShortcut}
             style={[styles.box, isRightToLeft(body) && styles.fromRight]}
           />

@@ -23,8 +23,9 @@ export default function ThreadHeader({ thread: { id, conversation, booking, apar
   const hasAside = useWide(LAYOUT.threePanesFrom);
   const [menuOpen, setMenuOpen] = useState(false);
   const name = getContactName(conversation, booking);
+  // The dates come first, because a long apartment name is truncated.
   const subtitle = booking
-    ? dotted(apartment.name, formatStayDates(booking))
+    ? dotted(formatStayDates(booking), apartment.name)
     : conversation.senderName && getSenderAddress(conversation);
 
   const openBooking = booking && (() => open('booking', { id }));

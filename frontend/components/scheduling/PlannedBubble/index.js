@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { wasMissed } from '#domain/rules/schedule.js';
+import { localizeStayLink } from '@/components/messages/labels';
 import StuckWrite from '@/components/sync/StuckWrite';
 import { Button, Icon, Stack, Text } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
@@ -31,7 +32,7 @@ export default function PlannedBubble({ message, thread }) {
       style={[styles.bubble, skipped && styles.skipped, wasMissed(message) && styles.missed]}
     >
       <Text userText lines={4} tone={skipped ? 'muted' : 'text'}>
-        {message.body.replace(/\n+/g, '\n')}
+        {localizeStayLink(message.body).replace(/\n+/g, '\n')}
       </Text>
       <Stack row wrap gap="sm" rowGap="xxs">
         <Text variant="caption" tone="soft" style={styles.facts}>

@@ -1,5 +1,5 @@
 import { getGuestName } from '@/components/bookings/labels';
-import { CHANNEL_STYLES } from '@/components/messages/labels';
+import { CHANNEL_STYLES, localizeStayLink } from '@/components/messages/labels';
 import { Avatar, Row, Stack, Text } from '@/components/ui';
 import { t } from '@/locales';
 import { dotted, formatDate } from '@/locales/format';
@@ -25,7 +25,7 @@ export default function ScheduledRow({ entry, onPress }) {
         </Text>
       </Stack>
       <Text variant="detail" tone="soft" lines={1} userText>
-        {message.body.replace(/\s+/g, ' ')}
+        {localizeStayLink(message.body).replace(/\s+/g, ' ')}
       </Text>
       <Text variant="caption" lines={1}>
         {dotted(message.templateName, apartment.name, channelLabel)}

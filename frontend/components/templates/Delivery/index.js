@@ -2,14 +2,17 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { isAutomatic, wouldQueue } from '#domain/rules/schedule.js';
+import { findEmptyPlaceholders } from '#domain/rules/template-advice.js';
 import { Notice, Row, RowGroup, SwitchRow } from '@/components/ui';
 import { useNow } from '@/contexts/WorkspaceContext';
 import { useRecords } from '@/hooks/useRecords';
 import { t } from '@/locales';
 import { dotted } from '@/locales/format';
+import { selectActiveApartments } from '@/store/selectors/apartments';
 import { selectApartmentNames } from '@/store/selectors/bookings';
+import { useDraft } from '../useDraft';
 import { useStays } from '../useStays';
-import { formatChannels, formatQueueSummary, formatTiming } from '../labels';
+import { formatChannels, formatEmptyPlaceholder, formatQueueSummary, formatTiming } from '../labels';
 import ChannelsSheet from './ChannelsSheet';
 import TimingSheet from './TimingSheet';
 
@@ -18,6 +21,15 @@ const FIELDS = ['trigger', 'offsetHours', 'apartmentIds', 'sendLate', 'channels'
 function QueueNotice({ template }) {
   const queued = wouldQueue(template, useStays(), useNow(), useRecords('messages'));
   return <Notice icon="flash-outline">{formatQueueSummary(queued)}</Notice>;
+}
+
+function EmptyPlaceholderNotices({ form }) {
+  const placeholders = findEmptyPlaceholders(useDraft(form), useSelector(selectActiveApartments));
+  return placeholders.map((placeholder) => (
+    <Notice key={placeholder.name} tone="amber">
+      {formatEmptyPlaceholder(placeholder)}
+    </Notice>
+  ));
 }
 
 /** When a template goes, to whom, and by which channels. */
@@ -66,7 +78,10 @@ export default function Delivery({ form, saved }) {
         )}
       </RowGroup>
       {isAutomatic(plan) && !(saved && isAutomatic(saved)) && (
-        <QueueNotice template={{ ...saved, ...plan }} />
+        <>
+          <EmptyPlaceholderNotices form={form} />
+          <QueueNotice template={{ ...saved, ...plan }} />
+        </>
       )}
       <TimingSheet {...sheetProps('timing')} />
       <ChannelsSheet {...sheetProps('channels')} />

@@ -1,3 +1,4 @@
+import { localizeStayLink } from '@/components/messages/labels';
 import { Stack, Text } from '@/components/ui';
 import styles from './styles';
 
@@ -10,7 +11,7 @@ export default function GuestBubble({ subject, body, footnote }) {
           {subject}
         </Text>
       )}
-      <Text userText>{body}</Text>
+      <Text userText>{localizeStayLink(body)}</Text>
       {!!footnote && (
         <Text variant="caption" tone="soft">
           {footnote}

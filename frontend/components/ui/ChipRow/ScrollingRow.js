@@ -32,7 +32,12 @@ export default function ScrollingRow({ background, children }) {
         {children}
       </ScrollView>
       {hasOverflow && (
-        <LinearGradient colors={[`${color}00`, color, color]} start={[0, 0]} end={[1, 0]} style={styles.overflowCue}>
+        <LinearGradient
+          colors={[`${color}00`, color, color]}
+          start={[0, 0]}
+          end={[1, 0]}
+          style={styles.overflowCue}
+        >
           <Icon name="chevron-forward" tone="soft" size={16} />
         </LinearGradient>
       )}
