@@ -23,7 +23,7 @@ export async function connectToServer() {
   return client;
 }
 
-async function runOnServer(statement) {
+export async function runOnServer(statement) {
   const client = await connectToServer();
   return client.query(statement).finally(() => client.end());
 }

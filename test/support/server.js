@@ -3,7 +3,7 @@ import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { apiClient } from '../../dev/api-client.js';
-import { createDatabase, dropDatabase } from '../../dev/local-database.js';
+import { createDatabase, dropDatabase, runOnServer } from '../../dev/local-database.js';
 import { startStack } from '../../dev/stack.js';
 import { ensureTemplateDatabase } from './template-database.js';
 import { waitUntil } from './wait-until.js';
@@ -32,6 +32,15 @@ const DELETE_WAITING_JOBS = `
 
 export const uniqueName = (prefix) => `${prefix}_${randomUUID().slice(0, 8)}`;
 
+/** Returns the URL of a new, migrated database. Its tables stay small and its data need not survive a crash. */
+async function createTestDatabase(name) {
+  const url = await createDatabase(name, await ensureTemplateDatabase());
+  await runOnServer(`
+    alter database ${name} set plan_cache_mode = force_generic_plan;
+    alter database ${name} set synchronous_commit = off`);
+  return url;
+}
+
 const getClockOffset = (startsAt) => (startsAt ? Date.parse(startsAt) - Date.now() : 0);
 
 /** The real server on a database of its own. Its clock runs, from `startsAt` if given, and can be moved on. */
@@ -48,7 +57,7 @@ export async function startTestServer({
     clock,
     ...stackOptions,
     settings: {
-      DATABASE_URL: await createDatabase(database, await ensureTemplateDatabase()),
+      DATABASE_URL: await createTestDatabase(database),
       MEDIA_DIR: mediaDir,
       ...settings,
     },

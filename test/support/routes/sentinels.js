@@ -83,10 +83,12 @@ function listValues({ actors: { owner }, stayToken, listingToken }) {
 }
 
 /** The names of the sentinel values that occur in `text`. */
-export const findSentinelNames = (fixture, text) =>
-  listValues(fixture)
-    .filter(([, [value]]) => text.toLowerCase().includes(value.toLowerCase()))
+export function findSentinelNames(fixture, text) {
+  const lowerCaseText = text.toLowerCase();
+  return listValues(fixture)
+    .filter(([, [value]]) => lowerCaseText.includes(value.toLowerCase()))
     .map(([name]) => name);
+}
 
 /** The names of the sentinel values that `actor` may read. */
 export const getAllowedNames = (fixture, actor) =>
