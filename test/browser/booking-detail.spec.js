@@ -2,8 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { createTextPdf } from '../../dev/seed/specimens.js';
-import { createPdf, createPhoto, sendFilesAsGuest } from '../support/attachments.js';
-import { bubble, choose, DESKTOP, expect, press, test, text } from '../support/browser.js';
+import { createPdf } from '../support/attachments.js';
+import { choose, DESKTOP, expect, press, test, text } from '../support/browser.js';
 import { loadAll, LUCIA, newStay } from '../support/workspace.js';
 
 const MEGABYTE = 1024 * 1024;
@@ -96,19 +96,4 @@ test('a host reads a PDF page by page, pins it and deletes it', async ({ server,
   await choose(page, 'Document options', 'Delete document');
   await press(page, 'Delete');
   await expect.poll(getDocuments).toEqual([]);
-});
-
-test('a host files a guest’s photo as a document', async ({ server, device }) => {
-  const { owner, booking, messenger } = await newStay(server, { channels: ['messenger'] });
-  await sendFilesAsGuest(server, messenger, [await createPhoto()], { body: 'My ID' });
-  const page = await device({ as: owner, at: `inbox/${booking.id}` });
-
-  await bubble(page, 'My ID')
-    .getByRole('button', { name: /^Open / })
-    .click();
-  await choose(page, 'File as a document', 'ID card');
-  await expect(text(page, 'Filed')).toBeVisible();
-  await expect
-    .poll(async () => (await loadAll(owner)).documents)
-    .toMatchObject([{ bookingId: booking.id, kind: 'id_card', mimeType: 'image/jpeg' }]);
 });

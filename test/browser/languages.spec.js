@@ -7,7 +7,7 @@ test('a cleaner’s device is in Portuguese from sign-in, until they choose Germ
   device,
 }) => {
   const owner = await newOwner(server);
-  const { email } = await owner.post('/members', { email: newEmail('ines'), displayName: 'Inês Costa' });
+  const { id, email } = await owner.post('/members', { email: newEmail('ines'), displayName: 'Inês Costa' });
   await server.settle();
 
   const page = await device({ locale: 'pt-PT' });
@@ -27,30 +27,10 @@ test('a cleaner’s device is in Portuguese from sign-in, until they choose Germ
   await choose(page, /^Idioma/, 'Deutsch');
   await expect(text(page, 'Verknüpfte Geräte')).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('lang', 'de');
+  await expect.poll(async () => (await owner.get(`/members/${id}`)).language).toBe('de');
 
   await press(page, 'Zurück');
   await expect(text(page, 'Hallo, Inês')).toBeVisible();
   await page.reload();
   await expect(text(page, 'Hallo, Inês')).toBeVisible();
-});
-
-test('a language change from another device is deferred until an open form is saved', async ({
-  server,
-  device,
-}) => {
-  const owner = await newOwner(server);
-  const formPage = await device({ as: owner, at: 'calendar' });
-  await press(formPage, 'Add apartment');
-  await field(formPage, 'Name').fill('Harbour Loft');
-
-  const settingsPage = await device({ as: owner, at: 'settings' });
-  const catalogueResponse = formPage.waitForResponse(/\/de-\w+\.js$/);
-  await choose(settingsPage, /^Language/, 'Deutsch');
-  await (await catalogueResponse).finished();
-  await expect(text(settingsPage, 'Verknüpfte Geräte')).toBeVisible();
-  await expect(field(formPage, 'Name')).toHaveValue('Harbour Loft');
-
-  await press(formPage, 'Save');
-  await expect(formPage.locator('html')).toHaveAttribute('lang', 'de');
-  await expect(formPage.getByRole('button', { name: 'Harbour Loft', exact: true })).toBeVisible();
 });

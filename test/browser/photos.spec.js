@@ -2,7 +2,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { choose, DESKTOP, expect, field, press, test, text } from '../support/browser.js';
 import { centreOf, dragMouse, slide } from '../support/gestures.js';
 import { addPhoto, jpeg, plain } from '../support/pictures.js';
-import { addApartment, loadAll, newMember, newOwner } from '../support/workspace.js';
+import { addApartment, loadAll, newOwner } from '../support/workspace.js';
 
 const createFile = (name, buffer) => ({ name, buffer });
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
@@ -166,31 +166,9 @@ test('photos picked offline outlive a restart, and seen ones stay until signing 
   await page.unroute(api);
   await page.reload();
   await expect(text(page, 'Photos · 2 of 50')).toBeVisible();
-  await page.goto('./settings');
+  await press(page, 'Back');
+  await choose(page, 'Menu', 'Settings');
   await press(page, 'Sign out');
   await press(page, 'Sign out');
   await expect.poll(() => keptPhotos(page, owner)).toBe(0);
-});
-
-test('a provider adds a team photo, gets no other apartment’s file, and keeps none once taken off', async ({
-  server,
-  device,
-}) => {
-  const owner = await newOwner(server);
-  const apartment = await addApartment(owner);
-  const own = await addPhoto(owner, apartment, { caption: 'Sofa' });
-  const hidden = await addPhoto(owner, await addApartment(owner, { name: 'Alfama Nest' }));
-  const provider = await newMember(server, owner, { role: 'provider', apartmentIds: [apartment.id] });
-  const page = await device({ as: provider, at: `apartments/${apartment.id}?tab=listing` });
-
-  await expect(getButton(page, 'Photo 1 · Sofa')).toBeVisible();
-  await expect(getButton(page, 'Add photos').or(getButton(page, 'Arrange'))).toHaveCount(0);
-  await pickFiles(page, 'Add team photos', [createFile('shelf.jpg', await jpeg('gold'))]);
-  await expect(getButton(page, 'Photo 1')).toBeVisible();
-
-  const statusOf = ({ id }) => page.evaluate(async (url) => (await fetch(url)).status, `/media/${id}`);
-  expect([await statusOf(own), await statusOf(hidden)]).toEqual([200, 404]);
-  await expect.poll(() => keptPhotos(page, provider)).toBeGreaterThan(0);
-  await owner.patch(`/members/${provider.memberId}`, { apartmentIds: [] });
-  await expect.poll(() => keptPhotos(page, provider)).toBe(0);
 });

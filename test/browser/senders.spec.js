@@ -1,7 +1,6 @@
-import { DESKTOP, expect, field, press, test, text, WEB_ROOT } from '../support/browser.js';
-import { startTestServer } from '../support/server.js';
+import { DESKTOP, expect, field, press, test, text } from '../support/browser.js';
 import { submitSender } from '../support/senders.js';
-import { newOwner, newStay } from '../support/workspace.js';
+import { newOwner } from '../support/workspace.js';
 
 test('a wrong password shows beside its field, and the right one leads to a test and its reply', async ({
   server,
@@ -26,40 +25,4 @@ test('a wrong password shows beside its field, and the right one leads to a test
   await mailbox.guestWrites({ from: owner.email, body: 'Got it' });
   await expect(outcome).toContainText(/Delivered.*Your reply came back.*Got it/);
   await expect(page.getByRole('tab', { name: 'Attention', exact: true })).toBeVisible();
-});
-
-test('a failing sender is found from the bell, says why, and is mended there', async ({ server, device }) => {
-  const { owner, booking, sms } = await newStay(server, { channels: ['sms'] });
-  sms.revoke();
-  await owner.post('/messages', { bookingId: booking.id, channel: 'sms', body: 'Hola' });
-  const page = await device({ as: owner, at: 'inbox' });
-  await press(page, /^Attention.*2/);
-  await press(page, /Messages are not going out/);
-  await expect(text(page, 'no longer accepts your sign-in details')).toBeVisible();
-  await press(page, 'Update');
-  await submitSender(page, 'sms', server.standIns.sms.openAccount('new').credentials);
-  await expect(text(page, /^Connected$/)).toBeVisible();
-
-  await press(page, 'Back');
-  await press(page, /Lucía Ortega/);
-  await press(page, 'Retry');
-  await press(page, 'Back');
-  await expect(text(page, 'All clear')).toBeVisible();
-});
-
-test.describe('on a server with no messenger address', () => {
-  test.use({
-    async server({}, provide) {
-      const server = await startTestServer({ settings: { MESSENGER_API_URL: '' }, webRoot: WEB_ROOT });
-      await provide(server);
-      await server.close();
-    },
-  });
-
-  test('WhatsApp says that it is not offered', async ({ server, device }) => {
-    const page = await device({ as: await newOwner(server), at: 'settings' });
-    await press(page, /WhatsApp.*Not offered on this server/);
-    await expect(text(page, 'Ask whoever runs your Innlet server')).toBeVisible();
-    await expect(field(page, 'Access token')).toHaveCount(0);
-  });
 });

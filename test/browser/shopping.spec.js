@@ -1,6 +1,5 @@
 import { DESKTOP, expect, field, press, test, text } from '../support/browser.js';
 import { newShop } from '../support/supplies.js';
-import { addApartment } from '../support/workspace.js';
 
 const FIVE = ['Bleach', 'Candles', 'Milk', 'Napkins', 'Shampoo'];
 const API = /\/(auth|sync|stock-items|shopping-items)\b/;
@@ -32,7 +31,8 @@ test('acceptance check 6: two taps on − flag the item and list it once', async
   await press(page, 'Fewer: Sponges');
   await expect(page.getByRole('button', { name: 'Fewer: Sponges' })).toBeDisabled();
   await expect.poll(list).toEqual(['open 4 Sponges']);
-  await page.goto('./shopping');
+  await press(page, 'Back');
+  await page.getByRole('tab', { name: /^Shopping/ }).click();
   await expect(box(page, 'Sponges')).toHaveCount(1);
 });
 
@@ -51,7 +51,7 @@ test('adds, ticks and counts made offline survive a restart, and both devices ag
   server,
   device,
 }) => {
-  const { owner, apartmentId, shelve, add, list, newProvider } = await newShop(server);
+  const { owner, shelve, add, list, newProvider } = await newShop(server);
   await shelve({ quantity: 10 });
   for (const name of FIVE.slice(0, 4)) await add({ name });
   const page = await device({ as: await newProvider(), at: 'shopping' });
@@ -72,7 +72,8 @@ test('adds, ticks and counts made offline survive a restart, and both devices ag
   await page.context().setOffline(false);
   await page.reload();
   await expect(figure(page, 9)).toBeVisible();
-  await page.goto('./shopping');
+  await press(page, 'Back');
+  await page.getByRole('tab', { name: /^Shopping/ }).click();
   await expect(text(page, '3 to buy · 3 bought')).toBeVisible();
   expect(await list()).toHaveLength(4);
 
@@ -91,7 +92,7 @@ test('adds, ticks and counts made offline survive a restart, and both devices ag
     ]);
   for (const each of [page, other]) {
     await expect(text(each, '3 to buy · 3 bought')).toBeVisible();
-    await each.goto(`./stock/${apartmentId}`);
+    await openStock(each);
     await expect(figure(each, 9)).toBeVisible();
   }
 });
@@ -162,34 +163,4 @@ test('a provider’s ticks reach the owner, and the owner’s the provider', asy
   await expect(box(phone, 'Milk')).toBeChecked();
   await press(desk, 'Undo');
   await expect(box(phone, 'Milk')).not.toBeChecked();
-});
-
-test('one tick buys for the apartments of this run, and each gets its own share', async ({
-  server,
-  device,
-}) => {
-  const { owner, apartmentId, shelve, list } = await newShop(server);
-  await shelve({ quantity: 0 });
-  await shelve({ name: 'Bleach', quantity: 0 });
-  for (const [name, minimum] of [
-    ['Tile House', 3],
-    ['River View', 5],
-  ]) {
-    await shelve({ apartmentId: (await addApartment(owner, { name })).id, quantity: 0, minimum });
-  }
-  const page = await device({ as: owner, at: 'shopping' });
-  await press(page, 'This run');
-  for (const name of ['Harbour Loft', 'Tile House']) await box(page, name).click();
-  await press(page, 'Done');
-  await expect(page.getByRole('button', { name: /^Sponges/ })).toContainText(
-    /Harbour Loft 4 · Tile House 6.*10/,
-  );
-  for (const name of ['Sponges', 'Bleach']) await box(page, name).click();
-  await press(page, 'By apartment');
-  await press(page, 'Put all in stock');
-  await expect
-    .poll(list)
-    .toEqual(['bought 6 Sponges', 'open 10 Sponges', 'stocked 4 Bleach', 'stocked 4 Sponges']);
-  await page.goto(`./stock/${apartmentId}`);
-  await expect(figure(page, 4)).toBeVisible();
 });

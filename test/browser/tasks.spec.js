@@ -69,17 +69,3 @@ test('assigning a task out of a long list keeps the scroll position', async ({ s
 
   await expect(text(page, /^Today · Thu 15 Jul/)).toBeInViewport();
 });
-
-test('a task that is marked done from the list shows its finish time offline', async ({ server, device }) => {
-  const { owner, addTask } = await createTaskFixture(server);
-  await addTask();
-  const page = await device({ as: owner, at: 'tasks' });
-  await press(page, 'Select');
-  await page.context().setOffline(true);
-  await press(page, 'Select all');
-  await press(page, 'Mark done');
-  await page.getByRole('dialog').getByRole('button', { name: 'Mark done' }).click();
-  await press(page, /Harbour Loft/);
-
-  await expect(text(page, /^Marta Silva · Today · 13:/)).toBeVisible();
-});

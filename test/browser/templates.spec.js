@@ -1,4 +1,4 @@
-import { choose, DESKTOP, expect, field, press, test, text } from '../support/browser.js';
+import { choose, expect, field, press, test, text } from '../support/browser.js';
 import { loadAll, newStay } from '../support/workspace.js';
 
 test('a host writes an automatic template, with a placeholder put in at the cursor', async ({
@@ -36,43 +36,4 @@ test('a host writes an automatic template, with a placeholder put in at the curs
     { offsetHours: -3, sendLate: true, channels: ['sms', 'messenger', 'email'] },
   ]);
   expect(messages).toMatchObject([{ status: 'queued', language: 'es' }]);
-});
-
-test('a template is edited, copied, turned on and deleted beside its list', async ({ server, device }) => {
-  const { owner } = await newStay(server);
-  const { id } = await owner.post('/templates', {
-    name: 'Goodbye',
-    trigger: 'after_checkout',
-    bodies: { en: 'Bye', es: 'Adiós', de: 'Tschüss' },
-  });
-  const page = await device({ as: owner, at: `templates/edit/${id}`, ...DESKTOP });
-  await field(page, 'Message in English').fill('Come again');
-  await expect(text(page, 'Older than the English text: Spanish, German.')).toBeVisible();
-  await press(page, 'Deutsch');
-  await press(page, 'Remove German');
-  await owner.patch(`/templates/${id}`, { bodies: { es: 'Vuelve pronto' } });
-  await press(page, 'Save');
-  await expect
-    .poll(async () => (await owner.get(`/templates/${id}`)).bodies)
-    .toEqual({ en: 'Come again', es: 'Vuelve pronto' });
-
-  await expect(field(page, 'Name')).toBeHidden();
-  await page.goto('./templates');
-  await press(page, /^Goodbye/);
-  await press(page, 'Duplicate');
-  await expect(field(page, 'Name')).toHaveValue('Goodbye (copy)');
-  await press(page, 'Save');
-  const copy = page.getByRole('switch', { name: /\(copy\)/ });
-  await expect(copy).not.toBeChecked();
-  await copy.click();
-  await expect(text(page, /This queues 1 message/)).toBeVisible();
-  await press(page, 'Turn on');
-  await expect(copy).toBeChecked();
-
-  await press(page, /^Goodbye \(copy\)/);
-  await press(page, 'Delete');
-  await expect(text(page, 'Delete “Goodbye (copy)”?')).toBeVisible();
-  await press(page, 'Delete');
-  await expect(text(page, 'Choose a template')).toBeVisible();
-  await expect(copy).toBeHidden();
 });

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { formatStayTiming } from '@/components/bookings/labels';
 import { waitUntil } from '../support/wait-until';
-import { launchAs, press, see, type } from './support/app';
+import { choose, findBubble, launchAs, launchAt, press, see, type } from './support/app';
 import { createPhone } from './support/phone';
 import { newStay } from './support/server';
 
@@ -163,6 +163,20 @@ describe('documents', () => {
     await uploadDirectory.take('orphan.upload', PICKED_FILE);
     await openBooking(stay, stay.email, phone);
     expect(await uploadDirectory.keys()).toEqual([]);
+  });
+
+  test('a host files a guest’s photo as a document', async () => {
+    const stay = await newStay({ channels: ['messenger'] });
+    await stay.sendPhotoAsGuest('My ID');
+    await launchAt(stay.email, `inbox/${stay.booking.id}`);
+    const bubble = within(await findBubble(/My ID/));
+    await fireEventAsync.press(await bubble.findByRole('button', { name: /^Open / }));
+    await choose('File as a document', 'ID card');
+    await see(/Filed/);
+    await waitForRecord(stay, 'documents');
+    expect(await getRecords(stay, 'documents')).toMatchObject([
+      { bookingId: stay.booking.id, kind: 'id_card', mimeType: 'image/jpeg' },
+    ]);
   });
 
   test('closing the kind sheet deletes the picked file', async () => {

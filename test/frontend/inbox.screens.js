@@ -1,8 +1,19 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { launchAs, press, see, type } from './support/app';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { addDays } from '#domain/rules/stays.js';
+import {
+  choose,
+  findBubble,
+  findByContent,
+  launchAs,
+  launchAt,
+  press,
+  pressRow,
+  see,
+  setWideWindow,
+  type,
+  waitForNoText,
+} from './support/app';
 import { newStay } from './support/server';
-
-const gone = (words) => waitFor(() => expect(screen.queryAllByText(words).length).toBe(0));
 
 async function openInbox(channel, ...written) {
   const stay = await newStay({ channels: [channel] });
@@ -41,7 +52,7 @@ test('a host takes up the guest’s language, and sends an everyday reply in it'
   await press(/Wir kommen/);
   await see('This guest writes in German.');
   await press('Switch');
-  await gone('This guest writes in German.');
+  await waitForNoText('This guest writes in German.');
 
   await press('Everyday replies');
   await type('Search replies', 'door code');
@@ -93,4 +104,54 @@ test.each([
   await press(/The key is ready/);
   await screen.findByRole('button', { name: 'More' });
   expect(screen.queryAllByRole('button', { name: /^(Retry|Dismiss)$/ })).toHaveLength(expectedCount);
+});
+
+test('a wrong link is undone, and the stranger’s conversation removed', async () => {
+  const { email, guestWrites } = await newStay({ channels: ['sms'] });
+  await guestWrites('sms', 'Cheap loans', { from: '+447700900555' });
+  setWideWindow();
+  await launchAt(email, 'inbox');
+  await press('Unmatched, 1');
+  await press(/Cheap loans/);
+  await choose('Link', 'Lucía Ortega');
+  await see('Every sender has a booking');
+
+  await choose('More', 'Unlink +44 7700 900555');
+  await press('Unlink');
+  await see('No messages yet');
+  await press(/Cheap loans/);
+  await choose('More', 'Remove conversation');
+  await press('Remove');
+  await see('Every sender has a booking');
+  await see('Choose a conversation');
+});
+
+test('an enquiry becomes a booking that keeps its sender and messages', async () => {
+  const { email, guestWrites } = await newStay({ channels: ['messenger'], inDays: 10 });
+  await guestWrites('messenger', 'Is it free tonight?', { from: '+447700900555', name: 'Chloé' });
+  await launchAt(email, 'inbox');
+  await press(/^Chloé/);
+  await press('Link');
+  await press('Add booking');
+  await press('Save');
+  await screen.findByHintText('Open booking');
+  await findBubble(/Is it free tonight\?/);
+
+  await press('Back');
+  await findByContent('button', /Chloé.*Harbour Loft/);
+});
+
+test('a first message that is still a draft is listed, and a returning guest is known', async () => {
+  const { email, asOwner, booking } = await newStay();
+  const { apartmentId, guestName, guestPhone, guestEmail, checkIn, checkOut } = booking;
+  const pastDates = { checkIn: addDays(checkIn, -300), checkOut: addDays(checkOut, -300) };
+  await asOwner('POST', '/bookings', { apartmentId, guestName, guestPhone, guestEmail, ...pastDates });
+  await launchAt(email, 'inbox');
+  await see('No conversations yet');
+  await choose('Write to a guest', guestName);
+  await see(/Stayed with you once before/);
+  await type('Message', 'Bienvenida de nuevo');
+  await press('Back');
+  await pressRow(/Draft: Bienvenida de nuevo/);
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Bienvenida de nuevo');
 });

@@ -1,7 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import { launch, launchAs, press, see, type } from './support/app';
+import {
+  choose,
+  findBubble,
+  findByContent,
+  launch,
+  launchAs,
+  launchAt,
+  press,
+  see,
+  type,
+} from './support/app';
 import { createPhone } from './support/phone';
-import { newStay } from './support/server';
+import { newStay, settleJobs } from './support/server';
 
 /** Signs in, and opens the thread of a guest who wrote by SMS. */
 async function openSmsThread() {
@@ -50,20 +60,25 @@ test('a template with no usable channel goes by the one that the composer shows'
 
 test('a message written offline waits, survives a restart, and goes once', async () => {
   const { stay, phone } = await openSmsThread();
+  await type('Message', 'Buenas');
+  await press('Send');
+  await findBubble(/Buenas.*Delivered/);
+
   phone.setOnline(false);
   await type('Message', 'Ya voy');
   await press('Send');
-  await see('Waiting for connection');
+  await findBubble(/Ya voy.*Waiting for connection/);
 
   await screen.unmountAsync();
   await launch(phone);
   await press(/^Inbox/, 'tab');
   await press(/You: Ya voy/);
-  await see('Waiting for connection');
+  await findBubble(/Ya voy.*Waiting for connection/);
   phone.setOnline(true);
-  await see('Delivered');
+  await findBubble(/Ya voy.*Delivered/);
   const { changes } = await stay.asOwner('GET', `/sync/threads/${stay.booking.id}`);
-  expect(changes.messages.map(({ body }) => body)).toEqual(['Ya voy', 'Hola']);
+  expect(changes.messages.map(({ body }) => body)).toEqual(['Ya voy', 'Buenas', 'Hola']);
+  expect(await stay.sms.getSentBodies()).toEqual(['Buenas', 'Ya voy']);
 });
 
 /** A phone whose sync brings conversations without their messages, as it does for those over two weeks old. */
@@ -125,4 +140,54 @@ test('a file that waited over an hour asks before it goes', async () => {
   await see(/over an hour ago/).finally(() => clock.mockRestore());
   await press('Send now');
   await see('Sent');
+});
+
+test('a failed message says why, and can be retried', async () => {
+  const { stay } = await openSmsThread();
+  await stay.sms.failNext('late');
+  await type('Message', 'Ya voy');
+  await press('Send');
+  await findBubble(/Ya voy.*Failed.*could not be reached/);
+  await press('Retry');
+  await findBubble(/Ya voy.*Delivered/);
+});
+
+test('the picker says why a channel can’t be used, and leads to the missing phone number', async () => {
+  const { email, booking } = await newStay({ guestPhone: null });
+  await launchAt(email, `inbox/${booking.id}`);
+  await press('Channel: Email');
+  await press('Add');
+  await type('Phone', '600 11');
+  await press('Save');
+  await see(/This is not a complete phone number\./);
+  await press('Back');
+  await press('Keep editing');
+
+  await type('Phone', '600 11 22 33');
+  await press('Country code');
+  await type('Search', 'espana');
+  await press(/Spain/, 'radio');
+  await press('Save');
+  await press('Channel: SMS');
+  await see(/for 24 hours after the guest last wrote/);
+  await findByContent('radio', /SMS.*\+34 600 11 22 33/);
+});
+
+test('outside the 24 hours, WhatsApp takes an approved template and no free text', async () => {
+  const { email, booking, asOwner, guestWrites } = await newStay({
+    channels: ['messenger'],
+    guestEmail: null,
+  });
+  await guestWrites('messenger', 'Hola', { at: new Date(Date.now() - 48 * 3_600_000) });
+  const bodies = { es: 'Hola {guest_first_name}, te esperamos mañana en el apartamento.' };
+  await asOwner('POST', '/templates', { name: 'See you', channels: ['messenger'], bodies });
+  await asOwner('POST', '/approvals', { name: 'See you', language: 'es', body: bodies.es });
+  await settleJobs();
+
+  await launchAt(email, `inbox/${booking.id}`);
+  await see(/for 24 hours after the guest last wrote/);
+  await choose('Use a template', 'See you');
+  await see(/Approved by WhatsApp/);
+  await press('Send');
+  await findBubble(/te esperamos mañana.*WhatsApp.*Delivered/);
 });

@@ -1,10 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { act, fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { AppState, DeviceEventEmitter, Modal, Platform, processColor } from 'react-native';
+import { AppState, DeviceEventEmitter, Linking, Modal, Platform, processColor } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Button, Screen, Text } from '@/components/ui';
 import { useNow, WorkspaceProvider } from '@/contexts/WorkspaceContext';
+import { openMaps } from '@/services/device/maps';
 import { openStore } from '@/store';
 import { COLORS } from '@/styles/theme';
 import { launchAs, press, see, type } from './support/app';
@@ -57,6 +58,20 @@ describe('safe areas and the keyboard', () => {
 
 test('the clear colour is not 0, which Android draws as black text', () => {
   expect(processColor(COLORS.clear)).not.toBe(0);
+});
+
+test('places open in the phone’s own maps', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await openMaps({ address: 'Rua A & B\nLisboa' });
+  await openMaps({ latitude: 38.7, longitude: -9.1 });
+  expect(openURL.mock.calls.flat()).toEqual(
+    Platform.select({
+      ios: ['maps:?q=Rua%20A%20%26%20B%2C%20Lisboa', 'maps:?ll=38.7,-9.1&q=38.7,-9.1'],
+      android: ['geo:0,0?q=Rua%20A%20%26%20B%2C%20Lisboa', 'geo:0,0?q=38.7,-9.1'],
+    }),
+  );
+  openURL.mockRejectedValue(new Error('No activity'));
+  await expect(openMaps({ address: 'Lisboa' })).rejects.toThrow('This device has no maps app.');
 });
 
 test('the current time is updated on return from the background', async () => {

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 import { waitUntil } from '../support/wait-until';
-import { launch, launchAs, press, see, type } from './support/app';
+import { launch, launchAs, launchAt, press, see, type } from './support/app';
 import { createPhone } from './support/phone';
-import { newStay } from './support/server';
+import { getMediaStatus, logIn, newStay } from './support/server';
 
 const bytes = readFileSync('test/support/red.heic');
 const picked = (name, more) => ({ name, bytes, size: bytes.length, mimeType: 'image/heic', ...more });
@@ -92,4 +92,36 @@ test('a denied camera is explained, with the way to Settings', async () => {
   await see('Innlet may not use your camera');
   await press('Open Settings');
   await waitUntil(() => phone.openSettings.mock.calls.length === 1);
+});
+
+describe('a provider', () => {
+  async function openAsProvider() {
+    const stay = await newStay();
+    const photo = await stay.addApartmentPhoto({ caption: 'Sofa' });
+    const provider = await stay.inviteMember();
+    const phone = await launchAt(provider.email, `apartments/${stay.apartment.id}?tab=listing`);
+    await screen.findByRole('button', { name: 'Photo 1 · Sofa' });
+    return { ...stay, photo, provider, phone };
+  }
+
+  test('adds a team photo, and cannot change the gallery', async () => {
+    const { phone } = await openAsProvider();
+    expect(screen.queryAllByRole('button', { name: /^(Add photos|Arrange)$/ }).length).toBe(0);
+    await add(phone, 'Add team photos', { files: [picked('shelf.heic')] });
+    await screen.findByRole('button', { name: 'Photo 1' });
+  });
+
+  test('gets no other apartment’s file, and keeps none once taken off their own', async () => {
+    const { phone, provider, photo, asOwner, addApartmentPhoto } = await openAsProvider();
+    const other = await asOwner('POST', '/apartments', { name: 'Alfama Nest', timeZone: 'Europe/Lisbon' });
+    const otherPhoto = await addApartmentPhoto({ apartmentId: other.id });
+    const { accessToken } = await logIn(provider.email, phone);
+    expect(await getMediaStatus(photo, accessToken)).toBe(200);
+    expect(await getMediaStatus(otherPhoto, accessToken)).toBe(404);
+
+    const photoDirectory = phone.openDirectory(`photos.${provider.id}`);
+    await waitUntil(async () => (await photoDirectory.keys()).length > 0);
+    await asOwner('PATCH', `/members/${provider.id}`, { apartmentIds: [] });
+    await waitUntil(async () => (await photoDirectory.keys()).length === 0);
+  });
 });

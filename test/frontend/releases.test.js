@@ -3,7 +3,7 @@ import { selectStored } from '@/store/selectors/records';
 import { listReleases, readFixture } from '../fixtures/releases';
 import { waitUntil } from '../support/wait-until';
 import { createPhone } from './support/phone';
-import { startReleaseServer, stopReleaseServer } from './support/server';
+import { startReleaseServer, stopSecondServer } from './support/server';
 import { importStorage } from './support/storage-snapshot';
 
 describe.each(listReleases())('a device written by %s', (version) => {
@@ -27,7 +27,7 @@ describe.each(listReleases())('a device written by %s', (version) => {
     await account.stop();
     jest.useRealTimers();
   });
-  afterAll(stopReleaseServer);
+  afterAll(stopSecondServer);
 
   describe('while offline', () => {
     test('has every cached record', () => {

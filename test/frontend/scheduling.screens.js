@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { launchAs, press, see, type } from './support/app';
+import { addDays } from '#domain/rules/stays.js';
+import { launchAs, launchAt, press, pressRow, see, setWideWindow, type, waitForNoText } from './support/app';
 import { newStay } from './support/server';
 
 /** A phone on the inbox, where Lucía has written and her door code is queued. */
@@ -79,4 +80,46 @@ test('the Scheduled list shows what is queued, and pauses it', async () => {
   await see('Way in · Harbour Loft · SMS');
   await press('Pause automatic sending', 'switch');
   expect(await see(/^Paused · 15:00/)).toHaveLength(1);
+});
+
+test('a message that a last-minute booking missed is listed as skipped, and can be sent', async () => {
+  const { email, asOwner, booking, sms } = await newStay({ channels: ['sms'], inDays: 5 });
+  await asOwner('POST', '/templates', {
+    name: 'Door code',
+    trigger: 'before_checkin',
+    offsetHours: -24,
+    bodies: { es: 'Código {door_code}', ja: '暗証番号は{door_code}です。' },
+  });
+  await asOwner('POST', '/bookings', {
+    apartmentId: booking.apartmentId,
+    checkIn: addDays(booking.checkIn, -5),
+    checkOut: addDays(booking.checkIn, -1),
+    guestName: 'Yuki Tanaka',
+    guestLanguage: 'ja',
+    guestPhone: '+447700900102',
+  });
+  setWideWindow();
+  await launchAt(email, 'scheduled');
+  await pressRow(/Yuki Tanaka.*Its time had already passed/);
+  await press('Send now');
+  await waitFor(async () => expect(await sms.getSentBodies()).toEqual(['暗証番号は4821です。']));
+  await waitForNoText(/Its time had already passed/);
+});
+
+test('the empty Scheduled list leads to the templates in the wide layout', async () => {
+  const { email } = await newStay();
+  setWideWindow();
+  await launchAt(email, 'scheduled');
+  await press('Open templates');
+  await see('Write it once');
+});
+
+test('a message that goes while it is being edited says so, and keeps what was typed', async () => {
+  const { stay, queued } = await start();
+  await press(/^Scheduled/);
+  await press(/Código 4821/);
+  await type('What the guest gets', 'Una nota larga');
+  await stay.asOwner('POST', `/messages/${queued.id}/send-now`, {});
+  await see(/This message has already gone\./);
+  expect(screen.getByLabelText('What the guest gets')).toHaveDisplayValue('Una nota larga');
 });

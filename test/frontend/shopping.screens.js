@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { waitUntil } from '../support/wait-until';
-import { launchAs, press, see, type } from './support/app';
+import { findByContent, launchAs, launchAt, press, see, type } from './support/app';
 import { newStay } from './support/server';
 
 async function openShopping() {
@@ -75,4 +75,45 @@ test('stock starts from the kit, is counted, runs low, and takes its purchase', 
   await waitUntil(async () => (await stored('shoppingItems'))[0]?.stocked);
   const stock = await stored('stockItems');
   expect([stock.length, stock.find(({ name }) => name === 'Aprons').quantity]).toEqual([16, 2]);
+});
+
+test('one tick buys for the apartments of this run, and each gets its own share', async () => {
+  const { email, asOwner, apartment } = await newStay();
+  const addEmptyStock = (fields) =>
+    asOwner('POST', '/stock-items', {
+      apartmentId: apartment.id,
+      name: 'Sponges',
+      quantity: 0,
+      minimum: 2,
+      ...fields,
+    });
+  const formatItem = ({ stocked, done, quantity, name }) =>
+    `${(stocked && 'stocked') || (done && 'bought') || 'open'} ${quantity} ${name}`;
+  const getList = async () => (await asOwner('GET', '/sync')).changes.shoppingItems.map(formatItem).sort();
+  await addEmptyStock();
+  await addEmptyStock({ name: 'Bleach' });
+  for (const [name, minimum] of Object.entries({ 'Tile House': 3, 'River View': 5 })) {
+    const { id } = await asOwner('POST', '/apartments', { name, timeZone: apartment.timeZone });
+    await addEmptyStock({ apartmentId: id, minimum });
+  }
+
+  await launchAt(email, 'shopping');
+  await press('This run');
+  for (const name of ['Harbour Loft', 'Tile House']) await press(name, 'checkbox');
+  await press('Done');
+  await findByContent('button', /^Sponges.*Harbour Loft 4 · Tile House 6.*10/);
+  for (const name of ['Sponges', 'Bleach']) await press(name, 'checkbox');
+  await press('By apartment');
+  await press('Put all in stock');
+  await waitFor(async () =>
+    expect(await getList()).toEqual([
+      'bought 6 Sponges',
+      'open 10 Sponges',
+      'stocked 4 Bleach',
+      'stocked 4 Sponges',
+    ]),
+  );
+  await press(/^Low stock/);
+  await press(/^Harbour Loft/);
+  await screen.findByRole('button', { name: 'Count Sponges: 4' });
 });

@@ -1,6 +1,7 @@
+import moment from 'moment-timezone';
 import { waitUntil } from '../support/wait-until';
-import { launchAs, press, see, type } from './support/app';
-import { newStay } from './support/server';
+import { launchAs, launchAt, press, see, type } from './support/app';
+import { createClient, createOwner, newStay } from './support/server';
 
 async function launchAsOwner() {
   const { email, asOwner } = await newStay();
@@ -46,4 +47,22 @@ test('an apartment’s new checklist reaches its planned clean', async () => {
     'Clean the bathroom',
     'Change the beds',
   ]);
+});
+
+test('a task that is marked done from the list shows its finish time offline', async () => {
+  const { email } = await createOwner();
+  const asOwner = await createClient(email);
+  const apartment = await asOwner('POST', '/apartments', { name: 'Harbour Loft', timeZone: 'Europe/Lisbon' });
+  await asOwner('POST', '/tasks', { apartmentId: apartment.id, dueAt: new Date().toISOString() });
+  const getLocalHour = () => moment.tz(apartment.timeZone).format('HH');
+  const startHour = getLocalHour();
+  const phone = await launchAt(email, 'tasks');
+  await press('Select');
+  phone.setOnline(false);
+  await press('Select all');
+  await press('Mark done');
+  await press('Mark done');
+  await press(/Harbour Loft/);
+
+  await see(new RegExp(`^Marta Silva · Today · (${startHour}|${getLocalHour()}):`));
 });

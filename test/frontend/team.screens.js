@@ -1,9 +1,10 @@
+import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createAccount } from '@/services/account';
 import { restoreLanguage } from '@/services/language';
 import { selectRecords } from '@/store/selectors/records';
 import { waitUntil } from '../support/wait-until';
-import { launchAs, press, see, type } from './support/app';
+import { launchAs, launchAt, press, see, type } from './support/app';
 import { createPhone } from './support/phone';
 import { codeFor, newStay } from './support/server';
 
@@ -138,4 +139,24 @@ test('the language changes offline, on the same screen, with plurals that need n
   await press(/^Wohnungen/, 'tab');
   expect(await see(/^1 Wohnung\b/)).toHaveLength(1);
   expect(Intl.PluralRules).toBeUndefined();
+});
+
+test('a language change from another device is deferred until an open form is saved', async () => {
+  const { email, asOwner } = await newStay();
+  const [owner] = (await asOwner('GET', '/sync')).changes.members;
+  const phone = await launchAt(email, 'apartments');
+  await press('Add apartment');
+  await type('Name', 'Alfama Nest');
+
+  await asOwner('PATCH', `/members/${owner.id}`, { language: 'de' });
+  await waitUntil(async () =>
+    (await phone.cache.read(await phone.cache.keys())).join().includes('"language":"de"'),
+  );
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Alfama Nest');
+  expect(phone.setPageLanguage).toHaveBeenLastCalledWith('en');
+
+  await press('Save');
+  await screen.findByRole('button', { name: 'Zurück' });
+  expect(phone.setPageLanguage).toHaveBeenLastCalledWith('de');
+  await see('Alfama Nest');
 });

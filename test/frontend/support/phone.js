@@ -79,7 +79,7 @@ export function createPhone() {
     openSettings: jest.fn(async () => {}),
     openPage: jest.fn(async () => {}),
     shareText: jest.fn(async () => {}),
-    setPageLanguage: () => {},
+    setPageLanguage: jest.fn(),
     warnOnClose: () => undefined,
     takeOpeningPath: () => undefined,
 
