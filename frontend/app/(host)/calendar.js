@@ -42,6 +42,7 @@ export default function CalendarScreen() {
   if (rows.length === 0) {
     return (
       <Screen
+        fill
         header={
           <SectionHeader {...titles}>
             <CalendarNotice />
