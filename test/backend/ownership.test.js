@@ -47,6 +47,12 @@ test('a transfer swaps the roles of the owner and a manager', async () => {
   assert.deepEqual(roles, { [owner.memberId]: 'manager', [manager.memberId]: 'owner' });
 });
 
+test('the previous owner keeps the default email alerts after a transfer', async () => {
+  const { owner, manager } = await createHosts();
+  const { alertRecipients } = await transferTo(owner, manager.memberId);
+  assert.deepEqual(alertRecipients, { [owner.memberId]: ['email'] });
+});
+
 test('a manager cannot transfer ownership', async () => {
   const { manager } = await createHosts();
   await assert.rejects(transferTo(manager, manager.memberId), /answered 403/);

@@ -1,6 +1,7 @@
 import { defineText } from '#domain/locales/texts.js';
 import { canBecomeOwner, getMemberLanguage, members } from '#domain/records/members.js';
 import { createDeletionSchema, workspaces } from '#domain/records/workspaces.js';
+import { alertChannelsOf } from '#domain/rules/alerts.js';
 import { parse } from '../../core/http/validation.js';
 import { forbidden, invalid } from '../../core/refusals.js';
 import { composeDeletionEmail, composeOwnershipEmail, enqueueEmail } from '../access/index.js';
@@ -29,7 +30,12 @@ export async function transferOwnership(tx, id, memberId, publicUrl) {
       to: successor.email,
       ...composeOwnershipEmail(getMemberLanguage(successor), details),
     });
-    return tx.update(workspaces, id, { ownerId: memberId });
+    // Only an owner is alerted by default, so the previous owner's channels are stored explicitly.
+    const alertRecipients = {
+      ...workspace.alertRecipients,
+      [previous.id]: alertChannelsOf(workspace, { ...previous, role: 'owner' }),
+    };
+    return tx.update(workspaces, id, { ownerId: memberId, alertRecipients });
   });
 }
 
