@@ -48,6 +48,17 @@ test('a member is called from the team list', async () => {
   expect(phone.openDialer).toHaveBeenCalledWith('+447700900902');
 });
 
+test('a member without a language is edited', async () => {
+  const stay = await newStay();
+  await inviteCleaner(stay);
+  await openPage(stay, 'Team');
+  await press(/^Inês Costa/);
+  await press('Edit');
+  await type('Name', 'Inês Reis');
+  await press('Save');
+  await see('Inês Reis');
+});
+
 test('withdrawing an invite hands its open task to the chosen member', async () => {
   const stay = await newStay();
   const cleaner = await inviteCleaner(stay);

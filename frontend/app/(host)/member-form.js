@@ -8,7 +8,8 @@ import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/locales';
 
 function MemberForm({ member }) {
-  const form = useMemberForm(member);
+  // `language` is not on this form, and its stored null would fail the schema with no field to show the error.
+  const form = useMemberForm({ ...member, language: undefined });
   return (
     <FormScreen form={form} title={t('Edit member')} subtitle={member.email}>
       <AccessFields form={form} />
