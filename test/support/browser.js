@@ -5,7 +5,7 @@ import { DESKTOP, PHONE } from '../../dev/chromium.js';
 import { createPagePool } from './page-pool.js';
 import { startTestServer } from './server.js';
 
-export { DESKTOP, expect, PHONE };
+export { DESKTOP, expect };
 
 // Refusals and lost connections are what many tests are about, and the browser reports each.
 const NETWORK_NOISE = /Failed to load resource|WebSocket/;
