@@ -68,6 +68,16 @@ test('a select field takes an enabled choice and closes its sheet', async () => 
   expect(screen.queryByRole('radio')).toBeNull();
 });
 
+test('a search lists first the choices that start with it, ignoring a flag', async () => {
+  const labels = ['🇸🇬 Singapore', '🇵🇹 Portugal', ...Array.from({ length: 30 }, (_, index) => `Island ${index}`)];
+  const options = labels.map((label) => ({ value: label, label }));
+  await renderAsync(<SelectField label="Country" options={options} onChange={onChange} />);
+  await press('button', 'Country');
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Search'), 'por'));
+  const matchedLabels = screen.getAllByText(/por/i).map((element) => element.props.children);
+  expect(matchedLabels).toEqual(['🇵🇹 Portugal', '🇸🇬 Singapore']);
+});
+
 test("a date field reports the day picked in the platform's picker", async () => {
   const lateEvening = new Date(2027, 6, 19, 23, 30);
   await renderAsync(<DateField label="Check-in" value="2027-07-15" onChange={onChange} />);

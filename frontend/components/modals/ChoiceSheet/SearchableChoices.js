@@ -12,9 +12,12 @@ import SearchField from '@/components/ui/SearchField';
 import { t } from '@/locales';
 import styles from './styles';
 
+// Such as a country's flag.
+const LEADING_SYMBOLS = /^[^\p{L}\p{N}]+/u;
+
 // Folded at the first search, not on opening: there may be thousands of options.
 const getSearchTexts = weakMapMemoize((option) => ({
-  label: foldText(option.label),
+  label: foldText(option.label).replace(LEADING_SYMBOLS, ''),
   words: foldText([option.label, option.detail, option.keywords].flat().join(' ')),
 }));
 
