@@ -1,10 +1,15 @@
 const SHIPPED_UNCOMPILED =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@shopify|@reduxjs|react-redux|immer';
 
-// These test the store and its services, which have no code for either platform.
-const PLATFORM_NEUTRAL_TESTS = ['outbox', 'releases', 'selectors', 'supplies-devices'].map(
-  (name) => `/${name}.test.js`,
-);
+// These render nothing, and the code that they test is the same on both platforms.
+const PLATFORM_NEUTRAL_TESTS = [
+  'labels',
+  'outbox',
+  'releases',
+  'selectors',
+  'supplies-devices',
+  'timeline',
+].map((name) => `/${name}.test.js`);
 
 const createProject = (os) => ({
   preset: `jest-expo/${os}`,

@@ -8,6 +8,8 @@ const SHORT_LIVED_PAGE_FLAGS = '--js-flags=--no-opt --no-maglev --no-flush-bytec
 
 export default defineConfig({
   testDir: 'test/browser',
+  // The server is plain JavaScript, which Playwright need not compile.
+  build: { external: ['**/{backend,dev,domain}/**/*.js'] },
   fullyParallel: true,
   // Each worker runs a server, and PostgreSQL allows 100 connections by default.
   workers: 2,

@@ -12,7 +12,10 @@ const getTab = (page, name) => page.getByRole('tab', { name }).first();
 async function expectNoSeriousViolations(page, readyText) {
   await expect(text(page, readyText).first()).toBeVisible();
   // Legacy mode skips the extra page that axe otherwise opens for each run to merge the results of frames.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
   const findings = violations
     .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact))
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));

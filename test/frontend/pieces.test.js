@@ -69,7 +69,11 @@ test('a select field takes an enabled choice and closes its sheet', async () => 
 });
 
 test('a search lists first the choices that start with it, ignoring a flag', async () => {
-  const labels = ['🇸🇬 Singapore', '🇵🇹 Portugal', ...Array.from({ length: 30 }, (_, index) => `Island ${index}`)];
+  const labels = [
+    '🇸🇬 Singapore',
+    '🇵🇹 Portugal',
+    ...Array.from({ length: 30 }, (_, index) => `Island ${index}`),
+  ];
   const options = labels.map((label) => ({ value: label, label }));
   await renderAsync(<SelectField label="Country" options={options} onChange={onChange} />);
   await press('button', 'Country');

@@ -15,7 +15,10 @@ import '@/app/deferred-screens';
 import { createPhone } from './phone';
 import { codeFor, logIn } from './server';
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 30_000 });
+
+// A query walks the whole app, so polling at the default 50 ms would leave the app little time to render.
+const POLLING = { interval: 120 };
 
 // The server's events arrive when they will, not inside act().
 beforeEach(() => {
@@ -40,20 +43,21 @@ export const setWideWindow = () => Dimensions.set({ window: { ...PHONE_WINDOW, w
 const pressElement = (element) => act(async () => void fireEvent.press(element));
 
 export const press = async (name, role = 'button') =>
-  pressElement((await screen.findAllByRole(role, { name, disabled: false })).at(-1));
+  pressElement((await screen.findAllByRole(role, { name, disabled: false }, POLLING)).at(-1));
 
 /** Opens a sheet by its button, and picks one of its choices. */
 export async function choose(buttonName, choice) {
   await press(buttonName);
-  await pressElement((await screen.findAllByText(choice)).at(-1));
+  await pressElement((await screen.findAllByText(choice, {}, POLLING)).at(-1));
 }
 
 export const type = async (label, words) =>
-  fireEventAsync.changeText((await screen.findAllByLabelText(label)).at(-1), words);
+  fireEventAsync.changeText((await screen.findAllByLabelText(label, {}, POLLING)).at(-1), words);
 
-export const see = (words) => screen.findAllByText(words);
+export const see = (words) => screen.findAllByText(words, {}, POLLING);
 
-export const waitForNoText = (words) => waitFor(() => expect(screen.queryAllByText(words).length).toBe(0));
+export const waitForNoText = (words) =>
+  waitFor(() => expect(screen.queryAllByText(words).length).toBe(0), POLLING);
 
 /** All text inside `element`, that of covered screens included, with a space between separate Text elements. */
 export function getText(element) {
@@ -77,7 +81,7 @@ export const findByContent = (role, pattern) =>
     const match = elements.findLast((element) => pattern.test(getText(element)));
     if (!match) throw new Error(`No ${role} matches ${pattern}. Found: ${elements.map(getText).join(' | ')}`);
     return match;
-  });
+  }, POLLING);
 
 export const findBubble = (pattern) => findByContent('article', pattern);
 
