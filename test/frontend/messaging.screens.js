@@ -98,6 +98,7 @@ test('an offline thread with no cached messages says so, and loads them on recon
   await stay.guestWrites('sms', 'Hola');
   const phone = await launchAs(stay.email, createPhoneWithoutMessages());
   await press(/^Inbox/, 'tab');
+  await see(/Hola/);
   phone.setOnline(false);
   await press(/Hola/);
   await see('Earlier messages need a connection.');

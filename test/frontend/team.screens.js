@@ -142,6 +142,7 @@ test('unsent work stays with its workspace across a switch', async () => {
 
 test('the language changes offline, on the same screen, with plurals that need no PluralRules', async () => {
   const phone = await openPage(await newStay(), 'Settings');
+  await see(/Lisbon Stays/);
   phone.setOnline(false);
   await press(/^Language/);
   await press(/^Deutsch/, 'radio');
