@@ -12,7 +12,8 @@ const DECODER_POOL_OPTIONS = {
   execArgv: [],
   minThreads: 0,
   maxThreads: availableParallelism() >= 4 ? 2 : 1,
-  idleTimeout: 5000,
+  // A decoder takes about a second to start, so it waits for the host's next photo.
+  idleTimeout: 60_000,
 };
 
 const PDF_PAGES_MODULE = new URL('./pdf-pages.js', import.meta.url).href;
