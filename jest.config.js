@@ -11,6 +11,9 @@ const PLATFORM_NEUTRAL_TESTS = [
   'timeline',
 ].map((name) => `/${name}.test.js`);
 
+// Reading a global is slow inside Jest's sandbox, and React reads these for every element.
+const FREQUENT_GLOBALS = ['Array', 'Error', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'];
+
 const createProject = (os) => ({
   preset: `jest-expo/${os}`,
   displayName: os,
@@ -20,6 +23,7 @@ const createProject = (os) => ({
   // Its compiled build loads every part of React Native, and some of them need a device.
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   resolver: 'react-native-worklets/jest/resolver.js',
+  sandboxInjectedGlobals: FREQUENT_GLOBALS,
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/frontend/support/setup.js'],
   transform: { '\\.[jt]sx?$': ['<rootDir>/test/frontend/support/transformer.cjs', { platform: os }] },
   transformIgnorePatterns: [

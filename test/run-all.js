@@ -2,26 +2,23 @@
 import { constants, setPriority } from 'node:os';
 import concurrently from 'concurrently';
 
-// A larger young generation saves Babel a fifth of its time. With a pool size of 0, V8's threads match the cores.
-const NODE_OPTIONS = `--max-semi-space-size=128 --v8-pool-size=0 ${process.env.NODE_OPTIONS ?? ''}`;
-
-function runSuites(names) {
-  const commands = names.map((name) => ({
-    name,
-    command: `npm run --silent test:${name}`,
-    env: { NODE_OPTIONS },
-  }));
-  // `result` rejects with the same close events when a command fails.
-  return concurrently(commands).result.catch((closeEvents) => closeEvents);
-}
-
-// The server's suite is the longest, so it keeps the normal priority. The others take that of the image decoders,
-// which they would otherwise starve.
-const serverRun = runSuites(['server']);
+// The server's image decoders run at this priority, and would starve beside suites at a higher one.
 setPriority(constants.priority.PRIORITY_LOW);
-const appRun = runSuites(['screens', 'browser']);
 
-for (const { command, exitCode, timings } of [...(await serverRun), ...(await appRun)]) {
+// A larger young generation saves Babel and React a fifth of their time.
+const NODE_OPTIONS = `--max-semi-space-size=128 ${process.env.NODE_OPTIONS ?? ''}`;
+
+const commands = ['server', 'screens', 'browser'].map((name) => ({
+  name,
+  command: `npm run --silent test:${name}`,
+  // Playwright's module loader only compiles TypeScript, and doubles the time that the server takes to load.
+  env: { NODE_OPTIONS, PW_DISABLE_TS_ESM: '1' },
+}));
+
+// `result` rejects with the same close events when a command fails.
+const closeEvents = await concurrently(commands).result.catch((events) => events);
+
+for (const { command, exitCode, timings } of closeEvents) {
   console.log(
     `${command.name} ${exitCode === 0 ? 'passed' : 'FAILED'} in ${Math.round(timings.durationSeconds)} s`,
   );

@@ -33,7 +33,7 @@ async function channelUsed({ owner, booking }, template, more) {
 }
 
 test('only the approved words, in their language, go by messenger outside the window', async () => {
-  const stay = await newStay(server);
+  const stay = await newStay(server, { channels: ['messenger', 'sms'] });
   const template = await addTemplate(stay, { bodies: { es: BODY, en: 'Welcome!' } });
   assert.equal(await channelUsed(stay, template), 'sms');
 
@@ -53,7 +53,7 @@ test('only the approved words, in their language, go by messenger outside the wi
 });
 
 test('an automatic message uses its approval, with the guest’s real link', async () => {
-  const stay = await newStay(server);
+  const stay = await newStay(server, { channels: ['messenger', 'sms'] });
   const body = 'Tu estancia: {stay_link} ¡Buen viaje!';
   await untilVerdict(stay, await submit(stay, body), 'approved');
   await addTemplate(stay, { bodies: { es: body }, trigger: 'booking_confirmed' });
@@ -64,7 +64,7 @@ test('an automatic message uses its approval, with the guest’s real link', asy
 });
 
 test('a refusal says why, and a paused text is no longer used', async () => {
-  const stay = await newStay(server);
+  const stay = await newStay(server, { channels: ['messenger', 'sms'] });
   const withCode = await submit(stay, 'El código de la puerta es {door_code}.');
   assert.match((await untilVerdict(stay, withCode, 'rejected')).detail, /Door codes/);
   const trailing = await submit(stay, 'Te esperamos en {address}');
@@ -78,7 +78,7 @@ test('a refusal says why, and a paused text is no longer used', async () => {
 });
 
 test('the poll finds a verdict that no webhook brought, and reconnecting finds a text that is gone', async () => {
-  const stay = await newStay(server);
+  const stay = await newStay(server, { channels: ['messenger', 'sms'] });
   stay.messenger.holdVerdicts = true;
   const approval = await untilVerdict(stay, await submit(stay), 'pending');
   stay.messenger.templates[0].status = 'APPROVED';
@@ -93,7 +93,7 @@ test('the poll finds a verdict that no webhook brought, and reconnecting finds a
 });
 
 test('submitting needs a host, the messenger and real placeholders', async () => {
-  const stay = await newStay(server);
+  const stay = await newStay(server, { channels: ['messenger', 'sms'] });
   await assert.rejects(submit(stay, 'Hola {guest_frist_name}.'), /400.*Did you mean \{guest_first_name\}/);
   await assert.rejects(submit(await newStay(server, { channels: ['sms'] })), /409.*Connect WhatsApp/);
   await submit(stay);
@@ -107,7 +107,7 @@ test('submitting needs a host, the messenger and real placeholders', async () =>
 });
 
 test('the library’s texts keep the messenger’s layout rules in every language', async () => {
-  const stay = await newStay(server);
+  const stay = await newStay(server, { channels: ['messenger', 'sms'] });
   const phrases = await loadPhrasesIn(PHRASE_LANGUAGES);
   for (const key of Object.keys(STARTERS)) {
     const bodies = Object.entries(starterTemplate(key, phrases).bodies);

@@ -12,6 +12,13 @@ const NETWORK_NOISE = /Failed to load resource|WebSocket/;
 
 export const WEB_ROOT = resolve(process.env.WEB_DIR ?? '.expo/test-build');
 
+/** The test build is not precompressed, and compressing it would delay each new page. */
+function disableBundleCompression(app) {
+  app.addHook('onRequest', async (request) => {
+    if (request.url.startsWith('/app/')) request.headers['x-no-compression'] = 'true';
+  });
+}
+
 /**
  * `server` serves the built app from an empty database; `test.use({ startsAt })` sets its clock.
  * `device({ as, at, ...contextOptions })` opens it on another phone (or a DESKTOP), signed in `as` a member.
@@ -22,7 +29,7 @@ export const test = base.extend({
 
   workerServer: [
     async ({}, provide) => {
-      const server = await startTestServer({ webRoot: WEB_ROOT });
+      const server = await startTestServer({ webRoot: WEB_ROOT, extend: disableBundleCompression });
       await provide(server);
       await server.close();
     },

@@ -12,6 +12,7 @@ import { startServerProcess } from '../../dev/server-process.js';
 import { LOCAL_SETTINGS } from '../../dev/stack.js';
 import { startStandIns } from '../../dev/stand-ins/index.js';
 import { uniqueName } from './server.js';
+import { ensureTemplateDatabase } from './template-database.js';
 
 /** A TCP load balancer on loopback, which passes each connection to the next of `processes`. */
 async function startLoadBalancer(processes) {
@@ -34,7 +35,7 @@ export async function createCluster() {
   const settings = {
     ...LOCAL_SETTINGS,
     ...standIns.env,
-    DATABASE_URL: await createDatabase(database),
+    DATABASE_URL: await createDatabase(database, await ensureTemplateDatabase()),
     MEDIA_DIR: await mkdtemp(join(tmpdir(), 'innlet_media_')),
     PUBLIC_URL: `http://127.0.0.1:${balancer.address().port}`,
   };

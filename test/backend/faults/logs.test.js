@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import WebSocket from 'ws';
 import { lastCodeFor } from '../../../dev/accounts.js';
 import { createPlatformStay } from '../../support/channel-manager.js';
+import { linkTo, tap } from '../../support/guest-pages.js';
 import { startTestServer } from '../../support/server.js';
 import { waitUntil } from '../../support/wait-until.js';
 import { LUCIA, newStay, untilStatus } from '../../support/workspace.js';
@@ -19,7 +20,7 @@ after(server.close);
 let stay, sentinelValues;
 
 before(async () => {
-  stay = await newStay(server);
+  stay = await newStay(server, { inDays: -1 });
   sentinelValues = [
     MESSAGE_TEXT,
     URL_TOKEN,
@@ -77,6 +78,17 @@ test('a token in a URL is not logged', async () => {
   await fetch(`${server.url}/stay/${URL_TOKEN}`);
   await once(new WebSocket(`${server.url.replace('http', 'ws')}/health?token=${URL_TOKEN}`), 'close');
   await waitForLogLine(/no websocket handler/);
+  assertNoSentinelValue();
+});
+
+test('a guest page’s token is not logged, also when the page fails', async (t) => {
+  const url = await linkTo(stay.owner, 'bookings', stay.booking);
+  sentinelValues.push(url.split('/').at(-1));
+  assert.equal((await tap(url)).status, 200);
+  await server.db.owner.query('alter table stay_links rename to broken');
+  t.after(() => server.db.owner.query('alter table broken rename to stay_links'));
+  assert.match((await tap(url)).text, /This page could not load/);
+  await waitForLogLine(/A guest page failed/);
   assertNoSentinelValue();
 });
 

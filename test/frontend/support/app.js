@@ -75,10 +75,10 @@ export function getText(element) {
  */
 export const findByContent = (role, pattern) =>
   waitFor(() => {
-    const elements = screen.root.findAll(
-      (node) => typeof node.type === 'string' && node.props.role === role && !isHiddenFromAccessibility(node),
+    const elements = screen.root.findAll((node) => typeof node.type === 'string' && node.props.role === role);
+    const match = elements.findLast(
+      (element) => pattern.test(getText(element)) && !isHiddenFromAccessibility(element),
     );
-    const match = elements.findLast((element) => pattern.test(getText(element)));
     if (!match) throw new Error(`No ${role} matches ${pattern}. Found: ${elements.map(getText).join(' | ')}`);
     return match;
   }, POLLING);

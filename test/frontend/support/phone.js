@@ -59,7 +59,8 @@ export function createPhone() {
     },
     claimStorage: () => true,
     httpAdapter: (config) => (online ? overNodeHttp(config) : Promise.reject(new Error('Offline'))),
-    openSocket: (url) => new WebSocket(url).on('error', () => {}),
+    // The default closeTimeout would keep Jest running for 30 s after the last test.
+    openSocket: (url) => new WebSocket(url, { closeTimeout: 500 }).on('error', () => {}),
     watchNetwork(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

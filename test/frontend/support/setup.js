@@ -20,8 +20,22 @@ delete Intl.RelativeTimeFormat;
 delete Intl.ListFormat;
 delete Intl.Segmenter;
 
-// React captures a stack for every element, and Jest raises this limit to 100.
-Error.stackTraceLimit = 6;
+// React captures a stack trace for up to 10,000 elements a second, which takes a quarter of the rendering time.
+Object.defineProperty(
+  require('react').__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
+  'recentlyCreatedOwnerStacks',
+  { get: () => Infinity, set() {} },
+);
+
+// Jest raises this limit to 100, and every failed poll of a query captures a stack trace.
+Error.stackTraceLimit = 10;
+
+// Each export of react-native is a getter that calls `require`, which is slow under Jest.
+const reactNative = require('react-native');
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  let value;
+  if (get) Object.defineProperty(reactNative, name, { get: () => (value ??= get()) });
+}
 
 // The preset's `performance.now` is a mock that records its calls, and React calls it for every component.
-performance.now = () => Date.now();
+performance.now = Date.now;

@@ -1,6 +1,7 @@
-// babel-jest with one cache for both platforms. Jest's own cache is per project, so it would compile every file twice.
+// Compiles with Sucrase where it can, and otherwise with babel-jest and one cache for both platforms. Jest's own
+// cache is per project, so Babel would compile every file twice.
 const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
-const { join } = require('node:path');
+const { extname, join } = require('node:path');
 const { default: createCacheKeyFunction } = require('@jest/create-cache-key-function');
 const babelJest = require('babel-jest');
 const sucrase = require('sucrase');
@@ -10,24 +11,25 @@ const hashInputs = createCacheKeyFunction([__filename, 'babel.config.json', 'pac
 // The only thing that babel-preset-expo compiles differently for each platform, outside production builds.
 const PLATFORM_VARIABLE = 'EXPO_OS';
 
-const PRECOMPILED_PATHS = [
-  /react-native-(reanimated|worklets|gesture-handler|screens|svg).lib.*js$/,
-  /@react-navigation.*lib.*js$/,
-  /node_modules.(@reduxjs|react-redux|immer).*js$/,
-];
-// Reanimated's hooks read the closures that its Babel plugin adds.
-const WORKLET_HOOK_PATH = /react-native-reanimated.lib.module.hook/;
+// Flow syntax, native component specs, Expo's inlined variables, mocks to hoist, and JSON imports.
+const BABEL_ONLY_SOURCE = /@flow|codegenNative|EXPO_|jest\.mock|\.json'/;
+// Reanimated's hooks read the closures that its Babel plugin adds to their callers.
+const WORKLET_SOURCE = /worklet|reanimated/;
+const WORKLET_RUNTIME_PATH = /react-native-(worklets|gesture-handler|screens|reanimated(?!.lib.module.hook))/;
 
-const isPrecompiled = (path) =>
-  PRECOMPILED_PATHS.some((pattern) => pattern.test(path)) && !WORKLET_HOOK_PATH.test(path);
+const needsBabel = (source, path) =>
+  BABEL_ONLY_SOURCE.test(source) || (WORKLET_SOURCE.test(source) && !WORKLET_RUNTIME_PATH.test(path));
 
-// A precompiled library needs only its imports and JSX converted, which Sucrase does many times faster.
-const SUCRASE_OPTIONS = {
-  transforms: ['imports', 'jsx'],
-  jsxRuntime: 'automatic',
-  production: true,
-  disableESTransforms: true,
-};
+const SUCRASE_TRANSFORMS = { '.js': ['jsx'], '.ts': ['typescript'], '.tsx': ['typescript', 'jsx'] };
+
+/** Converts imports, JSX and TypeScript, many times faster than Babel does. */
+const convertSyntax = (source, path) =>
+  sucrase.transform(source, {
+    transforms: ['imports', ...SUCRASE_TRANSFORMS[extname(path)]],
+    jsxRuntime: 'automatic',
+    production: true,
+    disableESTransforms: true,
+  });
 
 exports.createTransformer = ({ platform }) => {
   // The caller that Metro reports for a phone.
@@ -41,7 +43,7 @@ exports.createTransformer = ({ platform }) => {
   }
 
   function process(source, path, options) {
-    if (isPrecompiled(path)) return sucrase.transform(source, SUCRASE_OPTIONS);
+    if (!needsBabel(source, path)) return convertSyntax(source, path);
 
     const directory = join(options.config.cacheDirectory, 'both-platforms');
     const cachePath = join(directory, getCacheKey(source, path, options));
