@@ -15,8 +15,13 @@ const commands = ['server', 'screens', 'browser'].map((name) => ({
   env: { NODE_OPTIONS, PW_DISABLE_TS_ESM: '1' },
 }));
 
+// After Ctrl-C, concurrently reports exit code 0 for every command.
+let isInterrupted = false;
+process.once('SIGINT', () => (isInterrupted = true));
+
 // `result` rejects with the same close events when a command fails.
 const closeEvents = await concurrently(commands).result.catch((events) => events);
+if (isInterrupted) process.exit(130);
 
 for (const { command, exitCode, timings } of closeEvents) {
   console.log(
