@@ -139,28 +139,22 @@ export class Transaction {
    * Applies an edit. With `changedAt` (epoch milliseconds) it is a person's edit, and leaves alone the fields
    * that someone edited later. `alongside(edit, before)` gives more fields to write with what is left of it.
    */
-  async update(type, id, fullEdit, { changedAt, alongside } = {}) {
+  async update(type, id, edit, { changedAt, alongside } = {}) {
     const layout = this.#catalogue[type.name];
     const [row] = await this.query(
       `select ${asRecord(layout)}, edit_times from ${layout.from} where id = $1`,
       [id],
     );
     if (!row) throw notFound();
-    const before = row.record;
-    const given = Object.fromEntries(Object.entries(fullEdit).filter(([, value]) => value !== undefined));
-    const { edit, editTimes } = changedAt
-      ? keepLatest(type, row.edit_times, given, changedAt)
-      : { edit: given };
-    if (editTimes && Object.keys(editTimes).length > MAX_EDIT_TIMES)
-      throw limitReached(defineText('This has too many entries.'));
-    const next = applyEdit(type, before, { ...edit, ...(await alongside?.(edit, before)) });
-    const changed = Object.entries(next).filter(([field, value]) => !isDeepStrictEqual(value, before[field]));
-    if (changed.length === 0 && !editTimes) return before;
-    check(type, next);
-    // Any other version makes the row take a new one, also when only a side table changes.
-    const values = { ...Object.fromEntries(changed), editTimes, version: 0 };
-    const after = await this.#save(type, id, values, updateStatement(layout, type.table, id, values));
-    return this.#react(type, before, after);
+    return this.#updateRow(type, row, edit, { changedAt, alongside });
+  }
+
+  /**
+   * `update` without its read. `record` must be the row as it is now: read in this transaction, with the same
+   * rights, and not written since. What `create` or `update` returns is not, as a reaction may have rewritten it.
+   */
+  updateLoaded(type, record, edit) {
+    return this.#updateRow(type, { record }, edit);
   }
 
   async remove(type, id) {
@@ -175,6 +169,25 @@ export class Transaction {
     const record = applyEdit(type, { ...type.defaults, id }, values);
     check(type, record);
     return this.#save(type, id, record, insertStatement(this.#catalogue[type.name], type.table, record));
+  }
+
+  async #updateRow(type, row, fullEdit, { changedAt, alongside } = {}) {
+    const before = row.record;
+    const given = Object.fromEntries(Object.entries(fullEdit).filter(([, value]) => value !== undefined));
+    const { edit, editTimes } = changedAt
+      ? keepLatest(type, row.edit_times, given, changedAt)
+      : { edit: given };
+    if (editTimes && Object.keys(editTimes).length > MAX_EDIT_TIMES)
+      throw limitReached(defineText('This has too many entries.'));
+    const next = applyEdit(type, before, { ...edit, ...(await alongside?.(edit, before)) });
+    const changed = Object.entries(next).filter(([field, value]) => !isDeepStrictEqual(value, before[field]));
+    if (changed.length === 0 && !editTimes) return before;
+    check(type, next);
+    // Any other version makes the row take a new one, also when only a side table changes.
+    const values = { ...Object.fromEntries(changed), editTimes, version: 0 };
+    const statement = updateStatement(this.#catalogue[type.name], type.table, before.id, values);
+    const after = await this.#save(type, before.id, values, statement);
+    return this.#react(type, before, after);
   }
 
   async #save(type, id, values, [text, parameters]) {

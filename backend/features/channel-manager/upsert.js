@@ -69,7 +69,7 @@ async function upsertBooking(tx, external, isImport) {
   }
   const stored = linked ?? (apartment && (await findManualDuplicate(tx, apartment, external)));
   if (stored) {
-    await tx.update(bookings, stored.id, {
+    await tx.updateLoaded(bookings, stored, {
       ...mergeExternalBooking(stored, external),
       apartmentId: apartment?.id,
     });
