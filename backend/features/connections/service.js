@@ -44,30 +44,27 @@ export async function disconnect(tx, connection) {
   });
 }
 
-const SECRET_BY_KIND = 'select s.* from connection_secrets s join connections c using (id) where c.kind = $1';
+const buildSecretQuery = ({ catalogue }, condition) => `
+  select ${asRecord(catalogue.connections)}, sealed_credentials, position
+  from ${catalogue.connections.from} join connection_secrets using (id) where ${condition}`;
 
-function withSecret(context, connection, secret) {
-  const credentials = context.secrets.unseal(secret.sealed_credentials, connection.id);
-  return { ...connection, ...webhookOf(context, connection), credentials, position: secret.position };
+function unsealConnection(context, row) {
+  const connection = row.record;
+  const credentials = context.secrets.unseal(row.sealed_credentials, connection.id);
+  return { ...connection, ...webhookOf(context, connection), credentials, position: row.position };
 }
 
 /** A connection with its `credentials`, reading `position` and webhook, or null. Only the system finds any. */
 export async function openConnection(context, tx, kind) {
-  const [connection, [secret]] = await Promise.all([
-    findConnection(tx, kind),
-    tx.query(SECRET_BY_KIND, [kind]),
-  ]);
-  return secret ? withSecret(context, connection, secret) : null;
+  const [row] = await tx.query(buildSecretQuery(context.db, 'kind = $1'), [kind]);
+  return row ? unsealConnection(context, row) : null;
 }
 
 /** The open connection that a webhook's address names, or null. Its workspace is unknown, so the owner role reads it. */
 export async function connectionAt(context, kind, id) {
-  const { owner, catalogue } = context.db;
-  const statement = `
-    select ${asRecord(catalogue.connections)}, sealed_credentials, position
-    from ${catalogue.connections.from} join connection_secrets using (id) where id = $1 and kind = $2`;
-  const [row] = (await owner.query(prepared(statement, [id, kind]))).rows;
-  return row ? withSecret(context, row.record, row) : null;
+  const statement = buildSecretQuery(context.db, 'id = $1 and kind = $2');
+  const [row] = (await context.db.owner.query(prepared(statement, [id, kind]))).rows;
+  return row ? unsealConnection(context, row) : null;
 }
 
 /** The service has proved that it knows our address. */

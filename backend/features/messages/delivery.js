@@ -2,7 +2,13 @@ import pRetry from 'p-retry';
 import { messages } from '#domain/records/messages.js';
 import { listRoundAttempts, listRemainingChannels } from '#domain/rules/message-status.js';
 import { isCancelled } from '#domain/rules/stays.js';
-import { advanceAttempt, findUnsettledAttempt, newAttempt, saveProgress } from './attempts.js';
+import {
+  advanceAttempt,
+  findUnsettledAttempt,
+  getProgressEdit,
+  newAttempt,
+  saveProgress,
+} from './attempts.js';
 import { enqueueDelivery } from './delivery-queue.js';
 import { chooseNextChannel } from './outgoing.js';
 import { loadThread } from './threads.js';
@@ -22,13 +28,15 @@ async function findQueuedMessage(tx, { id, channel }) {
   return message?.status === 'queued' && message.channel === channel ? message : null;
 }
 
-async function startAttempt(tx, message, { address, byServerMail = false }) {
+/** Adds a `sending` attempt after `earlierAttempts`. `message` is the stored record, from `findQueuedMessage`. */
+async function startAttempt(tx, message, earlierAttempts, { address, byServerMail = false } = {}) {
   const attempt = newAttempt(tx, message, { channel: message.channel, status: 'sending' });
   tx.query(
     'insert into deliveries (id, message_id, channel, address, by_server_mail) values ($1, $2, $3, $4, $5)',
     [attempt.id, message.id, message.channel, address, byServerMail],
   );
-  await saveProgress(tx, message, { attempts: [...message.attempts, attempt], address });
+  const edit = getProgressEdit(tx, message, { attempts: [...earlierAttempts, attempt], address });
+  await tx.updateLoaded(messages, message, edit);
   return attempt;
 }
 
@@ -67,7 +75,7 @@ async function claim(tx, senders, target) {
     return null;
   }
   const route = await senders[channel](tx, message, thread);
-  return { attempt: await startAttempt(tx, { ...message, attempts }, route), route };
+  return { attempt: await startAttempt(tx, message, attempts, route), route };
 }
 
 /** Fails an attempt that certainly did not go. Its channel is tried again a few times before the next one is. */
@@ -113,13 +121,21 @@ async function settleLookUp(tx, message, claimed, { found }) {
   });
 }
 
+const STATUS_BY_OUTCOME = { accepted: 'sent', refused: 'failed' };
+
+// The other outcomes, whose effect depends on the message's earlier attempts.
 const SETTLE = {
-  accepted: (tx, _, { attempt }, result) => advanceAttempt(tx, attempt.id, { ...result, status: 'sent' }),
-  refused: (tx, _, { attempt }, result) => advanceAttempt(tx, attempt.id, { ...result, status: 'failed' }),
   retry: (tx, message, { attempt }, result) => failForNow(tx, message, attempt, result),
   unknown: settleUnknown,
   lookedUp: settleLookUp,
 };
+
+async function saveResult(tx, messageId, claimed, result) {
+  const status = STATUS_BY_OUTCOME[result.outcome];
+  if (status) return advanceAttempt(tx, claimed.attempt.id, { ...result, status });
+  const message = await tx.find(messages, messageId);
+  if (message) await SETTLE[result.outcome](tx, message, claimed, result);
+}
 
 /** Treats an exception like a service failure, so that a message which always throws leaves the queue in the end. */
 async function settleException(tx, target) {
@@ -127,7 +143,8 @@ async function settleException(tx, target) {
   if (!message) return;
   const unsettled = findUnsettledAttempt(message);
   if (unsettled) return scheduleLookUp(tx, message, unsettled);
-  return failForNow(tx, message, await startAttempt(tx, message, {}), { reason: 'service_down' });
+  const attempt = await startAttempt(tx, message, message.attempts);
+  return failForNow(tx, message, attempt, { reason: 'service_down' });
 }
 
 /**
@@ -144,12 +161,9 @@ export function createDelivery({ store, log }, senders) {
       ? { outcome: 'lookedUp', found: await route.findSent?.(new Date(attempt.at)) }
       : await route.send(attempt.id);
 
-    async function saveResult(tx) {
-      const message = await tx.find(messages, target.id);
-      if (message) await SETTLE[result.outcome](tx, message, claimed, result);
-    }
+    const writeResult = () => store.write(system, (tx) => saveResult(tx, target.id, claimed, result));
     // Only this process knows `result`, so the write outlasts a short database outage.
-    await pRetry(() => store.write(system, saveResult), SAVE_RETRY_OPTIONS);
+    await pRetry(writeResult, SAVE_RETRY_OPTIONS);
   }
 
   return async function deliverMessage(system, target) {

@@ -7,7 +7,7 @@ import { MESSENGER_WINDOW_MS } from '#domain/rules/fallback.js';
 import { findStayForMessage } from '#domain/rules/stays.js';
 import { receiveVerdict } from '../approvals/index.js';
 import { addIncomingAttachments } from '../attachments/index.js';
-import { advanceAttempt } from './attempts.js';
+import { advanceAttempt, advanceDelivery } from './attempts.js';
 import { detectLanguage } from './detect-language.js';
 import { handleOfSender, hasOptedOut, linkedSender, rememberGuest, staysOf } from './handles.js';
 import { truncateTexts } from './incoming-limits.js';
@@ -117,16 +117,19 @@ async function receiveMessage(tx, channel, event) {
 }
 
 // A bounce in plain prose names only the address, and mail servers give up within about five days.
-const ATTEMPT_OF_RECEIPT = `
-  select id from deliveries where channel = $1 and (id = $2 or external_id = $3
+const DELIVERY_OF_RECEIPT = `
+  select * from deliveries where channel = $1 and (id = $2 or external_id = $3
     or (address = $4 and created_at > $5::timestamptz - interval '6 days'))
   order by id = $2 desc nulls last, created_at desc limit 1`;
 
 async function receiveReceipt(tx, channel, receipt) {
   const { reference, externalId } = receipt;
   const address = reference || externalId ? null : receipt.address;
-  const [attempt] = await tx.query(ATTEMPT_OF_RECEIPT, [channel, reference, externalId, address, tx.now]);
-  if (attempt) await advanceAttempt(tx, attempt.id, receipt);
+  const [delivery] = await tx.query(DELIVERY_OF_RECEIPT, [channel, reference, externalId, address, tx.now]);
+  if (!delivery) return;
+  // A receipt that precedes the service's response also has to store `externalId`.
+  if (delivery.external_id) await advanceDelivery(tx, delivery, receipt);
+  else await advanceAttempt(tx, delivery.id, receipt);
 }
 
 const RECEIVERS = { message: receiveMessage, receipt: receiveReceipt, verdict: receiveVerdict };

@@ -44,12 +44,19 @@ export async function dispatch(tx, message, thread) {
   return saveProgress(tx, message, { attempts });
 }
 
-async function resolveConversation(tx, { bookingId, conversationId }) {
+/** Checks as the member that they see the booking or the conversation, then loads its thread as the system. */
+async function resolveThread(tx, { bookingId, conversationId }) {
   if (!bookingId && !conversationId)
     throw invalid({ bookingId: defineText('Choose the guest to write to.') });
-  if (!bookingId) return tx.get(conversations, conversationId);
+  if (!bookingId) {
+    await tx.get(conversations, conversationId);
+    return tx.asSystem(() => loadThread(tx, conversationId));
+  }
   requireGuest(await tx.find(bookings, bookingId));
-  return tx.asSystem(() => conversationOfStay(tx, bookingId));
+  return tx.asSystem(async () => {
+    const conversation = await conversationOfStay(tx, bookingId);
+    return loadThread(tx, conversation.id);
+  });
 }
 
 function getFreeTextFields({ channel, body, subject, hostBody, language, content }, { booking }) {
@@ -90,8 +97,8 @@ async function getTemplateFields(tx, { templateId, channel, body, language }, th
 /** A member writes to a guest. */
 export async function queueMessage(tx, request) {
   await tx.require('messages');
-  const conversation = await resolveConversation(tx, request);
-  const thread = await tx.asSystem(() => loadThread(tx, conversation.id));
+  const thread = await resolveThread(tx, request);
+  const { conversation } = thread;
   const content = request.templateId
     ? await getTemplateFields(tx, request, thread)
     : getFreeTextFields(request, thread);

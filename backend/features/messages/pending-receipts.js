@@ -6,6 +6,11 @@ const BATCH_SIZE = 10;
 
 const NEXT_BATCH = `select id, channel, event from pending_receipts order by id limit ${BATCH_SIZE}`;
 
+// A statement does not see the row that it inserts.
+const INSERT_RECEIPT = `
+  with inserted as (insert into pending_receipts (channel, event) values ($1, $2))
+  select not exists (select from pending_receipts) as "isFirst"`;
+
 const hasPendingReceipts = async (tx) => (await tx.query('select from pending_receipts limit 1')).length > 0;
 
 function enqueueReceiptsJob(tx) {
@@ -16,8 +21,8 @@ function enqueueReceiptsJob(tx) {
 export const isSuccessReceipt = ({ kind, status }) => kind === 'receipt' && status !== 'failed';
 
 export async function storeReceipt(tx, channel, event) {
-  if (!(await hasPendingReceipts(tx))) enqueueReceiptsJob(tx);
-  tx.query('insert into pending_receipts (channel, event) values ($1, $2)', [channel, event]);
+  const [{ isFirst }] = await tx.query(INSERT_RECEIPT, [channel, event]);
+  if (isFirst) enqueueReceiptsJob(tx);
 }
 
 /** The job that passes one batch to `receiveEvent(tx, channel, event)`, and enqueues itself for the next. */
