@@ -69,10 +69,19 @@ export async function enqueueRelease(tx) {
  * With `templateId`, the messages of other templates are left as they are.
  */
 export async function planStays(tx, someBookings, { since, was, templateId } = {}) {
-  const [triggered, stays] = await Promise.all([
+  const [triggered, templateMessages] = await Promise.all([
     tx.select(templates, `trigger <> 'manual' and id = coalesce($1, id)`, [templateId]),
-    loadStays(tx, someBookings, templateId),
+    tx.select(messages, 'booking_id = any ($1) and template_id = coalesce($2, template_id)', [
+      someBookings.map(({ id }) => id),
+      templateId,
+    ]),
   ]);
+  if (triggered.length === 0 && !templateMessages.some(isPlanned)) return;
+
+  const stays = (await loadStays(tx, someBookings)).map((stay) => ({
+    ...stay,
+    messages: templateMessages.filter(({ bookingId }) => bookingId === stay.booking.id),
+  }));
   await Promise.all(
     stays.map((stay) =>
       saveMessages(tx, stay, listExpectedMessages(stay, triggered, { now: tx.now, since, was })),

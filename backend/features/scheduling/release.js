@@ -33,10 +33,10 @@ async function releaseForStay(tx, stay, dueMessages, allTemplates) {
     const template = allTemplates.find(({ id }) => id === message.templateId);
     const skipReason = getSkipReason(message, template, stay, tx.now);
     if (skipReason) {
-      await tx.update(messages, message.id, { status: 'skipped', skipReason });
+      await tx.updateLoaded(messages, message, { status: 'skipped', skipReason });
     } else {
       lastMessageAt = nextPostedAt(tx, { lastMessageAt });
-      await tx.update(messages, message.id, { postedAt: lastMessageAt });
+      await tx.updateLoaded(messages, message, { postedAt: lastMessageAt });
       enqueueDelivery(tx, message.channel);
     }
   }
@@ -47,8 +47,10 @@ export async function releaseDue(tx) {
   const { automaticPaused, status } = await tx.get(workspaces, tx.workspaceId);
   if (automaticPaused || status !== 'active') return;
 
-  // Planning once more renders each text afresh, and catches a stay that a batch has yet to reach.
   const stayIds = (await tx.select(messages, DUE, [tx.now])).map(({ bookingId }) => bookingId);
+  if (stayIds.length === 0) return enqueueRelease(tx);
+
+  // Planning once more renders each text afresh, and catches a stay that a batch has yet to reach.
   const dueBookings = await tx.select(bookings, 'id = any ($1)', [stayIds]);
   await planStays(tx, dueBookings);
 
