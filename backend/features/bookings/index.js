@@ -6,6 +6,7 @@ import { invalid } from '../../core/refusals.js';
 import { historyQuerySchema, readHistoryPage } from './history.js';
 
 export async function addBooking(tx, values) {
+  if (values.currency) return tx.create(bookings, values);
   const { currency } = await tx.get(workspaces, tx.workspaceId);
   return tx.create(bookings, { currency, ...values });
 }

@@ -65,7 +65,9 @@ export async function planTasksOnBooking(tx, change) {
   if (wasActive === isActive && !movesCheckIn && !movesCheckOut && !changesParty) return;
 
   const stay = await loadStay(tx, after);
-  const previousStay = before && (await loadStay(tx, before));
+  const changesApartment = changesFields(change, 'apartmentId');
+  const previousStay =
+    before && (changesApartment ? await loadStay(tx, before) : { ...stay, booking: before });
 
   if (wasActive && !isActive) await cancelFutureTasks(tx, previousStay);
   if (before && !wasActive && isActive) await restoreTasks(tx, after);
@@ -73,5 +75,5 @@ export async function planTasksOnBooking(tx, change) {
   if (isActive && (!wasActive || movesCheckOut)) await planCheckOutClean(tx, stay);
 
   await updateApartmentNextArrivals(tx, stay.apartment);
-  if (changesFields(change, 'apartmentId')) await updateApartmentNextArrivals(tx, previousStay.apartment);
+  if (changesApartment) await updateApartmentNextArrivals(tx, previousStay.apartment);
 }
