@@ -57,7 +57,11 @@ async function planPage(tx, catalogue, given) {
   const tables = position.tablesChangedSince(cursor.version);
   const filters = Object.fromEntries(tables.map((table) => [table, unseenBy(cursor, table, catalogue)]));
 
-  const limits = await Promise.all(tables.map((table) => fullAt(tx, table, filters[table])));
+  // Each row has a version of its own, so a range of fewer versions cannot fill a page.
+  const mayFillPage = position.version - cursor.version >= PAGE_SIZE;
+  const limits = mayFillPage
+    ? await Promise.all(tables.map((table) => fullAt(tx, table, filters[table])))
+    : [];
   const end = Math.min(position.version, ...limits.filter(Boolean));
   const more = end < position.version;
   const envelope = {
