@@ -47,6 +47,16 @@ test('a provider is emailed about a job assigned for tomorrow', async () => {
   assert.deepEqual(await readNewSubjects(), ['New: Cleaning at Harbour Loft, Fri 16 Jul 11:00']);
 });
 
+test('an email about one change states it once in each part', async () => {
+  const { assignTask, listMail, readNewSubjects } = await createNoticeFixture();
+  await assignTask(TOMORROW);
+  await readNewSubjects();
+  const { body, html } = listMail().at(-1);
+  const [, htmlBody] = html.split('<body');
+  assert.equal(htmlBody.match(/New: Cleaning/g).length, 1);
+  assert.equal(body.match(/New: Cleaning/g).length, 1);
+});
+
 test('a provider is emailed about an overdue job that is assigned to them', async () => {
   const { assignTask, readNewSubjects } = await createNoticeFixture();
   await assignTask('2027-07-12T10:00:00Z');

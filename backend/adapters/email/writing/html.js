@@ -72,7 +72,10 @@ font-weight:700;text-decoration:none">${escapeHtml(label)}</a></p>`;
 
 export function renderBrandedHtml({ subject, body, language = 'en', highlight, action }) {
   const dir = getTextDirection(body, language);
-  const [opening, ...rest] = renderParagraphs(body, dir);
+  const [opening, ...laterParagraphs] = renderParagraphs(body, dir);
+  // A paragraph that equals `subject` is for the plain-text part, which has no heading.
+  const [subjectParagraph] = renderParagraphs(subject, dir);
+  const rest = laterParagraphs.filter((paragraph) => paragraph !== subjectParagraph);
   // A `subject` that contains `highlight` would only repeat it.
   const heading =
     highlight && subject.includes(highlight)
