@@ -64,6 +64,22 @@ test('an arrival shows its apartment as clean once the clean is done', async () 
   await see('Clean');
 });
 
+test('two cleans on one day share a full-width target that offers both', async () => {
+  const { apartment, asOwner } = await openCalendar();
+  for (const title of ['Oven', 'Windows']) {
+    await asOwner('POST', '/tasks', { apartmentId: apartment.id, title, dueAt: `${getDate(1)}T11:00:00Z` });
+  }
+  const name = `Cleans · Harbour Loft · ${formatDate(getDate(1))} · To do · To do`;
+  expect(await screen.findByRole('button', { name })).toHaveStyle({ width: 44, height: 44 });
+
+  await press(name);
+  await see('Oven');
+  await press(/Windows/);
+  await see(`Cleaning · ${formatDate(getDate(1))}`);
+  await see('Windows');
+  expect(screen.queryByText('Oven')).toBeNull();
+});
+
 test('the bookings list is filtered by source', async () => {
   await openCalendar({ guestName: 'Anna Weber', inDays: 90, source: 'platformB' });
   await press('Bookings');

@@ -1,5 +1,6 @@
 import { memo, useMemo } from 'react';
 import { isActiveClean } from '#domain/rules/calendar.js';
+import { ascending } from '#domain/rules/order.js';
 import { getDueDate, isTaskOverdue } from '#domain/rules/tasks.js';
 import { getTaskTitle } from '@/components/tasks/labels';
 import { Icon, Tappable } from '@/components/ui';
@@ -14,47 +15,46 @@ import styles from './styles';
 
 function groupCleansByDate(tasks, apartment) {
   const cleansByDate = {};
-  for (const task of tasks.filter(isActiveClean))
+  for (const task of tasks.filter(isActiveClean).sort(ascending('dueAt')))
     (cleansByDate[getDueDate(task, apartment)] ??= []).push(task);
   // Sorted, because the render order is also the focus order.
   return Object.entries(cleansByDate).sort(([a], [b]) => (a < b ? -1 : 1));
 }
 
-const CleanDot = memo(function CleanDot({ task, apartment, date, top, left, width }) {
+function getMarker(task, apartment, now) {
+  const isOverdue = task.status !== 'issue' && isTaskOverdue(task, apartment, now);
+  return CLEAN_MARKERS[isOverdue ? 'overdue' : task.status];
+}
+
+/** One target for all `cleans` of a day. It opens a single clean, and passes several to `onChooseClean`. */
+const DayCleans = memo(function DayCleans({ cleans, apartment, date, top, axis, onChooseClean }) {
   const open = useOpen();
   const now = useNow();
-  const isOverdue = task.status !== 'issue' && isTaskOverdue(task, apartment, now);
-  const { label, icon, tone, size } = CLEAN_MARKERS[isOverdue ? 'overdue' : task.status];
+  const markers = cleans.map((task) => ({ id: task.id, ...getMarker(task, apartment, now) }));
+  const isSingle = cleans.length === 1;
+  const title = isSingle ? getTaskTitle(cleans[0]) : t('Cleans');
+  const column = measureDay(date, axis);
+  const maxSize = column.width / cleans.length;
   return (
     <Tappable
-      label={dotted(getTaskTitle(task), apartment.name, formatDate(date), t(label))}
-      onPress={() => open('task', { id: task.id })}
-      style={[styles.dot, { top, left, width }]}
+      label={dotted(title, apartment.name, formatDate(date), ...markers.map(({ label }) => t(label)))}
+      onPress={() => (isSingle ? open('task', { id: cleans[0].id }) : onChooseClean({ apartment, date }))}
+      style={[styles.dots, column, { top }]}
     >
-      <Icon name={icon} tone={tone} size={size} />
+      {markers.map(({ id, icon, tone, size }) => (
+        <Icon key={id} name={icon} tone={tone} size={Math.min(size, maxSize)} />
+      ))}
     </Tappable>
   );
 });
 
-/** The apartment's cleans from `firstDate` through `lastDate`. Those of one day share its column. */
-export default function CleanDots({ apartment, firstDate, lastDate, top, axis }) {
+/** The apartment's cleans from `firstDate` through `lastDate`. Other props go to DayCleans. */
+export default function CleanDots({ apartment, firstDate, lastDate, ...rest }) {
   const tasks = useRecordsBy('tasks', 'apartmentId', apartment.id);
   const cleanDays = useMemo(() => groupCleansByDate(tasks, apartment), [tasks, apartment]);
   return cleanDays
     .filter(([date]) => date >= firstDate && date <= lastDate)
-    .flatMap(([date, cleans]) => {
-      const column = measureDay(date, axis);
-      const width = column.width / cleans.length;
-      return cleans.map((task, index) => (
-        <CleanDot
-          key={task.id}
-          task={task}
-          apartment={apartment}
-          date={date}
-          top={top}
-          left={column.left + index * width}
-          width={width}
-        />
-      ));
-    });
+    .map(([date, cleans]) => (
+      <DayCleans key={date} cleans={cleans} apartment={apartment} date={date} {...rest} />
+    ));
 }

@@ -6,7 +6,16 @@ import StayBar from '../StayBar';
 import CleanDots from './CleanDots';
 import styles from './styles';
 
-export default memo(function TimelineRow({ row, top, height, firstDate, lastDate, pinnedRange, axis }) {
+export default memo(function TimelineRow({
+  row,
+  top,
+  height,
+  firstDate,
+  lastDate,
+  pinnedRange,
+  axis,
+  onChooseClean,
+}) {
   const { apartment, bars, clashes, laneCount } = row;
   const isRendered = (stay) => isInDateRange(stay, { firstDate, lastDate });
   const lanesHeight = laneCount * LANE_HEIGHT;
@@ -34,6 +43,7 @@ export default memo(function TimelineRow({ row, top, height, firstDate, lastDate
         lastDate={lastDate}
         top={lanesHeight - BAR_MARGIN}
         axis={axis}
+        onChooseClean={onChooseClean}
       />
     </View>
   );

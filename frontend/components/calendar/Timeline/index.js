@@ -6,6 +6,7 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { DAY_COUNT, DAYS_EACH_SIDE, HEADER_HEIGHT, measureRows } from '../geometry';
 import { TimelineScroller } from '../TimelineScroller';
 import ApartmentName from './ApartmentName';
+import CleansSheet from './CleansSheet';
 import { DayColumn, DayHeading } from './Day';
 import FreeDays from './FreeDays';
 import MonthButton from './MonthButton';
@@ -24,6 +25,8 @@ const SCROLL_END_DELAY_MS = 200;
 export default function Timeline({ ref, rows, anchorDate, today, widths, footer, onPressMonth, refresh }) {
   const { nameWidth, dayWidth } = widths;
   const scroller = useRef(null);
+  // The `{ apartment, date }` whose cleans are listed in a sheet.
+  const [cleanDay, setCleanDay] = useState(null);
   const clearance = use(ClearanceContext);
   const axis = useMemo(
     () => ({ ...widths, originDate: addDays(anchorDate, -DAYS_EACH_SIDE) }),
@@ -100,11 +103,13 @@ export default function Timeline({ ref, rows, anchorDate, today, widths, footer,
               lastDate={lastDate}
               pinnedRange={pinnedRange}
               axis={axis}
+              onChooseClean={setCleanDay}
             />
           ))}
         </IdleSpanContext>
       </TimelineScroller>
       <OlderStays firstDate={firstDate} lastDate={lastDate} today={today} />
+      {cleanDay && <CleansSheet {...cleanDay} onClose={() => setCleanDay(null)} />}
     </View>
   );
 }

@@ -27,10 +27,12 @@ export default StyleSheet.create({
     paddingRight: SPACE.xs,
   },
   freeDay: { position: 'absolute', ...CENTRED },
-  // The padding moves the dot towards the stay that it belongs to.
-  dot: {
+  // The padding moves the dots towards the stay that they belong to.
+  dots: {
     position: 'absolute',
-    ...CENTRED,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
     height: DOT_TARGET_HEIGHT,
     paddingBottom: SPACE.xs,
     borderRadius: RADII.tile,
