@@ -82,6 +82,18 @@ test('a search lists first the choices that start with it, ignoring a flag', asy
   expect(matchedLabels).toEqual(['🇵🇹 Portugal', '🇸🇬 Singapore']);
 });
 
+test('a search lists a match at the start of a word before one inside a word', async () => {
+  const options = [
+    { value: 'AO', label: 'Angola', detail: '+244' },
+    { value: 'GB', label: 'United Kingdom', detail: '+44' },
+    ...Array.from({ length: 10 }, (_, index) => ({ value: index, label: `Island ${index}` })),
+  ];
+  await renderAsync(<SelectField label="Country" options={options} onChange={onChange} />);
+  await press('button', 'Country');
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Search'), '44'));
+  expect(screen.getAllByText(/44/).map((element) => element.props.children)).toEqual(['+44', '+244']);
+});
+
 test("a date field reports the day picked in the platform's picker", async () => {
   const lateEvening = new Date(2027, 6, 19, 23, 30);
   await renderAsync(<DateField label="Check-in" value="2027-07-15" onChange={onChange} />);

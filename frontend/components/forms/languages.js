@@ -1,7 +1,7 @@
 import { INTERFACE_LANGUAGES } from '#domain/locales/texts.js';
 import { LANGUAGE_CODES, nativeLanguageName } from '#domain/rules/language.js';
-import { ascending } from '#domain/rules/order.js';
 import { getLanguageName } from '@/locales/names';
+import { sortByLabel } from './sortByLabel';
 
 const COMMON = ['en', 'es', 'fr', 'de', 'it', 'pt', 'nl', 'pl', 'ru', 'zh', 'ja', 'ar'];
 
@@ -15,7 +15,8 @@ const createOption = (code) => ({
 export function languageOptions(first = []) {
   const leadingCodes = [...new Set([...first, ...COMMON])];
   const otherCodes = LANGUAGE_CODES.filter((code) => !leadingCodes.includes(code));
-  return [...leadingCodes.map(createOption), ...otherCodes.map(createOption).sort(ascending('detail'))];
+  const otherLanguages = sortByLabel(otherCodes.map((code) => ({ code, label: getLanguageName(code) })));
+  return [...leadingCodes, ...otherLanguages.map(({ code }) => code)].map(createOption);
 }
 
 export const getInterfaceLanguageOptions = () => INTERFACE_LANGUAGES.map(createOption);

@@ -10,13 +10,15 @@ import { getCountryName } from '@/locales/country-names';
 import { sortByLabel } from '../sortByLabel';
 import styles from './styles';
 
+const ABBREVIATIONS = { AE: 'UAE', GB: 'UK', US: 'USA' };
+
 function getCountryOptions() {
   const codes = getCountries().filter((code) => countries[code]);
   return sortByLabel(codes.map((code) => ({ code, label: getCountryName(code) }))).map(({ code, label }) => ({
     value: code,
     label: `${getEmojiFlag(code)}  ${label}`,
     detail: `+${getCountryCallingCode(code)}`,
-    keywords: `${code} ${countries[code].native} ${countries[code].name}`,
+    keywords: [code, ABBREVIATIONS[code], countries[code].native, countries[code].name],
   }));
 }
 

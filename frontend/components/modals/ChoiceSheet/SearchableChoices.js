@@ -26,14 +26,20 @@ const moveToFront = (options, predicate) => [
   ...options.filter((option) => !predicate(option)),
 ];
 
-/** Labels that start with `search` come first or, before any search, `pinnedValues`. */
+// A calling code is typed with or without its plus sign.
+const hasWordWithPrefix = (text, prefix) => text.includes(` ${prefix}`) || text.includes(`+${prefix}`);
+
+/** Labels that start with `search` come first, then options with a word that does. Without a search, `pinnedValues` do. */
 function findMatches(options, search, pinnedValues) {
   if (!search) return moveToFront(options, (option) => pinnedValues.includes(option.value));
   const terms = search.split(' ');
   const matches = options.filter((option) =>
     terms.every((term) => getSearchTexts(option).words.includes(term)),
   );
-  return moveToFront(matches, (option) => getSearchTexts(option).label.startsWith(search));
+  const rankedMatches = moveToFront(matches, (option) =>
+    hasWordWithPrefix(getSearchTexts(option).words, search),
+  );
+  return moveToFront(rankedMatches, (option) => getSearchTexts(option).label.startsWith(search));
 }
 
 function ChoiceList({ ref, options, renderChoice }) {
