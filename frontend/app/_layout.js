@@ -12,6 +12,7 @@ import { DeviceContext } from '@/contexts/DeviceContext';
 import { FeedbackProvider } from '@/contexts/FeedbackContext';
 import { WorkspaceProvider } from '@/contexts/WorkspaceContext';
 import { useMemberLanguage } from '@/hooks/useMemberLanguage';
+import { useRecoveredFilesToast } from '@/hooks/useRecoveredFilesToast';
 import { useStorageWarningToast } from '@/hooks/useStorageWarning';
 import { createAccount } from '@/services/account';
 import { selectMe } from '@/store/selectors/account';
@@ -44,6 +45,8 @@ function MemberLayout({ initialState }) {
 
 /** After a crash, restarts on the first tab, because the URL still names the screen that crashed. */
 function RecoverableMemberLayout() {
+  // Outside the error boundary, so that a restart after a crash does not repeat the toast.
+  useRecoveredFilesToast();
   const [initialState, setInitialState] = useState();
   return (
     <ErrorBoundary FallbackComponent={CrashScreen} onError={() => setInitialState(FIRST_TAB_STATE)}>

@@ -18,12 +18,18 @@ export function createFilePicker({ device, store }, uploads) {
       }
     },
 
-    /** Queues the files of a picker that was open when the app was destroyed. */
+    /** Queues the files of a picker that was open when the app was destroyed. Returns `{ count, isDraft }`, or null. */
     async recoverFiles() {
       const target = JSON.parse(await settings.getItem(targetKey));
-      if (!target) return;
+      if (!target) return null;
       await settings.removeItem(targetKey);
-      await uploads.add(target.type, target.fields, await device.takePendingFiles(), target.options);
+      const count = await uploads.add(
+        target.type,
+        target.fields,
+        await device.takePendingFiles(),
+        target.options,
+      );
+      return { count, isDraft: Boolean(target.options?.isDraft) };
     },
   };
 }

@@ -122,12 +122,17 @@ export function createUploads({ device, session, store, persistor, cache, pull, 
   return {
     send,
 
-    /** Queues picked files, each to become a record of `type`. `fields` are those of `POST /media`. */
+    /**
+     * Queues picked files, each to become a record of `type`. `fields` are those of `POST /media`. Returns the number
+     * of files that the device did not refuse.
+     */
     async add(type, fields, files, { isDraft, changesOthers } = {}) {
+      let acceptedCount = 0;
       for (const picked of files) {
         const id = device.newId();
         const message = await saveFile(id, picked);
         if (message) device.deletePickedFile(picked);
+        else acceptedCount += 1;
         const refusal = message && { message, final: true };
         const { name, mimeType, size: sizeBytes } = picked;
         store.dispatch(
@@ -135,6 +140,7 @@ export function createUploads({ device, session, store, persistor, cache, pull, 
         );
         send();
       }
+      return acceptedCount;
     },
 
     /** Sends a draft, with `fields` added to its own. */

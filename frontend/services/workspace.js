@@ -32,7 +32,8 @@ export async function openWorkspace({ device, session, account }) {
   const photoCache = createPhotoCache(workspace);
 
   // A pending photo is itself a temporary file, so it is recovered first.
-  filePicker.recoverFiles().then(device.deleteTemporaryFiles, device.deleteTemporaryFiles);
+  const fileRecovery = filePicker.recoverFiles().catch(() => null);
+  fileRecovery.then(() => device.deleteTemporaryFiles());
   const refreshMemberships = watchMemberships(workspace);
 
   function onOnline() {
@@ -48,6 +49,7 @@ export async function openWorkspace({ device, session, account }) {
     writes: createWrites(workspace, replay),
     uploads,
     filePicker,
+    fileRecovery,
     photoCache,
     refreshMemberships,
     privateFiles: createPrivateFiles(workspace),

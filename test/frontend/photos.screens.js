@@ -47,6 +47,16 @@ test('a host adds, captions, arranges and views photos, and moves a team photo i
   );
 });
 
+test('a photo taken while Android destroyed the app is announced at the next start', async () => {
+  const { phone } = await openListing();
+  await add(phone, 'Add photos', new Promise(() => {}));
+  await screen.unmountAsync();
+
+  phone.takePendingFiles.mockResolvedValueOnce([picked('sofa.heic')]);
+  await launch(phone);
+  await see('Innlet restarted, and your photo was added');
+});
+
 test('an upload waits for a connection through a restart, and a lost answer makes no second photo', async () => {
   const phone = createPhone();
   const { httpAdapter } = phone;
