@@ -1,7 +1,8 @@
-import { useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { getLayoutWidth, subscribeToLayoutWidth } from '@/services/layout-width';
 import { LAYOUT } from '@/styles/theme';
 
-/** Whether the window has room for the sidebar, or is at least `from` wide. */
-export function useWide(from = LAYOUT.wideFrom) {
-  return useWindowDimensions().width >= from;
+/** Whether the window has room for the sidebar, or is at least `minWidth` wide. Constant while a sheet is open. */
+export function useWide(minWidth = LAYOUT.wideFrom) {
+  return useSyncExternalStore(subscribeToLayoutWidth, () => getLayoutWidth() >= minWidth);
 }

@@ -1,14 +1,25 @@
 import { readFileSync } from 'node:fs';
 import { act, fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { AppState, DeviceEventEmitter, Linking, Modal, Platform, processColor } from 'react-native';
+import {
+  AppState,
+  DeviceEventEmitter,
+  Dimensions,
+  Linking,
+  Modal,
+  Platform,
+  processColor,
+} from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import WebSocket from 'ws';
 import { Button, Screen, Text } from '@/components/ui';
 import { useNow, WorkspaceProvider } from '@/contexts/WorkspaceContext';
 import { openMaps } from '@/services/device/maps';
+import { startSync } from '@/services/socket';
 import { openStore } from '@/store';
 import { COLORS } from '@/styles/theme';
-import { launchAs, press, see, type } from './support/app';
+import { waitUntil } from '../support/wait-until';
+import { launchAs, launchAt, press, see, setWideWindow, type } from './support/app';
 import { createPhone } from './support/phone';
 import { newStay } from './support/server';
 
@@ -88,6 +99,35 @@ test('the current time is updated on return from the background', async () => {
   await act(async () => emitAppState('active'));
   dateSpy.mockRestore();
   expect(screen.root).toHaveTextContent(String(nextDay));
+});
+
+test('a socket that is closing is not pinged when the network returns', async () => {
+  const socket = { readyState: WebSocket.OPEN, send: jest.fn(), close: jest.fn() };
+  const device = { ...createPhone(), openSocket: () => socket };
+  const session = { token: async () => 'token' };
+  const { store } = await openStore({ memberId: 'member' }, device.settings);
+  const controller = new AbortController();
+  startSync({ device, session, store, pull: async () => {}, signal: controller.signal });
+  await waitUntil(() => socket.onopen);
+
+  device.setOnline(true);
+  socket.readyState = WebSocket.CLOSING;
+  device.setOnline(true);
+  controller.abort();
+  expect(socket.send.mock.calls).toEqual([['ping']]);
+});
+
+test('a tablet keeps a sheet’s text through a rotation, and changes layout once the sheet closes', async () => {
+  const { email, booking } = await newStay();
+  setWideWindow();
+  await launchAt(email, `inbox/${booking.id}`);
+  await press(/Write a note/);
+  await type('Note', 'Arrives late');
+
+  await act(async () => Dimensions.set({ window: { ...Dimensions.get('window'), width: 744 } }));
+  expect(screen.getByDisplayValue('Arrives late')).toBeOnTheScreen();
+  await press('Save');
+  await screen.findByRole('button', { name: 'Back' });
 });
 
 describe('a signed-in host', () => {

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import Appear from '@/components/ui/Appear';
 import IconButton from '@/components/ui/IconButton';
@@ -9,6 +10,7 @@ import Text from '@/components/ui/Text';
 import { useKeyboardInset } from '@/hooks/useKeyboardInset';
 import { useWide } from '@/hooks/useWide';
 import { t } from '@/locales';
+import { lockLayoutWidth } from '@/services/layout-width';
 import { LAYOUT } from '@/styles/theme';
 import Drawer from './Drawer';
 import styles from './styles';
@@ -37,6 +39,8 @@ export default function SheetContent({
 }) {
   const Container = useWide(LAYOUT.tabletFrom) ? Panel : Drawer;
   const keyboardInset = useKeyboardInset();
+  // Another layout would remount this sheet, or the pane that opened it, and discard its typed text.
+  useEffect(() => lockLayoutWidth(), []);
 
   const header = (
     <Stack row style={styles.header}>
