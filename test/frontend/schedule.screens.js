@@ -1,8 +1,23 @@
 import { readFileSync } from 'node:fs';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { addDays, getDateInZone } from '#domain/rules/stays.js';
+import SyncNotice from '@/components/sync/SyncNotice';
+import { WorkspaceProvider } from '@/contexts/WorkspaceContext';
+import { openStore } from '@/store';
+import { writeDiscarded, writeQueued } from '@/store/outbox';
 import { waitUntil } from '../support/wait-until';
-import { choose, launch, launchAs, launchAt, press, see, type, waitForNoText } from './support/app';
+import {
+  choose,
+  launch,
+  launchAs,
+  launchAt,
+  press,
+  see,
+  setWideWindow,
+  type,
+  waitForNoText,
+} from './support/app';
+import { createPhone } from './support/phone';
 import { createClient, newStay } from './support/server';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -145,6 +160,40 @@ test('offline edits of a job that went to someone else are named, and can be dis
   await press('Discard all');
   await press('Discard');
   expect(screen.queryByText(/not gone through/)).toBeNull();
+});
+
+test('a new refusal does not reopen the review sheet after its last change was discarded', async () => {
+  const { store } = await openStore({ memberId: 'member' }, createPhone().settings);
+  const writes = { discard: (key) => store.dispatch(writeDiscarded({ key })) };
+  const refusedEdit = {
+    type: 'tasks',
+    id: 'task',
+    verb: 'edit',
+    madeAt: Date.now(),
+    refusal: { message: 'This job was cancelled.' },
+  };
+  const addRefusal = (key) => act(async () => store.dispatch(writeQueued({ ...refusedEdit, key })));
+  await renderAsync(
+    <WorkspaceProvider workspace={{ store, writes }}>
+      <SyncNotice />
+    </WorkspaceProvider>,
+  );
+  await addRefusal('first');
+  await press('Review');
+  await press('Discard');
+
+  await addRefusal('second');
+  expect(screen.queryByText('Changes that need you')).toBeNull();
+  await see('1 change has not gone through');
+});
+
+test('a list and the job beside it show one offline notice', async () => {
+  setWideWindow();
+  const { phone } = await openSchedule();
+  await press(/Harbour Loft/);
+  await see('Checklist');
+  phone.setOnline(false);
+  expect(await see(/^Offline · /)).toHaveLength(1);
 });
 
 test('a provider calls the host from a job', async () => {

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Notice } from '@/components/ui';
+import { HasListPaneContext } from '@/contexts/PaneContext';
 import { useWrites } from '@/contexts/WorkspaceContext';
 import { useIsOffline } from '@/hooks/useRecords';
 import { useStorageWarning } from '@/hooks/useStorageWarning';
@@ -10,6 +11,7 @@ import StuckWrites from '../StuckWrites';
 
 /** Says when the device is offline, can't save, or holds changes that need their author. */
 export default function SyncNotice() {
+  const hasListPane = use(HasListPaneContext);
   const isOffline = useIsOffline();
   const storageWarning = useStorageWarning();
   const unsent = useSelector(selectUnsent);
@@ -20,6 +22,8 @@ export default function SyncNotice() {
   const count = unsent.length - finalRefusals.length - stuck.length;
   // Otherwise the next refusal would open the sheet by itself.
   if (isReviewOpen && stuck.length === 0) setReviewOpen(false);
+  // The list beside this screen already shows the same notices.
+  if (hasListPane) return null;
 
   return (
     <>
