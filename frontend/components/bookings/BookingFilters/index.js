@@ -35,6 +35,7 @@ export default function BookingFilters({ value, onChange }) {
         {apartments.length > 1 && (
           <FilterChip
             label={t('Apartment')}
+            icon="home-outline"
             allLabel={t('All apartments')}
             options={apartments.map(({ id, name }) => ({ value: id, label: name }))}
             {...bindFilter('apartmentId')}
@@ -42,12 +43,14 @@ export default function BookingFilters({ value, onChange }) {
         )}
         <FilterChip
           label={t('Source')}
+          icon="globe-outline"
           allLabel={t('All sources')}
           options={toOptions(SOURCES)}
           {...bindFilter('source')}
         />
         <FilterChip
           label={t('Status')}
+          icon="flag-outline"
           allLabel={t('All statuses')}
           options={toOptions(STAY_STATUSES)}
           {...bindFilter('status')}
