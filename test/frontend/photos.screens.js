@@ -48,13 +48,14 @@ test('a host adds, captions, arranges and views photos, and moves a team photo i
 });
 
 test('a photo taken while Android destroyed the app is announced at the next start', async () => {
-  const { phone } = await openListing();
+  const { phone, saved } = await openListing();
   await add(phone, 'Add photos', new Promise(() => {}));
   await screen.unmountAsync();
 
   phone.takePendingFiles.mockResolvedValueOnce([picked('sofa.heic')]);
   await launch(phone);
   await see('Innlet restarted, and your photo was added');
+  await waitUntil(async () => (await saved()).length === 1);
 });
 
 test('an upload waits for a connection through a restart, and a lost answer makes no second photo', async () => {
