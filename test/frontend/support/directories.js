@@ -27,8 +27,9 @@ export function createDirectories(isOnline) {
         const answer = await new Promise((resolve, reject) =>
           get(url, { headers }, resolve).on('error', reject),
         );
+        const bytes = await buffer(answer);
         if (answer.statusCode !== 200) throw new Error(`response has status: ${answer.statusCode}`);
-        files.set(key, await buffer(answer));
+        files.set(key, bytes);
       },
 
       async buildUploadRequest(key, fields) {
