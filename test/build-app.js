@@ -1,4 +1,5 @@
 // Bundles the web app for the browser tests in seconds. Metro's first build takes minutes.
+import { randomBytes } from 'node:crypto';
 import { copyFile, readFile, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { transformAsync } from '@babel/core';
@@ -7,6 +8,9 @@ import { build } from 'esbuild';
 const OUTPUT_DIRECTORY = '.expo/test-build';
 const { expo } = JSON.parse(await readFile('app.json', 'utf8'));
 const { baseUrl } = expo.experiments;
+
+// The server lets browsers cache a file whose name has 32 hexadecimal digits.
+const FILE_NAME_PATTERN = `[name]-[hash]-${randomBytes(16).toString('hex')}`;
 
 // Flow syntax, and callers of Reanimated's hooks, which read the closures that its Babel plugin adds.
 const BABEL_ONLY_SOURCE = /@flow|\buse(Animated\w+|DerivedValue)[(<]|\bGesture\.\w+\(/;
@@ -35,7 +39,9 @@ await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 const { metafile } = await build({
   entryPoints: ['index.js'],
   outdir: OUTPUT_DIRECTORY,
-  entryNames: '[name]-[hash]',
+  entryNames: FILE_NAME_PATTERN,
+  chunkNames: FILE_NAME_PATTERN,
+  assetNames: FILE_NAME_PATTERN,
   publicPath: baseUrl,
   bundle: true,
   splitting: true,
@@ -63,6 +69,7 @@ const [entryPath] = Object.entries(metafile.outputs).find(([, { entryPoint }]) =
 const html = (await readFile('public/index.html', 'utf8'))
   .replace('%LANG_ISO_CODE%', 'en')
   .replace('%WEB_TITLE%', expo.name)
+  .replace('</head>', `<link rel="icon" href="${baseUrl}/favicon.ico" /></head>`)
   .replace('</body>', `<script type="module" src="${baseUrl}/${basename(entryPath)}"></script></body>`);
 await writeFile(join(OUTPUT_DIRECTORY, 'index.html'), html);
 // As in Expo's export. Tests open this file to reach the origin's storage without starting the app.
