@@ -15,11 +15,11 @@ export async function runAdmin(settings, ...args) {
 }
 
 /** Runs the production entry points as an operator would. Only settings lead them to the stand-ins. */
-export async function startProductionStack(ownSettings, output) {
+export async function startProductionStack(ownSettings) {
   const standIns = await startStandIns();
   const MEDIA_DIR = await mkdtemp(join(tmpdir(), 'innlet_media_'));
   const settings = { ...LOCAL_SETTINGS, ...standIns.env, MEDIA_DIR, ...ownSettings };
-  const server = await startServerProcess('backend/main.js', settings, output);
+  const server = await startServerProcess('backend/main.js', settings);
 
   const admin = (...args) => runAdmin({ ...settings, PUBLIC_URL: server.url }, ...args);
 

@@ -15,12 +15,12 @@ export async function freePort() {
 }
 
 /** Runs a server's script in a process of its own, on a free port, and waits until it is healthy. */
-export async function startServerProcess(script, settings, output = 'inherit') {
+export async function startServerProcess(script, settings) {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, [HEAP_LIMIT_OPTION, script], {
     env: { ...process.env, PORT: port, PUBLIC_URL: url, ...settings },
-    stdio: ['ignore', output, output],
+    stdio: ['ignore', 'inherit', 'inherit'],
   });
   const exited = once(child, 'exit');
   while (!(await fetch(`${url}/health`).catch(() => pause(50)))) {

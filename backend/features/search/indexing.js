@@ -15,8 +15,11 @@ export async function indexMessage(tx, { before, after }) {
   const { id, conversationId, postedAt } = after;
   if (!postedAt) return void tx.query('delete from search_texts where id = $1', [id]);
 
-  const booking = await tx.find(bookings, conversationId);
-  const guest = foldText(booking?.guestName ?? searchableGuest(await tx.get(conversations, conversationId)));
+  const [conversation, booking] = await Promise.all([
+    tx.get(conversations, conversationId),
+    tx.find(bookings, conversationId),
+  ]);
+  const guest = foldText(searchableGuest(conversation, booking));
   tx.query(SAVE, [id, conversationId, postedAt, guest, foldText(searchableText(after))]);
 }
 
